@@ -1,0 +1,34 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
+const logicProject = {
+  ...sharedConfig,
+  displayName: 'logic',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/test/{domain,db,redux,locales,config}/**/*.test.ts'],
+};
+
+const platformProjects = ['ios', 'android'].map((platform) => ({
+  ...sharedConfig,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
+  testMatch: ['<rootDir>/test/{acceptance,components,services}/**/*.test.{ts,tsx}'],
+}));
+
+module.exports = { projects: [logicProject, ...platformProjects], testTimeout: 90_000 };

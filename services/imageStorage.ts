@@ -1,0 +1,27 @@
+import type { ImageSize } from '@/domain/types';
+
+export interface JpegOptions {
+  /** Receives the upright size after rotation, and returns the width to encode. The aspect ratio is kept. */
+  getWidth(size: ImageSize): number;
+  /** Clockwise. */
+  rotationDegrees?: 90;
+}
+
+/** Every `path` is relative to the documents directory. */
+export interface ImageStorage {
+  /**
+   * Encodes `sourceUri` as an upright JPEG without metadata at `JPEG_QUALITY`, and creates or replaces `path`.
+   * Rejects with 'imageUndecodable' when `sourceUri` is not an image.
+   */
+  writeJpeg(sourceUri: string, path: string, options: JpegOptions): Promise<void>;
+  /** Returns a URI for an image view, `writeJpeg` or the recognizer. The file may be missing. */
+  resolveUri(path: string): string;
+  /** Returns null for a missing file. */
+  readBase64(path: string): Promise<string | null>;
+  /** Returns null for a missing file. */
+  getByteCount(path: string): number | null;
+  /** Returns an empty array for a missing directory. */
+  listFileNames(directoryPath: string): Promise<string[]>;
+  /** Does nothing for a missing file. */
+  deleteFile(path: string): Promise<void>;
+}

@@ -1,0 +1,6 @@
+export interface KeyValueStorage {
+  /** Returns the value of each of `keys`, in order, or null for an absent key. */
+  getItems(keys: string[]): Promise<(string | null)[]>;
+  /** Replaces the value atomically. Rejects with 'storageFull' when the platform reports a full disk. */
+  setItem(key: string, value: string): Promise<void>;
+}
