@@ -1,0 +1,52 @@
+import { PRO_PRODUCT_ID, type StoreEntitlement } from '@/domain/entitlement';
+import { AppError } from '@/domain/errors';
+import { InAppPurchase, type StoreFailure } from '@/modules/in-app-purchase';
+import type { Billing } from '@/services/billing';
+
+export const billing: Billing = {
+  async getProduct() {
+    return unwrapResult(await InAppPurchase.getProduct(PRO_PRODUCT_ID));
+  },
+
+  async purchaseProduct() {
+    const result = await InAppPurchase.purchaseProduct(PRO_PRODUCT_ID);
+    if (isCancellation(result)) return { status: 'cancelled' };
+    const entitlement = unwrapResult(result);
+    if (entitlement.status === 'owned') return { status: 'purchased', purchaseToken: entitlement.purchaseToken };
+    if (entitlement.status === 'pending') return { status: 'pending' };
+    throw new AppError('storeRefused', '', { cause: entitlement });
+  },
+
+  async restorePurchases() {
+    const result = await InAppPurchase.restorePurchases(PRO_PRODUCT_ID);
+    return isCancellation(result) ? getEntitlement() : unwrapResult(result);
+  },
+
+  getEntitlement,
+
+  onEntitlementChange(listener) {
+    const subscription = InAppPurchase.addListener('onPurchasesChange', async () => {
+      const result = await InAppPurchase.getEntitlement(PRO_PRODUCT_ID);
+      if (!isFailure(result)) listener(result);
+    });
+    return () => subscription.remove();
+  },
+};
+
+async function getEntitlement(): Promise<StoreEntitlement> {
+  return unwrapResult(await InAppPurchase.getEntitlement(PRO_PRODUCT_ID));
+}
+
+function isFailure(result: object): result is StoreFailure {
+  return 'failureCode' in result;
+}
+
+function isCancellation(result: object): boolean {
+  return isFailure(result) && result.failureCode === 'cancelled';
+}
+
+function unwrapResult<T extends object>(result: T | StoreFailure): T {
+  if (!isFailure(result)) return result;
+  const { failureCode, localizedMessage = '' } = result;
+  throw new AppError(failureCode === 'cancelled' ? 'storeRefused' : failureCode, localizedMessage);
+}

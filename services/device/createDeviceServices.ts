@@ -1,0 +1,16 @@
+import type { Services } from '@/services';
+
+import { archiver } from './archiver';
+import { billing } from './billing';
+import { exporter } from './exporter';
+import { imageCapture } from './imageCapture';
+import { imageStorage } from './imageStorage';
+import { keyValueStorage } from './keyValueStorage';
+import { enableForegroundNotifications, notifier } from './notifier';
+import { recognizer } from './recognizer';
+import { system } from './system';
+
+export function createDeviceServices(): Services {
+  enableForegroundNotifications();
+  return { archiver, billing, exporter, imageCapture, imageStorage, keyValueStorage, notifier, recognizer, system };
+}

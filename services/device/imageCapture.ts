@@ -1,0 +1,91 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import DocumentScanner, { ScanDocumentResponseStatus } from 'react-native-document-scanner-plugin';
+
+import { AppError } from '@/domain/errors';
+import type { CapturedFile, CaptureResult, ImageCapture } from '@/services/imageCapture';
+
+import { deleteIfExists } from './files';
+
+interface Asset {
+  uri: string;
+  fileName?: string | null;
+}
+
+// The caller can report its limit only when the user can exceed it. Every selected image is copied, so a bound remains.
+const SELECTION_LIMIT_FACTOR = 4;
+
+export const imageCapture: ImageCapture = {
+  async captureImages(source, maxImageCount) {
+    const selectionLimit = maxImageCount === 1 ? 1 : maxImageCount * SELECTION_LIMIT_FACTOR;
+    if (source === 'photos') return pickPhotos(selectionLimit);
+    if (source === 'files') return pickFiles(selectionLimit);
+
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) return { status: 'denied' };
+    return source === 'scanner' ? scanPages(selectionLimit) : takePhoto();
+  },
+
+  async getInterruptedCapture() {
+    const result = await ImagePicker.getPendingResultAsync();
+    const assets = result && 'assets' in result ? result.assets : null;
+    return assets?.map(buildCapturedFile) ?? [];
+  },
+
+  async deleteCapturedFile(uri) {
+    deleteIfExists(new File(uri));
+  },
+};
+
+async function pickPhotos(selectionLimit: number): Promise<CaptureResult> {
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: selectionLimit > 1,
+    orderedSelection: selectionLimit > 1,
+    selectionLimit,
+  });
+  return buildCaptureResult(assets);
+}
+
+async function pickFiles(selectionLimit: number): Promise<CaptureResult> {
+  const { assets } = await getDocumentAsync({
+    type: 'image/*',
+    multiple: selectionLimit > 1,
+    copyToCacheDirectory: true,
+  });
+  return buildCaptureResult(assets && assets.map(({ uri, name }) => ({ uri, fileName: name })));
+}
+
+async function scanPages(selectionLimit: number): Promise<CaptureResult> {
+  const response = await DocumentScanner.scanDocument({ maxNumDocuments: selectionLimit }).catch((cause: unknown) => {
+    throw new AppError('scannerUnavailable', 'scanDocument rejected', { cause });
+  });
+  if (response.status === ScanDocumentResponseStatus.Cancel) return { status: 'cancelled' };
+  if (!response.scannedImages?.length) {
+    throw new AppError('scannerUnavailable', 'scanDocument resolved with status=success and no scannedImages');
+  }
+  return buildCaptureResult(response.scannedImages.map((uri) => ({ uri })));
+}
+
+async function takePhoto(): Promise<CaptureResult> {
+  try {
+    const { assets } = await ImagePicker.launchCameraAsync({ mediaTypes: 'images' });
+    return buildCaptureResult(assets);
+  } catch (error) {
+    // On Android 9 and earlier, launchCameraAsync also requests WRITE_EXTERNAL_STORAGE.
+    const isDenied = error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS';
+    if (isDenied) return { status: 'denied' };
+    throw error;
+  }
+}
+
+/** The pickers return `assets: null` when the user cancels. */
+function buildCaptureResult(assets: Asset[] | null): CaptureResult {
+  return assets ? { status: 'captured', files: assets.map(buildCapturedFile) } : { status: 'cancelled' };
+}
+
+function buildCapturedFile({ uri, fileName }: Asset): CapturedFile {
+  const file = new File(uri);
+  return { uri, fileName: fileName ?? file.name, byteCount: file.size };
+}

@@ -1,0 +1,39 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { Paths } from 'expo-file-system';
+import { openSettings } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { getNetworkStateAsync } from 'expo-network';
+
+import type { System } from '@/services/system';
+
+import { deleteTemporaryFiles } from './temporaryFiles';
+
+export const system: System = {
+  generateId: randomUUID,
+
+  getLocales() {
+    return getLocales().map(({ languageCode, regionCode, currencyCode }) => ({
+      languageCode,
+      regionCode,
+      currencyCode,
+    }));
+  },
+
+  getAppVersion() {
+    return Constants.expoConfig?.version ?? '';
+  },
+
+  getFreeByteCount() {
+    return Paths.availableDiskSpace;
+  },
+
+  async isOnline() {
+    // On Android, `isConnected` is also true behind a captive portal.
+    const { isInternetReachable } = await getNetworkStateAsync();
+    return isInternetReachable === true;
+  },
+
+  openSettings,
+  deleteTemporaryFiles,
+};

@@ -1,0 +1,48 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import { createDirectory, deleteIfExists } from './files';
+
+const APP_CACHE_DIRECTORY = 'Hikae';
+const LIBRARY_CACHE_DIRECTORIES = [
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+  'mlkit_docscan_ui_client',
+];
+
+// iOS writes these outside the cache: scanned pages to Documents, and picked files to tmp/<bundle id>-Inbox.
+const SCANNED_PAGE_PATTERN = /^DOCUMENT_SCAN_/;
+const PICKER_INBOX_PATTERN = /-Inbox$/;
+
+export function getTemporaryDirectory(name: 'exports' | 'backup' | 'restore'): Directory {
+  return new Directory(Paths.cache, APP_CACHE_DIRECTORY, name);
+}
+
+/** Creates the exports directory, deletes an earlier export named `fileName`, and returns that file. */
+export function prepareExportFile(fileName: string): File {
+  const directory = getTemporaryDirectory('exports');
+  createDirectory(directory);
+  // `new File(directory, fileName)` leaves "[", "]" and "|" unencoded, and java.net.URI rejects them.
+  const file = new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
+  deleteIfExists(file);
+  return file;
+}
+
+/** Leaves the rest of the cache directory, where expo-asset keeps fonts that may be loading. */
+export async function deleteTemporaryFiles(): Promise<void> {
+  for (const name of [APP_CACHE_DIRECTORY, ...LIBRARY_CACHE_DIRECTORIES]) {
+    deleteIfExists(new Directory(Paths.cache, name));
+  }
+  deleteMatchingEntries(Paths.document, SCANNED_PAGE_PATTERN);
+  deleteMatchingEntries(new Directory(Paths.document.parentDirectory, 'tmp'), PICKER_INBOX_PATTERN);
+  await Image.clearDiskCache();
+}
+
+function deleteMatchingEntries(directory: Directory, namePattern: RegExp): void {
+  if (!directory.exists) return;
+  for (const entry of directory.list()) {
+    if (namePattern.test(entry.name)) entry.delete();
+  }
+}
