@@ -1,12 +1,55 @@
+import { getFractionDigitCount, MAX_TOTAL_MINOR } from '@/domain/money';
+
+import { buildAmountEntries, type AmountEntry } from './amountEntries';
+import { classifyLabel, normalizeLabel } from './amountLabels';
+import { buildField, getMinConfidence } from './field';
 import { buildRows, type Row } from './rows';
-import type { OcrLine } from './types';
+import { rankTotalCandidates, type TotalCandidate } from './totalCandidates';
+import { isTender } from './totalChecks';
+import type { OcrLine, ParsedField } from './types';
 
-const TOTAL_LABEL_PATTERN = /^(?:合\s*[計计]|総\s*計|お買上|TOTAL)[\s:¥￥$£\\]*\d/i;
+const MIN_CONFIDENT_MARGIN = 3;
+const MIN_UNCHECKED_LINE_CONFIDENCE = 0.5;
+const NUMBER_PATTERN = /\d[\d,.]{2,}/;
 
-export function findTotalRow(rows: Row[]): Row | undefined {
-  return rows.findLast(({ text }) => TOTAL_LABEL_PATTERN.test(text));
+function isCrossChecked({ features }: TotalCandidate): boolean {
+  return features.equalsTenderMinusChange || features.equalsSubtotalPlusAdjustments || features.isRepeated;
 }
 
+function isTotalConfident(best: TotalCandidate, runnerUp: TotalCandidate | undefined): boolean {
+  const { entry, features, score, lines } = best;
+  const runnerUpScore = runnerUp?.score ?? 0;
+  if (!entry || entry.isNegative || score - runnerUpScore < MIN_CONFIDENT_MARGIN) return false;
+  if (!features.hasTotalLabel)
+    return features.equalsTenderMinusChange && features.isRepeated && !runnerUp?.features.hasTotalLabel;
+  if (runnerUp?.features.equalsTenderMinusChange && !features.equalsTenderMinusChange) return false;
+  if (isCrossChecked(best)) return true;
+  // A label alone is enough when it is read cleanly and no other amount has any evidence.
+  const isReadCleanly =
+    entry.isMoneyFormat && !entry.hasDetachedLabel && getMinConfidence(lines) >= MIN_UNCHECKED_LINE_CONFIDENCE;
+  return isReadCleanly && runnerUpScore < 1;
+}
+
+/** Returns the total row of a free purchase. On a paid receipt, a zero total is the balance that remains. */
+function findZeroTotal(entries: AmountEntry[]): AmountEntry | undefined {
+  const isPaid = entries.some((entry) => entry.valueMinor > 0 && (entry.role === 'total' || isTender(entry)));
+  return isPaid ? undefined : entries.findLast(({ role }) => role === 'total');
+}
+
+export function parseTotal(rows: Row[], currency: string): ParsedField<number> | null {
+  const entries = buildAmountEntries(rows, getFractionDigitCount(currency));
+  const candidates = rankTotalCandidates(entries).filter(({ value }) => value <= MAX_TOTAL_MINOR);
+  const values = candidates.map(({ value }) => value);
+  const zeroTotal = findZeroTotal(entries);
+  if (zeroTotal) return buildField({ value: 0, score: 0, lines: zeroTotal.lines }, false, values);
+
+  const [best, runnerUp] = candidates;
+  return best ? buildField(best, isTotalConfident(best, runnerUp), values) : null;
+}
+
+/** Returns whether a row has a total label, with or without a readable amount. */
 export function hasTotalLine(lines: OcrLine[]): boolean {
-  return findTotalRow(buildRows(lines)) !== undefined;
+  return buildRows(lines)
+    .flatMap(({ text }) => text.split(NUMBER_PATTERN))
+    .some((labelText) => classifyLabel(normalizeLabel(labelText)) === 'total');
 }

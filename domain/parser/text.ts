@@ -1,0 +1,85 @@
+// No printed line is longer, and the limit bounds the cost of every pattern in the parser.
+const MAX_LINE_LENGTH = 200;
+
+// OCR mixes the Japanese, simplified and traditional forms of a character. Each group folds to its first member.
+const CHARACTER_VARIANT_GROUPS = [
+  ...['計计', '額额', '総总總', '税稅', '収收', '領领嶺', '証證证', '書书', '現现', '費费', '預预', '釣钓', '銭钱錢'],
+  ...[
+    '買买',
+    '対对對',
+    '抜拔',
+    '様樣样',
+    '内內',
+    '号號',
+    '録錄录',
+    '電电',
+    '話话',
+    '区區',
+    '応应應',
+    '実实實',
+    '発发發',
+  ],
+  ...['員员', '時时', '価价價', '数數', '点點', '値值', '済濟', '決决', 'カ力', 'ト卜', 'タ夕', 'ロ口', 'ー一'],
+];
+const foldedCharacters = new Map(
+  CHARACTER_VARIANT_GROUPS.flatMap((group) => [...group].map((variant) => [variant, group.charAt(0)] as const)),
+);
+const VARIANT_PATTERN = new RegExp(`[${CHARACTER_VARIANT_GROUPS.join('')}]`, 'g');
+const NON_ALPHANUMERIC_PATTERN = /[^\p{L}\p{N}]/gu;
+
+/** Converts full-width characters, dashes and runs of white space to their plain forms. */
+export function normalizeText(text: string): string {
+  return text
+    .replace(/\s+/g, ' ')
+    .normalize('NFKC')
+    .slice(0, MAX_LINE_LENGTH)
+    .replace(/[‐-―−]/g, '-')
+    .trim();
+}
+
+/**
+ * Reduces `text` to the form in which keywords are compared: upper-case letters and digits, without the spaces,
+ * accents, voicing marks (ポ, ボ, ホ) and character variants that OCR does not read reliably.
+ */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toUpperCase()
+    .replace(NON_ALPHANUMERIC_PATTERN, '')
+    .replace(VARIANT_PATTERN, (variant) => foldedCharacters.get(variant) ?? variant);
+}
+
+/** Comma-separated keywords, by the position at which they must occur in a text. */
+interface KeywordTable {
+  anywhere?: string;
+  prefix?: string;
+  suffix?: string;
+  whole?: string;
+}
+
+function buildAlternation(keywords: string): string {
+  return keywords
+    .split(',')
+    .map(foldText)
+    .sort((first, second) => second.length - first.length)
+    .join('|');
+}
+
+/** Returns a pattern that finds the table's keywords in the result of `foldText`. */
+export function compileKeywords({ anywhere, prefix, suffix, whole }: KeywordTable, flags = ''): RegExp {
+  const branches = [
+    whole && `^(?:${buildAlternation(whole)})$`,
+    prefix && `^(?:${buildAlternation(prefix)})`,
+    suffix && `(?:${buildAlternation(suffix)})$`,
+    anywhere && buildAlternation(anywhere),
+  ];
+  return new RegExp(branches.filter(Boolean).join('|'), flags);
+}
+
+export function matchesAny(text: string, patterns: RegExp[]): boolean {
+  return patterns.some((pattern) => pattern.test(text));
+}
+
+export function removeMatches(text: string, patterns: RegExp[]): string {
+  return patterns.reduce((remainder, pattern) => remainder.replace(pattern, ''), text);
+}

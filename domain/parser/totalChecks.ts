@@ -1,0 +1,77 @@
+import type { AmountEntry } from './amountEntries';
+import type { AmountRole } from './amountLabels';
+import type { OcrLine } from './types';
+
+/** A total that follows from other amounts on the receipt. */
+export interface ComputedTotal {
+  valueMinor: number;
+  lines: OcrLine[];
+}
+
+// Tax may already be included and a discount already deducted, so each term is optional: n terms give up to 3^n sums.
+const MAX_TERM_COUNT = 5;
+// Limits the sums on a receipt with a subtotal for each department.
+const MAX_BASE_COUNT = 8;
+
+const ADJUSTMENT_SIGNS: Partial<Record<AmountRole, number[]>> = {
+  tax: [1],
+  surcharge: [1],
+  item: [1],
+  discount: [-1],
+  redemption: [-1],
+  rounding: [1, -1],
+};
+
+export function isTender({ role }: AmountEntry): boolean {
+  return role === 'cash' || role === 'payment' || role === 'redemption';
+}
+
+function addTerm(sum: ComputedTotal, term: AmountEntry, sign: number): ComputedTotal {
+  return { valueMinor: sum.valueMinor + sign * term.valueMinor, lines: [...sum.lines, ...term.lines] };
+}
+
+/** Returns `base` plus each non-empty subset of `terms`, with the sum of all terms last. */
+function sumSubsets(
+  base: ComputedTotal,
+  terms: AmountEntry[],
+  getSigns: (term: AmountEntry) => number[],
+): ComputedTotal[] {
+  let sums = [base];
+  for (const term of terms.filter(({ valueMinor }) => valueMinor > 0).slice(0, MAX_TERM_COUNT)) {
+    sums = [...sums, ...sums.flatMap((sum) => getSigns(term).map((sign) => addTerm(sum, term, sign)))];
+  }
+  return sums.slice(1);
+}
+
+/** Returns the tendered amounts minus the change; without a change row, the sums of a split payment. */
+export function computeTenderTotals(entries: AmountEntry[]): ComputedTotal[] {
+  const change = entries.find(({ role }) => role === 'change');
+  const tenders = entries.filter((entry) => isTender(entry) && (!change || entry.rowIndex <= change.rowIndex));
+  const base = { valueMinor: -(change?.valueMinor ?? 0), lines: change?.lines ?? [] };
+  const sums = sumSubsets(base, tenders.slice(-MAX_TERM_COUNT), () => [1]);
+  return change ? sums : sums.filter((sum) => tenders.every(({ valueMinor }) => valueMinor !== sum.valueMinor));
+}
+
+function getAdjustmentSigns({ role, isNegative }: AmountEntry): number[] {
+  return isNegative ? [-1] : (ADJUSTMENT_SIGNS[role] ?? []);
+}
+
+/** Returns each subtotal or total plus the tax, charges, discounts and rounding that directly follow it. */
+export function computeAdjustedTotals(entries: AmountEntry[]): ComputedTotal[] {
+  const bases = entries.filter(({ role }) => role === 'subtotal' || role === 'total' || role === 'genericAmount');
+  return bases.slice(-MAX_BASE_COUNT).flatMap((base) => {
+    const laterEntries = entries.slice(entries.indexOf(base) + 1);
+    const endIndex = laterEntries.findIndex(({ role }) => !ADJUSTMENT_SIGNS[role]);
+    return sumSubsets(base, endIndex < 0 ? laterEntries : laterEntries.slice(0, endIndex), getAdjustmentSigns);
+  });
+}
+
+/** Returns cash minus change and subtotal plus tax, which stand in for a total that OCR lost. */
+export function computeMissingTotals(entries: AmountEntry[]): ComputedTotal[] {
+  return entries.flatMap((entry, index) => {
+    const nextEntry = entries[index + 1];
+    if (entry.role === 'cash' && nextEntry?.role === 'change') return [addTerm(entry, nextEntry, -1)];
+    const isAddedTax = nextEntry?.role === 'tax' && !/内|INC/.test(nextEntry.label);
+    return entry.role === 'subtotal' && isAddedTax ? [addTerm(entry, nextEntry, 1)] : [];
+  });
+}
