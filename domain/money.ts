@@ -9,11 +9,15 @@ export interface Money {
   currency: string;
 }
 
+export type AmountError =
+  'amountInvalid' | 'amountNegative' | 'amountHasDecimals' | 'amountTooManyDecimals' | 'amountTooLarge';
+
 const DEFAULT_FRACTION_DIGIT_COUNT = 2;
 const fractionDigitCounts = new Map(currencyRecords.map(({ code, digits }) => [code, digits]));
 
-const CURRENCY_PREFIX_PATTERN = /^(?:[A-Z]{0,2}\p{Sc}|\\|RMB?)\s*/u;
-const CURRENCY_SUFFIX_PATTERN = /\s*(?:\p{Sc}|円|元|\.?-)$/u;
+const CURRENCY_PREFIX_PATTERN = /^(?:[A-Z]{0,2}\p{Sc}|\\|RMB?)/u;
+const CURRENCY_SUFFIX_PATTERN = /(?:\p{Sc}|円|元|\.?-)$/u;
+const MINUS_SIGN_PATTERN = /^\D*[-−－]\s*\p{Sc}?[\d０-９]/u;
 // Digit groups are separated by one repeated character, and the decimal mark is a different one.
 const GROUPED_NUMBER_PATTERN = /^(?<whole>[1-9]\d{0,2}([, '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](?<fraction>\d*))?$/;
 // A single point before three digits is a decimal mark, so points group only when repeated or before a comma.
@@ -30,33 +34,51 @@ export function getFractionDigitCount(currency: string): number {
   return fractionDigitCounts.get(currency) ?? DEFAULT_FRACTION_DIGIT_COUNT;
 }
 
-function extractNumberText(text: string, currency: string): string {
-  return text
+/** Returns the digits before and after the decimal mark, or null when `text` is not a number. */
+function splitNumber(text: string): { whole: string; fraction: string } | null {
+  const numberText = text
     .normalize('NFKC')
     .toUpperCase()
+    // A Japanese keyboard types these two characters on the comma and point keys.
     .replaceAll('、', ',')
     .replaceAll('。', '.')
-    .replace(new RegExp(`^\\s*${currency}|${currency}\\s*$`), '')
+    .replace(/[A-Z]{3}/, (letters) => (isCurrencyCode(letters) ? '¤' : letters))
     .trim()
     .replace(CURRENCY_PREFIX_PATTERN, '')
-    .replace(CURRENCY_SUFFIX_PATTERN, '');
+    .replace(CURRENCY_SUFFIX_PATTERN, '')
+    .trim();
+  const groups = NUMBER_PATTERNS.map((pattern) => pattern.exec(numberText)?.groups).find(Boolean);
+  if (!groups) return null;
+
+  const { whole = '', fraction = '' } = groups;
+  return { whole: whole.replace(/\D/g, ''), fraction };
+}
+
+export function isNumericText(text: string): boolean {
+  return splitNumber(text) !== null;
+}
+
+/** Converts typed major units to minor units, or names the rule that `text` breaks. */
+export function validateAmount(text: string, currency: string): { totalMinor: number } | { error: AmountError } {
+  const number = splitNumber(text);
+  if (!number) return { error: MINUS_SIGN_PATTERN.test(text) ? 'amountNegative' : 'amountInvalid' };
+
+  const fractionDigitCount = getFractionDigitCount(currency);
+  const { whole, fraction } = number;
+  // "1280.00" is 1,280 yen, but "1.000" may mean 1 or 1,000.
+  const hasOnlyPaddingZeros = fraction.length <= DEFAULT_FRACTION_DIGIT_COUNT && Number(fraction) === 0;
+  if (fraction.length > fractionDigitCount && !hasOnlyPaddingZeros) {
+    return { error: fractionDigitCount === 0 ? 'amountHasDecimals' : 'amountTooManyDecimals' };
+  }
+
+  const totalMinor = Number(whole + fraction.slice(0, fractionDigitCount).padEnd(fractionDigitCount, '0'));
+  return totalMinor <= MAX_TOTAL_MINOR ? { totalMinor } : { error: 'amountTooLarge' };
 }
 
 /** Converts typed major units to minor units. Returns null when `text` is not a valid amount in `currency`. */
 export function parseAmount(text: string, currency: string): number | null {
-  const numberText = extractNumberText(text, currency);
-  const groups = NUMBER_PATTERNS.map((pattern) => pattern.exec(numberText)?.groups).find(Boolean);
-  if (!groups) return null;
-
-  const fractionDigitCount = getFractionDigitCount(currency);
-  const { whole = '', fraction = '' } = groups;
-  // "1280.00" is 1,280 yen, but "1.000" may mean 1 or 1,000.
-  const hasOnlyPaddingZeros = fraction.length <= DEFAULT_FRACTION_DIGIT_COUNT && Number(fraction) === 0;
-  if (fraction.length > fractionDigitCount && !hasOnlyPaddingZeros) return null;
-
-  const minorDigits = fraction.slice(0, fractionDigitCount).padEnd(fractionDigitCount, '0');
-  const totalMinor = Number(whole.replace(/\D/g, '') + minorDigits);
-  return totalMinor <= MAX_TOTAL_MINOR ? totalMinor : null;
+  const result = validateAmount(text, currency);
+  return 'totalMinor' in result ? result.totalMinor : null;
 }
 
 export function convertToMajorUnits({ totalMinor, currency }: Money): number {

@@ -1,0 +1,30 @@
+import { getListDate } from '@/domain/dates';
+import { formatPlainAmount } from '@/domain/money';
+import type { Receipt } from '@/domain/types';
+
+// 40 characters of up to 4 bytes keep the whole name under the 255-byte limit of phone file systems.
+const MAX_STORE_NAME_CHARACTER_COUNT = 40;
+const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
+
+/** Keeps only letters and digits, which are safe in every file system and in a file URI. */
+function sanitizeStoreName(storeName: string): string {
+  const words = storeName.normalize('NFKC').replace(/['’]/g, '').match(WORD_PATTERN) ?? [];
+  return [...words.join('-')].slice(0, MAX_STORE_NAME_CHARACTER_COUNT).join('');
+}
+
+function describeReceipt(receipt: Receipt): string[] {
+  const { storeName, totalMinor, currency } = receipt;
+  const amount = totalMinor === null ? '' : formatPlainAmount({ totalMinor, currency }) + currency;
+  return [getListDate(receipt), sanitizeStoreName(storeName), amount];
+}
+
+function describeDateSpan(receipts: Receipt[]): (string | undefined)[] {
+  const dates = receipts.map(getListDate).sort();
+  return ['Hikae', ...new Set([dates[0], dates.at(-1)])];
+}
+
+/** Names one receipt by its date, store and total, and several receipts by their first and last dates. */
+export function buildExportFileName(receipts: Receipt[], extension: 'csv' | 'pdf'): string {
+  const parts = receipts.length === 1 ? receipts.flatMap(describeReceipt) : describeDateSpan(receipts);
+  return `${parts.filter(Boolean).join('_')}.${extension}`;
+}

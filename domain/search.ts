@@ -1,0 +1,108 @@
+import { isNumericText, parseAmount } from './money';
+import { filterSections, type MonthSection } from './sections';
+import { normalizeSearchText } from './text';
+import type { Receipt, Tag } from './types';
+
+interface SearchText {
+  fields: string;
+  printed: string;
+}
+
+export interface SearchResult {
+  /** Receipts that match in their store name, memo, tags or total. */
+  sections: MonthSection[];
+  /** Receipts that match only with the help of `ocrRaw`. */
+  printedMatches: Receipt[];
+}
+
+export interface MatchedLine {
+  prefix: string;
+  match: string;
+  suffix: string;
+}
+
+type ReceiptPredicate = (receipt: Receipt) => boolean;
+
+// Receipts are immutable, so an entry stays valid until its receipt is replaced.
+const searchTextCache = new WeakMap<Receipt, SearchText>();
+
+/** Normalizes the text of `receipt` on the first call, and returns the cached result afterwards. */
+export function getSearchText(receipt: Receipt): SearchText {
+  let searchText = searchTextCache.get(receipt);
+  if (!searchText) {
+    searchText = {
+      fields: normalizeSearchText(`${receipt.storeName}\n${receipt.memo}`),
+      printed: normalizeSearchText(receipt.ocrRaw),
+    };
+    searchTextCache.set(receipt, searchText);
+  }
+  return searchText;
+}
+
+function splitQuery(query: string): string[] {
+  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+}
+
+function createTotalMatcher(text: string): ReceiptPredicate {
+  if (!isNumericText(text)) return () => false;
+
+  const totalsByCurrency = new Map<string, number | null>();
+  return ({ totalMinor, currency }) => {
+    if (!totalsByCurrency.has(currency)) totalsByCurrency.set(currency, parseAmount(text, currency));
+    return totalMinor !== null && totalMinor === totalsByCurrency.get(currency);
+  };
+}
+
+function createFieldMatcher(word: string, tags: Tag[]): ReceiptPredicate {
+  const matchesTotal = createTotalMatcher(word);
+  const tagIds = tags.filter((tag) => normalizeSearchText(tag.name).includes(word)).map((tag) => tag.id);
+  return (receipt) =>
+    getSearchText(receipt).fields.includes(word) ||
+    tagIds.some((tagId) => receipt.tagIds.includes(tagId)) ||
+    matchesTotal(receipt);
+}
+
+/** Every word of `query` must match. A numeric query skips `ocrRaw`, where most numbers occur by chance. */
+export function searchSections(sections: MonthSection[], tags: Tag[], query: string): SearchResult {
+  const terms = splitQuery(query).map((word) => ({ word, matchesField: createFieldMatcher(word, tags) }));
+  if (terms.length === 0) return { sections, printedMatches: [] };
+
+  // "¥ 1 280" is three words and one amount.
+  const matchesWholeTotal = createTotalMatcher(query);
+  const shouldSearchPrintedText = !isNumericText(query);
+  const printedMatches: Receipt[] = [];
+
+  const matchingSections = filterSections(sections, (receipt) => {
+    const unmatchedTerms = terms.filter(({ matchesField }) => !matchesField(receipt));
+    if (unmatchedTerms.length === 0 || matchesWholeTotal(receipt)) return true;
+
+    const { printed } = getSearchText(receipt);
+    if (shouldSearchPrintedText && unmatchedTerms.every(({ word }) => printed.includes(word))) {
+      printedMatches.push(receipt);
+    }
+    return false;
+  });
+  return { sections: matchingSections, printedMatches };
+}
+
+/** Returns the line of `ocrRaw` with the most words of `query`, split around them. */
+export function findMatchedLine(ocrRaw: string, query: string): MatchedLine | null {
+  const words = splitQuery(query);
+  const candidates = ocrRaw
+    .normalize('NFKC')
+    .split('\n')
+    .map((line) => {
+      const searchLine = normalizeSearchText(line);
+      const spans = words
+        .filter((word) => searchLine.includes(word))
+        .map((word) => ({ start: searchLine.indexOf(word), end: searchLine.indexOf(word) + word.length }));
+      return { line, spans };
+    })
+    .filter(({ spans }) => spans.length > 0);
+  const [best] = candidates.sort((first, second) => second.spans.length - first.spans.length);
+  if (!best) return null;
+
+  const start = Math.min(...best.spans.map((span) => span.start));
+  const end = Math.max(...best.spans.map((span) => span.end));
+  return { prefix: best.line.slice(0, start), match: best.line.slice(start, end), suffix: best.line.slice(end) };
+}

@@ -1,0 +1,22 @@
+const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
+const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
+
+function convertToKatakana(hiragana: string): string {
+  return String.fromCharCode(hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET);
+}
+
+/** Removes the differences that search ignores: case, character width, kana type and the iOS smart apostrophe. */
+export function normalizeSearchText(text: string): string {
+  return text.normalize('NFKC').toLowerCase().replaceAll('’', "'").replace(HIRAGANA_PATTERN, convertToKatakana);
+}
+
+/** Counts code points, so that a character such as 𠮷 counts once. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+/** Orders by UTF-16 code units, which is chronological for calendar dates and timestamps. */
+export function compareStrings(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
