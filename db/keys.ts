@@ -1,0 +1,12 @@
+export const CURRENT_SCHEMA_VERSION = 1;
+
+export const SETTINGS_KEY = 'settings';
+export const ENTITLEMENT_KEY = 'entitlement';
+export const TAGS_KEY = 'tags';
+
+/** Returns the key of the shard that holds `receiptId`, chosen by its first two hex digits. */
+export function getShardKey(receiptId: string): string {
+  return `receipts.${receiptId.slice(0, 2)}`;
+}
+
+export const SHARD_KEYS = Array.from({ length: 256 }, (_, index) => getShardKey(index.toString(16).padStart(2, '0')));

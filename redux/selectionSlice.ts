@@ -1,0 +1,18 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { RootState } from './types';
+
+const initialState: RootState['selection'] = [];
+
+export const selectionSlice = createSlice({
+  name: 'selection',
+  initialState,
+  reducers: {
+    setSelection: (_state, { payload: receiptIds }: PayloadAction<string[]>) => receiptIds,
+    clearSelection: () => initialState,
+    toggleSelection: (state, { payload: receiptId }: PayloadAction<string>) =>
+      state.includes(receiptId) ? state.filter((id) => id !== receiptId) : [...state, receiptId],
+  },
+});
+
+export const { setSelection, clearSelection, toggleSelection } = selectionSlice.actions;

@@ -1,0 +1,35 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
+
+import type { Services } from '@/services';
+
+import { draftsSlice } from './draftsSlice';
+import { entitlementSlice } from './entitlementSlice';
+import { launchSlice } from './launchSlice';
+import { receiptsSlice } from './receiptsSlice';
+import { selectionSlice } from './selectionSlice';
+import { settingsSlice } from './settingsSlice';
+import { systemSlice } from './systemSlice';
+import { tagsSlice } from './tagsSlice';
+import type { AppDispatch, RootState, ThunkExtra } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createStore(services: Services): AppStore {
+  const extraArgument: ThunkExtra = { ...services, writeLock: new Mutex() };
+  return configureStore({
+    reducer: {
+      launch: launchSlice.reducer,
+      system: systemSlice.reducer,
+      receipts: receiptsSlice.reducer,
+      tags: tagsSlice.reducer,
+      drafts: draftsSlice.reducer,
+      settings: settingsSlice.reducer,
+      entitlement: entitlementSlice.reducer,
+      selection: selectionSlice.reducer,
+    },
+    // Both development checks traverse every receipt on every action.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),
+  });
+}

@@ -1,0 +1,32 @@
+import { createAppThunk } from '@/redux/createAppThunk';
+import { setSystemLocales } from '@/redux/systemSlice';
+
+import { importInterruptedCapture } from './capture';
+import { refreshDrafts } from './drafts';
+import { loadArchive } from './loadArchive';
+import { refreshEntitlement } from './purchase';
+import { syncReminders } from './syncReminders';
+
+/** Loads what the first screen needs. */
+export const launchApp = createAppThunk('launch/launchApp', async (_: void, { dispatch, extra }) => {
+  dispatch(setSystemLocales(extra.system.getLocales()));
+  await dispatch(loadArchive()).unwrap();
+});
+
+/** Runs the launch work that can wait for the first screen. A failed step does not stop the others. */
+export const finishLaunch = createAppThunk('launch/finishLaunch', async (_: void, { dispatch, extra }) => {
+  await dispatch(refreshDrafts());
+  // The files of an interrupted capture are temporary, so they are imported before the cleanup.
+  await dispatch(importInterruptedCapture());
+  await Promise.allSettled([
+    extra.system.deleteTemporaryFiles(),
+    dispatch(syncReminders({ shouldRescheduleAll: true })),
+    dispatch(refreshEntitlement()),
+  ]);
+});
+
+/** Picks up what may have changed while the app was in the background. */
+export const resumeApp = createAppThunk('launch/resumeApp', async (_: void, { dispatch, extra }) => {
+  dispatch(setSystemLocales(extra.system.getLocales()));
+  await Promise.all([dispatch(syncReminders()), dispatch(refreshEntitlement())]);
+});

@@ -1,0 +1,71 @@
+import { getCalendarDate } from '@/domain/dates';
+import { getImagePath } from '@/domain/images';
+import { parseReceipt } from '@/domain/parser/parseReceipt';
+import { buildReceiptText } from '@/domain/parser/rows';
+import { hasTotalLine } from '@/domain/parser/total';
+import type { OcrLine, ParsedReceipt } from '@/domain/parser/types';
+import { findSameShopReceipt } from '@/domain/suggestions';
+import { getTagNames } from '@/domain/tags';
+import type { ImageSize } from '@/domain/types';
+import { createAppThunk } from '@/redux/createAppThunk';
+import { selectRecentlyEditedReceipts } from '@/redux/selectors/receipts';
+import { selectLanguage } from '@/redux/selectors/settings';
+import type { RecognizedText, Recognizer, Script } from '@/services/recognizer';
+
+export interface Recognition {
+  imageSize: ImageSize;
+  parsed: ParsedReceipt;
+  ocrRaw: string;
+  ocrConfidence: number;
+  /** From the most recently edited receipt with the same shop phone number. */
+  knownShop: { storeName: string; tagNames: string[] } | null;
+}
+
+/** Returns the first result that has a total line, otherwise the first that has any text, otherwise null. */
+async function recognizeWithScripts(
+  recognizer: Recognizer,
+  imageUri: string,
+  scripts: Script[],
+): Promise<RecognizedText | null> {
+  let fallbackResult: RecognizedText | null = null;
+  for (const script of scripts) {
+    const result = await recognizer.recognizeText(imageUri, script).catch(() => null);
+    if (!result || result.lines.length === 0) continue;
+    if (hasTotalLine(result.lines)) return result;
+    fallbackResult ??= result;
+  }
+  return fallbackResult;
+}
+
+function getMeanConfidence(lines: OcrLine[]): number {
+  return lines.reduce((sum, line) => sum + line.confidence, 0) / lines.length;
+}
+
+/** Reads the image of a draft. Resolves to null when recognition fails or finds no text. */
+export const recognizeDraft = createAppThunk(
+  'drafts/recognize',
+  async (draftId: string, { getState, extra }): Promise<Recognition | null> => {
+    const scripts: Script[] =
+      selectLanguage(getState()) === 'zh-Hans' ? ['chinese', 'japanese'] : ['japanese', 'chinese'];
+    const imageUri = extra.imageStorage.resolveUri(getImagePath(draftId));
+    const result = await recognizeWithScripts(extra.recognizer, imageUri, scripts);
+    if (!result) return null;
+
+    const state = getState();
+    const ocrRaw = buildReceiptText(result.lines);
+    const shopReceipt = findSameShopReceipt(selectRecentlyEditedReceipts(state), ocrRaw);
+    return {
+      imageSize: { width: result.imageWidth, height: result.imageHeight },
+      parsed: parseReceipt(result.lines, {
+        today: getCalendarDate(new Date()),
+        defaultCurrency: state.settings.defaultCurrency,
+        regionCode: state.system.regionCode,
+      }),
+      ocrRaw,
+      ocrConfidence: getMeanConfidence(result.lines),
+      knownShop: shopReceipt
+        ? { storeName: shopReceipt.storeName, tagNames: getTagNames(shopReceipt.tagIds, state.tags) }
+        : null,
+    };
+  },
+);
