@@ -1,0 +1,35 @@
+// Import this module before any module that imports services/device. Tests control the mocks through `deviceState`.
+import { Image } from 'expo-image';
+import { randomUUID } from 'node:crypto';
+
+import { asyncStorageMock } from './asyncStorage';
+import { documentPickerMock, documentScannerMock, imagePickerMock } from './capture';
+import { deviceState, resetDeviceState } from './deviceState';
+import { printMock, sharingMock } from './export';
+import { resetFileSystem } from './fileSystem';
+import { imageManipulatorMock } from './imageManipulator';
+import { inAppPurchaseMock, textRecognizerMock } from './localModules';
+import { notificationsMock } from './notifications';
+import { zipArchiveMock } from './zipArchive';
+
+jest.doMock('@/modules/in-app-purchase', () => ({ InAppPurchase: inAppPurchaseMock }));
+jest.doMock('@/modules/text-recognizer', () => ({ TextRecognizer: textRecognizerMock }));
+jest.doMock('@react-native-async-storage/async-storage', () => asyncStorageMock);
+jest.doMock('expo-crypto', () => ({ randomUUID }));
+jest.doMock('expo-document-picker', () => documentPickerMock);
+jest.doMock('expo-image-manipulator', () => imageManipulatorMock);
+jest.doMock('expo-image-picker', () => imagePickerMock);
+jest.doMock('expo-localization', () => ({ getLocales: () => deviceState.locales }));
+jest.doMock('expo-network', () => ({ getNetworkStateAsync: async () => deviceState.networkState }));
+jest.doMock('expo-notifications', () => notificationsMock);
+jest.doMock('expo-print', () => printMock);
+jest.doMock('expo-sharing', () => sharingMock);
+jest.doMock('react-native-document-scanner-plugin', () => documentScannerMock);
+jest.doMock('react-native-zip-archive', () => zipArchiveMock);
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  resetDeviceState();
+  resetFileSystem();
+});

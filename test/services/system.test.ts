@@ -1,0 +1,54 @@
+import './mocks/mockDeviceLibraries';
+
+import { Linking } from 'react-native';
+
+import { system } from '@/services/device/system';
+
+import { deviceState } from './mocks/deviceState';
+
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
+
+test('generateId returns a lower-case version 4 UUID', () => {
+  expect(system.generateId()).toMatch(/^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[0-9a-f]{4}-[0-9a-f]{12}$/);
+});
+
+test("getLocales keeps the user's order", () => {
+  deviceState.locales = [
+    { languageTag: 'zh-CN', languageCode: 'zh', regionCode: 'CN', currencyCode: 'CNY' },
+    { languageTag: 'en-001', languageCode: 'en', regionCode: '001', currencyCode: null },
+  ];
+
+  expect(system.getLocales()).toEqual([
+    { languageCode: 'zh', regionCode: 'CN', currencyCode: 'CNY' },
+    { languageCode: 'en', regionCode: '001', currencyCode: null },
+  ]);
+});
+
+test('getAppVersion returns the version in the app config', () => {
+  expect(system.getAppVersion()).toBe('1.2.3');
+});
+
+test.each([
+  [false, 8_000_000_000],
+  [true, 0],
+])('getFreeByteCount with isDiskFull=%s returns %i', (isDiskFull, expected) => {
+  deviceState.isDiskFull = isDiskFull;
+
+  expect(system.getFreeByteCount()).toBe(expected);
+});
+
+test.each([
+  [{ isConnected: true, isInternetReachable: true }, true],
+  [{ isConnected: true, isInternetReachable: false }, false],
+  [{ isConnected: false, isInternetReachable: false }, false],
+])('isOnline maps %j to %s', async (networkState, expected) => {
+  deviceState.networkState = networkState;
+
+  expect(await system.isOnline()).toBe(expected);
+});
+
+test('openSettings opens the system settings', async () => {
+  await system.openSettings();
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
