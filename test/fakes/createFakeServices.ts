@@ -1,0 +1,40 @@
+import { createFakeBilling, type FakeBilling } from '@/dev/fakeBilling';
+import type { Services } from '@/services';
+
+import { createFakeArchiver, type FakeArchiver } from './fakeArchiver';
+import { createFakeExporter, type FakeExporter } from './fakeExporter';
+import { createFakeImageCapture, type FakeImageCapture } from './fakeImageCapture';
+import { createFakeImageStorage, type FakeImageStorage } from './fakeImageStorage';
+import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './fakeKeyValueStorage';
+import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
+import { createFakeRecognizer, type FakeRecognizer } from './fakeRecognizer';
+import { createFakeSystem, type FakeSystem } from './fakeSystem';
+
+export interface FakeServices extends Services {
+  archiver: FakeArchiver;
+  billing: FakeBilling;
+  exporter: FakeExporter;
+  imageCapture: FakeImageCapture;
+  imageStorage: FakeImageStorage;
+  keyValueStorage: FakeKeyValueStorage;
+  notifier: FakeNotifier;
+  recognizer: FakeRecognizer;
+  system: FakeSystem;
+}
+
+/** Returns the services of a fresh install. */
+export function createFakeServices(): FakeServices {
+  const exporter = createFakeExporter();
+  const imageStorage = createFakeImageStorage();
+  return {
+    archiver: createFakeArchiver(imageStorage, exporter),
+    billing: createFakeBilling(),
+    exporter,
+    imageCapture: createFakeImageCapture(),
+    imageStorage,
+    keyValueStorage: createFakeKeyValueStorage(),
+    notifier: createFakeNotifier(),
+    recognizer: createFakeRecognizer(),
+    system: createFakeSystem(),
+  };
+}

@@ -1,0 +1,37 @@
+import type { System, SystemLocale } from '@/services/system';
+
+import { generateSequentialId } from './builders';
+
+export interface FakeSystem extends System {
+  locales: SystemLocale[];
+  freeByteCount: number;
+  /** The result of `isOnline`. */
+  hasConnection: boolean;
+  openSettingsCount: number;
+  deleteTemporaryFilesCount: number;
+}
+
+export function createFakeSystem(): FakeSystem {
+  const system: FakeSystem = {
+    locales: [{ languageCode: 'en', regionCode: 'JP', currencyCode: 'JPY' }],
+    freeByteCount: 32 * 1024 ** 3,
+    hasConnection: true,
+    openSettingsCount: 0,
+    deleteTemporaryFilesCount: 0,
+
+    generateId: generateSequentialId,
+    getLocales: () => system.locales,
+    getAppVersion: () => '1.0.0',
+    getFreeByteCount: () => system.freeByteCount,
+    isOnline: async () => system.hasConnection,
+
+    async openSettings() {
+      system.openSettingsCount += 1;
+    },
+
+    async deleteTemporaryFiles() {
+      system.deleteTemporaryFilesCount += 1;
+    },
+  };
+  return system;
+}
