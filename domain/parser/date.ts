@@ -3,10 +3,10 @@ import { differenceInCalendarDays, formatISO, getDay, getYear, isExists, parseIS
 import type { CalendarDate } from '@/domain/types';
 
 import type { DetectedCurrency } from './currency';
-import type { DateOrder, DateParts } from './dateFormats';
-import { detectDateOrder } from './dateOrder';
+import type { DateOrder, DateParts } from './date/formats';
+import { detectDateOrder } from './date/order';
 import { buildField, rankCandidates, sumWeights, type Candidate } from './field';
-import { findPrintedDates, type PrintedDate } from './printedDates';
+import { findPrintedDates, type PrintedDate } from './date/printedDates';
 import type { Row } from './rows';
 import type { ParseContext, ParsedField } from './types';
 

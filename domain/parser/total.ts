@@ -1,11 +1,11 @@
 import { getFractionDigitCount, MAX_TOTAL_MINOR } from '@/domain/money';
 
-import { buildAmountEntries, type AmountEntry } from './amountEntries';
-import { classifyLabel, normalizeLabel } from './amountLabels';
+import { buildAmountEntries, type AmountEntry } from './total/entries';
+import { classifyLabel, normalizeLabel } from './total/labels';
 import { buildField, getMinConfidence } from './field';
 import { buildRows, type Row } from './rows';
-import { rankTotalCandidates, type TotalCandidate } from './totalCandidates';
-import { isTender } from './totalChecks';
+import { rankTotalCandidates, type TotalCandidate } from './total/candidates';
+import { isTender } from './total/crossChecks';
 import type { OcrLine, ParsedField } from './types';
 
 const MIN_CONFIDENT_MARGIN = 3;

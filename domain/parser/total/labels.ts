@@ -1,5 +1,5 @@
-import * as keywords from './amountKeywords';
-import { foldText, removeMatches } from './text';
+import * as keywords from './keywords';
+import { foldText, removeMatches } from '../text';
 
 export type AmountRole =
   | 'total'

@@ -1,4 +1,4 @@
-import { compileKeywords } from './text';
+import { compileKeywords } from '../text';
 
 export const TOTAL_KEYWORDS = compileKeywords({
   anywhere: `合計, 総計, 総額, お買上, 買上, お買い上げ, 領収額, 領収金額, 請求額, 請求金額, お会計, 御会計,
@@ -12,7 +12,7 @@ export const TOTAL_QUALIFIER_KEYWORDS = compileKeywords(
   {
     anywhere: `金額, 額, 計, 総, お, ご, 御, げ, 支払, 取引, 今回, 利用, 売上, 料金, 円, 元, 小写, 人民币,
       grand, final, net, nett, gross, order, receipt, invoice, bill, check, ticket, transaction, sale, sales,
-      purchase, amount, amt, due, your, the, is, now, for, please, owing, charges, fare, take out, takeout,
+      purchase, amount, amt, due, your, the, is, now, for, please, owing, charges, fare, cost, price, of, take out, takeout,
       take away, eat in, dine in, to go, drive thru, RM, MYR, USD, CAD, AUD, GBP, EUR, RMB`,
   },
   'g',
@@ -65,7 +65,8 @@ export const DISCOUNT_KEYWORDS = compileKeywords({
 
 export const SURCHARGE_KEYWORDS = compileKeywords({
   anywhere: `サービス料, 奉仕料, 手数料, 送料, 服务费, 配送费, 附加费,
-    service, serv charge, svc, gratuity, surcharge, delivery, shipping`,
+    service charge, service chg, service fee, serv charge, serv chg, svc, gratuity, surcharge, delivery, shipping`,
+  whole: 'service',
   prefix: 'tip',
   suffix: 'tip, tips',
 });

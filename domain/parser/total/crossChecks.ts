@@ -1,6 +1,6 @@
-import type { AmountEntry } from './amountEntries';
-import type { AmountRole } from './amountLabels';
-import type { OcrLine } from './types';
+import type { AmountEntry } from './entries';
+import type { AmountRole } from './labels';
+import type { OcrLine } from '../types';
 
 /** A total that follows from other amounts on the receipt. */
 export interface ComputedTotal {
@@ -13,6 +13,7 @@ const MAX_TERM_COUNT = 5;
 // Limits the sums on a receipt with a subtotal for each department.
 const MAX_BASE_COUNT = 8;
 
+const BASE_ROLES: AmountRole[] = ['subtotal', 'total', 'genericAmount', 'payment'];
 const ADJUSTMENT_SIGNS: Partial<Record<AmountRole, number[]>> = {
   tax: [1],
   surcharge: [1],
@@ -58,7 +59,7 @@ function getAdjustmentSigns({ role, isNegative }: AmountEntry): number[] {
 
 /** Returns each subtotal or total plus the tax, charges, discounts and rounding that directly follow it. */
 export function computeAdjustedTotals(entries: AmountEntry[]): ComputedTotal[] {
-  const bases = entries.filter(({ role }) => role === 'subtotal' || role === 'total' || role === 'genericAmount');
+  const bases = entries.filter(({ role }) => BASE_ROLES.includes(role));
   return bases.slice(-MAX_BASE_COUNT).flatMap((base) => {
     const laterEntries = entries.slice(entries.indexOf(base) + 1);
     const endIndex = laterEntries.findIndex(({ role }) => !ADJUSTMENT_SIGNS[role]);

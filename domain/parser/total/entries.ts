@@ -1,8 +1,8 @@
-import { TAX_KEYWORDS } from './amountKeywords';
-import { classifyLabel, normalizeLabel, type AmountRole } from './amountLabels';
+import { TAX_KEYWORDS } from './keywords';
+import { classifyLabel, normalizeLabel, type AmountRole } from './labels';
 import { findAmounts, type Amount } from './amounts';
-import { getLinesInRange, type Row } from './rows';
-import type { OcrLine } from './types';
+import { getLinesInRange, type Row } from '../rows';
+import type { OcrLine } from '../types';
 
 /** An amount together with the label that is printed for it. */
 export interface AmountEntry extends Amount {
@@ -72,6 +72,16 @@ function reclassifyIncludedTax(entries: AmountEntry[]): AmountEntry[] {
   });
 }
 
+/** The amount below a rounding row is the rounded total, whether it has no label or repeats "rounding". */
+function reclassifyRoundedTotal(entries: AmountEntry[]): AmountEntry[] {
+  return entries.map((entry, index) => {
+    const [base, rounding] = [entries[index - 2], entries[index - 1]];
+    if (!base || rounding?.role !== 'rounding' || !['item', 'rounding', 'genericAmount'].includes(entry.role))
+      return entry;
+    return Math.abs(entry.valueMinor - base.valueMinor) === rounding.valueMinor ? { ...entry, role: 'total' } : entry;
+  });
+}
+
 /** Returns the receipt's amounts from top to bottom. */
 export function buildAmountEntries(rows: Row[], fractionDigitCount: number): AmountEntry[] {
   const entriesByRow = rows.map((row) => buildRowEntries(row, fractionDigitCount));
@@ -79,7 +89,8 @@ export function buildAmountEntries(rows: Row[], fractionDigitCount: number): Amo
   // Where prices have decimals, a plain integer is a count or a card's last digits.
   const allowsPlainIntegers =
     fractionDigitCount === 0 || !entries.some(({ role, isMoneyFormat }) => role !== 'item' && isMoneyFormat);
-  return reclassifyIncludedTax(
-    entries.filter(({ role, isMoneyFormat }) => isMoneyFormat || (allowsPlainIntegers && role !== 'item')),
+  const moneyEntries = entries.filter(
+    ({ role, isMoneyFormat }) => isMoneyFormat || (allowsPlainIntegers && role !== 'item'),
   );
+  return reclassifyRoundedTotal(reclassifyIncludedTax(moneyEntries));
 }

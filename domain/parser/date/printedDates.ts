@@ -1,8 +1,8 @@
-import { isAddress } from './address';
-import { findDateMatches, type DateMatch } from './dateFormats';
-import { getLinesInRange, type Row } from './rows';
-import { compileKeywords, foldText } from './text';
-import type { OcrLine } from './types';
+import { isAddress } from '../address';
+import { findDateMatches, type DateMatch } from './formats';
+import { getLinesInRange, type Row } from '../rows';
+import { compileKeywords, foldText } from '../text';
+import type { OcrLine } from '../types';
 
 /** A printed date, with what the text around it says about it. */
 export interface PrintedDate extends DateMatch {

@@ -1,7 +1,7 @@
-import type { AmountEntry } from './amountEntries';
-import type { AmountRole } from './amountLabels';
-import { rankCandidates, sumWeights, type Candidate } from './field';
-import { computeAdjustedTotals, computeMissingTotals, computeTenderTotals, type ComputedTotal } from './totalChecks';
+import type { AmountEntry } from './entries';
+import type { AmountRole } from './labels';
+import { rankCandidates, sumWeights, type Candidate } from '../field';
+import { computeAdjustedTotals, computeMissingTotals, computeTenderTotals, type ComputedTotal } from './crossChecks';
 
 const FEATURE_WEIGHTS = {
   hasTotalLabel: 4,

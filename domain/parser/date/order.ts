@@ -1,7 +1,7 @@
 import { isExists } from 'date-fns';
 
-import type { DetectedCurrency } from './currency';
-import type { DateMatch, DateOrder } from './dateFormats';
+import type { DetectedCurrency } from '../currency';
+import type { DateMatch, DateOrder } from './formats';
 
 export interface DetectedDateOrder {
   order: DateOrder;

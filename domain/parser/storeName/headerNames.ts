@@ -1,0 +1,49 @@
+import { getTextHeight, type LayoutRow, type ReceiptLayout } from './layout';
+import { extractStoreName, isGenericName, isSlogan } from './nameText';
+import { buildPrintedNames, findRowNames, joinCellTexts, type PrintedName } from './printedName';
+
+const CONTINUATION_START_PATTERN = /^(?:& ?\w|AND\b|(?:\(\w+\) ?|CO\.? ?)*(?:SDN|BHD|S\/B|LTD|LLC|INC)\b)/i;
+const CONTINUATION_END_PATTERN = /(?:\w ?&|\bAND|^THE|\bSDN\.?|^(?:株式|有限)会社)$/i;
+const LOGO_PART_PATTERN = /^[A-Z][A-Z' ]{1,11}$/i;
+const LATIN_START_PATTERN = /^[A-Z]/i;
+const MIN_LOGO_HEIGHT_RATIO = 1.25;
+const MAX_NAME_ROW_COUNT = 4;
+
+function isLogoPart({ text, cells }: LayoutRow, medianHeight: number): boolean {
+  const isLarge = getTextHeight(cells) >= medianHeight * MIN_LOGO_HEIGHT_RATIO;
+  return isLarge && LOGO_PART_PATTERN.test(text) && !isSlogan(text) && extractStoreName(text) !== null;
+}
+
+function isNameContinued(row: LayoutRow, nextRow: LayoutRow, medianHeight: number): boolean {
+  if (CONTINUATION_END_PATTERN.test(row.text) || CONTINUATION_START_PATTERN.test(nextRow.text)) return true;
+  if (nextRow.foldedText.includes(row.foldedText) || extractStoreName(row.text) !== row.text) return false;
+  if (isLogoPart(row, medianHeight) && isLogoPart(nextRow, medianHeight)) return true;
+  // "Restaurant" or "TRADING SDN BHD" on a row of its own completes the name above it.
+  const nextName = extractStoreName(nextRow.text) ?? '';
+  return LATIN_START_PATTERN.test(row.text) && LATIN_START_PATTERN.test(nextName) && isGenericName(nextName);
+}
+
+function groupContinuedRows({ headerRows, medianHeight }: ReceiptLayout): LayoutRow[][] {
+  const groups: LayoutRow[][] = [];
+  for (const row of headerRows) {
+    const group = groups.at(-1) ?? [];
+    const previousRow = group.at(-1);
+    if (previousRow && group.length < MAX_NAME_ROW_COUNT && isNameContinued(previousRow, row, medianHeight))
+      group.push(row);
+    else groups.push([row]);
+  }
+  return groups;
+}
+
+function findGroupNames(rows: LayoutRow[]): PrintedName[] {
+  const index = rows[0]?.index ?? 0;
+  const cells = rows.flatMap((row) => row.cells);
+  const [joinedName] = rows.length > 1 ? buildPrintedNames(joinCellTexts(cells), 'header', { index, cells }) : [];
+  if (joinedName) return [{ ...joinedName, endRowIndex: index + rows.length - 1 }];
+  return rows.flatMap((row) => findRowNames(row, 'header'));
+}
+
+/** Returns the names in the header from top to bottom. A name that is printed over several rows is joined. */
+export function findHeaderNames(layout: ReceiptLayout): PrintedName[] {
+  return groupContinuedRows(layout).flatMap(findGroupNames);
+}

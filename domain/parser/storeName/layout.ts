@@ -1,0 +1,69 @@
+import { isAddress } from '../address';
+import { findDateMatches } from '../date/formats';
+import { getMedian } from '../geometry';
+import { findShopPhoneNumber } from '../phoneNumber';
+import type { Cell, Row } from '../rows';
+import { foldText } from '../text';
+
+export interface LayoutRow extends Row {
+  foldedText: string;
+  isAddress: boolean;
+  /** Holds an address or a phone number. */
+  isContact: boolean;
+  hasPrice: boolean;
+}
+
+export interface ReceiptLayout {
+  rows: LayoutRow[];
+  headerRows: LayoutRow[];
+  /** Infinity when there is no such row. */
+  firstContactRowIndex: number;
+  firstDateRowIndex: number;
+  medianHeight: number;
+  medianConfidence: number;
+}
+
+const HEADER_ROW_RATIO = 0.25;
+// A quarter of a short receipt can end above its name, and a quarter of a long one reaches far into its items.
+const MIN_HEADER_ROW_COUNT = 8;
+const MAX_HEADER_ROW_COUNT = 24;
+const PRICE_PATTERN = /[$£¥€\\] ?\d+[.,]\d|[¥\\] ?\d|(?<![\d.])\d+\.\d\d ?[A-Z]{0,2}$|\d[円元]$/;
+
+export function getTextHeight(cells: Cell[]): number {
+  return getMedian(cells.map(({ height }) => height));
+}
+
+function describeRow(row: Row): LayoutRow {
+  const isAddressRow = isAddress(row.text);
+  return {
+    ...row,
+    foldedText: foldText(row.text),
+    isAddress: isAddressRow,
+    isContact: isAddressRow || findShopPhoneNumber(row.text) !== null,
+    hasPrice: PRICE_PATTERN.test(row.text),
+  };
+}
+
+/** Returns the top quarter of `rows`, up to the first price. */
+function findHeaderRows(rows: LayoutRow[]): LayoutRow[] {
+  const rowCount = Math.min(Math.max(rows.length * HEADER_ROW_RATIO, MIN_HEADER_ROW_COUNT), MAX_HEADER_ROW_COUNT);
+  const firstPriceRowIndex = rows.find(({ hasPrice, index }) => hasPrice && index > 0)?.index ?? Infinity;
+  return rows.slice(0, Math.min(Math.ceil(rowCount), firstPriceRowIndex));
+}
+
+export function buildLayout(receiptRows: Row[]): ReceiptLayout {
+  const rows = receiptRows.map(describeRow);
+  const headerRows = findHeaderRows(rows);
+  const cells = rows.flatMap((row) => row.cells);
+  const dateRow = headerRows.find(
+    ({ text, isContact }) => !isContact && findDateMatches(text).some(({ isLooseFormat }) => !isLooseFormat),
+  );
+  return {
+    rows,
+    headerRows,
+    firstContactRowIndex: rows.find(({ isContact, hasPrice }) => isContact && !hasPrice)?.index ?? Infinity,
+    firstDateRowIndex: dateRow?.index ?? Infinity,
+    medianHeight: getTextHeight(cells),
+    medianConfidence: getMedian(cells.map(({ line }) => line.confidence)),
+  };
+}
