@@ -13,3 +13,13 @@ export async function detectFullStorage<T>(system: System, write: () => Promise<
     throw new AppError('storageFull', `Write failed with freeByteCount=${freeByteCount}`, { cause: error });
   }
 }
+
+export function assertFreeSpace(system: System, requiredByteCount: number): void {
+  const freeByteCount = system.getFreeByteCount();
+  if (requiredByteCount > freeByteCount) {
+    throw new AppError(
+      'insufficientSpace',
+      `requiredByteCount=${requiredByteCount} exceeds freeByteCount=${freeByteCount}`,
+    );
+  }
+}
