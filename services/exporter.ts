@@ -4,7 +4,7 @@ export interface ExportedFile {
   mimeType: 'text/csv' | 'application/pdf' | 'application/zip';
 }
 
-/** Created files are temporary, and `System.deleteTemporaryFiles` removes them. */
+/** Created files are temporary, and `System.deleteTemporaryFiles` removes them. A `fileName` must not contain "/". */
 export interface Exporter {
   /** Writes `text` as UTF-8, including its byte-order mark. */
   createCsvFile(fileName: string, text: string): Promise<ExportedFile>;

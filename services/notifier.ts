@@ -13,7 +13,10 @@ export interface Notifier {
   setChannelName(name: string): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Replaces a pending request with the same id. Returns the id, or null without permission. */
+  /**
+   * Replaces a pending request with the same id. Returns the id, or null without permission.
+   * iOS rejects a `fireAt` that is not in the future.
+   */
   scheduleNotification(request: NotificationRequest): Promise<string | null>;
   cancelNotification(id: string): Promise<void>;
   getPendingNotifications(): Promise<NotificationRequest[]>;

@@ -15,6 +15,6 @@ export interface System {
   isOnline(): Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
-  /** Deletes exports, picker and scanner copies, and staged backups. */
+  /** Deletes exports, picker and scanner copies, and staged backups. Import an interrupted capture first. */
   deleteTemporaryFiles(): Promise<void>;
 }
