@@ -1,0 +1,43 @@
+import { AppError } from '@/domain/errors';
+import type { CapturedFile, ImageCapture } from '@/services/imageCapture';
+
+import { SAMPLE_NAMES, SAMPLES } from '../samples';
+import { chooseFiles } from './chooseFiles';
+import { fetchBlob } from './fileStore';
+import { getParameter } from './parameters';
+
+let scannedPageCount = 0;
+
+async function scanNextSample(): Promise<CapturedFile> {
+  const sampleName = SAMPLE_NAMES[scannedPageCount % SAMPLE_NAMES.length] ?? SAMPLE_NAMES[0];
+  scannedPageCount += 1;
+  const { uri } = SAMPLES[sampleName].image;
+  return { uri, fileName: `${sampleName}.jpg`, byteCount: (await fetchBlob(uri)).size };
+}
+
+export const imageCapture: ImageCapture = {
+  async captureImages(source) {
+    const isDenied = source !== 'files' && getParameter(source === 'photos' ? 'photos' : 'camera') === 'denied';
+    if (isDenied) return { status: 'denied' };
+
+    if (source === 'scanner') {
+      if (getParameter('camera') === 'unavailable') {
+        throw new AppError('scannerUnavailable', 'Scan rejected by camera=unavailable');
+      }
+      const pageCount = Number(getParameter('scanCount'));
+      return { status: 'captured', files: await Promise.all(Array.from({ length: pageCount }, scanNextSample)) };
+    }
+
+    // `maxImageCount` is ignored, as some phone pickers do, so that the app's own batch limit applies.
+    const chosenFiles = await chooseFiles({ accept: source === 'files' ? '' : 'image/*', multiple: true });
+    const files = chosenFiles.map((file) => ({
+      uri: URL.createObjectURL(file),
+      fileName: file.name,
+      byteCount: file.size,
+    }));
+    return files.length > 0 ? { status: 'captured', files } : { status: 'cancelled' };
+  },
+
+  getInterruptedCapture: async () => [],
+  deleteCapturedFile: async (uri) => URL.revokeObjectURL(uri),
+};

@@ -1,0 +1,58 @@
+import { createDefaultSettings } from '@/db/storedValues';
+import { writeSettings } from '@/db/writeArchive';
+import { getCalendarDate } from '@/domain/dates';
+import { resolveSystemLanguage } from '@/domain/locale';
+import type { Receipt } from '@/domain/types';
+
+import { buildSampleArchive, type SampleArchive } from '../data/buildSampleArchive';
+import { EDGE_CASE_TEMPLATES, FREE_LIMIT_TEMPLATES, SAMPLE_TEMPLATES } from '../data/receiptTemplates';
+import { generateArchive } from '../generateArchive';
+import { SAMPLE_NAMES, type SampleName } from '../samples';
+import { writeRecords } from '../writeRecords';
+import { replaceFiles } from './fileStore';
+import { clearValues, indexedDbStorage } from './keyValueStorage';
+import type { ParameterValue } from './parameters';
+import { system } from './system';
+
+const TEMPLATES = { empty: [], 7: SAMPLE_TEMPLATES, 10: FREE_LIMIT_TEMPLATES, awkward: EDGE_CASE_TEMPLATES };
+const JAPANESE_SAMPLE_NAMES = SAMPLE_NAMES.filter((name) => name.startsWith('ja-'));
+
+function pickSampleName({ currency }: Receipt, index: number): SampleName | null {
+  if (currency === 'JPY') return JAPANESE_SAMPLE_NAMES[index % JAPANESE_SAMPLE_NAMES.length] ?? null;
+  return currency === 'CNY' ? 'zh-supermarket' : 'en-hardware';
+}
+
+function buildDataSet(dataSetName: ParameterValue<'data'>): SampleArchive {
+  const now = new Date();
+  if (dataSetName === '10000') {
+    const { receipts, tags } = generateArchive({ receiptCount: 10_000, today: getCalendarDate(now), seed: 1 });
+    const sampleNamesByReceiptId = new Map(
+      receipts.map((receipt, index) => [receipt.id, pickSampleName(receipt, index)]),
+    );
+    return { receipts, tags, sampleNamesByReceiptId };
+  }
+  const language = resolveSystemLanguage(system.getLocales().map(({ languageCode }) => languageCode));
+  return buildSampleArchive(TEMPLATES[dataSetName], now, language);
+}
+
+/** Deletes every stored value and file, and stores the data set. */
+export async function replaceArchive(
+  dataSetName: ParameterValue<'data'>,
+  { hasDeadlines }: { hasDeadlines: boolean },
+): Promise<void> {
+  const { receipts, tags, sampleNamesByReceiptId } = buildDataSet(dataSetName);
+  const sampleNamesByPath = new Map<string, SampleName>();
+  for (const { id, imageUri, thumbUri } of receipts) {
+    const sampleName = sampleNamesByReceiptId.get(id);
+    if (sampleName) sampleNamesByPath.set(imageUri, sampleName).set(thumbUri, sampleName);
+  }
+  await replaceFiles(sampleNamesByPath);
+  await clearValues();
+  // Most receipts of each data set are in yen, and the spending chart follows the default currency.
+  const defaultCurrency = receipts.length > 0 ? 'JPY' : (system.getLocales()[0]?.currencyCode ?? null);
+  await writeSettings(indexedDbStorage, createDefaultSettings(defaultCurrency));
+  await writeRecords(indexedDbStorage, {
+    receipts: hasDeadlines ? receipts : receipts.map((receipt) => ({ ...receipt, deadlines: [] })),
+    tags,
+  });
+}

@@ -1,0 +1,63 @@
+import { addDays, subDays, subSeconds } from 'date-fns';
+
+import { getCalendarDate } from '@/domain/dates';
+import { buildReceiptText } from '@/domain/parser/rows';
+import type { DeadlineKind, Language, Receipt } from '@/domain/types';
+import { buildDeadline, buildReceipt, buildTag } from '@/test/fakes/builders';
+
+import { SAMPLES, type SampleName } from '../samples';
+import type { ArchiveRecords } from '../writeRecords';
+
+type LocalizedText = string | Record<Language, string>;
+
+export interface ReceiptTemplate extends Partial<Pick<Receipt, 'currency' | 'transactionDate'>> {
+  /** null leaves the receipt without image files. */
+  sampleName: SampleName | null;
+  ageDays: number;
+  storeName: LocalizedText;
+  totalMinor: number | null;
+  memo?: LocalizedText;
+  tagNames?: LocalizedText[];
+  deadlines?: { kind: DeadlineKind; remainingDays: number; leadDays: number[] }[];
+}
+
+export interface SampleArchive extends ArchiveRecords {
+  sampleNamesByReceiptId: Map<string, SampleName | null>;
+}
+
+/** The ids are fixed so that a URL can name a receipt. Each is in its own shard. */
+function getReceiptId(index: number): string {
+  return `${String(index + 1).padStart(2, '0')}000000-0000-4000-8000-000000000000`;
+}
+
+export function buildSampleArchive(templates: ReceiptTemplate[], now: Date, language: Language): SampleArchive {
+  const localizeText = (text: LocalizedText): string => (typeof text === 'string' ? text : text[language]);
+  const allTagNames = templates.flatMap(({ tagNames = [] }) => tagNames.map(localizeText));
+  const tagsByName = new Map(allTagNames.map((name) => [name, buildTag({ name })]));
+
+  const receipts = templates.map((template, index) => {
+    const { sampleName, ageDays, storeName, memo = '', tagNames = [], deadlines = [], ...fields } = template;
+    const purchaseDate = subDays(now, ageDays);
+    return buildReceipt({
+      id: getReceiptId(index),
+      storeName: localizeText(storeName),
+      transactionDate: getCalendarDate(purchaseDate),
+      memo: localizeText(memo),
+      tagIds: tagNames.flatMap((name) => tagsByName.get(localizeText(name))?.id ?? []),
+      ocrRaw: sampleName ? buildReceiptText(SAMPLES[sampleName].lines) : '',
+      ocrConfidence: sampleName ? 1 : 0,
+      // Subtracting `index` keeps the receipts of one day in the order of `templates`.
+      createdAt: subSeconds(purchaseDate, index).toISOString(),
+      deadlines: deadlines.map(({ remainingDays, ...deadline }) =>
+        buildDeadline({ ...deadline, date: getCalendarDate(addDays(now, remainingDays)) }),
+      ),
+      ...fields,
+    });
+  });
+
+  return {
+    receipts,
+    tags: [...tagsByName.values()],
+    sampleNamesByReceiptId: new Map(templates.map(({ sampleName }, index) => [getReceiptId(index), sampleName])),
+  };
+}
