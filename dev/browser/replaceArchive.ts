@@ -1,5 +1,3 @@
-import { createDefaultSettings } from '@/db/storedValues';
-import { writeSettings } from '@/db/writeArchive';
 import { getCalendarDate } from '@/domain/dates';
 import { resolveSystemLanguage } from '@/domain/locale';
 import type { Receipt } from '@/domain/types';
@@ -48,9 +46,6 @@ export async function replaceArchive(
   }
   await replaceFiles(sampleNamesByPath);
   await clearValues();
-  // Most receipts of each data set are in yen, and the spending chart follows the default currency.
-  const defaultCurrency = receipts.length > 0 ? 'JPY' : (system.getLocales()[0]?.currencyCode ?? null);
-  await writeSettings(indexedDbStorage, createDefaultSettings(defaultCurrency));
   await writeRecords(indexedDbStorage, {
     receipts: hasDeadlines ? receipts : receipts.map((receipt) => ({ ...receipt, deadlines: [] })),
     tags,

@@ -24,7 +24,7 @@ const ENGLISH_TEMPLATE =
   '{store}|214 Alder Street|City Center|TEL 503-555-{phone}|OPEN DAILY 8AM-9PM|SALES RECEIPT|{date} {time}|' +
   'REG {register} CASHIER SAM|TRANS {serial}|{items}|SUBTOTAL {net}|TAX {tax}|TOTAL {total}|CASH {tender}|' +
   'CHANGE {change}|ITEMS SOLD {count}|MEMBER ****0427|POINTS EARNED {count}|POINTS BALANCE {points}|' +
-  'Keep this receipt for returns|Tell us about your visit|SURVEY CODE {serial}|THANK YOU|CUSTOMER COPY';
+  'Keep this receipt for returns|No refunds on sale items|Tell us about your visit|SURVEY CODE {serial}|THANK YOU|CUSTOMER COPY';
 const CHINESE_TEMPLATE =
   '欢迎光临|{store}|上海市静安区青禾路18号|电话 021-0000-{phone}|营业时间 8:00-22:00|销售小票|{date} {time}|' +
   '机号 {register} 收银员 王|单号 {serial}|品名 金额|{items}|件数 {count}|小计 {total}|合计 ¥{total}|支付方式 现金|' +
