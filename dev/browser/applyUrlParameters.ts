@@ -3,9 +3,10 @@ import { corruptFirstShard } from './keyValueStorage';
 import { PARAMETER_NAMES, getParameter, parseParameter, setParameter } from './parameters';
 import { replaceArchive } from './replaceArchive';
 
+// Uses the Navigation API, because Playwright's fake clock removes the performance entries.
 function isNewNavigation(): boolean {
-  const [entry] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
-  return entry?.type === 'navigate';
+  const navigationType = window.navigation?.activation?.navigationType;
+  return navigationType === 'push' || navigationType === 'replace';
 }
 
 /** Moves the parameters out of the URL, and applies those that change stored data, so that a reload does not repeat them. */

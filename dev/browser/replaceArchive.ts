@@ -1,3 +1,5 @@
+import { createDefaultSettings } from '@/db/storedValues';
+import { writeSettings } from '@/db/writeArchive';
 import { getCalendarDate } from '@/domain/dates';
 import { resolveSystemLanguage } from '@/domain/locale';
 import type { Receipt } from '@/domain/types';
@@ -46,6 +48,8 @@ export async function replaceArchive(
   }
   await replaceFiles(sampleNamesByPath);
   await clearValues();
+  // A launch without stored settings writes them, which storage=full would reject.
+  await writeSettings(indexedDbStorage, createDefaultSettings(system.getLocales()[0]?.currencyCode ?? null));
   await writeRecords(indexedDbStorage, {
     receipts: hasDeadlines ? receipts : receipts.map((receipt) => ({ ...receipt, deadlines: [] })),
     tags,

@@ -4,21 +4,18 @@ import type { OcrLine } from '@/domain/parser/types';
 import type { RecognizedText, Script } from '@/services/recognizer';
 
 const LANGUAGES_BY_SCRIPT: Record<Script, string> = { japanese: 'jpn', chinese: 'chi_sim' };
-// Without debug_file, the engine logs its notices as console errors.
-const ENGINE_CONFIG = 'debug_file /dev/null';
 
 const workersByLanguage = new Map<string, Promise<Worker>>();
 
 async function startWorker(language: string): Promise<Worker> {
   // metro.config.js copies these files to public/ocr.
   const directoryUrl = `${location.origin}/ocr`;
-  const options = {
+  const worker = await createWorker(language, OEM.LSTM_ONLY, {
     workerPath: `${directoryUrl}/worker.min.js`,
     corePath: `${directoryUrl}/tesseract-core-simd-lstm.wasm.js`,
     langPath: directoryUrl,
     cacheMethod: 'none',
-  };
-  const worker = await createWorker(language, OEM.LSTM_ONLY, options, ENGINE_CONFIG);
+  });
   await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_BLOCK, preserve_interword_spaces: '1' });
   return worker;
 }
