@@ -18,13 +18,13 @@ const ADDRESS_PATTERNS = [
   CANADIAN_POSTAL_CODE_PATTERN,
   UK_POSTCODE_PATTERN,
   /[A-Z][,.] ?[A-Z]{4,} \d{5}\b/i,
-  new RegExp(`\\d(?!(?:st|nd|rd|th) \\w+$).*[A-Z].*\\b(?:${STREET_TYPES})\\b`, 'i'),
+  new RegExp(`\\d(?!\\d|(?:st|nd|rd|th)\\b).{2,40}\\b(?:${STREET_TYPES})\\b`, 'i'),
   /^\d{3,5} ?[A-Z].{5}/i,
   /^\d+(?!st |nd |rd |th )[A-Z].*(?:street|road|avenue|blvd|lane)/i,
   /[A-Za-z], ?[A-Z]{2}\.?(?: ?\d{5})?$/,
   /\b(?:suite|ste|unit|level|lot|floor)\b\W{0,3}[A-Z]{0,2}-?\d|\b(?:ground|first|\d\w\w) floor\b|\bP\.? ?O\.? box\b/i,
-  /\b(?:jalan|jln|lorong|persiaran|lebuh)\b|^(?:taman|tmn|bandar)\b|^no[.: ]*\d/i,
-  /(?:東京都|北海道|大阪府|京都府|.[県省]).*[市区郡町村]/,
+  /^(?=.*[\d,]).*\b(?:jalan|jln|lorong|persiaran|lebuh)\b|^(?:jalan|jln|taman|tmn|bandar)\b|^no[.: ]*\d/i,
+  /(?:東京都|北海道|大阪府|京都府|.[県省]).*[市区郡町村]|^.{2,3}市.{1,3}区(?!.*[店厅市]$)/,
   /[市区區郡町].*\d ?(?:[-ー一番号]|$)|\d ?(?:丁目(?!店)|番地)|〒|[路街道]\d+号|ビル ?\d/,
 ];
 

@@ -51,14 +51,15 @@ const COUNTRY_SIGNALS: CurrencySignal[] = [
   { pattern: CANADIAN_POSTAL_CODE_PATTERN, currencies: ['CAD'], weight: 3 },
   { pattern: /\b(?:HST|QST|TPS|TVQ|INTERAC)\b|\w\.ca(?:\/|$)/i, currencies: ['CAD'], weight: 3 },
   { pattern: UK_POSTCODE_PATTERN, currencies: ['GBP'], weight: 2 },
-  { pattern: /\.co\.uk\b/i, currencies: ['GBP'], weight: 4 },
+  { pattern: /\.co\.uk\b|\+44 ?\d/i, currencies: ['GBP'], weight: 4 },
+  { pattern: /\bGST.{0,30}\d\.\d\d/i, currencies: ['AUD', 'CAD', 'NZD', 'SGD', 'MYR', 'INR'], weight: 1 },
   { pattern: /\bVAT\b/i, currencies: ['GBP', 'EUR', 'ZAR', 'AED', 'PHP', 'THB'], weight: 1 },
-  { pattern: /\bA\.?B\.?N\b|\.com\.au\b|\bPTY\b/i, currencies: ['AUD'], weight: 4 },
+  { pattern: /\bA\.?B\.?N(?![A-Z])|\+61 ?\d|\.com\.au\b|\bPTY\b/i, currencies: ['AUD'], weight: 4 },
   { pattern: /\b(?:NSW|VIC|QLD|TAS),? \d{4}\b/, currencies: ['AUD'], weight: 3 },
   { pattern: /\.co\.nz\b/i, currencies: ['NZD'], weight: 4 },
   { pattern: /\bPTE\b|\bSINGAPORE \d{6}|\.com\.sg\b/i, currencies: ['SGD'], weight: 4 },
   { pattern: /統一編號|電子發票/, currencies: ['TWD'], weight: 10 },
-  { pattern: /\bSDN\b|\bBHD\b|\.com\.my\b/i, currencies: ['MYR'], weight: 5 },
+  { pattern: /\bSDN\b|BHD\b|\.com\.my\b/i, currencies: ['MYR'], weight: 5 },
   { pattern: /\b(?:JALAN|JLN|TAMAN|SELANGOR|JOHOR|KUALA LUMPUR)\b/i, currencies: ['MYR'], weight: 5 },
 ];
 

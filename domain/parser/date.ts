@@ -1,125 +1,45 @@
-import { differenceInCalendarDays, formatISO, getDay, getYear, isExists, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 
 import type { CalendarDate } from '@/domain/types';
 
 import type { DetectedCurrency } from './currency';
-import type { DateOrder, DateParts } from './date/formats';
+import { rankDateCandidates, type DateCandidate } from './date/candidates';
+import { addReiwaReading } from './date/formats';
 import { detectDateOrder } from './date/order';
-import { buildField, rankCandidates, sumWeights, type Candidate } from './field';
-import { findPrintedDates, type PrintedDate } from './date/printedDates';
+import { findPrintedDates } from './date/printedDates';
+import { buildField } from './field';
 import type { Row } from './rows';
 import type { ParseContext, ParsedField } from './types';
 
-const FEATURE_WEIGHTS = {
-  hasTime: 2,
-  hasTransactionLabel: 1.5,
-  hasStartLabel: -2,
-  matchesWeekday: 2,
-  contradictsWeekday: -1,
-  contradictsOrder: -2.5,
-  isLooseFormat: -4,
-  isYearCorrected: -2.75,
-  isOld: -2,
-  isVeryOld: -2,
-};
-
-interface DateCandidate extends Candidate<CalendarDate> {
-  features: Record<keyof typeof FEATURE_WEIGHTS, boolean>;
-  printedDate: PrintedDate;
-}
-
-// A receipt from a time zone ahead of the phone's can be dated tomorrow.
-const MIN_AGE_DAYS = -1;
-const OLD_AGE_DAYS = 550;
-const VERY_OLD_AGE_DAYS = 5 * 365;
-const MAX_AGE_DAYS = 30 * 365;
-// Small enough that the order of the formats only breaks ties.
-const FORMAT_INDEX_WEIGHT = -0.01;
-const MIN_CONFIDENT_MARGIN = 1.5;
-
-function buildDate({ year, month, day }: DateParts): Date | undefined {
-  return isExists(year, month - 1, day) ? new Date(year, month - 1, day) : undefined;
-}
-
-function isAgeWithin(date: Date, today: Date, maxAgeDays: number): boolean {
-  const ageDays = differenceInCalendarDays(today, date);
-  return ageDays >= MIN_AGE_DAYS && ageDays <= maxAgeDays;
-}
-
-function countDifferentDigits(first: number, second: number): number {
-  return [...String(first)].filter((digit, index) => digit !== String(second)[index]).length;
-}
-
-/** Returns a recent date one digit of the year away, when the printed one is in the future or on the wrong weekday. */
-function correctYear(parts: DateParts, printedDate: PrintedDate, today: Date): Date | undefined {
-  const { weekday, hasTime, hasTransactionLabel } = printedDate;
-  const date = buildDate(parts);
-  if (!date || isAgeWithin(date, today, OLD_AGE_DAYS)) return undefined;
-  const isImpossible = !isAgeWithin(date, today, MAX_AGE_DAYS) && (hasTime || hasTransactionLabel);
-  if (!isImpossible && (weekday === undefined || weekday === getDay(date))) return undefined;
-  return [0, 1, 2]
-    .map((yearCount) => getYear(today) - yearCount)
-    .filter((year) => countDifferentDigits(year, parts.year) === 1)
-    .flatMap((year) => buildDate({ ...parts, year }) ?? [])
-    .find((other) => isAgeWithin(other, today, MAX_AGE_DAYS) && (weekday === undefined || weekday === getDay(other)));
-}
-
-function buildCandidates(printedDate: PrintedDate, expectedOrder: DateOrder, today: Date): DateCandidate[] {
-  const { readings, weekday, lines, formatIndex, hasTime, hasTransactionLabel, hasStartLabel, isLooseFormat } =
-    printedDate;
-  const candidates = readings.flatMap((parts) => {
-    const correctedDate = correctYear(parts, printedDate, today);
-    const date = correctedDate ?? buildDate(parts);
-    if (!date || !isAgeWithin(date, today, isLooseFormat ? OLD_AGE_DAYS : MAX_AGE_DAYS)) return [];
-    const features = {
-      hasTime,
-      hasTransactionLabel,
-      hasStartLabel,
-      isLooseFormat,
-      matchesWeekday: weekday === getDay(date),
-      contradictsWeekday: weekday !== undefined && weekday !== getDay(date),
-      contradictsOrder: parts.order !== undefined && parts.order !== expectedOrder,
-      isYearCorrected: correctedDate !== undefined,
-      isOld: !isAgeWithin(date, today, OLD_AGE_DAYS),
-      isVeryOld: !isAgeWithin(date, today, VERY_OLD_AGE_DAYS),
-    };
-    const score = sumWeights(FEATURE_WEIGHTS, features) + formatIndex * FORMAT_INDEX_WEIGHT;
-    return [{ value: formatISO(date, { representation: 'date' }), score, lines, features, printedDate }];
-  });
-  // 03/04/25 can also be read as a day in 2003, which is not worth offering.
-  const likelyCandidates = candidates.filter(({ features }) => !features.isVeryOld && !features.isYearCorrected);
-  return likelyCandidates.length > 0 ? likelyCandidates : candidates;
-}
+const MIN_CONFIDENT_MARGIN = 1.25;
 
 function isDateConfident(best: DateCandidate, rivals: DateCandidate[], isOrderFromReceipt: boolean): boolean {
-  const { isLooseFormat, isYearCorrected, contradictsWeekday, matchesWeekday, isVeryOld } = best.features;
-  if (isLooseFormat || isYearCorrected || contradictsWeekday || (isVeryOld && !matchesWeekday)) return false;
-  return rivals.every((rival) => {
-    const isOrderAssumed =
-      rival.printedDate === best.printedDate && !rival.features.isOld && !isOrderFromReceipt && !matchesWeekday;
-    return !isOrderAssumed && best.score - rival.score >= MIN_CONFIDENT_MARGIN;
-  });
+  const { isLooseFormat, isOtherDate, isYearCorrected, contradictsWeekday, matchesWeekday, isVeryOld } = best.features;
+  if (isLooseFormat || isOtherDate || isYearCorrected || contradictsWeekday) return false;
+  if (isVeryOld && !matchesWeekday) return false;
+
+  const isOrderKnown = matchesWeekday || (isOrderFromReceipt && !best.features.contradictsOrder);
+  const hasOtherOrder = rivals.some(({ printedDate }) => printedDate === best.printedDate);
+  return (isOrderKnown || !hasOtherOrder) && rivals.every(({ score }) => best.score - score >= MIN_CONFIDENT_MARGIN);
 }
 
 export function parseTransactionDate(
   rows: Row[],
   detectedCurrency: DetectedCurrency,
-  context: ParseContext,
+  { today, regionCode }: ParseContext,
 ): ParsedField<CalendarDate> | null {
-  const today = parseISO(context.today);
   const printedDates = findPrintedDates(rows);
-  const { order, isFromReceipt } = detectDateOrder(printedDates, detectedCurrency, context.regionCode);
-  const candidates = rankCandidates(
-    printedDates
-      .filter(({ isOtherDate }) => !isOtherDate)
-      .flatMap((printedDate) => buildCandidates(printedDate, order, today)),
+  const { order, isFromReceipt } = detectDateOrder(printedDates, detectedCurrency, regionCode);
+  const isJapanese = detectedCurrency.isFromReceipt && detectedCurrency.currency === 'JPY';
+  const candidates = rankDateCandidates(
+    isJapanese ? printedDates.map(addReiwaReading) : printedDates,
+    order,
+    parseISO(today),
   );
   const [best] = candidates;
   if (!best) return null;
+
   const rivals = candidates.filter(({ value }) => value !== best.value);
-  return buildField(
-    best,
-    isDateConfident(best, rivals, isFromReceipt),
-    rivals.map(({ value }) => value),
-  );
+  const rivalValues = rivals.map(({ value }) => value);
+  return buildField(best, isDateConfident(best, rivals, isFromReceipt), rivalValues);
 }

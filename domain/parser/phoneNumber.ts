@@ -11,7 +11,7 @@ const PHONE_FORMATS = [
   /60\d{1,2}-\d{3,4} ?\d{4}/, // Malaysia with its country code: 603-1234 5678
 ];
 const FORMATTED_NUMBER_PATTERN = new RegExp(
-  `(?:^| )(?:${PHONE_FORMATS.map(({ source }) => source).join('|')})(?![-.]?\\d| \\d{4}\\b)`,
+  `(?:^|(?<!\\b\\d{4}) )(?:${PHONE_FORMATS.map(({ source }) => source).join('|')})(?![-.]?\\d| \\d{4}\\b)`,
 );
 const LABELLED_NUMBER_PATTERN = /^[+(]*\d(?:[-.() ]{0,2}\d){6,12}(?![-.]?\d)/;
 const DATE_PATTERN = /^(?:\d\d?[-. ]\d\d?[-. ](?:19|20)\d\d|20\d\d[-.]\d\d?[-.]\d\d?)\b/;
@@ -29,11 +29,13 @@ const MAX_DIGIT_COUNT = 13;
 
 function readPhoneNumber(runText: string, label: string): string | null {
   const hasPhoneLabel = PHONE_LABEL_PATTERN.test(label);
-  if (OTHER_PARTY_PATTERN.test(label) || (!hasPhoneLabel && OTHER_LABEL_PATTERN.test(label))) return null;
+  if (OTHER_PARTY_PATTERN.test(label)) return null;
 
   const text = runText.normalize('NFKC').replace(DASH_PATTERN, '-');
   const match = FORMATTED_NUMBER_PATTERN.exec(text) ?? (hasPhoneLabel ? LABELLED_NUMBER_PATTERN.exec(text) : null);
   if (!match || DATE_PATTERN.test(match[0].trim())) return null;
+  // The label applies to the first number of the run only.
+  if (match.index === 0 && !hasPhoneLabel && OTHER_LABEL_PATTERN.test(label)) return null;
 
   const digits = match[0].replace(/\D/g, '');
   const isLengthValid =

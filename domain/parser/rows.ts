@@ -1,3 +1,4 @@
+import { areSideBySide, findAlignedPairs } from './alignment';
 import { buildLineBoxes, type LineBox } from './geometry';
 import { normalizeText } from './text';
 import type { OcrLine } from './types';
@@ -15,39 +16,9 @@ export interface Row {
   text: string;
 }
 
-interface BoxPair {
-  first: LineBox;
-  second: LineBox;
-  /** The vertical distance between the two centers, in line heights. */
-  offset: number;
-}
-
-// Each line is compared with this many lines below it, which keeps the grouping linear in the line count.
-const PAIR_WINDOW_SIZE = 12;
+// No printed row exceeds these, and they bound the cost of the grouping and of every pattern in the parser.
 const MAX_ROW_CELL_COUNT = 24;
-const MAX_ROW_OFFSET = 0.6;
-const MAX_OVERLAP_RATIO = 0.4;
-
-function areSideBySide(first: LineBox, second: LineBox): boolean {
-  const overlapWidth = (first.width + second.width) / 2 - Math.abs(first.centerX - second.centerX);
-  return overlapWidth < MAX_OVERLAP_RATIO * Math.min(first.width, second.width);
-}
-
-function getRowOffset(first: LineBox, second: LineBox): number {
-  const expectedRise = ((first.slope + second.slope) / 2) * (second.centerX - first.centerX);
-  return Math.abs(second.centerY - first.centerY - expectedRise) / ((first.height + second.height) / 2);
-}
-
-function findAlignedPairs(boxes: LineBox[]): BoxPair[] {
-  return boxes
-    .flatMap((first, index) =>
-      boxes
-        .slice(index + 1, index + 1 + PAIR_WINDOW_SIZE)
-        .map((second) => ({ first, second, offset: getRowOffset(first, second) }))
-        .filter(({ offset }) => offset < MAX_ROW_OFFSET),
-    )
-    .sort((first, second) => first.offset - second.offset);
-}
+const MAX_ROW_LENGTH = 200;
 
 /** Merges the best-aligned pairs first. Lines that are above one another never share a row. */
 function groupLinesIntoRows(lines: OcrLine[]): LineBox[][] {
@@ -57,7 +28,8 @@ function groupLinesIntoRows(lines: OcrLine[]): LineBox[][] {
     const firstGroup = groupsByBox.get(first) ?? [];
     const secondGroup = groupsByBox.get(second) ?? [];
     if (firstGroup === secondGroup || firstGroup.length + secondGroup.length > MAX_ROW_CELL_COUNT) continue;
-    if (!firstGroup.every((box) => secondGroup.every((otherBox) => areSideBySide(box, otherBox)))) continue;
+    if (!firstGroup.every((box) => secondGroup.every((otherBox) => areSideBySide({ first: box, second: otherBox }))))
+      continue;
     for (const box of secondGroup) {
       firstGroup.push(box);
       groupsByBox.set(box, firstGroup);
@@ -68,11 +40,18 @@ function groupLinesIntoRows(lines: OcrLine[]): LineBox[][] {
   );
 }
 
+export function joinCellTexts(cells: Cell[]): string {
+  return cells
+    .map(({ text }) => text)
+    .join(' ')
+    .slice(0, MAX_ROW_LENGTH);
+}
+
 /** Returns the printed rows from top to bottom. */
 export function buildRows(lines: OcrLine[]): Row[] {
   return groupLinesIntoRows(lines).map((boxes, index) => {
-    const cells = boxes.map((box) => ({ ...box, text: normalizeText(box.line.text) }));
-    return { index, cells, text: cells.map(({ text }) => text).join(' ') };
+    const cells = boxes.map((box) => ({ ...box, text: normalizeText(box.line.text).slice(0, MAX_ROW_LENGTH) }));
+    return { index, cells, text: joinCellTexts(cells) };
   });
 }
 

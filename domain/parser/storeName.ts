@@ -13,7 +13,7 @@ import type { ParsedField } from './types';
 const MAX_NAME_COUNT = 30;
 const MIN_SCORE = -2;
 const MIN_ALTERNATIVE_SCORE = 1.5;
-const MIN_CONFIDENT_SCORE = 5.5;
+const MIN_CONFIDENT_SCORE = 6;
 const MIN_CONFIDENT_MARGIN = 2;
 const MAX_CONFIDENT_DEFICIT = 0.05;
 

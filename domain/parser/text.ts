@@ -1,6 +1,3 @@
-// No printed line is longer, and the limit bounds the cost of every pattern in the parser.
-const MAX_LINE_LENGTH = 200;
-
 // OCR mixes the Japanese, simplified and traditional forms of a character. Each group folds to its first member.
 const CHARACTER_VARIANT_GROUPS = [
   ...['計计', '額额', '総总總', '税稅', '収收', '領领嶺', '証證证', '書书', '現现', '費费', '預预', '釣钓', '銭钱錢'],
@@ -32,7 +29,6 @@ export function normalizeText(text: string): string {
   return text
     .replace(/\s+/g, ' ')
     .normalize('NFKC')
-    .slice(0, MAX_LINE_LENGTH)
     .replace(/[‐-―−]/g, '-')
     .trim();
 }

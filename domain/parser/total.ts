@@ -1,10 +1,12 @@
 import { getFractionDigitCount, MAX_TOTAL_MINOR } from '@/domain/money';
 
 import { buildAmountEntries, type AmountEntry } from './total/entries';
+import { SETTLEMENT_KEYWORDS } from './total/keywords';
 import { classifyLabel, normalizeLabel } from './total/labels';
 import { buildField, getMinConfidence } from './field';
 import { buildRows, type Row } from './rows';
 import { rankTotalCandidates, type TotalCandidate } from './total/candidates';
+import { correctEntries } from './total/corrections';
 import { isTender } from './total/crossChecks';
 import type { OcrLine, ParsedField } from './types';
 
@@ -23,10 +25,10 @@ function isTotalConfident(best: TotalCandidate, runnerUp: TotalCandidate | undef
   if (!features.hasTotalLabel)
     return features.equalsTenderMinusChange && features.isRepeated && !runnerUp?.features.hasTotalLabel;
   if (runnerUp?.features.equalsTenderMinusChange && !features.equalsTenderMinusChange) return false;
+  if (entry.isInferred) return features.equalsTenderMinusChange && features.isRepeated;
   if (isCrossChecked(best)) return true;
   // A label alone is enough when it is read cleanly and no other amount has any evidence.
-  const isReadCleanly =
-    entry.isMoneyFormat && !entry.hasDetachedLabel && getMinConfidence(lines) >= MIN_UNCHECKED_LINE_CONFIDENCE;
+  const isReadCleanly = entry.isMoneyFormat && getMinConfidence(lines) >= MIN_UNCHECKED_LINE_CONFIDENCE;
   return isReadCleanly && runnerUpScore < 1;
 }
 
@@ -36,10 +38,15 @@ function findZeroTotal(entries: AmountEntry[]): AmountEntry | undefined {
   return isPaid ? undefined : entries.findLast(({ role }) => role === 'total');
 }
 
+/** Cash for which change was given is certainly not the total. */
+function isUsefulAlternative({ entry, features }: TotalCandidate): boolean {
+  return entry?.role !== 'cash' || features.isExactCash;
+}
+
 export function parseTotal(rows: Row[], currency: string): ParsedField<number> | null {
-  const entries = buildAmountEntries(rows, getFractionDigitCount(currency));
+  const entries = correctEntries(buildAmountEntries(rows, getFractionDigitCount(currency)));
   const candidates = rankTotalCandidates(entries).filter(({ value }) => value <= MAX_TOTAL_MINOR);
-  const values = candidates.map(({ value }) => value);
+  const values = candidates.filter(isUsefulAlternative).map(({ value }) => value);
   const zeroTotal = findZeroTotal(entries);
   if (zeroTotal) return buildField({ value: 0, score: 0, lines: zeroTotal.lines }, false, values);
 
@@ -51,5 +58,6 @@ export function parseTotal(rows: Row[], currency: string): ParsedField<number> |
 export function hasTotalLine(lines: OcrLine[]): boolean {
   return buildRows(lines)
     .flatMap(({ text }) => text.split(NUMBER_PATTERN))
-    .some((labelText) => classifyLabel(normalizeLabel(labelText)) === 'total');
+    .map(normalizeLabel)
+    .some((label) => classifyLabel(label) === 'total' || SETTLEMENT_KEYWORDS.test(label));
 }

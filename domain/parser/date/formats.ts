@@ -27,6 +27,7 @@ interface DateFormat {
   isLoose?: boolean;
 }
 
+const CENTURY_YEAR_OFFSET = 2000;
 const REIWA_YEAR_OFFSET = 2018;
 const HEISEI_YEAR_OFFSET = 1988;
 const MONTH_NAMES = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
@@ -53,7 +54,7 @@ function compileFormat(template: string): RegExp {
 }
 
 function parseYear(yearText: string): number {
-  return Number(yearText) + (yearText.length <= 2 ? 2000 : 0);
+  return Number(yearText) + (yearText.length <= 2 ? CENTURY_YEAR_OFFSET : 0);
 }
 
 function parseYearFirst([year, month, day]: DateFields): DateParts[] {
@@ -81,7 +82,10 @@ function parseUnorderedDate([first, second, third]: DateFields): DateParts[] {
 }
 
 const DATE_FORMATS: DateFormat[] = [
-  { pattern: compileFormat('<YYYY> ?年 ?<NN> ?月 ?<NN>'), parseFields: parseYearFirst },
+  {
+    pattern: compileFormat('([12](?: ?\\d){3}) ?年 ?(\\d ?\\d?) ?月 ?(\\d \\d(?= ?日)|\\d\\d?)'),
+    parseFields: parseYearFirst,
+  },
   { pattern: compileFormat('(20\\d\\d) ?/ ?<NN> ?/ ?<NN><END>'), parseFields: parseYearFirst },
   { pattern: compileFormat('<START><YYYY><SEP><NN><SEP><NN><END><LAST>'), parseFields: parseYearFirst },
   {
@@ -96,7 +100,11 @@ const DATE_FORMATS: DateFormat[] = [
     // A year of one or two digits without an era name is Western, Reiwa or Heisei.
     pattern: compileFormat('(?<!\\d)<NN> ?年 ?<NN> ?月 ?<NN>'),
     parseFields: (fields) =>
-      [2000, REIWA_YEAR_OFFSET, HEISEI_YEAR_OFFSET].flatMap((offset) => parseEraDate(fields, offset)),
+      [CENTURY_YEAR_OFFSET, REIWA_YEAR_OFFSET, HEISEI_YEAR_OFFSET].flatMap((offset) => parseEraDate(fields, offset)),
+  },
+  {
+    pattern: compileFormat('<START>(20\\d\\d)[-/. ]<MONTH>[-/. ]<NN><END>(?!,? ?20\\d\\d)'),
+    parseFields: parseNamedMonthDate,
   },
   {
     pattern: compileFormat("<MONTH><GAP><NN><ORDINAL>(?:[-/.,' ]{1,3}|(?=20\\d\\d))<YEAR><END>"),
@@ -116,7 +124,7 @@ const DATE_FORMATS: DateFormat[] = [
   { pattern: compileFormat('([0-3]?\\d)/<NN>/<YEAR>'), parseFields: parseUnorderedDate, isLoose: true },
   // With misread separators.
   {
-    pattern: compileFormat('(20\\d\\d)(?:\\D{1,2}|\\d(?=\\d\\d月)) ?<NN>[^\\d:]{1,3}<NN>'),
+    pattern: compileFormat('(20\\d\\d)(?=.{0,8}[年月日/])(?:\\D{1,2}|\\d(?=\\d\\d月)) ?<NN>[^\\d:]{1,3}<NN>'),
     parseFields: parseYearFirst,
     isLoose: true,
   },
@@ -130,28 +138,37 @@ const DATE_FORMATS: DateFormat[] = [
 ];
 
 const MISREAD_ZERO_PATTERN = /(?<![A-Z])O(?=[\d/])|(?<=\d)O(?![A-Z])/gi;
+// A dot-matrix zero has a slash, and no month or day starts with 8.
+const SLASHED_ZERO_PATTERN = /(?<=[年月])[8日](?=\d[月日])/g;
 const MISREAD_ONE_PATTERN = /(?<![A-Za-z])[Il](?=[\d/])|(?<=\d)[Il](?![A-Za-z])/g;
-const THREE_DIGITS_PATTERN = /\d\D*\d\D*\d/;
+const TWO_DIGITS_PATTERN = /\d\D*\d/;
 
 /** Returns the dates in `rowText`. Where two formats overlap, the preferred one is kept. */
 export function findDateMatches(rowText: string): DateMatch[] {
-  if (!THREE_DIGITS_PATTERN.test(rowText)) return [];
-  const text = rowText.replace(MISREAD_ZERO_PATTERN, '0').replace(MISREAD_ONE_PATTERN, '1');
+  if (!TWO_DIGITS_PATTERN.test(rowText)) return [];
+  const text = rowText
+    .replace(MISREAD_ZERO_PATTERN, '0')
+    .replace(SLASHED_ZERO_PATTERN, '0')
+    .replace(MISREAD_ONE_PATTERN, '1');
   const matches: DateMatch[] = [];
   DATE_FORMATS.forEach(({ pattern, parseFields, isLoose = false }, formatIndex) => {
     for (const match of text.matchAll(pattern)) {
-      const [dateText, first = '', second = '', third = ''] = match;
+      const [first = '', second = '', third = ''] = match.slice(1).map((field) => field.replaceAll(' ', ''));
       const startIndex = match.index;
-      const endIndex = startIndex + dateText.length;
+      const endIndex = startIndex + match[0].length;
       if (matches.some((other) => other.startIndex < endIndex && other.endIndex > startIndex)) continue;
-      matches.push({
-        readings: parseFields([first, second, third]),
-        formatIndex,
-        isLooseFormat: isLoose,
-        startIndex,
-        endIndex,
-      });
+      const readings = parseFields([first, second, third]).filter(({ month, day }) => month <= 12 && day <= 31);
+      if (readings.length === 0) continue;
+      matches.push({ readings, formatIndex, isLooseFormat: isLoose, startIndex, endIndex });
     }
   });
   return matches;
+}
+
+/** Japanese bank slips and tickets print a Reiwa year without its era name, as in 07-03-04. */
+export function addReiwaReading<T extends DateMatch>(match: T): T {
+  const reiwaReadings = match.readings
+    .filter(({ order, year }) => order === 'YMD' && year < REIWA_YEAR_OFFSET)
+    .map((parts) => ({ ...parts, year: parts.year - CENTURY_YEAR_OFFSET + REIWA_YEAR_OFFSET }));
+  return { ...match, readings: [...match.readings, ...reiwaReadings] };
 }

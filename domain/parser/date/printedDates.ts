@@ -10,6 +10,7 @@ export interface PrintedDate extends DateMatch {
   /** An expiry date, a deadline or another date that is never the transaction date. */
   isOtherDate: boolean;
   hasTime: boolean;
+  hasTimeOnAdjacentRow: boolean;
   hasTransactionLabel: boolean;
   /** Labelled as the start of a stay or a rental, which is paid for at its end. */
   hasStartLabel: boolean;
@@ -46,7 +47,7 @@ function findWeekday(textBefore: string, textAfter: string): number | undefined 
   return englishName ? ENGLISH_WEEKDAYS.indexOf(englishName) : undefined;
 }
 
-function findRowDates(row: Row, previousRowText: string): PrintedDate[] {
+function findRowDates(row: Row, previousRowText = '', nextRowText = ''): PrintedDate[] {
   return findDateMatches(row.text).flatMap((match) => {
     const textBefore = row.text.slice(Math.max(0, match.startIndex - LABEL_LENGTH), match.startIndex);
     const textAfter = row.text.slice(match.endIndex, match.endIndex + LABEL_LENGTH);
@@ -68,6 +69,9 @@ function findRowDates(row: Row, previousRowText: string): PrintedDate[] {
         lines,
         isOtherDate,
         hasTime,
+        hasTimeOnAdjacentRow:
+          !hasTime &&
+          [previousRowText, nextRowText].some((text) => TIME_PATTERN.test(text) && findDateMatches(text).length === 0),
         hasTransactionLabel,
         hasStartLabel: START_DATE_KEYWORDS.test(label),
         weekday,
@@ -78,5 +82,5 @@ function findRowDates(row: Row, previousRowText: string): PrintedDate[] {
 
 /** Returns the receipt's dates from top to bottom. */
 export function findPrintedDates(rows: Row[]): PrintedDate[] {
-  return rows.flatMap((row) => findRowDates(row, rows[row.index - 1]?.text ?? ''));
+  return rows.flatMap((row) => findRowDates(row, rows[row.index - 1]?.text, rows[row.index + 1]?.text));
 }

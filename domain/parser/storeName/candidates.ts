@@ -1,4 +1,5 @@
 import { getMinConfidence, rankCandidates, sumWeights, type Candidate } from '../field';
+import { joinCellTexts } from '../rows';
 import { foldText } from '../text';
 import { BUSINESS_TYPE_KEYWORDS } from './keywords';
 import { getTextHeight, type ReceiptLayout } from './layout';
@@ -10,9 +11,9 @@ import {
   isSlogan,
   MALAYSIAN_COMPANY_PATTERN,
 } from './nameText';
-import { joinCellTexts, type NameSource, type PrintedName } from './printedName';
+import type { NameSource, PrintedName } from './printedName';
 
-const SOURCE_WEIGHTS: Record<NameSource, number> = { label: 5, greeting: 4.5, header: 3, website: 3, issuer: 2.5 };
+const SOURCE_WEIGHTS: Record<NameSource, number> = { label: 5, greeting: 4.5, header: 3, website: 3.5, issuer: 2.5 };
 
 const FEATURE_WEIGHTS = {
   isLarge: 1.5,
@@ -20,6 +21,7 @@ const FEATURE_WEIGHTS = {
   isRepeated: 2.5,
   hasBusinessType: 1.25,
   isCompany: 2.5,
+  isCjkCompany: 0.75,
   // A Malaysian tax invoice is filed under the registered name, not the brand above it.
   isMalaysianCompany: 7,
   hasRegistrationNumber: 3,
@@ -50,8 +52,9 @@ const FIRST_NAME_WEIGHT = 2.5;
 const MIN_FIRST_NAME_SCORE = 2.25;
 const MAX_CONTACT_DISTANCE = 3;
 
-const SHORT_NAME_PATTERN = /^(?:[ -~]{1,3}|.{1,2})$/;
-const STRAY_CHARACTER_PATTERN = /[^\p{L}\p{N} &'’.,()・/@+×-]/u;
+// Three capitals are usually an abbreviation, and anything else this short is usually noise.
+const SHORT_NAME_PATTERN = /^(?![A-Z][A-Z&][A-Z]$)(?:[ -~]{1,3}|.{1,2})$/;
+const STRAY_CHARACTER_PATTERN = /[^\p{L}\p{N} &'’.,()・/@+×-]|[A-Z][^ -~À-ÿ’・×][A-Z]/u;
 const REGISTRATION_NUMBER_PATTERN = /(?<![\d-])\d{5,9} ?-? ?[A-Z]\b|\b(?:CO|COMPANY)\W{0,2}(?:REG|NO)\b/i;
 const CITY_SUFFIX_PATTERN = /^[A-Z]{0,14}\d{5}|^[市区町駅店]/;
 
@@ -83,30 +86,34 @@ function buildCandidate(printedName: PrintedName, layout: ReceiptLayout): StoreN
   const heightRatio = getTextHeight(cells) / layout.medianHeight;
   const contactDistance = layout.firstContactRowIndex - endRowIndex;
   const isPositional = source === 'header' || source === 'issuer';
+  const isCjkCompany = CJK_COMPANY_PATTERN.test(name);
   // A Japanese or Chinese company is the issuer wherever it is printed.
-  const isOrderRelevant = isPositional && !CJK_COMPANY_PATTERN.test(name);
+  const isOrderRelevant = source === 'header' && !isCjkCompany;
   const isCompany = isCompanyName(name);
   const features = {
     isLarge: isPositional && heightRatio >= LARGE_HEIGHT_RATIO,
     isVeryLarge: isPositional && heightRatio >= VERY_LARGE_HEIGHT_RATIO,
     isRepeated: isRepeated(printedName, layout),
-    hasBusinessType: source !== 'website' && BUSINESS_TYPE_KEYWORDS.test(foldText(name)),
+    hasBusinessType:
+      source !== 'website' && !(isCompany && contactDistance < 0) && BUSINESS_TYPE_KEYWORDS.test(foldText(name)),
     isCompany,
+    isCjkCompany,
     isMalaysianCompany: contactDistance >= 0 && MALAYSIAN_COMPANY_PATTERN.test(name),
-    hasRegistrationNumber: layout.headerRows
-      .slice(endRowIndex, endRowIndex + 2)
-      .some(
-        ({ text, index }) =>
-          REGISTRATION_NUMBER_PATTERN.test(text) && (index === endRowIndex || !MALAYSIAN_COMPANY_PATTERN.test(text)),
-      ),
+    hasRegistrationNumber:
+      contactDistance >= 0 &&
+      layout.headerRows
+        .slice(endRowIndex, endRowIndex + 2)
+        .some(
+          ({ text, index }) =>
+            REGISTRATION_NUMBER_PATTERN.test(text) && (index === endRowIndex || !MALAYSIAN_COMPANY_PATTERN.test(text)),
+        ),
     precedesContactRow: contactDistance >= 0 && contactDistance <= MAX_CONTACT_DISTANCE,
-    followsContactRow: isOrderRelevant && source === 'header' && contactDistance < 0,
-    followsDateRow:
-      isOrderRelevant && source === 'header' && rowIndex > layout.firstDateRowIndex && layout.firstDateRowIndex > 1,
+    followsContactRow: isOrderRelevant && contactDistance < 0,
+    followsDateRow: isOrderRelevant && rowIndex > layout.firstDateRowIndex && layout.firstDateRowIndex > 1,
     isBranch: !isCompany && isBranchName(name),
     isLocality: isLocality(printedName, layout),
     isGeneric: isGenericName(name),
-    isSlogan: !isCompany && isSlogan(isPositional ? joinCellTexts(spellingCells) : name),
+    isSlogan: isSlogan(name) || (isPositional && joinCellTexts(spellingCells).includes(`${name}!`)),
     isShort: SHORT_NAME_PATTERN.test(name),
     hasStrayCharacters: STRAY_CHARACTER_PATTERN.test(name),
   };

@@ -1,10 +1,13 @@
+import { joinCellTexts } from '../rows';
 import { getTextHeight, type LayoutRow, type ReceiptLayout } from './layout';
 import { extractStoreName, isGenericName, isSlogan } from './nameText';
-import { buildPrintedNames, findRowNames, joinCellTexts, type PrintedName } from './printedName';
+import { buildPrintedNames, findRowNames, type PrintedName } from './printedName';
 
 const CONTINUATION_START_PATTERN = /^(?:& ?\w|AND\b|(?:\(\w+\) ?|CO\.? ?)*(?:SDN|BHD|S\/B|LTD|LLC|INC)\b)/i;
 const CONTINUATION_END_PATTERN = /(?:\w ?&|\bAND|^THE|\bSDN\.?|^(?:株式|有限)会社)$/i;
 const LOGO_PART_PATTERN = /^[A-Z][A-Z' ]{1,11}$/i;
+const LOGO_NUMBER_PATTERN = /^\d{1,3}$/;
+const MAX_LOGO_GAP_RATIO = 0.25;
 const LATIN_START_PATTERN = /^[A-Z]/i;
 const MIN_LOGO_HEIGHT_RATIO = 1.25;
 const MAX_NAME_ROW_COUNT = 4;
@@ -14,13 +17,26 @@ function isLogoPart({ text, cells }: LayoutRow, medianHeight: number): boolean {
   return isLarge && LOGO_PART_PATTERN.test(text) && !isSlogan(text) && extractStoreName(text) !== null;
 }
 
+/** A number that tops the receipt and touches the word below it is a part of the logo, not an order number. */
+function isLogoNumber({ index, text, cells: [cell] }: LayoutRow, { cells: [nextCell] }: LayoutRow): boolean {
+  if (index > 0 || !LOGO_NUMBER_PATTERN.test(text) || !cell || !nextCell) return false;
+  const gap = nextCell.centerY - cell.centerY - (cell.height + nextCell.height) / 2;
+  return gap <= nextCell.height * MAX_LOGO_GAP_RATIO;
+}
+
 function isNameContinued(row: LayoutRow, nextRow: LayoutRow, medianHeight: number): boolean {
   if (CONTINUATION_END_PATTERN.test(row.text) || CONTINUATION_START_PATTERN.test(nextRow.text)) return true;
+  if (isLogoNumber(row, nextRow) && isLogoPart(nextRow, medianHeight)) return true;
   if (nextRow.foldedText.includes(row.foldedText) || extractStoreName(row.text) !== row.text) return false;
   if (isLogoPart(row, medianHeight) && isLogoPart(nextRow, medianHeight)) return true;
   // "Restaurant" or "TRADING SDN BHD" on a row of its own completes the name above it.
   const nextName = extractStoreName(nextRow.text) ?? '';
-  return LATIN_START_PATTERN.test(row.text) && LATIN_START_PATTERN.test(nextName) && isGenericName(nextName);
+  return (
+    LATIN_START_PATTERN.test(row.text) &&
+    LATIN_START_PATTERN.test(nextName) &&
+    isGenericName(nextName) &&
+    !isGenericName(row.text)
+  );
 }
 
 function groupContinuedRows({ headerRows, medianHeight }: ReceiptLayout): LayoutRow[][] {

@@ -27,7 +27,7 @@ const HEADER_ROW_RATIO = 0.25;
 // A quarter of a short receipt can end above its name, and a quarter of a long one reaches far into its items.
 const MIN_HEADER_ROW_COUNT = 8;
 const MAX_HEADER_ROW_COUNT = 24;
-const PRICE_PATTERN = /[$£¥€\\] ?\d+[.,]\d|[¥\\] ?\d|(?<![\d.])\d+\.\d\d ?[A-Z]{0,2}$|\d[円元]$/;
+const PRICE_PATTERN = /[$£€] ?\d+[.,]\d\d\b|[¥\\] ?\d[\d,.]|(?<![\d.])\d+\.\d\d ?[A-Z]{0,2}$|\d[円元]$/;
 
 export function getTextHeight(cells: Cell[]): number {
   return getMedian(cells.map(({ height }) => height));
@@ -47,7 +47,7 @@ function describeRow(row: Row): LayoutRow {
 /** Returns the top quarter of `rows`, up to the first price. */
 function findHeaderRows(rows: LayoutRow[]): LayoutRow[] {
   const rowCount = Math.min(Math.max(rows.length * HEADER_ROW_RATIO, MIN_HEADER_ROW_COUNT), MAX_HEADER_ROW_COUNT);
-  const firstPriceRowIndex = rows.find(({ hasPrice, index }) => hasPrice && index > 0)?.index ?? Infinity;
+  const firstPriceRowIndex = rows.find(({ hasPrice }) => hasPrice)?.index ?? Infinity;
   return rows.slice(0, Math.min(Math.ceil(rowCount), firstPriceRowIndex));
 }
 

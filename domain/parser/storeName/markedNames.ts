@@ -8,7 +8,6 @@ const LABEL_PATTERNS = [
   /^\W?(?:ご利用)?(?:加盟店名?|店舗?名|事業者名称?|発行者)(?:[ /(]*MERCHANT(?: NAME)?)?[\]】) :]*(.*)/i,
   /(?:(?:商户|商家|门店|店铺|商店|单位|销售方)名称?|收款单位)(?:[ /(]*MERCHANT(?: NAME)?)?[\]】) :]*(.*)/i,
   /^(?:MERCHANT(?: NAME)?|STORE NAME|SOLD BY) ?: ?(.*)/i,
-  /\b(?:(?:OWNED|OPERATED|MANAGED) BY|DIMILIKI(?: OLEH)?)[ :]*(.*)/i,
 ];
 const GREETING_PATTERNS = [
   /WELCOME ?TO ?([^!]*)/i,
@@ -26,10 +25,10 @@ const SURVEY_AFFIX_PATTERN =
   /^(?:WWW|TELL|TALKTO|INFORM|SURVEY)-?|-?(?:FEEDBACK|SURVEY|LISTENS|CARES|EXPERIENCE|VIEWS)$/gi;
 const THIRD_PARTY_KEYWORDS = compileKeywords({
   anywhere:
-    'gmail, yahoo, hotmail, outlook, icloud, facebook, instagram, twitter, yelp, tripadvisor, google, powered by, .gov.cn',
+    'gmail, yahoo, hotmail, outlook, icloud, facebook, instagram, twitter, yelp, tripadvisor, google, powered by, .gov.cn, カード, ペイメント, 銀行, 印刷, 购买方',
 });
 // The issuer's name is at most this many rows above its address or phone number, or on the row below.
-const MAX_ISSUER_DISTANCE = 2;
+const MAX_ISSUER_DISTANCE = 3;
 
 function findCapturedNames(
   patterns: RegExp[],
@@ -50,9 +49,9 @@ function findWebsiteNames(row: LayoutRow): PrintedName[] {
 }
 
 function findIssuerNames(row: LayoutRow, { headerRows, firstContactRowIndex }: ReceiptLayout): PrintedName[] {
-  if (row.index < headerRows.length) return [];
+  if (row.index < headerRows.length || THIRD_PARTY_KEYWORDS.test(row.foldedText)) return [];
   const distance = firstContactRowIndex - row.index;
-  if (distance >= -1 && distance <= MAX_ISSUER_DISTANCE) return findRowNames(row, 'issuer');
+  if (distance >= -1 && distance <= MAX_ISSUER_DISTANCE && !row.hasPrice) return findRowNames(row, 'issuer');
   return isCompanyName(row.text) ? findRowNames(row, 'issuer').filter(({ name }) => isCompanyName(name)) : [];
 }
 

@@ -1,4 +1,4 @@
-import type { Cell, Row } from '../rows';
+import { joinCellTexts, type Cell, type Row } from '../rows';
 import { foldText } from '../text';
 import { extractStoreName } from './nameText';
 
@@ -19,10 +19,6 @@ export interface PrintedName {
 // Neighboring cells belong to one name when they are at most this many line heights apart.
 const MAX_WORD_GAP = 1.5;
 const MAX_WORD_HEIGHT_RATIO = 2;
-
-export function joinCellTexts(cells: Cell[]): string {
-  return cells.map(({ text }) => text).join(' ');
-}
 
 /** Returns the name in `text`, which is printed in `row`, as a list of at most one element. */
 export function buildPrintedNames(

@@ -9,9 +9,12 @@ const MIN_NAME_LENGTH = 4;
 const MAX_NAME_LENGTH = 24;
 const MAX_EDIT_RATIO = 0.34;
 const MIN_LOGO_HEIGHT_RATIO = 1.2;
+const CONFIDENCE_TOLERANCE = 0.05;
 const MIN_BRAND_LENGTH = 3;
 const MAX_LOST_PREFIX_LENGTH = 8;
 const MAX_LOST_SUFFIX_LENGTH = 2;
+const CITY_PATTERN = /([A-Z][A-Z ]{2,24}?),? [A-Z]{2} \d{5}/i;
+const PREPOSITION_END_PATTERN = / (?:OF|AT|IN)$/i;
 const PLAIN_NAME_PATTERN = /^[\p{L}\p{N} &'’.-]+$/u;
 
 /** Folds each character on its own, so that an index into the result is also an index into `text`. */
@@ -26,11 +29,16 @@ function findSimilarSpelling(logo: PrintedName, other: PrintedName): PrintedName
     foldCharacters(other.name),
   );
   const name = extractStoreName(other.name.slice(startIndex, endIndex));
-  return name && editCount <= logo.name.length * MAX_EDIT_RATIO ? [{ ...other, name }] : [];
+  const isNamePart = foldText(other.name.charAt(startIndex - 1)) === '' || isCompanyName(other.name);
+  return name && isNamePart && editCount <= logo.name.length * MAX_EDIT_RATIO ? [{ ...other, name }] : [];
 }
 
 /** OCR misreads logos more often than plain type, so a smaller name that nearly repeats `logo` has its spelling. */
-function findPlainSpelling(logo: PrintedName, otherNames: PrintedName[]): PrintedName | undefined {
+function findPlainSpelling(
+  logo: PrintedName,
+  otherNames: PrintedName[],
+  layout: ReceiptLayout,
+): PrintedName | undefined {
   if (logo.name.length < MIN_NAME_LENGTH || logo.name.length > MAX_NAME_LENGTH || isCompanyName(logo.name))
     return undefined;
   const isExactRepeat = ({ name }: PrintedName): boolean =>
@@ -38,9 +46,10 @@ function findPlainSpelling(logo: PrintedName, otherNames: PrintedName[]): Printe
   if (otherNames.some(isExactRepeat)) return undefined;
   const getConfidence = ({ cells }: PrintedName): number => getMinConfidence(cells.map(({ line }) => line));
   return otherNames
+    .filter(({ source, rowIndex }) => source !== 'header' || rowIndex < layout.firstDateRowIndex)
     .filter((other) => getTextHeight(other.cells) * MIN_LOGO_HEIGHT_RATIO <= getTextHeight(logo.cells))
-    .filter((other) => other.source !== 'website' || getConfidence(other) > getConfidence(logo))
-    .filter((other) => getConfidence(other) >= getConfidence(logo) - 0.05)
+    .filter((other) => other.source !== 'website' || getConfidence(other) > getConfidence(logo) + CONFIDENCE_TOLERANCE)
+    .filter((other) => getConfidence(other) >= getConfidence(logo) - CONFIDENCE_TOLERANCE)
     .flatMap((other) => findSimilarSpelling(logo, other))[0];
 }
 
@@ -72,9 +81,18 @@ function findRepeatedBrand(printedName: PrintedName, { rows }: ReceiptLayout): P
     .join('\n');
   for (let length = name.length - 2; length >= MIN_BRAND_LENGTH; length--) {
     const brand = name.slice(0, length).trim();
-    if (otherText.includes(brand)) return isGenericName(brand) ? undefined : { ...printedName, name: brand };
+    if (otherText.includes(brand))
+      return isGenericName(brand) || extractStoreName(brand) !== brand ? undefined : { ...printedName, name: brand };
   }
   return undefined;
+}
+
+/** Returns a name such as "Larkspur Cedar Falls" without the city of the address. */
+function removeCity(printedName: PrintedName, { headerRows }: ReceiptLayout): PrintedName | undefined {
+  const city = headerRows.map(({ text }) => CITY_PATTERN.exec(text)?.[1]).find(Boolean);
+  if (!city || !printedName.name.toUpperCase().endsWith(` ${city.toUpperCase()}`)) return undefined;
+  const name = extractStoreName(printedName.name.slice(0, -city.length));
+  return name && !isGenericName(name) && !PREPOSITION_END_PATTERN.test(name) ? { ...printedName, name } : undefined;
 }
 
 /** Returns the words of a row that spell the domain name in `website`, which has no spaces or capitals. */
@@ -92,7 +110,8 @@ export function correctSpelling(printedName: PrintedName, allNames: PrintedName[
   const { name, cells } =
     findDomainSpelling(printedName, layout) ??
     findRepeatedBrand(printedName, layout) ??
-    findPlainSpelling(printedName, otherNames) ??
+    removeCity(printedName, layout) ??
+    findPlainSpelling(printedName, otherNames, layout) ??
     findCompleteName(printedName, otherNames) ??
     printedName;
   return { ...printedName, name, spellingCells: cells };

@@ -1,7 +1,13 @@
 import type { AmountEntry } from './entries';
 import type { AmountRole } from './labels';
 import { rankCandidates, sumWeights, type Candidate } from '../field';
-import { computeAdjustedTotals, computeMissingTotals, computeTenderTotals, type ComputedTotal } from './crossChecks';
+import {
+  collectValues,
+  computeAdjustedTotals,
+  computeMissingTotals,
+  computeTenderTotals,
+  isTender,
+} from './crossChecks';
 
 const FEATURE_WEIGHTS = {
   hasTotalLabel: 4,
@@ -24,11 +30,9 @@ export interface TotalCandidate extends Candidate<number> {
 }
 
 // The roles whose amount can be the total, strongest first.
-const CANDIDATE_ROLES: AmountRole[] = ['total', 'genericAmount', 'payment', 'subtotal', 'item', 'cash', 'rounding'];
+const CANDIDATE_ROLES: AmountRole[] = ['total', 'genericAmount', 'payment', 'subtotal', 'item', 'cash'];
 
-function collectValues(totals: ComputedTotal[]): Set<number> {
-  return new Set(totals.map(({ valueMinor }) => valueMinor));
-}
+const MIN_LATER_TOTAL_RATIO = 0.25;
 
 function groupEntriesByValue(entries: AmountEntry[]): Map<number, AmountEntry[]> {
   const entriesByValue = new Map<number, AmountEntry[]>();
@@ -45,10 +49,15 @@ function groupEntriesByValue(entries: AmountEntry[]): Map<number, AmountEntry[]>
  * unless it is an earlier total plus an adjustment such as a tip.
  */
 function findFinalTotal(entries: AmountEntry[], adjustedValues: Set<number>): AmountEntry | undefined {
-  const totals = entries.filter(({ role, valueMinor }) => role === 'total' && valueMinor > 0);
+  const labelledTotals = entries.filter(({ role, valueMinor }) => role === 'total' && valueMinor > 0);
+  // A much smaller total that no discount explains is a tax or a count whose label was misread.
+  const minTotalMinor = (labelledTotals[0]?.valueMinor ?? 0) * MIN_LATER_TOTAL_RATIO;
+  const totals = labelledTotals.filter(
+    ({ valueMinor }) => valueMinor >= minTotalMinor || adjustedValues.has(valueMinor),
+  );
   const firstRowIndex = totals[0]?.rowIndex ?? 0;
   const payment = entries.find(
-    ({ role, rowIndex }) => ['cash', 'payment', 'redemption', 'change'].includes(role) && rowIndex > firstRowIndex,
+    (entry) => (isTender(entry) || entry.role === 'change') && entry.rowIndex > firstRowIndex,
   );
   const paidTotal = totals.findLast(({ rowIndex }) => !payment || rowIndex < payment.rowIndex) ?? totals[0];
   if (!paidTotal) return undefined;

@@ -3,7 +3,7 @@ import type { AmountRole } from './labels';
 import type { OcrLine } from '../types';
 
 /** A total that follows from other amounts on the receipt. */
-export interface ComputedTotal {
+interface ComputedTotal {
   valueMinor: number;
   lines: OcrLine[];
 }
@@ -25,6 +25,10 @@ const ADJUSTMENT_SIGNS: Partial<Record<AmountRole, number[]>> = {
 
 export function isTender({ role }: AmountEntry): boolean {
   return role === 'cash' || role === 'payment' || role === 'redemption';
+}
+
+export function collectValues(amounts: { valueMinor: number }[]): Set<number> {
+  return new Set(amounts.map(({ valueMinor }) => valueMinor));
 }
 
 function addTerm(sum: ComputedTotal, term: AmountEntry, sign: number): ComputedTotal {

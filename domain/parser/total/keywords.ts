@@ -3,8 +3,19 @@ import { compileKeywords } from '../text';
 export const TOTAL_KEYWORDS = compileKeywords({
   anywhere: `合計, 総計, 総額, お買上, 買上, お買い上げ, 領収額, 領収金額, 請求額, 請求金額, お会計, 御会計,
     应付, 应收, 实付, 总金额, 总价, 共计, 消费金额, 订单金额, 实际支付,
-    total, amount due, amt due, balance, bal due, to pay, payable, to be paid, jumlah`,
+    total, amount due, amt due, balance, bal due, to pay, payable, to be paid, payment due, jumlah`,
   whole: 'due, tot, ttl, bal, nett, net amount, net amt, nett amount, 会計, 税込計, 税込金額',
+});
+
+/** Total labels that contain a payment keyword. */
+export const AMOUNT_DUE_KEYWORDS = compileKeywords({
+  anywhere: '实际支付, 应付, 实付, to pay, to be paid, payment due',
+});
+
+/** Labels of the sum that was paid, which a register can print in place of a total. */
+export const SETTLEMENT_KEYWORDS = compileKeywords({
+  anywhere: `現計, 信計, 支払額, 支払金額, 支払合計, 支払い額, 支払い金額, 支払い合計, 实收, 支付金额, 付款金额,
+    total paid, amount paid`,
 });
 
 /** Words that may accompany a total keyword without changing what it means. */
@@ -12,7 +23,7 @@ export const TOTAL_QUALIFIER_KEYWORDS = compileKeywords(
   {
     anywhere: `金額, 額, 計, 総, お, ご, 御, げ, 支払, 取引, 今回, 利用, 売上, 料金, 円, 元, 小写, 人民币,
       grand, final, net, nett, gross, order, receipt, invoice, bill, check, ticket, transaction, sale, sales,
-      purchase, amount, amt, due, your, the, is, now, for, please, owing, charges, fare, cost, price, of, take out, takeout,
+      purchase, amount, amt, due, your, the, is, now, for, please, owing, charges, fare, cost, price, of, 款, 费用, take out, takeout,
       take away, eat in, dine in, to go, drive thru, RM, MYR, USD, CAD, AUD, GBP, EUR, RMB`,
   },
   'g',

@@ -27,7 +27,6 @@ const NON_TOTAL_ROLES: [AmountRole, RegExp][] = [
   ['tax', keywords.TAX_KEYWORDS],
   ['surcharge', keywords.SURCHARGE_KEYWORDS],
   ['cash', keywords.CASH_KEYWORDS],
-  ['payment', keywords.PAYMENT_KEYWORDS],
 ];
 
 const MISREAD_KEYWORDS: [RegExp, string][] = [
@@ -40,7 +39,7 @@ const MISREAD_KEYWORDS: [RegExp, string][] = [
 const ITEM_COUNT_PATTERNS = [/\d+ ?(?:点|(?:ITEM|UNIT)\(?S?\)?)/gi, /(?:ITEM\(?S?\)?|QTY|件数|数量)[ :.]*\d+/gi];
 // Applied to folded text. These phrases say what a total contains, and do not turn it into a tax or a discount.
 const INCLUSION_PATTERNS = [
-  /(?:INC[A-Z]{0,8}?|WITH|AFTER|PLUS)(?:GST|SST|VAT|TAX(?:ES)?|TIP)|(?:GST|SST|VAT|TAX)INC(?:L(?:USIVE|UDED)?)?(?!.*TOTAL)/,
+  /(?:INC[A-Z]{0,8}?|WITH|AFTER|PLUS)(?:GST|SST|VAT|TAX(?:ES)?)|(?:GST|SST|VAT|TAX)INC(?:L(?:USIVE|UDED)?)?(?!.*TOTAL)/,
   /AFTER[A-Z]+|ROUNDED|(?:値引|割引)き?後|(?:优惠|折扣?)后/,
   /(?:消費)?税込み?|含税|価税/,
 ];
@@ -60,6 +59,7 @@ export function normalizeLabel(labelText: string): string {
 function findKeywordRole(label: string): AmountRole | undefined {
   const nonTotalRole = NON_TOTAL_ROLES.find(([, pattern]) => pattern.test(label));
   if (nonTotalRole) return nonTotalRole[0];
+  if (keywords.PAYMENT_KEYWORDS.test(label) && !keywords.AMOUNT_DUE_KEYWORDS.test(label)) return 'payment';
   if (keywords.TOTAL_KEYWORDS.test(label)) {
     // An unknown word makes it a partial total (FOOD TOTAL) or a product name.
     const unknownText = removeMatches(label, [ALL_TOTAL_KEYWORDS, keywords.TOTAL_QUALIFIER_KEYWORDS]);

@@ -1,0 +1,63 @@
+import type { LineBox } from './geometry';
+
+interface BoxPair {
+  first: LineBox;
+  second: LineBox;
+}
+
+// Each line is compared with this many lines below it, which keeps the search linear in the line count.
+const PAIR_WINDOW_SIZE = 12;
+const MAX_OVERLAP_RATIO = 0.4;
+// Offsets are in line heights.
+const MAX_ROW_OFFSET = 0.6;
+const MAX_EXACT_ROW_OFFSET = 0.25;
+const SLOPE_STEP = 0.005;
+const MAX_SLOPE_STEP_COUNT = 18;
+// A slope that pairs each label with the next row's amount aligns almost as well as the true one.
+const MIN_ALIGNMENT_GAIN = 1.25;
+const MIN_ALIGNMENT_SCORE = 2;
+
+export function areSideBySide({ first, second }: BoxPair): boolean {
+  const overlapWidth = (first.width + second.width) / 2 - Math.abs(first.centerX - second.centerX);
+  return overlapWidth < MAX_OVERLAP_RATIO * Math.min(first.width, second.width);
+}
+
+/** Returns how far `second` is from the row that passes through `first`, in line heights. */
+function getRowOffset({ first, second }: BoxPair, layoutSlope: number): number {
+  const expectedRise = (layoutSlope + (first.slope + second.slope) / 2) * (second.centerX - first.centerX);
+  return Math.abs(second.centerY - first.centerY - expectedRise) / ((first.height + second.height) / 2);
+}
+
+function scoreAlignment(pairs: BoxPair[], layoutSlope: number): number {
+  return pairs.reduce(
+    (sum, pair) => sum + (Math.max(0, 1 - getRowOffset(pair, layoutSlope) / MAX_EXACT_ROW_OFFSET) || 0),
+    0,
+  );
+}
+
+/** An engine can report upright boxes for tilted text. Returns the slope at which most of `pairs` line up. */
+function estimateLayoutSlope(pairs: BoxPair[]): number {
+  let bestSlope = 0;
+  let bestScore = Math.max(scoreAlignment(pairs, 0) * MIN_ALIGNMENT_GAIN, MIN_ALIGNMENT_SCORE);
+  for (let stepCount = 1; stepCount <= MAX_SLOPE_STEP_COUNT; stepCount++) {
+    for (const slope of [stepCount * SLOPE_STEP, -stepCount * SLOPE_STEP]) {
+      const score = scoreAlignment(pairs, slope);
+      if (score > bestScore) [bestSlope, bestScore] = [slope, score];
+    }
+  }
+  return bestSlope;
+}
+
+/** Returns the pairs of `boxes`, which are ordered from top to bottom, that can share a row; best aligned first. */
+export function findAlignedPairs(boxes: LineBox[]): BoxPair[] {
+  const pairs = boxes
+    .flatMap((first, index) =>
+      boxes.slice(index + 1, index + 1 + PAIR_WINDOW_SIZE).map((second) => ({ first, second })),
+    )
+    .filter(areSideBySide);
+  const layoutSlope = estimateLayoutSlope(pairs);
+  return pairs
+    .map((pair) => ({ ...pair, offset: getRowOffset(pair, layoutSlope) }))
+    .filter(({ offset }) => offset < MAX_ROW_OFFSET)
+    .sort((first, second) => first.offset - second.offset);
+}

@@ -1,0 +1,40 @@
+import { getBoundingBox } from '@/domain/parser/geometry';
+import { buildReceiptText } from '@/domain/parser/rows';
+
+import { buildLine, buildLines, rotateLines } from './receiptFixtures';
+
+const ROWS = ['GREEN TEA|3.20', 'BUN|1.10', 'OAT BISCUITS|2.00', 'TOTAL|6.30'];
+const RECEIPT_TEXT = 'GREEN TEA 3.20\nBUN 1.10\nOAT BISCUITS 2.00\nTOTAL 6.30';
+
+test('joins columns that the engine returns one after the other', () => {
+  const lines = buildLines(ROWS).sort((first, second) => second.cornerPoints[0].x - first.cornerPoints[0].x);
+
+  expect(buildReceiptText(lines)).toBe(RECEIPT_TEXT);
+});
+
+test.each([4, -15, 90, 180])('rebuilds the rows of a receipt rotated by %d degrees', (degrees) => {
+  expect(buildReceiptText(rotateLines(buildLines(ROWS), degrees))).toBe(RECEIPT_TEXT);
+});
+
+test.each([1.5, -1.5])('rebuilds rows tilted by %d degrees from upright boxes', (degrees) => {
+  const lines = rotateLines(buildLines(ROWS), degrees).map((line) => buildLine(line.text, getBoundingBox([line])));
+
+  expect(buildReceiptText(lines)).toBe(RECEIPT_TEXT);
+});
+
+test('keeps overlapping lines of one column in separate rows', () => {
+  const lines = [
+    buildLine('UPPER', { x: 0, y: 0, width: 100, height: 30 }),
+    buildLine('LOWER', { x: 0, y: 15, width: 100, height: 30 }),
+  ];
+
+  expect(buildReceiptText(lines)).toBe('UPPER\nLOWER');
+});
+
+test('keeps full-width characters', () => {
+  expect(buildReceiptText(buildLines(['合　計|￥９８０']))).toBe('合　計 ￥９８０');
+});
+
+test('omits blank lines', () => {
+  expect(buildReceiptText(buildLines(['TEA', ' ', 'BUN']))).toBe('TEA\nBUN');
+});

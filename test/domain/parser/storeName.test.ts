@@ -1,0 +1,167 @@
+import { parseRows, type RowFixture } from './receiptFixtures';
+
+const ITEM_ROWS = ['TEA|$3.20', 'BUN|$1.10', 'TOTAL|$4.30'];
+
+function parseStoreName(rows: RowFixture[]) {
+  return parseRows(rows).storeName;
+}
+
+function buildLogo(text: string, confidence = 1): RowFixture {
+  return { text, height: 50, confidence };
+}
+
+describe('specified rules', () => {
+  test('takes the first line that is neither a number nor a date', () => {
+    expect(parseStoreName(['0042', '2025/02/07', 'Larkspur', 'Northgate', ...ITEM_ROWS])?.value).toBe('Larkspur');
+  });
+
+  test.each([
+    [9, 'Larkspur'],
+    [10, undefined],
+  ])('searches the top quarter of 40 rows for a name on row index %d', (nameIndex, expected) => {
+    const rows = Array.from({ length: 40 }, (_, index) => (index === nameIndex ? 'Larkspur' : '42'));
+
+    expect(parseStoreName(rows)?.value).toBe(expected);
+  });
+});
+
+describe('header', () => {
+  test.each([
+    ...[
+      '領 収 書',
+      'クレジット売上票',
+      'いらっしゃいませ',
+      '暮らしをもっと楽しく',
+      '駅前店',
+      '東京都港区芝浦9-9-9',
+      '欢迎光临',
+      '结账单',
+    ],
+    ...['TAX INVOICE', 'Customer Copy', 'Welcome!', 'Order #42', 'Fresh every morning.', 'www.example.org', '* * * *'],
+  ])('skips %s above the name', (text) => {
+    expect(parseStoreName([text, 'カワセミ', 'TEL 03-0000-0150', ...ITEM_ROWS])?.value).toBe('カワセミ');
+  });
+
+  test.each([
+    ['*** Larkspur ***', 'Larkspur'],
+    ['Larkspur #0412', 'Larkspur'],
+    ['Larkspur Store 412', 'Larkspur'],
+    ['Larkspur (503) 555-0150', 'Larkspur'],
+    ['Welcome to Larkspur!', 'Larkspur'],
+    ['L A R K S P U R', 'LARKSPUR'],
+    ['KENARI MAJU SDN BHD (000111-X)', 'KENARI MAJU SDN BHD'],
+    ['カワセミ 駅前店', 'カワセミ'],
+    ['カワセミ交通 港営業所', 'カワセミ交通'],
+    ['カワセミ 領収書', 'カワセミ'],
+    ['Q カワセミ', 'カワセミ'],
+    ['ｶﾜｾﾐ', 'カワセミ'],
+    ['有限会社 川蝉商会', '有限会社 川蝉商会'],
+    ['川蝉石油(株) 港SS', '川蝉石油(株)'],
+    ['欢迎光临翠鸟超市', '翠鸟超市'],
+    ['翠鸟面馆(东湖店)', '翠鸟面馆'],
+  ])('reads %s as %s', (text, expected) => {
+    expect(parseStoreName([text, ...ITEM_ROWS])?.value).toBe(expected);
+  });
+
+  test.each([
+    '川蝉 精肉店',
+    'Economy Tyres',
+    '5th Street Deli',
+    'Phone Clinic',
+    'The Corner cafe',
+    '24 Hours Mart',
+    'Pier 9',
+    'B&V',
+    'アフリカ食堂',
+  ])('keeps %s whole', (name) => {
+    expect(parseStoreName([name, 'Northgate', ...ITEM_ROWS])?.value).toBe(name);
+  });
+
+  test.each<[RowFixture[], string]>([
+    [[buildLogo('BLUE'), buildLogo('HERON')], 'BLUE HERON'],
+    [[buildLogo('88'), buildLogo('HERON')], '88 HERON'],
+    [['Blue Heron', 'Restaurant'], 'Blue Heron Restaurant'],
+    [['Heron Bread', '& Butter'], 'Heron Bread & Butter'],
+    [['KENARI MAJU', 'CO. (M) SDN BHD'], 'KENARI MAJU CO. (M) SDN BHD'],
+  ])('joins %j', (rows, expected) => {
+    expect(parseStoreName([...rows, ...ITEM_ROWS])?.value).toBe(expected);
+  });
+
+  test('skips noise that OCR has little confidence in', () => {
+    expect(parseStoreName([buildLogo('Wmvu', 0.3), 'Larkspur', ...ITEM_ROWS])?.value).toBe('Larkspur');
+  });
+
+  test('prefers a Malaysian company to the brand above it, which it offers', () => {
+    expect(parseStoreName(['Larkspur', 'KENARI MAJU SDN BHD', ...ITEM_ROWS])).toMatchObject({
+      value: 'KENARI MAJU SDN BHD',
+      alternatives: ['Larkspur'],
+    });
+  });
+
+  test('prefers the header to a company below the address', () => {
+    const rows = ['KEDAI KENARI', '9, JALAN KENARI 2', 'MERBAH BINA SDN BHD', ...ITEM_ROWS];
+
+    expect(parseStoreName(rows)?.value).toBe('KEDAI KENARI');
+  });
+
+  test('limits the name to 100 characters', () => {
+    expect(parseStoreName(['Larkspur'.repeat(20)])?.value).toHaveLength(100);
+  });
+});
+
+describe('outside the header', () => {
+  test.each([
+    [['加盟店名 カワセミ'], 'カワセミ'],
+    [['加盟店名', 'カワセミ'], 'カワセミ'],
+    [['商户名称:翠鸟超市'], '翠鸟超市'],
+    [['株式会社カワセミ'], '株式会社カワセミ'],
+    [['カワセミ', '東京都港区芝浦9-9-9'], 'カワセミ'],
+    [['カワセミをご利用いただきありがとうございます'], 'カワセミ'],
+    [['Thanks for shopping at Larkspur!'], 'Larkspur'],
+    [['www.larkspurfeedback.com'], 'larkspur'],
+    [['Rate your Blue Heron visit', 'blueheron.com/rate'], 'Blue Heron'],
+  ])('finds the name in the footer %j', (rows, expected) => {
+    expect(parseStoreName([...ITEM_ROWS, ...rows])?.value).toBe(expected);
+  });
+
+  test.each(['Thank you for dining with us', 'heron@gmail.com', 'Powered by Tillware Inc'])(
+    'finds no name in %s',
+    (text) => {
+      expect(parseStoreName([...ITEM_ROWS, text])).toBeNull();
+    },
+  );
+
+  test('skips the addressee of a formal receipt', () => {
+    expect(parseStoreName(['領収書', '株式会社ヒバリ|様', '¥4,400-', 'カワセミ', '港区芝浦9-9-9'])?.value).toBe(
+      'カワセミ',
+    );
+  });
+
+  test('skips a header that only names the city', () => {
+    const rows = ['Cedar Falls', 'Cedar Falls, IA 50613', ...ITEM_ROWS, 'www.Larkspur.com'];
+
+    expect(parseStoreName(rows)?.value).toBe('Larkspur');
+  });
+});
+
+describe('spelling', () => {
+  test.each<[string, RowFixture[], string]>([
+    ['a misread logo', [buildLogo('Larkspvr'), 'Larkspur Northgate'], 'Larkspur'],
+    ['a lost voicing mark', [buildLogo('ひはり工房'), 'ひばり工房駅前店'], 'ひばり工房'],
+    ['a logo without its start', [buildLogo('HERON'), '9 Mill Road', 'Blue Heron'], 'Blue Heron'],
+    ['a branch that is joined on', ['カワセミ芝浦駅前店', 'カワセミの会員を募集中'], 'カワセミ'],
+    ['a city that is joined on', ['Larkspur Cedar Falls', 'Cedar Falls, IA 50613'], 'Larkspur'],
+  ])('corrects %s from another row', (_, rows, expected) => {
+    expect(parseStoreName([...rows, ...ITEM_ROWS])?.value).toBe(expected);
+  });
+});
+
+test.each<[string, RowFixture[], boolean]>([
+  ['above an address', ['Larkspur', '9 Mill Road', ...ITEM_ROWS], true],
+  ['in large type', [buildLogo('Larkspur'), ...ITEM_ROWS], true],
+  ['that is merely first', ['Larkspur', ...ITEM_ROWS], false],
+  ['that OCR has less confidence in', [buildLogo('Larkspur', 0.85), ...ITEM_ROWS], false],
+  ['from a website', [...ITEM_ROWS, 'www.larkspur.com'], false],
+])('sets isConfident of a name %s', (_, rows, expected) => {
+  expect(parseStoreName(rows)?.isConfident).toBe(expected);
+});
