@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { MAX_BAR_FONT_SCALE, SPACING } from './theme';
+
+export interface NavigationHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** Shows a cross with this label in place of the back arrow. */
+  closeLabel?: string;
+  onBack?: () => void;
+  action?: { label: string; onPress: () => void };
+}
+
+export function NavigationHeader({ title, subtitle, closeLabel, onBack, action }: NavigationHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <IconButton
+          icon={closeLabel ? 'close' : 'chevron-left'}
+          iconSize={26}
+          label={closeLabel ?? t('common.back')}
+          onPress={onBack ?? router.back}
+          style={styles.backButton}
+        />
+      </View>
+      <View style={styles.titles}>
+        {title !== undefined && (
+          <AppText role="heading" variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {title}
+          </AppText>
+        )}
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.side}>{action && <Button variant="link" {...action} />}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center' },
+  side: { minWidth: 64 },
+  backButton: { marginLeft: SPACING.sm },
+  titles: { flex: 1, alignItems: 'center' },
+});

@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { useBottomMargin } from './layout';
+import { NavigationHeader, type NavigationHeaderProps } from './NavigationHeader';
+import { Screen } from './Screen';
+import { MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
+
+interface StackScreenProps extends NavigationHeaderProps {
+  children: ReactNode;
+  /** Stays at the bottom of the screen, or above the keyboard. */
+  footer?: ReactNode;
+}
+
+// Leaves room under the focused input for its error or its suggestions.
+const FOCUSED_INPUT_MARGIN = MIN_TOUCH_SIZE + SPACING.lg;
+
+export function StackScreen({ children, footer, ...headerProps }: StackScreenProps): ReactNode {
+  const colors = useColors();
+  const bottomMargin = useBottomMargin();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <Screen>
+      <NavigationHeader {...headerProps} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.md : bottomMargin }]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottomMargin - SPACING.sm }}>
+          <View style={[styles.footer, { paddingBottom: bottomMargin, backgroundColor: colors.backgroundBottom }]}>
+            <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footerContent}>
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  footer: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+  footerContent: { gap: SPACING.sm },
+});

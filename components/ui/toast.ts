@@ -1,0 +1,18 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { getErrorCode } from '@/domain/errors';
+import { i18n } from '@/locales/i18n';
+
+export type ToastType = 'success' | 'info' | 'error';
+
+const VISIBLE_MILLISECONDS: Record<ToastType, number> = { success: 2500, info: 5000, error: 6000 };
+
+export function showToast(type: ToastType, message: string, detail?: string): void {
+  Toast.show({ type, text1: message, text2: detail, visibilityTime: VISIBLE_MILLISECONDS[type] });
+  AccessibilityInfo.announceForAccessibility(detail ? `${message} ${detail}` : message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast('error', i18n.t(`errors.${getErrorCode(error)}`));
+}
