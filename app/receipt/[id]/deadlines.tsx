@@ -1,0 +1,16 @@
+import { useState, type ReactNode } from 'react';
+
+import { DeadlinesScreen } from '@/components/DeadlinesScreen/DeadlinesScreen';
+import { ReceiptRoute } from '@/components/ReceiptDetailScreen/ReceiptRoute';
+import { UpgradeScreen } from '@/components/UpgradeScreen/UpgradeScreen';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsPro } from '@/redux/selectors/entitlement';
+
+export default function DeadlinesRoute(): ReactNode {
+  const isPro = useAppSelector(selectIsPro);
+  // A refund while the form is open leaves it on screen, and `saveDeadlines` refuses the save.
+  const [isUnlocked, setIsUnlocked] = useState(isPro);
+
+  if (isUnlocked) return <ReceiptRoute screen={DeadlinesScreen} />;
+  return <UpgradeScreen reason="deadlines" onUpgraded={() => setIsUnlocked(true)} />;
+}

@@ -1,0 +1,38 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+
+import { openReceipt } from '@/components/common/openReceipt';
+import { DialogProvider } from '@/components/ui/DialogProvider';
+import { useColors } from '@/components/ui/theme';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useOnForeground } from '@/hooks/useOnForeground';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { finishLaunch, resumeApp } from '@/redux/thunks/lifecycle';
+import { applyStoreEntitlement } from '@/redux/thunks/purchase';
+
+/** Mounted once the archive is loaded, so the subscriptions here can rely on the records and the router. */
+export function AppNavigator(): ReactNode {
+  const colors = useColors();
+  const dispatch = useAppDispatch();
+  const { billing, notifier } = useServices();
+
+  useEffect(() => void dispatch(finishLaunch()), [dispatch]);
+  useEffect(
+    () => billing.onEntitlementChange((answer) => dispatch(applyStoreEntitlement(answer))),
+    [billing, dispatch],
+  );
+  useEffect(() => notifier.onNotificationPress(openReceipt), [notifier]);
+  useOnForeground(() => dispatch(resumeApp()));
+
+  return (
+    <DialogProvider>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.backgroundTop } }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="review" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="upgrade" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+      <ToastHost />
+    </DialogProvider>
+  );
+}

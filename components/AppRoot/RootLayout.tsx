@@ -1,0 +1,38 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { i18n } from '@/locales/i18n';
+import { selectLanguage } from '@/redux/selectors/settings';
+import { launchApp } from '@/redux/thunks/lifecycle';
+
+import { AppNavigator } from './AppNavigator';
+import { RetryScreen } from './RetryScreen';
+
+/** Keeps the splash screen until the archive is loaded, so that the empty state never flashes. */
+export function RootLayout(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { status, errorCode } = useAppSelector((state) => state.launch);
+  const language = useAppSelector(selectLanguage);
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+
+  useEffect(() => {
+    if (status === 'loading') void dispatch(launchApp());
+    else hideSplashScreen();
+  }, [dispatch, status]);
+
+  if (status === 'loading') return null;
+  if (status === 'ready') return <AppNavigator />;
+  return (
+    <RetryScreen
+      title={t('failure.launchTitle')}
+      message={errorCode && errorCode !== 'unknown' ? t(`errors.${errorCode}`) : t('failure.launchMessage')}
+      onRetry={() => dispatch(launchApp())}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+
+import { showErrorToast } from '@/components/ui/toast';
+import { useUpgradePrompt } from '@/components/UpgradeScreen/useUpgradePrompt';
+import { getErrorCode } from '@/domain/errors';
+import { useModal } from '@/hooks/useModal';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useTask } from '@/hooks/useTask';
+import { selectCanAddReceipt } from '@/redux/selectors/entitlement';
+import { captureDrafts } from '@/redux/thunks/capture';
+import type { CaptureSource } from '@/services/imageCapture';
+
+import { CaptureSheet } from './CaptureSheet';
+import { ImportProgress, type ImportProgressProps } from './ImportProgress';
+import { CaptureContext, type CaptureSheetView } from './useCapture';
+import { useImportReport } from './useImportReport';
+
+export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
+  const dispatch = useAppDispatch();
+  const modal = useModal();
+  const reportImport = useImportReport();
+  const canAddReceipt = useAppSelector(selectCanAddReceipt);
+  const promptUpgrade = useUpgradePrompt('limit', modal.open);
+  const [view, setView] = useState<CaptureSheetView>('allSources');
+  const [progress, setProgress] = useState<ImportProgressProps | null>(null);
+
+  function openCaptureSheet(nextView: CaptureSheetView): void {
+    setView(nextView);
+    if (canAddReceipt) modal.open();
+    else promptUpgrade();
+  }
+
+  function handleCaptureError(error: unknown): void {
+    if (getErrorCode(error) === 'scannerUnavailable') openCaptureSheet('scannerError');
+    else showErrorToast(error);
+  }
+
+  const [startCapture, isCapturing] = useTask(async (source: CaptureSource) => {
+    setProgress(null);
+    await modal.close();
+    const result = await dispatch(
+      captureDrafts({
+        source,
+        onProgress: (completedCount, totalCount) => setProgress({ completedCount, totalCount }),
+      }),
+    ).unwrap();
+
+    if (result.status === 'denied') {
+      openCaptureSheet(source === 'scanner' || source === 'camera' ? 'cameraDenied' : 'photosDenied');
+    } else if (result.status === 'imported') {
+      if (result.draftIds.length > 0) router.push({ pathname: '/review', params: { ids: result.draftIds.join() } });
+      reportImport(result);
+    }
+  }, handleCaptureError);
+
+  return (
+    <CaptureContext value={{ openCaptureSheet, startCapture }}>
+      {children}
+      <CaptureSheet modal={modal} view={view} />
+      {isCapturing && progress && <ImportProgress {...progress} />}
+    </CaptureContext>
+  );
+}

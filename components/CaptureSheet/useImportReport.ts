@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/toast';
+import { useDialog } from '@/hooks/useDialog';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsPro } from '@/redux/selectors/entitlement';
+import type { ImportResult } from '@/redux/thunks/capture';
+
+/** Returns a function that tells the user which of the chosen files were left out, and why. */
+export function useImportReport(): (result: ImportResult) => void {
+  const { t } = useTranslation();
+  const showDialog = useDialog();
+  const isPro = useAppSelector(selectIsPro);
+
+  return ({ isTruncated, failures }) => {
+    if (isTruncated) {
+      const limitKey = isPro ? 'capture.batchLimit' : 'capture.freeBatchLimit';
+      showToast('info', t(limitKey), t(`${limitKey}Detail`));
+    }
+    if (failures.length > 0) {
+      const reasons = failures.map(({ fileName, errorCode }) =>
+        t('capture.failure', { fileName, reason: t(`errors.${errorCode}`) }),
+      );
+      void showDialog({ title: t('capture.failureTitle', { count: failures.length }), message: reasons.join('\n\n') });
+    }
+  };
+}

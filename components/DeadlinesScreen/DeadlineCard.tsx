@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import type { FieldError } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DEADLINE_ICONS } from '@/components/common/deadlineIcons';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
+import { SPACING } from '@/components/ui/theme';
+import { toggleItem } from '@/components/ui/toggleItem';
+import { ValidationMessage } from '@/components/ui/ValidationMessage';
+import { LEAD_DAY_OPTIONS, type DeadlineKind } from '@/domain/types';
+import { useModal } from '@/hooks/useModal';
+
+import { DeadlineDateButton } from './DeadlineDateButton';
+import type { DeadlineEntry } from './deadlinesForm';
+import { ReminderStatus } from './ReminderStatus';
+import { SwitchRow } from './SwitchRow';
+
+interface DeadlineCardProps {
+  kind: DeadlineKind;
+  entry: DeadlineEntry;
+  error: FieldError | undefined;
+  onChange: (entry: DeadlineEntry) => void;
+}
+
+export function DeadlineCard({ kind, entry, error, onChange }: DeadlineCardProps): ReactNode {
+  const { t } = useTranslation();
+  const pickerModal = useModal();
+  const { isEnabled, date, leadDays } = entry;
+  const title = t(`deadlines.${kind}Title`);
+
+  function toggleDeadline(): void {
+    onChange({ ...entry, isEnabled: !isEnabled });
+    if (!isEnabled && date === null) pickerModal.open();
+  }
+
+  function toggleLeadDay(dayCount: number): void {
+    onChange({ ...entry, leadDays: toggleItem(leadDays, dayCount).sort((first, second) => first - second) });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <SwitchRow icon={DEADLINE_ICONS[kind]} label={title} isOn={isEnabled} onToggle={toggleDeadline} />
+      {isEnabled && (
+        <View style={styles.details}>
+          <DeadlineDateButton date={date} onPress={pickerModal.open} />
+          <ValidationMessage error={error} />
+          <AppText variant="label" color="textSecondary" style={styles.remindLabel}>
+            {t('deadlines.remindAt')}
+          </AppText>
+          <ChipGroup>
+            {LEAD_DAY_OPTIONS.map((count) => (
+              <Chip
+                key={count}
+                role="checkbox"
+                label={count === 0 ? t('deadlines.onTheDay') : t('deadlines.leadDays', { count })}
+                isSelected={leadDays.includes(count)}
+                onPress={() => toggleLeadDay(count)}
+              />
+            ))}
+          </ChipGroup>
+          {date !== null && <ReminderStatus date={date} leadDays={leadDays} />}
+        </View>
+      )}
+      <DatePickerSheet
+        modal={pickerModal}
+        title={title}
+        value={date}
+        onChange={(chosenDate) => onChange({ ...entry, date: chosenDate })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 14 },
+  details: { gap: SPACING.xs, marginTop: SPACING.md },
+  remindLabel: { marginTop: SPACING.sm },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sheet } from '@/components/ui/Sheet';
+import type { AmountRange } from '@/domain/filter';
+import { useFormat } from '@/hooks/useFormat';
+import { useModal } from '@/hooks/useModal';
+
+import { AmountRangeForm, type AmountRangeFormProps } from './AmountRangeForm';
+import { FilterChip } from './FilterChip';
+
+export function AmountFilter({ range, onChange }: AmountRangeFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormat();
+  const modal = useModal();
+
+  function describeRange({ minMinor, maxMinor, currency }: AmountRange): string {
+    const lowerEnd = formatMoney({ totalMinor: minMinor ?? 0, currency });
+    return maxMinor === null ? `${lowerEnd}+` : `${lowerEnd} – ${formatMoney({ totalMinor: maxMinor, currency })}`;
+  }
+
+  function applyRange(nextRange: AmountRange | null): void {
+    onChange(nextRange);
+    void modal.close();
+  }
+
+  return (
+    <>
+      <FilterChip name={t('filter.amount')} description={range && describeRange(range)} onPress={modal.open} />
+      <Sheet modal={modal} title={t('filter.amount')}>
+        <AmountRangeForm range={range} onChange={applyRange} />
+      </Sheet>
+    </>
+  );
+}

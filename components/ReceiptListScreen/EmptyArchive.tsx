@@ -1,0 +1,59 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useCapture } from '@/components/CaptureSheet/useCapture';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { TabScrollView } from '@/components/ui/TabScrollView';
+import { SPACING } from '@/components/ui/theme';
+
+import { ArchiveNotices } from './ArchiveNotices';
+import { ListTitle } from './ListTitle';
+
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+
+export function EmptyArchive(): ReactNode {
+  const { t } = useTranslation();
+  const { openCaptureSheet, startCapture } = useCapture();
+  const size = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 130 : 220;
+  const illustration = (
+    <Image
+      source={require('@/assets/empty-receipts.png')}
+      accessibilityLabel=""
+      style={{ width: size, height: size }}
+    />
+  );
+
+  return (
+    <>
+      <ListTitle />
+      <TabScrollView>
+        <ArchiveNotices />
+        <EmptyState illustration={illustration} title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+          <Button icon="line-scan" label={t('capture.scan')} onPress={() => startCapture('scanner')} />
+          <Button
+            variant="secondary"
+            icon="image-outline"
+            label={t('list.import')}
+            onPress={() => openCaptureSheet('importSources')}
+          />
+          <View style={styles.privacyNote}>
+            <Icon name="lock-outline" color="textSecondary" size={15} />
+            <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
+              {t('list.privacyNote')}
+            </AppText>
+          </View>
+        </EmptyState>
+      </TabScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  privacyNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, marginTop: SPACING.sm },
+  privacyText: { flexShrink: 1 },
+});

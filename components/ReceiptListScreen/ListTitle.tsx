@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { HapticPressable } from '@/components/ui/HapticPressable';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES, useColors } from '@/components/ui/theme';
+import { openUpgrade } from '@/components/UpgradeScreen/upgradeReason';
+import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectCanAddReceipt, selectIsPro } from '@/redux/selectors/entitlement';
+import { selectReceiptCount } from '@/redux/selectors/receipts';
+
+export function ListTitle(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isPro = useAppSelector(selectIsPro);
+  const receiptCount = useAppSelector(selectReceiptCount);
+  const canAddReceipt = useAppSelector(selectCanAddReceipt);
+  const { foreground, background } = TONES[canAddReceipt ? 'primary' : 'warning'];
+
+  return (
+    <ScreenTitle title={t('tabs.receipts')}>
+      {!isPro && (
+        <HapticPressable
+          aria-label={t('list.usage', { count: receiptCount })}
+          onPress={() => openUpgrade(canAddReceipt ? 'settings' : 'limit')}
+          style={styles.touchTarget}
+        >
+          <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+            <AppText variant="label" color={foreground}>{`${receiptCount}/${FREE_RECEIPT_LIMIT}`}</AppText>
+          </View>
+        </HapticPressable>
+      )}
+    </ScreenTitle>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  badge: { paddingHorizontal: SPACING.md, paddingVertical: 5, borderRadius: RADIUS.pill },
+});

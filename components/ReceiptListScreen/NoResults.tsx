@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { TabScrollView } from '@/components/ui/TabScrollView';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+interface NoResultsProps {
+  query: string;
+  hasFilter: boolean;
+  onClear: () => void;
+}
+
+export function NoResults({ query, hasFilter, onClear }: NoResultsProps): ReactNode {
+  const { t } = useTranslation();
+  useAnnouncement(t('list.noResultsTitle'));
+  const message = query === '' ? t('list.noResultsForFilter') : t('list.noResultsForQuery', { query });
+
+  function getClearLabel(): string {
+    if (query === '') return t('list.clearFilters');
+    return hasFilter ? t('list.clearSearchAndFilters') : t('list.clearSearch');
+  }
+
+  return (
+    <TabScrollView>
+      <View style={styles.aboveKeyboard}>
+        <EmptyState icon="text-search" title={t('list.noResultsTitle')} message={message}>
+          <Button variant="link" label={getClearLabel()} onPress={onClear} />
+        </EmptyState>
+      </View>
+    </TabScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveKeyboard: { flexGrow: 0.4 },
+});

@@ -1,0 +1,101 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { openReceipt } from '@/components/common/openReceipt';
+import { ReceiptThumbnail, THUMBNAIL_WIDTH } from '@/components/common/ReceiptThumbnail';
+import { AppText } from '@/components/ui/AppText';
+import { CardSegment, type SegmentPosition } from '@/components/ui/CardSegment';
+import { HapticPressable } from '@/components/ui/HapticPressable';
+import { Icon } from '@/components/ui/Icon';
+import { useIsSingleColumn } from '@/components/ui/layout';
+import { SPACING } from '@/components/ui/theme';
+import type { CalendarDate, Receipt } from '@/domain/types';
+import { useFormat } from '@/hooks/useFormat';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { toggleSelection } from '@/redux/selectionSlice';
+import { selectIsSelecting, selectSelectedIds } from '@/redux/selectors/list';
+
+import { PrintedMatchLine } from './PrintedMatchLine';
+import { RowDetails } from './RowDetails';
+
+const CHECKBOX_SIZE = 24;
+
+interface ReceiptRowProps extends SegmentPosition {
+  receipt: Receipt;
+  today: CalendarDate;
+  /** The query that matched the printed text, or null outside that section. */
+  printedQuery: string | null;
+}
+
+export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps): ReactNode {
+  const { receipt, isFirst, isLast, today, printedQuery } = props;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { formatStoreName, formatReceiptTotal } = useFormat();
+  const isSingleColumn = useIsSingleColumn();
+  const isSelecting = useAppSelector(selectIsSelecting);
+  const isSelected = useAppSelector((state) => selectSelectedIds(state).has(receipt.id));
+
+  const textInset = THUMBNAIL_WIDTH + 2 * SPACING.md + (isSelecting ? CHECKBOX_SIZE + SPACING.md : 0);
+  const textWidth = useWindowDimensions().width - 2 * SPACING.lg - textInset - SPACING.md;
+  const hasAmount = receipt.totalMinor !== null;
+
+  function toggleRow(): void {
+    dispatch(toggleSelection(receipt.id));
+  }
+
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast} separatorInset={textInset}>
+      <HapticPressable
+        testID="receipt-row"
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelecting ? isSelected : undefined}
+        accessibilityActions={[{ name: 'longpress', label: t('selection.start') }]}
+        onAccessibilityAction={toggleRow}
+        onPress={isSelecting ? toggleRow : () => openReceipt(receipt.id)}
+        onLongPress={toggleRow}
+        style={styles.row}
+      >
+        {isSelecting && (
+          <Icon
+            name={isSelected ? 'check-circle' : 'circle-outline'}
+            color={isSelected ? 'primary' : 'textSecondary'}
+            size={CHECKBOX_SIZE}
+          />
+        )}
+        <ReceiptThumbnail path={receipt.thumbUri} />
+        <View style={styles.texts}>
+          <View style={!isSingleColumn && styles.titleLine}>
+            <AppText
+              variant="rowTitle"
+              color={receipt.storeName ? 'text' : 'textSecondary'}
+              numberOfLines={1}
+              style={styles.storeName}
+            >
+              {formatStoreName(receipt)}
+            </AppText>
+            <AppText variant={hasAmount ? 'rowAmount' : 'caption'} color={hasAmount ? 'text' : 'textSecondary'}>
+              {formatReceiptTotal(receipt)}
+            </AppText>
+          </View>
+          <RowDetails receipt={receipt} today={today} hasMonthHeader={printedQuery === null} width={textWidth} />
+          {printedQuery !== null && <PrintedMatchLine ocrRaw={receipt.ocrRaw} query={printedQuery} />}
+        </View>
+      </HapticPressable>
+    </CardSegment>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1, gap: SPACING.xs },
+  titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
+  storeName: { flexShrink: 1 },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { HapticPressable } from '@/components/ui/HapticPressable';
+import { Icon } from '@/components/ui/Icon';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/components/ui/theme';
+import { showErrorToast } from '@/components/ui/toast';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { updateSettings } from '@/redux/thunks/settings';
+
+export function SortToggle(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const sortKey = useAppSelector((state) => state.settings.sortKey);
+
+  function toggleSortKey(): void {
+    dispatch(updateSettings({ sortKey: sortKey === 'createdAt' ? 'transactionDate' : 'createdAt' }))
+      .unwrap()
+      .catch(showErrorToast);
+  }
+
+  return (
+    <HapticPressable aria-label={t(`list.${sortKey}Sort`)} onPress={toggleSortKey}>
+      <Card style={styles.card}>
+        <Icon name="sort-variant" size={18} />
+        <AppText variant="chip" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {t(`list.${sortKey}`)}
+        </AppText>
+      </Card>
+    </HapticPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.input,
+  },
+});

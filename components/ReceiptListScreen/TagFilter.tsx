@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Footnote } from '@/components/ui/Footnote';
+import { Sheet } from '@/components/ui/Sheet';
+import { toggleItem } from '@/components/ui/toggleItem';
+import { getTagNames } from '@/domain/tags';
+import { useModal } from '@/hooks/useModal';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectTags } from '@/redux/selectors/tags';
+
+import { FilterChip } from './FilterChip';
+
+export function TagFilter({ tagIds, onChange }: { tagIds: string[]; onChange: (tagIds: string[]) => void }): ReactNode {
+  const { t } = useTranslation();
+  const tags = useAppSelector(selectTags);
+  const modal = useModal();
+
+  return (
+    <>
+      <FilterChip
+        name={t('filter.tags')}
+        description={getTagNames(tagIds, tags).join(' · ') || null}
+        onPress={modal.open}
+      />
+      <Sheet modal={modal} title={t('filter.tags')}>
+        <Footnote text={t(tags.length > 0 ? 'filter.tagsHint' : 'tags.emptyMessage')} />
+        <ChipGroup>
+          {tags.map(({ id, name }) => (
+            <Chip
+              key={id}
+              role="checkbox"
+              label={name}
+              isSelected={tagIds.includes(id)}
+              leadingIcon={tagIds.includes(id) ? 'check' : undefined}
+              onPress={() => onChange(toggleItem(tagIds, id))}
+            />
+          ))}
+        </ChipGroup>
+        <Button label={t('common.done')} onPress={modal.close} />
+      </Sheet>
+    </>
+  );
+}

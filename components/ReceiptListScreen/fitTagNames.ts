@@ -1,0 +1,25 @@
+// Measuring each recycled row would lay it out twice, so widths are estimated from the characters.
+const WIDE_CHARACTER_PATTERN = /[^\u0020-\u024F]/gu;
+const WIDE_CHARACTER_WIDTH = 13;
+const NARROW_CHARACTER_WIDTH = 7;
+const BADGE_PADDING_AND_GAP = 22;
+const OVERFLOW_BADGE_WIDTH = 42;
+
+export function estimateTextWidth(text: string): number {
+  const wideCount = text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0;
+  return wideCount * WIDE_CHARACTER_WIDTH + (text.length - wideCount) * NARROW_CHARACTER_WIDTH;
+}
+
+export function estimateBadgeWidth(label: string): number {
+  return estimateTextWidth(label) + BADGE_PADDING_AND_GAP;
+}
+
+/** Returns the leading `tagNames` that fit in `availableWidth`, leaving room for a "+n" badge when some do not. */
+export function fitTagNames(tagNames: string[], availableWidth: number): string[] {
+  let usedWidth = 0;
+  const firstHiddenIndex = tagNames.findIndex((tagName, index) => {
+    usedWidth += estimateBadgeWidth(tagName);
+    return usedWidth + (index < tagNames.length - 1 ? OVERFLOW_BADGE_WIDTH : 0) > availableWidth;
+  });
+  return firstHiddenIndex < 0 ? tagNames : tagNames.slice(0, firstHiddenIndex);
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TagChooser } from '@/components/common/TagChooser';
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { SPACING } from '@/components/ui/theme';
+import { toggleItem } from '@/components/ui/toggleItem';
+import { isSameTagName } from '@/domain/tags';
+import { useModal } from '@/hooks/useModal';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectTagUsages } from '@/redux/selectors/tags';
+
+import { useFormField } from './useReceiptForm';
+
+const MAX_OFFERED_TAG_COUNT = 5;
+
+/** Offers `preferredNames` first, then the most used tags. The rest are in the sheet. */
+export function TagsField({ preferredNames }: { preferredNames: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const modal = useModal();
+  const { value: selectedNames, editValue } = useFormField('tagNames');
+  const storedNames = useAppSelector(selectTagUsages).map((tag) => tag.name);
+
+  const offeredNames = [...new Set([...preferredNames, ...storedNames])].slice(0, MAX_OFFERED_TAG_COUNT);
+  const shownNames = [...new Set([...offeredNames, ...selectedNames])];
+
+  function addTag(typedName: string): void {
+    const name = [...selectedNames, ...storedNames].find((known) => isSameTagName(known, typedName)) ?? typedName;
+    editValue([...new Set([...selectedNames, name])]);
+    void modal.close();
+  }
+
+  return (
+    <View style={styles.field}>
+      <ChipGroup>
+        {shownNames.map((name) => (
+          <Chip
+            key={name}
+            role="checkbox"
+            label={name}
+            isSelected={selectedNames.includes(name)}
+            leadingIcon={selectedNames.includes(name) ? 'check' : undefined}
+            onPress={() => editValue(toggleItem(selectedNames, name))}
+          />
+        ))}
+        <Chip leadingIcon="plus" label={t('tags.add')} onPress={modal.open} />
+      </ChipGroup>
+      <Sheet modal={modal} title={t('tags.add')}>
+        <TagChooser onChoose={addTag} />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: 14, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,59 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FLOATING_BAR_HEIGHT, useBottomMargin } from '@/components/ui/layout';
+import { getFloatingShadow, RADIUS, SPACING, useColors } from '@/components/ui/theme';
+
+interface FloatingBarProps {
+  role: 'tablist' | 'toolbar';
+  children: ReactNode;
+  /** Placed beside the pill. */
+  accessory?: ReactNode;
+}
+
+export function FloatingBar({ role, children, accessory }: FloatingBarProps): ReactNode {
+  const colors = useColors();
+  const paddingBottom = useBottomMargin();
+  const pillStyle = {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    boxShadow: getFloatingShadow(colors),
+  };
+  return (
+    <View style={[styles.container, { paddingBottom }]}>
+      <LinearGradient
+        colors={[colors.backgroundBottomClear, colors.backgroundBottom]}
+        locations={[0, 0.6]}
+        style={[StyleSheet.absoluteFill, styles.fade]}
+      />
+      <View role={role} style={[styles.pill, pillStyle]}>
+        {children}
+      </View>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    gap: 10,
+    paddingTop: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
+    pointerEvents: 'box-none',
+  },
+  fade: { pointerEvents: 'none' },
+  pill: {
+    flex: 1,
+    height: FLOATING_BAR_HEIGHT,
+    flexDirection: 'row',
+    padding: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+  },
+});

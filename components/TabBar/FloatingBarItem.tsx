@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { HapticPressable } from '@/components/ui/HapticPressable';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { MAX_BAR_FONT_SCALE, RADIUS, useColors, type ColorName } from '@/components/ui/theme';
+
+interface FloatingBarItemProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  role?: 'tab' | 'button';
+  color?: ColorName;
+  isSelected?: boolean;
+  isBusy?: boolean;
+}
+
+export function FloatingBarItem(props: FloatingBarItemProps): ReactNode {
+  const { icon, label, onPress, role = 'button', color = 'text', isSelected, isBusy } = props;
+  const colors = useColors();
+  return (
+    <HapticPressable
+      role={role}
+      aria-label={label}
+      aria-selected={isSelected}
+      aria-busy={isBusy}
+      onPress={onPress}
+      style={[styles.item, { backgroundColor: isSelected ? colors.primarySoft : colors.surface }]}
+    >
+      {isBusy ? <ActivityIndicator color={colors[color]} /> : <Icon name={icon} color={color} />}
+      <AppText
+        variant="tag"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </HapticPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  label: { fontSize: 11 },
+});

@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useCapture } from '@/components/CaptureSheet/useCapture';
+import { IconButton } from '@/components/ui/IconButton';
+import { FLOATING_BAR_HEIGHT } from '@/components/ui/layout';
+import { getFloatingShadow, useColors } from '@/components/ui/theme';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsSelecting } from '@/redux/selectors/list';
+
+import { FloatingBar } from './FloatingBar';
+import { FloatingBarItem } from './FloatingBarItem';
+import { SelectionBar } from './SelectionBar';
+
+const TABS = [
+  { routeName: 'index', labelKey: 'tabs.receipts', icon: 'receipt-text-outline', selectedIcon: 'receipt-text' },
+  { routeName: 'upcoming', labelKey: 'tabs.upcoming', icon: 'bell-outline', selectedIcon: 'bell' },
+  { routeName: 'settings', labelKey: 'tabs.settings', icon: 'cog-outline', selectedIcon: 'cog' },
+] as const;
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { openCaptureSheet } = useCapture();
+  const isSelecting = useAppSelector(selectIsSelecting);
+
+  function openTab(routeName: string): void {
+    // The list listens for this event to scroll to its top.
+    const target = state.routes.find((route) => route.name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
+  if (isSelecting) return <SelectionBar />;
+
+  const addButton = (
+    <IconButton
+      icon="plus"
+      iconSize={30}
+      label={t('tabs.add')}
+      color="onPrimary"
+      background="primary"
+      onPress={() => openCaptureSheet('allSources')}
+      style={[styles.addButton, { boxShadow: getFloatingShadow(colors) }]}
+    />
+  );
+  return (
+    <FloatingBar role="tablist" accessory={addButton}>
+      {TABS.map(({ routeName, labelKey, icon, selectedIcon }) => {
+        const isSelected = state.routes[state.index]?.name === routeName;
+        return (
+          <FloatingBarItem
+            key={routeName}
+            role="tab"
+            icon={isSelected ? selectedIcon : icon}
+            label={t(labelKey)}
+            color={isSelected ? 'primary' : 'textSecondary'}
+            isSelected={isSelected}
+            onPress={() => openTab(routeName)}
+          />
+        );
+      })}
+    </FloatingBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  addButton: { width: FLOATING_BAR_HEIGHT, height: FLOATING_BAR_HEIGHT },
+});

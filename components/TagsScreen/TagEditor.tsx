@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTagNameForm } from '@/components/common/useTagNameForm';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { FramedInput } from '@/components/ui/FramedInput';
+import { ValidationMessage } from '@/components/ui/ValidationMessage';
+
+interface TagEditorProps {
+  initialName: string;
+  onRename: (name: string) => void;
+  onDelete: () => void;
+}
+
+export function TagEditor({ initialName, onRename, onDelete }: TagEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const { error, inputProps, submitName } = useTagNameForm(initialName, onRename);
+  return (
+    <>
+      <FramedInput icon="tag-outline" {...inputProps} />
+      <ValidationMessage error={error} />
+      <ButtonRow
+        secondary={
+          <Button variant="secondaryDanger" icon="trash-can-outline" label={t('common.delete')} onPress={onDelete} />
+        }
+        primary={<Button label={t('common.save')} onPress={submitName} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotificationsOffBanner } from '@/components/common/NotificationsOffBanner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { TabScrollView } from '@/components/ui/TabScrollView';
+import { openUpgrade } from '@/components/UpgradeScreen/upgradeReason';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsPro } from '@/redux/selectors/entitlement';
+
+export function NoReminders(): ReactNode {
+  const { t } = useTranslation();
+  const isPro = useAppSelector(selectIsPro);
+
+  if (!isPro) {
+    return (
+      <TabScrollView>
+        <EmptyState icon="bell-ring-outline" title={t('upcoming.freeTitle')} message={t('upcoming.freeMessage')}>
+          <Button label={t('settings.getPro')} onPress={() => openUpgrade('deadlines')} />
+        </EmptyState>
+      </TabScrollView>
+    );
+  }
+  return (
+    <TabScrollView>
+      <NotificationsOffBanner hasDeadlines={false} />
+      <EmptyState icon="bell-check-outline" title={t('upcoming.emptyTitle')} message={t('upcoming.emptyMessage')}>
+        <Button variant="secondary" label={t('detail.showList')} onPress={() => router.navigate('/')} />
+      </EmptyState>
+    </TabScrollView>
+  );
+}

@@ -1,0 +1,63 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppIcon } from '@/components/common/AppIcon';
+import { AppText } from '@/components/ui/AppText';
+import { InfoCard } from '@/components/ui/InfoCard';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { SPACING } from '@/components/ui/theme';
+import { showToast } from '@/components/ui/toast';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsPro } from '@/redux/selectors/entitlement';
+
+import { PurchaseActions } from './PurchaseActions';
+import type { UpgradeReason } from './upgradeReason';
+
+interface UpgradeScreenProps {
+  reason: UpgradeReason;
+  /** Called when Pro starts, whether by a purchase, a restore or a pending purchase that completes. */
+  onUpgraded: () => void;
+}
+
+export function UpgradeScreen({ reason, onUpgraded }: UpgradeScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const isPro = useAppSelector(selectIsPro);
+  const isFocused = useIsFocused();
+
+  const handleUpgrade = useEffectEvent(() => {
+    showToast('success', t('upgrade.active'));
+    onUpgraded();
+  });
+
+  useEffect(() => {
+    if (isPro && isFocused) handleUpgrade();
+  }, [isPro, isFocused]);
+
+  return (
+    <StackScreen closeLabel={t('common.close')} footer={<PurchaseActions />}>
+      <View style={styles.introduction}>
+        <AppIcon size={84} />
+        <AppText role="heading" variant="title" style={styles.title}>
+          {t('upgrade.title')}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {t(`upgrade.${reason}Reason`)}
+        </AppText>
+      </View>
+      <InfoCard
+        items={[
+          { icon: 'infinity', title: t('upgrade.unlimitedTitle'), message: t('upgrade.unlimitedDetail') },
+          { icon: 'layers-triple-outline', title: t('capture.batchLimit'), message: t('upgrade.batchDetail') },
+          { icon: 'bell-ring-outline', title: t('upgrade.remindersTitle'), message: t('upgrade.remindersDetail') },
+        ]}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: SPACING.xs, marginBottom: SPACING.md },
+  title: { marginTop: SPACING.md },
+});

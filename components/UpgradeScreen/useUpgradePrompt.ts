@@ -1,0 +1,28 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsPro } from '@/redux/selectors/entitlement';
+
+import { openUpgrade, type UpgradeReason } from './upgradeReason';
+
+/** Returns a function that opens Upgrade. `resumeAction` runs if the user comes back with Pro. */
+export function useUpgradePrompt(reason: UpgradeReason, resumeAction: () => void): () => void {
+  const isPro = useAppSelector(selectIsPro);
+  const isFocused = useIsFocused();
+  const isPromptOpenRef = useRef(false);
+
+  const handleFocus = useEffectEvent(() => {
+    if (isPromptOpenRef.current && isPro) resumeAction();
+    isPromptOpenRef.current = false;
+  });
+
+  useEffect(() => {
+    if (isFocused) handleFocus();
+  }, [isFocused]);
+
+  return () => {
+    isPromptOpenRef.current = true;
+    openUpgrade(reason);
+  };
+}

@@ -1,0 +1,7 @@
+import type { IconName } from '@/components/ui/Icon';
+import type { DeadlineKind } from '@/domain/types';
+
+export const DEADLINE_ICONS: Record<DeadlineKind, IconName> = {
+  return: 'keyboard-return',
+  warranty: 'shield-check-outline',
+};

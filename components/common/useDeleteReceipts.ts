@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, showToast } from '@/components/ui/toast';
+import { listUpcomingReminders } from '@/domain/reminders';
+import type { Receipt } from '@/domain/types';
+import { useDialog } from '@/hooks/useDialog';
+import { useFormat } from '@/hooks/useFormat';
+import { useAppDispatch } from '@/hooks/useStore';
+import { useTask } from '@/hooks/useTask';
+import { deleteReceipts } from '@/redux/thunks/receipts';
+
+/** Returns a function that deletes `receipts` after a confirmation. */
+export function useDeleteReceipts(
+  receipts: Receipt[],
+  onDeleted: () => void,
+): [confirmAndDelete: () => Promise<void>, isDeleting: boolean] {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showDialog = useDialog();
+  const { formatStoreName, formatReceiptTotal } = useFormat();
+
+  const [runDeletion, isDeleting] = useTask(async () => {
+    await dispatch(deleteReceipts(receipts.map((receipt) => receipt.id))).unwrap();
+    showToast('success', t('deletion.deleted', { count: receipts.length }));
+    onDeleted();
+  }, showErrorToast);
+
+  function describeDeletion(): { title: string; message: string } {
+    const [receipt] = receipts;
+    if (!receipt || receipts.length > 1) {
+      return { title: t('deletion.multipleTitle', { count: receipts.length }), message: t('deletion.multipleMessage') };
+    }
+    const summary = t('deletion.summary', { store: formatStoreName(receipt), total: formatReceiptTotal(receipt) });
+    const count = listUpcomingReminders(receipts, new Date()).length;
+    const message =
+      count > 0 ? t('deletion.reminderMessage', { summary, count }) : t('deletion.singleMessage', { summary });
+    return { title: t('deletion.singleTitle'), message };
+  }
+
+  async function confirmAndDelete(): Promise<void> {
+    const choice = await showDialog({ ...describeDeletion(), confirmLabel: t('common.delete'), isDestructive: true });
+    if (choice === 'confirm') await runDeletion();
+  }
+
+  return [confirmAndDelete, isDeleting];
+}
