@@ -1,0 +1,64 @@
+import { defineScene } from './scene';
+
+async function selectTwoRows({ page }) {
+  await page.getByTestId('receipt-row').first().click({ delay: 800 });
+  await page.getByTestId('receipt-row').nth(1).click();
+}
+
+defineScene('list-empty', '/');
+defineScene('list-free', '/?data=7');
+defineScene('list-pro', '/?data=7&plan=pro');
+defineScene('list-lost-pro', '/?data=10&plan=lost');
+defineScene('list-awkward', '/?data=awkward&plan=pro');
+defineScene('list-corrupt', '/?data=7&storage=corrupt');
+defineScene('launch-failure', '/?storage=readFailure');
+defineScene('launch-newer-version', '/?data=7&storage=newer');
+
+defineScene('list-scrolled', '/?data=10000&plan=pro', async ({ page }) => {
+  await page.getByRole('radio').nth(8).click();
+  await page.waitForTimeout(2000);
+  await page.mouse.wheel(0, 120);
+});
+
+defineScene('list-sorted-by-added', '/?data=7', ({ pressControl }) => pressControl('list.transactionDateSort'));
+defineScene('search-printed-text', '/?data=7', ({ fillInput }) => fillInput('list.search', 'けーぶる'));
+defineScene('search-no-results', '/?data=7', ({ fillInput }) => fillInput('list.search', 'espresso'));
+
+defineScene('filter-date', '/?data=7', async ({ pressControl }) => {
+  await pressControl('filter.title');
+  await pressControl('filter.date');
+  await pressControl('dates.from');
+});
+
+defineScene('filter-amount', '/?data=7', async ({ pressControl, fillInput }) => {
+  await pressControl('filter.title');
+  await pressControl('filter.amount');
+  await fillInput('filter.minAmount', '5000');
+  await fillInput('filter.maxAmount', '100');
+  await pressControl('common.apply');
+});
+
+defineScene('filter-tags', '/?data=awkward', async ({ page, pressControl }) => {
+  await pressControl('filter.title');
+  await pressControl('filter.tags');
+  await page.getByRole('dialog').getByRole('checkbox').first().click();
+});
+
+defineScene('filter-result', '/?data=10000&plan=pro', async ({ pressControl }) => {
+  await pressControl('filter.title');
+  await pressControl('filter.date');
+  await pressControl('dates.lastYear', 'radio');
+  await pressControl('common.done');
+});
+
+defineScene('selection-tagged', '/?data=7', async (actions) => {
+  await selectTwoRows(actions);
+  await actions.pressControl('selection.tag');
+  await actions.fillInput('tags.name', 'Kyoto');
+  await actions.pressControl('tags.create');
+});
+
+defineScene('selection-delete', '/?data=7', async (actions) => {
+  await selectTwoRows(actions);
+  await actions.pressControl('common.delete');
+});
