@@ -25,10 +25,21 @@ export const entitlementSchema: z.ZodType<Entitlement> = z.object({
 
 export const tagsSchema: z.ZodType<Tag[]> = z.array(z.object({ id: z.string(), name: z.string() }));
 
-// Receipts are validated before they are written. Checking each field again would take most of the launch time.
-export const shardSchema = z.custom<Receipt[]>(
-  (value) => Array.isArray(value) && value.every((receipt: Partial<Receipt> | null) => typeof receipt?.id === 'string'),
-);
+/** Checks only the types that the list would throw on, since a zod object for each receipt would slow the launch. */
+function hasReceiptShape(receipt: Partial<Receipt> | null): boolean {
+  return (
+    typeof receipt?.id === 'string' &&
+    typeof receipt.storeName === 'string' &&
+    typeof receipt.currency === 'string' &&
+    typeof receipt.ocrRaw === 'string' &&
+    typeof receipt.createdAt === 'string' &&
+    (typeof receipt.transactionDate === 'string' || receipt.transactionDate === null) &&
+    Array.isArray(receipt.tagIds) &&
+    Array.isArray(receipt.deadlines)
+  );
+}
+
+export const shardSchema = z.custom<Receipt[]>((value) => Array.isArray(value) && value.every(hasReceiptShape));
 
 export function createDefaultSettings(regionCurrency: string | null): Settings {
   return {

@@ -16,14 +16,20 @@ const DEFAULT_FRACTION_DIGIT_COUNT = 2;
 const fractionDigitCounts = new Map(currencyRecords.map(({ code, digits }) => [code, digits]));
 
 const CURRENCY_PREFIX_PATTERN = /^(?:[A-Z]{0,2}\p{Sc}|\\|RMB?)/u;
-const CURRENCY_SUFFIX_PATTERN = /(?:\p{Sc}|円|元|\.?-)$/u;
+const CURRENCY_SUFFIX_PATTERN = /(?:\p{Sc}|円|元|YEN|\.?-)$/u;
 const MINUS_SIGN_PATTERN = /^\D*[-−－]\s*\p{Sc}?[\d０-９]/u;
 // Digit groups are separated by one repeated character, and the decimal mark is a different one.
 const GROUPED_NUMBER_PATTERN = /^(?<whole>[1-9]\d{0,2}([, '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](?<fraction>\d*))?$/;
 // A single point before three digits is a decimal mark, so points group only when repeated or before a comma.
 const POINT_GROUPED_NUMBER_PATTERN = /^(?<whole>[1-9]\d{0,2}\.\d{3}(?=[.,])(?:\.\d{3})*)(?:,(?<fraction>\d*))?$/;
+const INDIAN_GROUPED_NUMBER_PATTERN = /^(?<whole>[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(?<fraction>\d*))?$/;
 const PLAIN_NUMBER_PATTERN = /^(?=.?\d)(?<whole>\d*)(?:[.,](?<fraction>\d*))?$/;
-const NUMBER_PATTERNS = [GROUPED_NUMBER_PATTERN, POINT_GROUPED_NUMBER_PATTERN, PLAIN_NUMBER_PATTERN];
+const NUMBER_PATTERNS = [
+  GROUPED_NUMBER_PATTERN,
+  POINT_GROUPED_NUMBER_PATTERN,
+  INDIAN_GROUPED_NUMBER_PATTERN,
+  PLAIN_NUMBER_PATTERN,
+];
 
 export function isCurrencyCode(code: string): boolean {
   return fractionDigitCounts.has(code);

@@ -61,5 +61,10 @@ export function getDeadlineState(deadline: Deadline, canNotify: boolean, now: Da
 }
 
 export function hasSameFields(first: DeadlineFields, second: DeadlineFields): boolean {
-  return first.kind === second.kind && first.date === second.date && first.leadDays.join() === second.leadDays.join();
+  return (
+    first.kind === second.kind &&
+    first.date === second.date &&
+    first.leadDays.length === second.leadDays.length &&
+    first.leadDays.every((leadDayCount) => second.leadDays.includes(leadDayCount))
+  );
 }

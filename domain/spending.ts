@@ -1,4 +1,4 @@
-import { eachMonthOfInterval, lightFormat, parseISO, subMonths } from 'date-fns';
+import { lightFormat, parseISO, subMonths } from 'date-fns';
 
 import type { MonthSection } from './sections';
 import { summarizeReceipts } from './totals';
@@ -17,9 +17,9 @@ export function buildSpendingChart(sections: MonthSection[]): SpendingChart | nu
   const newestMonth = [...sectionsByMonth.keys()].sort().at(-1);
   if (!newestMonth) return null;
 
-  const end = parseISO(newestMonth);
-  const months = eachMonthOfInterval({ start: subMonths(end, CHART_MONTH_COUNT - 1), end }).map((date) =>
-    lightFormat(date, 'yyyy-MM'),
+  // date-fns's eachMonthOfInterval omits the last month after a daylight-saving change that skips a midnight.
+  const months = Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
+    lightFormat(subMonths(parseISO(newestMonth), CHART_MONTH_COUNT - 1 - index), 'yyyy-MM'),
   );
   const receipts = months.flatMap((month) => sectionsByMonth.get(month)?.receipts ?? []);
   const currency = summarizeReceipts(receipts).totals[0]?.currency;

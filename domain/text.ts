@@ -7,7 +7,9 @@ function convertToKatakana(hiragana: string): string {
 
 /** Removes the differences that search ignores: case, character width, kana type and the iOS smart apostrophe. */
 export function normalizeSearchText(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replaceAll('’', "'").replace(HIRAGANA_PATTERN, convertToKatakana);
+  // The lower case of İ is two code units, which would shift the offsets of a match.
+  const lowerCaseText = text.normalize('NFKC').replaceAll('İ', 'I').toLowerCase();
+  return lowerCaseText.replaceAll('’', "'").replace(HIRAGANA_PATTERN, convertToKatakana);
 }
 
 /** Counts code points, so that a character such as 𠮷 counts once. */

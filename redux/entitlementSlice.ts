@@ -4,7 +4,7 @@ import { FREE_ENTITLEMENT } from '@/domain/entitlement';
 
 import { loadArchive } from './thunks/loadArchive';
 import { persistEntitlement } from './thunks/persist';
-import { applyStoreEntitlement } from './thunks/purchase';
+import { setPurchasePending } from './thunks/purchase';
 import type { RootState } from './types';
 
 const initialState: RootState['entitlement'] = { stored: FREE_ENTITLEMENT, isPurchasePending: false };
@@ -21,8 +21,8 @@ export const entitlementSlice = createSlice({
       .addCase(persistEntitlement.fulfilled, (state, { payload }) => {
         state.stored = payload;
       })
-      .addCase(applyStoreEntitlement.fulfilled, (state, { meta }) => {
-        if (meta.arg.status !== 'unknown') state.isPurchasePending = meta.arg.status === 'pending';
+      .addCase(setPurchasePending, (state, { payload }) => {
+        state.isPurchasePending = payload;
       });
   },
 });

@@ -14,6 +14,11 @@ export function assertSafeEntryPaths(entryPaths: string[]): void {
 
 /** Returns the path prefix of the manifest: empty, or a directory when the backup was unzipped and zipped again. */
 export function findRootPrefix(entryPaths: string[]): string {
+  // The ZIP format requires "/", and iOS unpacks a backslash as part of the file name, which would hide the images.
+  if (entryPaths.some((path) => path.includes('\\'))) {
+    throw new AppError('backupForeign', 'entryPaths uses a backslash as its separator');
+  }
+
   const manifestPaths = entryPaths.filter((path) => `/${path}`.endsWith(`/${MANIFEST_FILE_NAME}`));
   const [manifestPath] = manifestPaths;
   if (manifestPath === undefined || manifestPaths.length > 1) {

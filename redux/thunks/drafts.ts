@@ -9,6 +9,7 @@ import {
 } from '@/domain/images';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectReceipt, selectReceipts } from '@/redux/selectors/receipts';
+import type { ThunkApi } from '@/redux/types';
 import type { CapturedFile } from '@/services/imageCapture';
 import type { ImageStorage } from '@/services/imageStorage';
 
@@ -39,16 +40,21 @@ export const createDraft = createAppThunk('drafts/create', async ({ uri, byteCou
   return draftId;
 });
 
-export const rotateDraft = createAppThunk('drafts/rotate', (draftId: string, { extra: { system, imageStorage } }) => {
+/** Skips `change` when a save or a restore that held `writeLock` first has given the image a receipt. */
+function changeDraft({ getState, extra }: ThunkApi, draftId: string, change: () => Promise<void>): Promise<void> {
+  return extra.writeLock.runExclusive(async () => {
+    if (!selectReceipt(getState(), draftId)) await detectFullStorage(extra.system, change);
+  });
+}
+
+export const rotateDraft = createAppThunk('drafts/rotate', (draftId: string, api) => {
+  const { imageStorage } = api.extra;
   const path = getImagePath(draftId);
-  return detectFullStorage(system, () =>
+  return changeDraft(api, draftId, () =>
     imageStorage.writeJpeg(imageStorage.resolveUri(path), path, { getWidth: getStoredImageWidth, rotationDegrees: 90 }),
   );
 });
 
-export const discardDraft = createAppThunk('drafts/discard', (draftId: string, { getState, extra }) =>
-  extra.writeLock.runExclusive(async () => {
-    // A save or a restore that held the lock first has given the image a receipt.
-    if (!selectReceipt(getState(), draftId)) await deleteImageFiles(extra.imageStorage, draftId);
-  }),
+export const discardDraft = createAppThunk('drafts/discard', (draftId: string, api) =>
+  changeDraft(api, draftId, () => deleteImageFiles(api.extra.imageStorage, draftId)),
 );

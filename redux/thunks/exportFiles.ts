@@ -19,6 +19,10 @@ interface PdfRequest {
   onProgress?: (completedCount: number, totalCount: number) => void;
 }
 
+function assertNotEmpty(receipts: Receipt[]): void {
+  if (receipts.length === 0) throw new AppError('nothingToExport', 'receipts is empty');
+}
+
 function formatPdfValues(receipt: Receipt, tags: Tag[], language: Language): Omit<PdfPage, 'imageBase64'> {
   const t = getTranslator(language);
   const { storeName, transactionDate, totalMinor, currency, memo, tagIds, createdAt } = receipt;
@@ -34,8 +38,7 @@ function formatPdfValues(receipt: Receipt, tags: Tag[], language: Language): Omi
 }
 
 export const createCsvExport = createAppThunk('export/createCsv', (receipts: Receipt[], { getState, extra }) => {
-  if (receipts.length === 0) throw new AppError('nothingToExport', 'receipts is empty');
-
+  assertNotEmpty(receipts);
   const csv = buildCsv(sortForExport(receipts), getState().tags);
   return detectFullStorage(extra.system, () => extra.exporter.createCsvFile(buildExportFileName(receipts, 'csv'), csv));
 });
@@ -43,6 +46,7 @@ export const createCsvExport = createAppThunk('export/createCsv', (receipts: Rec
 export const createPdfExport = createAppThunk(
   'export/createPdf',
   async ({ receipts, onProgress }: PdfRequest, { getState, extra }) => {
+    assertNotEmpty(receipts);
     if (receipts.length > MAX_PDF_RECEIPT_COUNT) {
       throw new AppError(
         'pdfLimitExceeded',

@@ -1,4 +1,5 @@
 import { createAppThunk } from '@/redux/createAppThunk';
+import { selectIsArchiveLoaded } from '@/redux/selectors/launch';
 import { setSystemLocales } from '@/redux/systemSlice';
 
 import { importInterruptedCapture } from './capture';
@@ -8,13 +9,17 @@ import { refreshEntitlement } from './purchase';
 import { syncReminders } from './syncReminders';
 
 /** Loads what the first screen needs. */
-export const launchApp = createAppThunk('launch/launchApp', async (_: void, { dispatch, extra }) => {
+export const launchApp = createAppThunk('launch/launchApp', async (_: void, { dispatch, getState, extra }) => {
   dispatch(setSystemLocales(extra.system.getLocales()));
-  await dispatch(loadArchive()).unwrap();
+  // A second read could overlap a write, and put an outdated shard in the state.
+  if (!selectIsArchiveLoaded(getState())) await dispatch(loadArchive()).unwrap();
 });
 
 /** Runs the launch work that can wait for the first screen. A failed step does not stop the others. */
-export const finishLaunch = createAppThunk('launch/finishLaunch', async (_: void, { dispatch, extra }) => {
+export const finishLaunch = createAppThunk('launch/finishLaunch', async (_: void, { dispatch, getState, extra }) => {
+  // Without the records, every stored image would count as a draft.
+  if (!selectIsArchiveLoaded(getState())) return;
+
   await dispatch(refreshDrafts());
   // The files of an interrupted capture are temporary, so they are imported before the cleanup.
   await dispatch(importInterruptedCapture());

@@ -6,38 +6,44 @@ import { writeEntitlement, writeSettings, writeShard, writeTags } from '@/db/wri
 import { resolveTagNames } from '@/domain/tags';
 import type { Entitlement, Settings, Tag } from '@/domain/types';
 import { createAppThunk } from '@/redux/createAppThunk';
+import { selectIsArchiveLoaded } from '@/redux/selectors/launch';
 import type { ThunkApi } from '@/redux/types';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 export const replaceShards = createAction<Shards>('receipts/replaceShards');
 
-export const persistReceipts = createAppThunk(
-  'receipts/persist',
-  async (changes: ReceiptChanges, { dispatch, getState, extra }) => {
-    const writtenShards: Shards = {};
-    try {
-      for (const [shardKey, receipts] of Object.entries(buildChangedShards(getState().receipts, changes))) {
-        await writeShard(extra.keyValueStorage, shardKey, receipts);
-        writtenShards[shardKey] = receipts;
-      }
-    } finally {
-      // After a failed write, the state must still match the shards that were written before it.
-      if (Object.keys(writtenShards).length > 0) dispatch(replaceShards(writtenShards));
-    }
-  },
-);
+/** Stored values are built from the state, so a write before the archive is loaded would erase records. */
+function getWritableStorage({ getState, extra }: ThunkApi): KeyValueStorage {
+  if (!selectIsArchiveLoaded(getState()))
+    throw new Error(`Cannot write while launch.status=${getState().launch.status}`);
+  return extra.keyValueStorage;
+}
 
-export const persistTags = createAppThunk('tags/persist', async (tags: Tag[], { extra }) => {
-  await writeTags(extra.keyValueStorage, tags);
+export const persistReceipts = createAppThunk('receipts/persist', async (changes: ReceiptChanges, api) => {
+  const writtenShards: Shards = {};
+  try {
+    for (const [shardKey, receipts] of Object.entries(buildChangedShards(api.getState().receipts, changes))) {
+      await writeShard(getWritableStorage(api), shardKey, receipts);
+      writtenShards[shardKey] = receipts;
+    }
+  } finally {
+    // After a failed write, the state must still match the shards that were written before it.
+    if (Object.keys(writtenShards).length > 0) api.dispatch(replaceShards(writtenShards));
+  }
+});
+
+export const persistTags = createAppThunk('tags/persist', async (tags: Tag[], api) => {
+  await writeTags(getWritableStorage(api), tags);
   return tags;
 });
 
-export const persistSettings = createAppThunk('settings/persist', async (settings: Settings, { extra }) => {
-  await writeSettings(extra.keyValueStorage, settings);
+export const persistSettings = createAppThunk('settings/persist', async (settings: Settings, api) => {
+  await writeSettings(getWritableStorage(api), settings);
   return settings;
 });
 
-export const persistEntitlement = createAppThunk('entitlement/persist', async (entitlement: Entitlement, { extra }) => {
-  await writeEntitlement(extra.keyValueStorage, entitlement);
+export const persistEntitlement = createAppThunk('entitlement/persist', async (entitlement: Entitlement, api) => {
+  await writeEntitlement(getWritableStorage(api), entitlement);
   return entitlement;
 });
 

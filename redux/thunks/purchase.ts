@@ -1,32 +1,42 @@
+import { createAction } from '@reduxjs/toolkit';
+
 import { resolveEntitlement, type StoreEntitlement } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/types';
 import { createAppThunk } from '@/redux/createAppThunk';
+import type { ThunkApi } from '@/redux/types';
 
 import { detectFullStorage } from './detectFullStorage';
 import { persistEntitlement } from './persist';
 
-export const applyStoreEntitlement = createAppThunk(
-  'entitlement/apply',
-  async (answer: StoreEntitlement, { dispatch, getState, extra }) => {
-    const isOnline = await extra.system.isOnline().catch(() => false);
-    await extra.writeLock.runExclusive(async () => {
-      const { stored } = getState().entitlement;
-      const entitlement = resolveEntitlement(stored, answer, { isOnline, now: new Date() });
-      if (entitlement === stored) return;
-      await detectFullStorage(extra.system, () => dispatch(persistEntitlement(entitlement)).unwrap());
-    });
-  },
+export const setPurchasePending = createAction<boolean>('entitlement/setPurchasePending');
+
+async function storeAnswer(
+  { dispatch, getState, extra }: ThunkApi,
+  answer: StoreEntitlement,
+  entitlementBeforeQuery?: Entitlement,
+): Promise<void> {
+  const isOnline = answer.status === 'absent' && (await extra.system.isOnline().catch(() => false));
+  await extra.writeLock.runExclusive(async () => {
+    const { stored } = getState().entitlement;
+    // Closing Android's purchase sheet also starts a query, whose answer is stale once the purchase is stored.
+    if (entitlementBeforeQuery && entitlementBeforeQuery !== stored) return;
+
+    if (answer.status !== 'unknown') dispatch(setPurchasePending(answer.status === 'pending'));
+    const entitlement = resolveEntitlement(stored, answer, { isOnline, now: new Date() });
+    if (entitlement === stored) return;
+    await detectFullStorage(extra.system, () => dispatch(persistEntitlement(entitlement)).unwrap());
+  });
+}
+
+export const applyStoreEntitlement = createAppThunk('entitlement/apply', (answer: StoreEntitlement, api) =>
+  storeAnswer(api, answer),
 );
 
 /** Asks the store without prompting. A failed query changes nothing. */
-export const refreshEntitlement = createAppThunk(
-  'entitlement/refresh',
-  async (_: void, { dispatch, getState, extra }) => {
-    const entitlementBeforeQuery = getState().entitlement.stored;
-    const answer = await extra.billing.getEntitlement();
-    // A purchase that completed during the query makes its answer stale.
-    if (getState().entitlement.stored === entitlementBeforeQuery) await dispatch(applyStoreEntitlement(answer));
-  },
-);
+export const refreshEntitlement = createAppThunk('entitlement/refresh', async (_: void, api) => {
+  const entitlementBeforeQuery = api.getState().entitlement.stored;
+  await storeAnswer(api, await api.extra.billing.getEntitlement(), entitlementBeforeQuery);
+});
 
 export const loadProduct = createAppThunk('entitlement/loadProduct', (_: void, { extra }) =>
   extra.billing.getProduct(),

@@ -9,7 +9,7 @@ import { selectReceipt } from '@/redux/selectors/receipts';
 import type { RootState } from '@/redux/types';
 
 import { changeArchive } from './changeArchive';
-import { deleteImageFiles } from './drafts';
+import { deleteImageFiles, refreshDrafts } from './drafts';
 import { persistReceipts, persistTagNames } from './persist';
 
 interface SaveDraftRequest extends Pick<Receipt, 'ocrRaw' | 'ocrConfidence'> {
@@ -75,8 +75,10 @@ export const deleteReceipts = createAppThunk('receipts/delete', (receiptIds: str
       await api.dispatch(persistReceipts({ deletedIds: receiptIds })).unwrap();
     } finally {
       const deletedIds = receiptIds.filter((receiptId) => !selectReceipt(api.getState(), receiptId));
-      // An image that cannot be deleted becomes a draft at the next launch.
-      await Promise.allSettled(deletedIds.map((receiptId) => deleteImageFiles(api.extra.imageStorage, receiptId)));
+      const results = await Promise.allSettled(deletedIds.map((id) => deleteImageFiles(api.extra.imageStorage, id)));
+      // An image that cannot be deleted is a draft, until it is discarded or a second call deletes it.
+      const hasFailure = results.some(({ status }) => status === 'rejected');
+      if (hasFailure || api.getState().drafts.length > 0) await api.dispatch(refreshDrafts());
     }
   }),
 );

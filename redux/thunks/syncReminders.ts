@@ -4,6 +4,7 @@ import { filterByDeadlineDate, getDeadlineState, listReminders, type Reminder } 
 import type { Deadline, Receipt } from '@/domain/types';
 import { getTranslator } from '@/locales/i18n';
 import { createAppThunk } from '@/redux/createAppThunk';
+import { selectIsArchiveLoaded } from '@/redux/selectors/launch';
 import { selectReceiptsWithDeadlines } from '@/redux/selectors/receipts';
 import { selectLanguage } from '@/redux/selectors/settings';
 
@@ -41,6 +42,9 @@ export const syncReminders = createAppThunk(
   'reminders/sync',
   (options: { shouldRescheduleAll: boolean } | undefined, { dispatch, getState, extra }) =>
     extra.writeLock.runExclusive(async () => {
+      // Without the stored deadlines, every pending notification would be cancelled.
+      if (!selectIsArchiveLoaded(getState())) return;
+
       const t = getTranslator(selectLanguage(getState()));
       await extra.notifier.setChannelName(t('notifications.channelName'));
       const hasPermission = (await dispatch(readNotificationPermission()).unwrap()) === 'granted';

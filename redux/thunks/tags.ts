@@ -1,5 +1,6 @@
 import { findTagByName } from '@/domain/tags';
 import type { Receipt } from '@/domain/types';
+import { tagNameSchema } from '@/domain/validation';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectReceipts } from '@/redux/selectors/receipts';
 import type { ThunkApi } from '@/redux/types';
@@ -27,7 +28,7 @@ export const tagReceipts = createAppThunk(
   'tags/tagReceipts',
   ({ receiptIds, tagName }: { receiptIds: string[]; tagName: string }, api) =>
     changeArchive(api, async () => {
-      const addedTagIds = await persistTagNames(api, [tagName]);
+      const addedTagIds = await persistTagNames(api, [tagNameSchema.parse(tagName)]);
       const receiptIdSet = new Set(receiptIds);
       const receipts = selectReceipts(api.getState()).filter((receipt) => receiptIdSet.has(receipt.id));
       await updateTagIds(api, receipts, (tagIds) => [...tagIds, ...addedTagIds]);
@@ -35,8 +36,10 @@ export const tagReceipts = createAppThunk(
 );
 
 /** Merges the tag into another one when that already has `name`. */
-export const renameTag = createAppThunk('tags/rename', ({ tagId, name }: { tagId: string; name: string }, api) =>
+export const renameTag = createAppThunk('tags/rename', (request: { tagId: string; name: string }, api) =>
   changeArchive(api, async () => {
+    const { tagId } = request;
+    const name = tagNameSchema.parse(request.name);
     const { tags } = api.getState();
     const targetTag = findTagByName(tags, name);
     if (targetTag && targetTag.id !== tagId) await replaceTag(api, tagId, [targetTag.id]);

@@ -1,0 +1,77 @@
+import { getDeadlineState, getReminderTimes, hasSameFields, listUpcomingReminders } from '@/domain/reminders';
+import type { Deadline } from '@/domain/types';
+import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
+
+import { setTimeZone } from './timeZone';
+
+describe('getReminderTimes', () => {
+  test('returns 09:00 local time for each notice, ascending', () => {
+    expect(getReminderTimes({ date: '2024-03-01', leadDays: [0, 1, 7, 30] }, new Date(2024, 0, 1))).toEqual([
+      new Date(2024, 0, 31, 9),
+      new Date(2024, 1, 23, 9),
+      new Date(2024, 1, 29, 9),
+      new Date(2024, 2, 1, 9),
+    ]);
+  });
+
+  test.each([
+    ['08:59:59', 1],
+    ['09:00:00', 0],
+  ])('at %s on the day, %i reminders are ahead', (time, expectedCount) => {
+    const reminderTimes = getReminderTimes({ date: '2025-03-04', leadDays: [0, 7] }, new Date(`2025-03-04T${time}`));
+
+    expect(reminderTimes).toHaveLength(expectedCount);
+  });
+
+  test.each([
+    ['America/New_York', '2025-03-09', ['2025-03-08T14:00:00.000Z', '2025-03-09T13:00:00.000Z']],
+    ['America/New_York', '2025-11-02', ['2025-11-01T13:00:00.000Z', '2025-11-02T14:00:00.000Z']],
+    ['America/Santiago', '2024-09-08', ['2024-09-07T13:00:00.000Z', '2024-09-08T12:00:00.000Z']],
+    ['Australia/Lord_Howe', '2024-10-06', ['2024-10-04T22:30:00.000Z', '2024-10-05T22:00:00.000Z']],
+  ])('stays at 09:00 when %s changes its offset on %s', (timeZone, date, expectedTimes) => {
+    setTimeZone(timeZone);
+
+    const reminderTimes = getReminderTimes({ date, leadDays: [0, 1] }, new Date(2024, 0, 1));
+
+    expect(reminderTimes.map((time) => time.toISOString())).toEqual(expectedTimes);
+  });
+});
+
+test('listUpcomingReminders orders the future reminders of all receipts by time', () => {
+  const receipts = [
+    buildReceipt({ id: 'first', deadlines: [buildDeadline({ date: '2025-03-20', leadDays: [0, 7, 30] })] }),
+    buildReceipt({ id: 'second', deadlines: [buildDeadline({ date: '2025-03-16', leadDays: [1] })] }),
+    buildReceipt({ id: 'expired', deadlines: [buildDeadline({ date: '2025-03-03', leadDays: [0] })] }),
+  ];
+
+  const reminders = listUpcomingReminders(receipts, new Date(2025, 2, 4, 12));
+
+  expect(reminders.map(({ receipt, leadDayCount }) => `${receipt.id} ${leadDayCount}`)).toEqual([
+    'first 7',
+    'second 1',
+    'first 0',
+  ]);
+});
+
+test.each<[Partial<Deadline>, boolean, string]>([
+  [{ date: '2025-03-03', state: 'fired' }, true, 'past'],
+  [{ date: '2025-03-06' }, true, 'scheduled'],
+  [{ date: '2025-03-06' }, false, 'unscheduled'],
+  [{ date: '2025-03-06', leadDays: [] }, true, 'unscheduled'],
+  [{ date: '2025-03-04' }, true, 'unscheduled'],
+  [{ date: '2025-03-04', notificationIds: ['due'] }, true, 'fired'],
+  [{ date: '2025-03-04', state: 'fired' }, false, 'fired'],
+])('at noon on 2025-03-04, the deadline %j with canNotify=%s is %s', (fields, canNotify, expectedState) => {
+  expect(getDeadlineState(buildDeadline(fields), canNotify, new Date(2025, 2, 4, 12))).toBe(expectedState);
+});
+
+test.each([
+  [{ leadDays: [7, 1] }, true],
+  [{ leadDays: [1] }, false],
+  [{ leadDays: [1, 30] }, false],
+  [{ date: '2025-03-19' }, false],
+])('hasSameFields after the change %j is %s', (changes, expectedResult) => {
+  const deadline = buildDeadline({ date: '2025-03-18', leadDays: [1, 7] });
+
+  expect(hasSameFields(deadline, { ...deadline, ...changes })).toBe(expectedResult);
+});

@@ -1,0 +1,27 @@
+import { findTagByName, getTagNames, resolveTagNames } from '@/domain/tags';
+
+const TAGS = [
+  { id: 'travel', name: 'Travel' },
+  { id: 'gas', name: 'ガス' },
+];
+
+test.each([
+  ['TRAVEL', 'travel'],
+  ['ｔｒａｖｅｌ', 'travel'],
+  ['ｶﾞｽ', 'gas'],
+  ['がす', undefined],
+  ['Trav', undefined],
+])('the name %j identifies the tag %s', (name, expectedId) => {
+  expect(findTagByName(TAGS, name)?.id).toBe(expectedId);
+});
+
+test('resolveTagNames creates each new name once', () => {
+  expect(resolveTagNames(TAGS, ['Food', 'travel', 'FOOD'], () => 'created')).toEqual({
+    tagIds: ['created', 'travel'],
+    createdTags: [{ id: 'created', name: 'Food' }],
+  });
+});
+
+test('getTagNames keeps the order of the ids and skips an unknown one', () => {
+  expect(getTagNames(['gas', 'unknown', 'travel'], TAGS)).toEqual(['ガス', 'Travel']);
+});

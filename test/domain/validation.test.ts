@@ -1,0 +1,88 @@
+import type { ZodType } from 'zod';
+
+import { amountRangeSchema, createReceiptFormSchema, tagNameSchema } from '@/domain/validation';
+
+const formSchema = createReceiptFormSchema('2025-12-31');
+const FORM_VALUES = { storeName: '', transactionDate: null, amountText: '', currency: 'JPY', memo: '', tagNames: [] };
+
+function getErrors(schema: ZodType, value: unknown): Record<string, string> {
+  const issues = schema.safeParse(value).error?.issues ?? [];
+  return Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]));
+}
+
+describe('receipt form', () => {
+  test('trims the text and converts the amount', () => {
+    const fields = formSchema.parse({ ...FORM_VALUES, storeName: ' みどり青果店\u3000', amountText: '¥1,280' });
+
+    expect(fields).toEqual({
+      storeName: 'みどり青果店',
+      transactionDate: null,
+      totalMinor: 1280,
+      currency: 'JPY',
+      memo: '',
+      tagNames: [],
+    });
+  });
+
+  test('converts a blank amount to null', () => {
+    expect(formSchema.parse({ ...FORM_VALUES, amountText: ' ' }).totalMinor).toBeNull();
+  });
+
+  test.each([
+    ['a store name of 100 surrogate pairs', { storeName: '𠮷'.repeat(100) }],
+    ['a memo of 1,000 characters', { memo: 'a'.repeat(1000) }],
+    ['tomorrow', { transactionDate: '2026-01-01' }],
+    ['zero', { amountText: '0' }],
+    ['the largest amount', { amountText: '999,999,999' }],
+  ])('accepts %s', (_description, values) => {
+    expect(getErrors(formSchema, { ...FORM_VALUES, ...values })).toEqual({});
+  });
+
+  test.each([
+    [{ storeName: 'storeNameTooLong' }, { storeName: 'a'.repeat(101) }],
+    [{ memo: 'memoTooLong' }, { memo: 'a'.repeat(1001) }],
+    [{ transactionDate: 'dateInFuture' }, { transactionDate: '2026-01-02' }],
+    [{ amountText: 'amountNegative' }, { amountText: '-1' }],
+    [{ amountText: 'amountTooLarge' }, { amountText: '1000000000' }],
+    [{ amountText: 'amountHasDecimals' }, { amountText: '12.50' }],
+    [{ 'tagNames.0': 'tagNameHasSemicolon' }, { tagNames: ['a;b'] }],
+  ])('reports %j', (expectedErrors, values) => {
+    expect(getErrors(formSchema, { ...FORM_VALUES, ...values })).toEqual(expectedErrors);
+  });
+
+  test('reports the errors of several fields at once', () => {
+    const errors = getErrors(formSchema, { ...FORM_VALUES, transactionDate: '2030-01-01', amountText: 'abc' });
+
+    expect(errors).toEqual({ transactionDate: 'dateInFuture', amountText: 'amountInvalid' });
+  });
+});
+
+describe('tag name', () => {
+  test('may have 30 characters after trimming', () => {
+    expect(tagNameSchema.parse(` ${'経'.repeat(30)} `)).toHaveLength(30);
+  });
+
+  test.each([
+    [' ', 'tagNameEmpty'],
+    ['a'.repeat(31), 'tagNameTooLong'],
+    ['food;drink', 'tagNameHasSemicolon'],
+  ])('%j is refused with %s', (name, expectedError) => {
+    expect(getErrors(tagNameSchema, name)).toEqual({ '': expectedError });
+  });
+});
+
+describe('amount range', () => {
+  test('leaves an empty end unbounded', () => {
+    const range = amountRangeSchema.parse({ currency: 'USD', minText: '12.5', maxText: '' });
+
+    expect(range).toEqual({ currency: 'USD', minMinor: 1250, maxMinor: null });
+  });
+
+  test.each([
+    ['500', '500', {}],
+    ['501', '500', { maxText: 'amountRangeReversed' }],
+    ['abc', '500', { minText: 'amountInvalid' }],
+  ])('from %s to %s has the errors %j', (minText, maxText, expectedErrors) => {
+    expect(getErrors(amountRangeSchema, { currency: 'JPY', minText, maxText })).toEqual(expectedErrors);
+  });
+});

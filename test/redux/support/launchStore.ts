@@ -1,0 +1,62 @@
+import { getTagNames } from '@/domain/tags';
+import type { Receipt } from '@/domain/types';
+import type { ReceiptFields } from '@/domain/validation';
+import { selectReceipt, selectReceipts } from '@/redux/selectors/receipts';
+import { createStore, type AppStore } from '@/redux/store';
+import { createDraft } from '@/redux/thunks/drafts';
+import { finishLaunch, launchApp } from '@/redux/thunks/lifecycle';
+import { saveDraft } from '@/redux/thunks/receipts';
+import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeServices';
+import { seedArchive, type ArchiveSeed } from '@/test/fakes/seedArchive';
+
+export type TestApp = AppStore & FakeServices;
+
+/** Launches with a new store on what `services` has stored. */
+export async function relaunchStore(services: FakeServices): Promise<TestApp> {
+  const store = createStore(services);
+  await store.dispatch(launchApp());
+  await store.dispatch(finishLaunch());
+  return { ...services, ...store };
+}
+
+/** Launches on `seed`, with notification permission. */
+export async function launchStore(seed: ArchiveSeed = {}): Promise<TestApp> {
+  const services = createFakeServices();
+  services.notifier.permission = 'granted';
+  await seedArchive(services, seed);
+  return relaunchStore(services);
+}
+
+export function buildFields(overrides: Partial<ReceiptFields> = {}): ReceiptFields {
+  return {
+    storeName: 'Corner Market',
+    transactionDate: '2025-03-04',
+    totalMinor: 1000,
+    currency: 'JPY',
+    memo: '',
+    tagNames: [],
+    ...overrides,
+  };
+}
+
+export function addDraft(app: TestApp): Promise<string> {
+  return app.dispatch(createDraft({ uri: 'file:///cache/photo.jpg', fileName: 'photo.jpg', byteCount: 1 })).unwrap();
+}
+
+export function submitDraft(app: TestApp, draftId: string, fields: Partial<ReceiptFields> = {}): Promise<void> {
+  return app.dispatch(saveDraft({ draftId, fields: buildFields(fields), ocrRaw: '合計', ocrConfidence: 0.9 })).unwrap();
+}
+
+/** Sorted by id. */
+export function listReceipts(app: TestApp): Receipt[] {
+  return selectReceipts(app.getState()).toSorted((first, second) => first.id.localeCompare(second.id));
+}
+
+export function getReceiptTagNames(app: TestApp, receiptId: string): string[] {
+  return getTagNames(selectReceipt(app.getState(), receiptId)?.tagIds ?? [], app.getState().tags);
+}
+
+/** Returns a copy of every stored value and file. */
+export function copyStorage({ keyValueStorage, imageStorage }: FakeServices): Map<string, unknown> {
+  return new Map<string, unknown>([...keyValueStorage.values, ...imageStorage.files]);
+}
