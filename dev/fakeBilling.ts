@@ -5,7 +5,7 @@ import type { Billing } from '@/services/billing';
 export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 const SLOW_RESPONSE_MILLISECONDS = 4000;
 
-export type BillingOutcome = 'succeed' | 'cancelled' | 'refuse' | 'slow' | 'unreachable' | 'pending';
+type BillingOutcome = 'succeed' | 'cancelled' | 'refuse' | 'slow' | 'unreachable' | 'pending';
 export type Ownership = StoreEntitlement['status'];
 
 interface FakeBillingOptions {

@@ -10,12 +10,15 @@ const workersByLanguage = new Map<string, Promise<Worker>>();
 async function startWorker(language: string): Promise<Worker> {
   // metro.config.js copies these files to public/ocr.
   const directoryUrl = `${location.origin}/ocr`;
-  const worker = await createWorker(language, OEM.LSTM_ONLY, {
+  const worker = await createWorker('eng', OEM.LSTM_ONLY, {
     workerPath: `${directoryUrl}/worker.min.js`,
     corePath: `${directoryUrl}/tesseract-core-simd-lstm.wasm.js`,
     langPath: directoryUrl,
     cacheMethod: 'none',
   });
+  // Loading the other models logs unknown parameters as console errors, unless debug_file is already set.
+  await worker.setParameters({ debug_file: '/dev/null' });
+  await worker.reinitialize(language);
   await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_BLOCK, preserve_interword_spaces: '1' });
   return worker;
 }
