@@ -27,7 +27,11 @@ export function getMinConfidence(lines: OcrLine[]): number {
   return Math.min(...lines.map(({ confidence }) => confidence));
 }
 
-export function buildField<T>({ value, lines }: Candidate<T>, isConfident: boolean, otherValues: T[]): ParsedField<T> {
+export function buildField<T>(
+  { value, lines }: Omit<Candidate<T>, 'score'>,
+  isConfident: boolean,
+  otherValues: T[],
+): ParsedField<T> {
   const alternatives = [...new Set(otherValues)].filter((other) => other !== value).slice(0, MAX_ALTERNATIVE_COUNT);
   return { value, isConfident, boundingBox: getBoundingBox(lines), alternatives };
 }

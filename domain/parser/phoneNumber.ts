@@ -1,13 +1,13 @@
-// A run of digits and separators, full-width forms included. Only these runs are normalized, which keeps the scan cheap.
+// A run of digits and separators, in either width. Only these runs are normalized, which keeps the scan cheap.
 const DIGIT_RUN_PATTERN = /[+＋(（]{0,2}[\d０-９][\d０-９ ()（）.\-‐-―−－ー]{7,40}/g;
-const DASH_PATTERN = /[ ]?[-‐-―−ー][-‐-―−ー ]*/g;
+const DASH_PATTERN = / ?[-‐-―−ー][-‐-―−ー ]*/g;
 
 // Groupings that identify a phone number without a label.
 const PHONE_FORMATS = [
   /\(?0\d{1,4}(?:-|\) ?-?| ?\()\d{1,4}[-)] ?\d{3,4}/, // Japan: 03-1234-5678, (03)1234-5678, 03(1234)5678
-  /(?:\+?1[-. ]?)?(?:\([2-9]\d\d\)[- ]?|[2-9]\d\d[-.) ])[2-9]\d\d[-. ]\d{4}/, // North America: (503) 555-0142
-  /\(?0\d{1,4}(?:\) ?|[- ])\d{3,4} ?\d{3,4}/, // UK, Australia, Malaysia, China: 020 7946 0142, 021-12345678
-  /\(?\+\d{1,4}\)?[- ]?(?:\(0\) ?)?\d{1,4}[- ]?\d{3,4}[- ]?\d{0,4}/, // International: +44 20 7946 0142
+  /(?:\+?1[-. ]?)?(?:\([2-9]\d\d\)[- ]?|[2-9]\d\d[-.) ])[2-9]\d\d[-. ]\d{4}/, // North America: (503) 555-0150
+  /\(?0\d{1,4}(?:\) ?|[- ])\d{3,4} ?\d{3,4}/, // UK, Australia, Malaysia, China: 020 7946 0150, 021-12345678
+  /\(?\+\d{1,4}\)?[- ]?(?:\(0\) ?)?\d{1,4}[- ]?\d{3,4}[- ]?\d{0,4}/, // International: +44 20 7946 0150
   /60\d{1,2}-\d{3,4} ?\d{4}/, // Malaysia with its country code: 603-1234 5678
 ];
 const FORMATTED_NUMBER_PATTERN = new RegExp(
@@ -19,7 +19,7 @@ const DATE_PATTERN = /^(?:\d\d?[-. ]\d\d?[-. ](?:19|20)\d\d|20\d\d[-.]\d\d?[-.]\
 const PHONE_LABEL_PATTERN =
   /(?:\b(?:T ?E ?L|TELEPHONE|PHONE|PH|CALL|MOBILE)|電話|电话|热线|☎)(?: ?[/&] ?FAX)?\W*(?:NO|番号)?\W*$/i;
 const OTHER_LABEL_PATTERN =
-  /(?:\b(?:FAX|NO|ID|REG|VAT|GST|ABN|REF|AUTH|CARD|ACCT|ORDER|INVOICE|NUMBER)|[#号码〒]|传真|コード)[ .:]*$|[\d*]$|\b[TX]+$/i;
+  /(?:\b(?:FAX|NO|ID|REG|VAT|GST|ABN|REF|AUTH|CARD|ACCT|ORDER|INVOICE|NUMBER)|[#号码〒]|传真|コード)[ .:]*$|[\d*]$|\b[TX]+$|[#:] ?[A-Z]{1,3}$/i;
 // A customer's number, or a line that many shops share.
 const OTHER_PARTY_PATTERN = /投诉|监督|顾客|收货|收件|会员|お届け先|\bCUST(?:OMER)?\.? (?:TEL|PH|MOBILE)/i;
 const TOLL_FREE_PATTERN = /^(?:0120|0570|0800|1?8(?:00|33|44|55|66|77|88)\d{7}$|1[38]00|400)/;

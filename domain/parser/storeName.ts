@@ -15,7 +15,7 @@ const MIN_SCORE = -2;
 const MIN_ALTERNATIVE_SCORE = 1.5;
 const MIN_CONFIDENT_SCORE = 6;
 const MIN_CONFIDENT_MARGIN = 2;
-const MAX_CONFIDENT_DEFICIT = 0.05;
+const MAX_CONFIDENT_DEFICIT = 0.04;
 
 const HONORIFIC_PATTERN = /(?<!客)(?:[様樣殿]|御中)$/;
 const HONORIFIC_ROW_PATTERN = /^(?:[様樣殿]|御中)$/;
@@ -42,15 +42,16 @@ function findPrintedNames(layout: ReceiptLayout): PrintedName[] {
 
 /** A longer or shorter form of the name is no rival, and neither is the company or the website behind it. */
 function isRival({ value, features, printedName }: StoreNameCandidate, best: StoreNameCandidate): boolean {
-  if (printedName.source === 'website' || (features.isCompany && best.features.isRepeated && !best.features.isCompany))
-    return false;
+  const isBestBrand = !best.features.isCompany && (best.features.isRepeated || best.features.isLarge);
+  if (printedName.source === 'website' || (features.isCompany && isBestBrand)) return false;
   return !foldText(value).includes(foldText(best.value)) && !foldText(best.value).includes(foldText(value));
 }
 
 function isStoreNameConfident(best: StoreNameCandidate, others: StoreNameCandidate[]): boolean {
   const { features, confidenceDeficit, printedName, score } = best;
   if (printedName.source === 'website' || features.hasStrayCharacters) return false;
-  if (!features.isRepeated && (features.isShort || confidenceDeficit > MAX_CONFIDENT_DEFICIT)) return false;
+  const needsRepetition = features.isShort || features.followsDateRow || confidenceDeficit > MAX_CONFIDENT_DEFICIT;
+  if (needsRepetition && !features.isRepeated) return false;
   const rivalScore = others.find((other) => isRival(other, best))?.score ?? 0;
   return score >= MIN_CONFIDENT_SCORE && score - rivalScore >= MIN_CONFIDENT_MARGIN;
 }

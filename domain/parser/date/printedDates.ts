@@ -1,8 +1,8 @@
 import { isAddress } from '../address';
-import { findDateMatches, type DateMatch } from './formats';
 import { getLinesInRange, type Row } from '../rows';
 import { compileKeywords, foldText } from '../text';
 import type { OcrLine } from '../types';
+import { findDateMatches, type DateMatch } from './formats';
 
 /** A printed date, with what the text around it says about it. */
 export interface PrintedDate extends DateMatch {
@@ -19,8 +19,8 @@ export interface PrintedDate extends DateMatch {
 }
 
 const TRANSACTION_DATE_KEYWORDS = compileKeywords({
-  anywhere:
-    '日付, 日時, 発行, 取引, 取扱日, 利用日, 買上, 購入日, 領収, 精算, 出庫, 日期, 时间, date, issued, closed, paid',
+  anywhere: `日付, 日時, 発行, 取引, 取扱日, 利用日, 買上, 購入日, 領収, 精算, 出庫, 出発, 日期, 时间, date, issued,
+    closed, paid`,
 });
 const START_DATE_KEYWORDS = compileKeywords({
   anywhere: '入庫, 入場, 到着, チェックイン, 入住, arrival, check in, entry',

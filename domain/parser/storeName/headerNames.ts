@@ -1,6 +1,6 @@
 import { joinCellTexts } from '../rows';
 import { getTextHeight, type LayoutRow, type ReceiptLayout } from './layout';
-import { extractStoreName, isGenericName, isSlogan } from './nameText';
+import { extractStoreName, isGenericName, isSlogan, MALAYSIAN_COMPANY_PATTERN } from './nameText';
 import { buildPrintedNames, findRowNames, type PrintedName } from './printedName';
 
 const CONTINUATION_START_PATTERN = /^(?:& ?\w|AND\b|(?:\(\w+\) ?|CO\.? ?)*(?:SDN|BHD|S\/B|LTD|LLC|INC)\b)/i;
@@ -24,11 +24,24 @@ function isLogoNumber({ index, text, cells: [cell] }: LayoutRow, { cells: [nextC
   return gap <= nextCell.height * MAX_LOGO_GAP_RATIO;
 }
 
+/** A company name wraps when its first row is full. A brand above the company is shorter, larger, or repeated in it. */
+function isWrappedCompanyName(row: LayoutRow, nextRow: LayoutRow): boolean {
+  const nextWords = nextRow.text.split(' ');
+  return (
+    MALAYSIAN_COMPANY_PATTERN.test(nextRow.text) &&
+    !MALAYSIAN_COMPANY_PATTERN.test(row.text) &&
+    row.text.length > nextRow.text.length &&
+    getTextHeight(row.cells) < getTextHeight(nextRow.cells) * MIN_LOGO_HEIGHT_RATIO &&
+    !row.text.split(' ').some((word) => nextWords.includes(word))
+  );
+}
+
 function isNameContinued(row: LayoutRow, nextRow: LayoutRow, medianHeight: number): boolean {
   if (CONTINUATION_END_PATTERN.test(row.text) || CONTINUATION_START_PATTERN.test(nextRow.text)) return true;
   if (isLogoNumber(row, nextRow) && isLogoPart(nextRow, medianHeight)) return true;
   if (nextRow.foldedText.includes(row.foldedText) || extractStoreName(row.text) !== row.text) return false;
   if (isLogoPart(row, medianHeight) && isLogoPart(nextRow, medianHeight)) return true;
+  if (isWrappedCompanyName(row, nextRow)) return true;
   // "Restaurant" or "TRADING SDN BHD" on a row of its own completes the name above it.
   const nextName = extractStoreName(nextRow.text) ?? '';
   return (

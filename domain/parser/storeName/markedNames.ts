@@ -24,8 +24,8 @@ const DOMAIN_NAME_PATTERN = /(?<![A-Z\d-])([A-Z][A-Z\d-]{2,}) ?\. ?(?:COM|CO\.[A
 const SURVEY_AFFIX_PATTERN =
   /^(?:WWW|TELL|TALKTO|INFORM|SURVEY)-?|-?(?:FEEDBACK|SURVEY|LISTENS|CARES|EXPERIENCE|VIEWS)$/gi;
 const THIRD_PARTY_KEYWORDS = compileKeywords({
-  anywhere:
-    'gmail, yahoo, hotmail, outlook, icloud, facebook, instagram, twitter, yelp, tripadvisor, google, powered by, .gov.cn, カード, ペイメント, 銀行, 印刷, 购买方',
+  anywhere: `gmail, yahoo, hotmail, outlook, icloud, facebook, instagram, twitter, yelp, tripadvisor, google,
+    powered by, .gov.cn, カード, ペイメント, 銀行, 印刷, 购买方`,
 });
 // The issuer's name is at most this many rows above its address or phone number, or on the row below.
 const MAX_ISSUER_DISTANCE = 3;

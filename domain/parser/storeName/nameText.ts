@@ -35,6 +35,8 @@ const ATTACHED_TEXT_PATTERNS = Object.values({
   trailingDecoration: /(?<=[\p{L}\p{N}).])[^\p{L}\p{N}).]+$/u,
 });
 const BRANCH_SUFFIX_PATTERN = /(?<=\S\S)(?: \S+(?:店|営業所)| ?\(\S+店\))$/;
+// 領収書 is set in wide type, of which OCR often reads one character.
+const MISREAD_TITLE_PATTERN = /^(?:.?領.{1,2}|.?収.{0,2}|..[証書]|..?言正)$/;
 const LETTER_SPACING_PATTERN = /^(?:\S ){2,}\S$|(?:^| )[^ -~] [^ -~](?: |$)/;
 
 const NON_NAME_PATTERNS = Object.values({
@@ -88,7 +90,7 @@ function isPossibleName(name: string): boolean {
   if (matchesAny(name, NON_NAME_PATTERNS) || findDateMatches(name).length > 0) return false;
   return (
     MALAYSIAN_COMPANY_PATTERN.test(name) ||
-    !matchesAny(foldedName, [TITLE_KEYWORDS, MESSAGE_KEYWORDS, FIELD_LABEL_KEYWORDS])
+    !matchesAny(foldedName, [TITLE_KEYWORDS, MESSAGE_KEYWORDS, FIELD_LABEL_KEYWORDS, MISREAD_TITLE_PATTERN])
   );
 }
 

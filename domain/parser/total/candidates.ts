@@ -1,5 +1,3 @@
-import type { AmountEntry } from './entries';
-import type { AmountRole } from './labels';
 import { rankCandidates, sumWeights, type Candidate } from '../field';
 import {
   collectValues,
@@ -8,11 +6,14 @@ import {
   computeTenderTotals,
   isTender,
 } from './crossChecks';
+import type { AmountEntry } from './entries';
+import type { AmountRole } from './labels';
 
 const FEATURE_WEIGHTS = {
   hasTotalLabel: 4,
   isFinalTotal: 3,
   isIntermediateTotal: -4,
+  isFarBelowSubtotal: -5,
   hasGenericLabel: 2.5,
   hasPaymentLabel: 2.5,
   hasSubtotalLabel: 1.5,
@@ -32,7 +33,8 @@ export interface TotalCandidate extends Candidate<number> {
 // The roles whose amount can be the total, strongest first.
 const CANDIDATE_ROLES: AmountRole[] = ['total', 'genericAmount', 'payment', 'subtotal', 'item', 'cash'];
 
-const MIN_LATER_TOTAL_RATIO = 0.25;
+// An amount this far below an earlier sum, with no discount to explain it, is a tax or a count beside the wrong label.
+const MIN_TOTAL_RATIO = 0.25;
 
 function groupEntriesByValue(entries: AmountEntry[]): Map<number, AmountEntry[]> {
   const entriesByValue = new Map<number, AmountEntry[]>();
@@ -50,8 +52,7 @@ function groupEntriesByValue(entries: AmountEntry[]): Map<number, AmountEntry[]>
  */
 function findFinalTotal(entries: AmountEntry[], adjustedValues: Set<number>): AmountEntry | undefined {
   const labelledTotals = entries.filter(({ role, valueMinor }) => role === 'total' && valueMinor > 0);
-  // A much smaller total that no discount explains is a tax or a count whose label was misread.
-  const minTotalMinor = (labelledTotals[0]?.valueMinor ?? 0) * MIN_LATER_TOTAL_RATIO;
+  const minTotalMinor = (labelledTotals[0]?.valueMinor ?? 0) * MIN_TOTAL_RATIO;
   const totals = labelledTotals.filter(
     ({ valueMinor }) => valueMinor >= minTotalMinor || adjustedValues.has(valueMinor),
   );
@@ -77,6 +78,7 @@ export function rankTotalCandidates(entries: AmountEntry[]): TotalCandidate[] {
   );
   const finalTotal = findFinalTotal(entries, adjustedValues);
   const adjustedTotalRowIndex = finalTotal && adjustedValues.has(finalTotal.valueMinor) ? finalTotal.rowIndex : -1;
+  const subtotalMinor = entries.findLast(({ role }) => role === 'subtotal')?.valueMinor ?? 0;
   const hasChange = entries.some(({ role, valueMinor }) => role === 'change' && valueMinor > 0);
   const entriesByValue = groupEntriesByValue(
     entries.filter(({ role, isNegative }) => CANDIDATE_ROLES.includes(role) && !(isNegative && role === 'item')),
@@ -91,6 +93,8 @@ export function rankTotalCandidates(entries: AmountEntry[]): TotalCandidate[] {
       hasTotalLabel: entry?.role === 'total',
       isFinalTotal,
       isIntermediateTotal: !isFinalTotal && entry?.role === 'total' && entry.rowIndex < adjustedTotalRowIndex,
+      isFarBelowSubtotal:
+        value < subtotalMinor * MIN_TOTAL_RATIO && !adjustedValues.has(value) && !tenderValues.has(value),
       hasGenericLabel: Boolean(findEntry('genericAmount')),
       hasPaymentLabel: Boolean(findEntry('payment')),
       hasSubtotalLabel: Boolean(findEntry('subtotal')),

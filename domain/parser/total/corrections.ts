@@ -1,4 +1,10 @@
-import { collectValues, computeAdjustedTotals, computeMissingTotals, computeTenderTotals } from './crossChecks';
+import {
+  collectValues,
+  computeAdjustedTotals,
+  computeMissingTotals,
+  computeTenderTotals,
+  isExcludedTax,
+} from './crossChecks';
 import type { AmountEntry } from './entries';
 import { SETTLEMENT_KEYWORDS, TAX_KEYWORDS } from './keywords';
 import type { AmountRole } from './labels';
@@ -72,17 +78,33 @@ function reclassifyIncludedTax(entries: AmountEntry[]): AmountEntry[] {
   });
 }
 
-function canRestateTotal({ role, label }: AmountEntry, adjustment: AmountEntry): boolean {
+function isRestatedTotal(
+  { role, label, valueMinor }: AmountEntry,
+  base: AmountEntry,
+  adjustment: AmountEntry,
+): boolean {
+  if (Math.abs(valueMinor - base.valueMinor) !== adjustment.valueMinor) return false;
   if (adjustment.role === 'rounding') return ['item', 'rounding', 'genericAmount'].includes(role);
-  return adjustment.role === 'discount' && SETTLEMENT_KEYWORDS.test(label);
+  if (adjustment.role === 'discount') return SETTLEMENT_KEYWORDS.test(label);
+  const isTaxAdded = base.role === 'total' && isExcludedTax(adjustment) && valueMinor > base.valueMinor;
+  return isTaxAdded && ['genericAmount', 'payment', 'cash'].includes(role);
 }
 
-/** The amount that results from a rounding or a discount is the new total, even without a total label. */
+/** The amount that results from a rounding, a discount or a tax is the new total, even without a total label. */
 function reclassifyRestatedTotal(entries: AmountEntry[]): AmountEntry[] {
   return entries.map((entry, index) => {
     const [base, adjustment] = [entries[index - 2], entries[index - 1]];
-    if (!base || !adjustment || !canRestateTotal(entry, adjustment)) return entry;
-    return Math.abs(entry.valueMinor - base.valueMinor) === adjustment.valueMinor ? { ...entry, role: 'total' } : entry;
+    return base && adjustment && isRestatedTotal(entry, base, adjustment) ? { ...entry, role: 'total' } : entry;
+  });
+}
+
+/** A total that gives another total when the tax below it is added is the amount before tax, as in "Net Total". */
+function reclassifyNetTotal(entries: AmountEntry[]): AmountEntry[] {
+  const totalValues = collectValues(entries.filter(({ role }) => role === 'total' || role === 'subtotal'));
+  return entries.map((entry, index) => {
+    const tax = entries[index + 1];
+    const isNetAmount = tax?.role === 'tax' && tax.valueMinor > 0 && totalValues.has(entry.valueMinor + tax.valueMinor);
+    return entry.role === 'total' && isNetAmount ? { ...entry, role: 'subtotal' } : entry;
   });
 }
 
@@ -94,6 +116,7 @@ export function correctEntries(entries: AmountEntry[]): AmountEntry[] {
     removeMisreadSymbol,
     reclassifyIncludedTax,
     reclassifyRestatedTotal,
+    reclassifyNetTotal,
   ];
   return corrections.reduce((correctedEntries, applyCorrection) => applyCorrection(correctedEntries), entries);
 }

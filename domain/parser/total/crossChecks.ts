@@ -1,6 +1,6 @@
+import type { OcrLine } from '../types';
 import type { AmountEntry } from './entries';
 import type { AmountRole } from './labels';
-import type { OcrLine } from '../types';
 
 /** A total that follows from other amounts on the receipt. */
 interface ComputedTotal {
@@ -13,6 +13,7 @@ const MAX_TERM_COUNT = 5;
 // Limits the sums on a receipt with a subtotal for each department.
 const MAX_BASE_COUNT = 8;
 
+const INCLUDED_TAX_PATTERN = /内|INC/;
 const BASE_ROLES: AmountRole[] = ['subtotal', 'total', 'genericAmount', 'payment'];
 const ADJUSTMENT_SIGNS: Partial<Record<AmountRole, number[]>> = {
   tax: [1],
@@ -25,6 +26,11 @@ const ADJUSTMENT_SIGNS: Partial<Record<AmountRole, number[]>> = {
 
 export function isTender({ role }: AmountEntry): boolean {
   return role === 'cash' || role === 'payment' || role === 'redemption';
+}
+
+/** Returns whether `entry` is a tax that is not marked as included in the prices. */
+export function isExcludedTax(entry: AmountEntry): boolean {
+  return entry.role === 'tax' && !INCLUDED_TAX_PATTERN.test(entry.label);
 }
 
 export function collectValues(amounts: { valueMinor: number }[]): Set<number> {
@@ -73,10 +79,10 @@ export function computeAdjustedTotals(entries: AmountEntry[]): ComputedTotal[] {
 
 /** Returns cash minus change and subtotal plus tax, which stand in for a total that OCR lost. */
 export function computeMissingTotals(entries: AmountEntry[]): ComputedTotal[] {
-  return entries.flatMap((entry, index) => {
-    const nextEntry = entries[index + 1];
+  const nonZeroEntries = entries.filter(({ valueMinor }) => valueMinor > 0);
+  return nonZeroEntries.flatMap((entry, index) => {
+    const nextEntry = nonZeroEntries[index + 1];
     if (entry.role === 'cash' && nextEntry?.role === 'change') return [addTerm(entry, nextEntry, -1)];
-    const isAddedTax = nextEntry?.role === 'tax' && !/内|INC/.test(nextEntry.label);
-    return entry.role === 'subtotal' && isAddedTax ? [addTerm(entry, nextEntry, 1)] : [];
+    return entry.role === 'subtotal' && nextEntry && isExcludedTax(nextEntry) ? [addTerm(entry, nextEntry, 1)] : [];
   });
 }

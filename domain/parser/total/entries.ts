@@ -1,7 +1,7 @@
-import { classifyLabel, normalizeLabel, type AmountRole } from './labels';
-import { findAmounts, type Amount } from './amounts';
 import { getLinesInRange, type Row } from '../rows';
 import type { OcrLine } from '../types';
+import { findAmounts, type Amount } from './amounts';
+import { classifyLabel, normalizeLabel, type AmountRole } from './labels';
 
 /** An amount together with the label that is printed for it. */
 export interface AmountEntry extends Amount {

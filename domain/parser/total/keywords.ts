@@ -1,9 +1,9 @@
 import { compileKeywords } from '../text';
 
 export const TOTAL_KEYWORDS = compileKeywords({
-  anywhere: `合計, 総計, 総額, お買上, 買上, お買い上げ, 領収額, 領収金額, 請求額, 請求金額, お会計, 御会計,
-    应付, 应收, 实付, 总金额, 总价, 共计, 消费金额, 订单金额, 实际支付,
-    total, amount due, amt due, balance, bal due, to pay, payable, to be paid, payment due, jumlah`,
+  anywhere: `合計, 総計, 総額, お買上, 買上, お買い上げ, 領収額, 領収金額, 請求額, 請求金額, お会計, 御会計, 应付,
+    应收, 实付, 总金额, 总价, 共计, 消费金额, 订单金额, 实际支付, total, amount due, amt due, balance, bal due,
+    to pay, payable, to be paid, payment due, jumlah`,
   whole: 'due, tot, ttl, bal, nett, net amount, net amt, nett amount, 会計, 税込計, 税込金額',
 });
 
@@ -21,10 +21,10 @@ export const SETTLEMENT_KEYWORDS = compileKeywords({
 /** Words that may accompany a total keyword without changing what it means. */
 export const TOTAL_QUALIFIER_KEYWORDS = compileKeywords(
   {
-    anywhere: `金額, 額, 計, 総, お, ご, 御, げ, 支払, 取引, 今回, 利用, 売上, 料金, 円, 元, 小写, 人民币,
-      grand, final, net, nett, gross, order, receipt, invoice, bill, check, ticket, transaction, sale, sales,
-      purchase, amount, amt, due, your, the, is, now, for, please, owing, charges, fare, cost, price, of, 款, 费用, take out, takeout,
-      take away, eat in, dine in, to go, drive thru, RM, MYR, USD, CAD, AUD, GBP, EUR, RMB`,
+    anywhere: `金額, 額, 計, 総, お, ご, 御, げ, 支払, 取引, 今回, 利用, 売上, 料金, 円, 元, 小写, 人民币, grand,
+      final, net, nett, gross, order, receipt, invoice, bill, check, ticket, transaction, sale, sales, purchase,
+      amount, amt, due, your, the, is, now, for, please, owing, charges, fare, cost, price, of, 款, 费用, take out,
+      takeout, take away, eat in, dine in, to go, drive thru, RM, MYR, USD, CAD, AUD, GBP, EUR, RMB`,
   },
   'g',
 );
@@ -36,8 +36,8 @@ export const GENERIC_AMOUNT_KEYWORDS = compileKeywords({
 });
 
 export const SUBTOTAL_KEYWORDS = compileKeywords({
-  anywhere: `小計, 税抜, 本体, 商品計, 商品合計, 商品代金, 割引前, 値引前, 原价, 商品总,
-    subtotal, sub ttl, subtl, excl, before, pre tax, ex GST, exc GST, ex VAT, exc VAT, without`,
+  anywhere: `小計, 税抜, 本体, 商品計, 商品合計, 商品代金, 割引前, 値引前, 原价, 商品总, subtotal, sub ttl, subtl,
+    excl, before, pre tax, ex GST, exc GST, ex VAT, exc VAT, without`,
   whole: '小, s total, net sales, items, merchandise',
 });
 
@@ -52,9 +52,9 @@ export const CASH_KEYWORDS = compileKeywords({
 });
 
 export const PAYMENT_KEYWORDS = compileKeywords({
-  anywhere: `現計, 信計, 信用, 支払, 決済, クレジット, カード, 電子マネー, 交通系, 商品券, 金券, ペイ,
-    支付, 付款, 扣款, 微信, 银联, 银行卡, 刷卡, Suica, PASMO, ICOCA, WAON, nanaco,
-    visa, master, amex, American Express, discover, debit, credit, EFTPOS, interac, contactless, payment, paid`,
+  anywhere: `現計, 信計, 信用, 支払, 決済, クレジット, カード, 電子マネー, 交通系, 商品券, 金券, ペイ, 支付, 付款,
+    扣款, 微信, 银联, 银行卡, 刷卡, Suica, PASMO, ICOCA, WAON, nanaco, visa, master, amex, American Express,
+    discover, debit, credit, EFTPOS, interac, contactless, payment, paid`,
   suffix: 'card, pay, tend, Edy',
   whole: 'EFT, MC',
 });
@@ -75,8 +75,8 @@ export const DISCOUNT_KEYWORDS = compileKeywords({
 });
 
 export const SURCHARGE_KEYWORDS = compileKeywords({
-  anywhere: `サービス料, 奉仕料, 手数料, 送料, 服务费, 配送费, 附加费,
-    service charge, service chg, service fee, serv charge, serv chg, svc, gratuity, surcharge, delivery, shipping`,
+  anywhere: `サービス料, 奉仕料, 手数料, 送料, 服务费, 配送费, 附加费, service charge, service chg, service fee,
+    serv charge, serv chg, svc, gratuity, surcharge, delivery, shipping`,
   whole: 'service',
   prefix: 'tip',
   suffix: 'tip, tips',
@@ -89,8 +89,8 @@ export const ROUNDING_KEYWORDS = compileKeywords({
 
 /** Labels of numbers that are never the total, whatever else the label says. */
 export const UNRELATED_KEYWORDS = compileKeywords({
-  anywhere: `点数, 個数, 品数, 数量, 件数, 枚数, 人数, 対象, ポイント, 残高, 残額, 累計, 番号, 単価, 单价, 积分, 余额, 卡号, 单号,
-    qty, quantity, total item, number of, no of, items sold, item count, points, reward, remaining, available,
-    card balance, account balance, new balance, previous, opening, closing, year to date, taxable, supplies,
-    eligible, qualifying, suggested, chance`,
+  anywhere: `点数, 個数, 品数, 数量, 件数, 枚数, 人数, 対象, ポイント, 残高, 残額, 累計, 番号, 単価, 单价, 积分,
+    余额, 卡号, 单号, qty, quantity, total item, number of, no of, items sold, item count, points, reward, remaining,
+    available, card balance, account balance, new balance, previous, opening, closing, year to date, taxable,
+    supplies, eligible, qualifying, suggested, chance`,
 });

@@ -1,5 +1,5 @@
-import * as keywords from './keywords';
 import { foldText, removeMatches } from '../text';
+import * as keywords from './keywords';
 
 export type AmountRole =
   | 'total'
@@ -39,13 +39,13 @@ const MISREAD_KEYWORDS: [RegExp, string][] = [
 const ITEM_COUNT_PATTERNS = [/\d+ ?(?:点|(?:ITEM|UNIT)\(?S?\)?)/gi, /(?:ITEM\(?S?\)?|QTY|件数|数量)[ :.]*\d+/gi];
 // Applied to folded text. These phrases say what a total contains, and do not turn it into a tax or a discount.
 const INCLUSION_PATTERNS = [
-  /(?:INC[A-Z]{0,8}?|WITH|AFTER|PLUS)(?:GST|SST|VAT|TAX(?:ES)?)|(?:GST|SST|VAT|TAX)INC(?:L(?:USIVE|UDED)?)?(?!.*TOTAL)/,
+  /(?:INC[A-Z]{0,8}?|WITH|AFTER|PLUS)(?:GST|SST|VAT|TAX(?:ES)?|SERVICE(?:CHARGE)?)|(?:GST|SST|VAT|TAX)INC(?:L(?:USIVE|UDED)?)?(?!.*TOTAL)/,
   /AFTER[A-Z]+|ROUNDED|(?:値引|割引)き?後|(?:优惠|折扣?)后/,
-  /(?:消費)?税込み?|含税|価税/,
+  /(?:消費)?税込み?|(?<=計)内税$|含税|価税/,
 ];
 const ALL_TOTAL_KEYWORDS = new RegExp(keywords.TOTAL_KEYWORDS, 'g');
-// OCR adds a stray character or two to a label, such as a misread currency symbol.
-const MAX_STRAY_CHARACTER_COUNT = 2;
+// OCR adds a stray character or two to a label, such as a misread currency symbol. Two Latin letters are a word.
+const STRAY_TEXT_PATTERN = /^(?:.?|(?![A-Z]{2})..)$/;
 
 /** Returns the letters of `labelText`, folded, with misread keywords corrected and item counts removed. */
 export function normalizeLabel(labelText: string): string {
@@ -63,7 +63,7 @@ function findKeywordRole(label: string): AmountRole | undefined {
   if (keywords.TOTAL_KEYWORDS.test(label)) {
     // An unknown word makes it a partial total (FOOD TOTAL) or a product name.
     const unknownText = removeMatches(label, [ALL_TOTAL_KEYWORDS, keywords.TOTAL_QUALIFIER_KEYWORDS]);
-    return unknownText.length <= MAX_STRAY_CHARACTER_COUNT ? 'total' : 'genericAmount';
+    return STRAY_TEXT_PATTERN.test(unknownText) ? 'total' : 'genericAmount';
   }
   return keywords.GENERIC_AMOUNT_KEYWORDS.test(label) ? 'genericAmount' : undefined;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_TOTAL_MINOR } from '@/domain/money';
 import { parseReceipt } from '@/domain/parser/parseReceipt';

@@ -29,6 +29,7 @@ describe('header', () => {
   test.each([
     ...[
       '領 収 書',
+      '額収言正',
       'クレジット売上票',
       'いらっしゃいませ',
       '暮らしをもっと楽しく',
@@ -81,10 +82,18 @@ describe('header', () => {
     [[buildLogo('BLUE'), buildLogo('HERON')], 'BLUE HERON'],
     [[buildLogo('88'), buildLogo('HERON')], '88 HERON'],
     [['Blue Heron', 'Restaurant'], 'Blue Heron Restaurant'],
+    [['KENARI MAJU ELECTRICAL', 'SUPPLY SDN BHD'], 'KENARI MAJU ELECTRICAL SUPPLY SDN BHD'],
     [['Heron Bread', '& Butter'], 'Heron Bread & Butter'],
     [['KENARI MAJU', 'CO. (M) SDN BHD'], 'KENARI MAJU CO. (M) SDN BHD'],
   ])('joins %j', (rows, expected) => {
     expect(parseStoreName([...rows, ...ITEM_ROWS])?.value).toBe(expected);
+  });
+
+  test.each<[string, RowFixture[]]>([
+    ['large type', ['Northgate', buildLogo('Larkspur')]],
+    ['a registration number', ['Northgate', 'Larkspur', '(000111-X)']],
+  ])('prefers a name with %s to the first one', (_, rows) => {
+    expect(parseStoreName([...rows, ...ITEM_ROWS])?.value).toBe('Larkspur');
   });
 
   test('skips noise that OCR has little confidence in', () => {

@@ -161,6 +161,9 @@ describe('layouts', () => {
     ['a tax summary', ['Total|10.60', 'Code Net Tax', 'Total|10.00 0.60'], 1060],
     ['an included tax', ['TOTAL|$22.00', 'Total includes GST|$2.00'], 2200],
     ['totals for each tax rate', ['Total 6% supplies|10.60', 'Total 0% supplies|30.00', 'Total Payable|40.60'], 4060],
+    ['a net total below the total', ['Total|12.00', 'Net Total|10.00', 'VAT 20%|2.00'], 1200],
+    ['a tax added after the total', ['Total|20.00', 'Tax|1.80', 'Amount|21.80'], 2180],
+    ['the tax beside the total label', ['Subtotal|20.00', 'Total|1.80', 'Visa|21.80'], 2180],
     ['a card slip', ['SALE', 'AMOUNT|£18.00', 'PIN VERIFIED'], 1800],
     ['a free purchase', ['COFFEE|4.00', 'Coupon|-4.00', 'TOTAL|0.00'], 0],
   ])('reads the total with %s', (_, rows, expected) => {
@@ -199,6 +202,13 @@ describe('cross-checks', () => {
     ['a pound sign', ['TOTAL|214.60', 'CASH|£20.00', 'CHANGE|£5.40']],
   ])('overrules a total in which %s was read as a digit', (_, rows) => {
     expect(parseTotal(rows)).toMatchObject({ value: 1460, isConfident: false });
+  });
+
+  test.each([
+    [['单价|2.40元', '金额|31.00元'], true],
+    [['もも|¥980', '金額|¥500'], false],
+  ])('is confident of a generic label only on the largest amount: %j', (rows, expected) => {
+    expect(parseTotal(rows)?.isConfident).toBe(expected);
   });
 
   test('is not confident of a refund', () => {

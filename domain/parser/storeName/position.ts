@@ -1,0 +1,75 @@
+import { foldText } from '../text';
+import { getTextHeight, type ReceiptLayout } from './layout';
+import { CJK_COMPANY_PATTERN, MALAYSIAN_COMPANY_PATTERN } from './nameText';
+import type { PrintedName } from './printedName';
+
+/** What the rest of the receipt says about a name. */
+export const POSITION_WEIGHTS = {
+  isLarge: 2,
+  isVeryLarge: 1,
+  isRepeated: 2.5,
+  // A Malaysian tax invoice is filed under the company in its header, not the brand above it.
+  isMalaysianIssuer: 7,
+  hasRegistrationNumber: 3,
+  precedesContactRow: 1,
+  followsContactRow: -3,
+  followsDateRow: -1.5,
+  isLocality: -5,
+};
+
+export type PositionFeatures = Record<keyof typeof POSITION_WEIGHTS, boolean>;
+
+const LARGE_HEIGHT_RATIO = 1.3;
+const VERY_LARGE_HEIGHT_RATIO = 1.8;
+const MAX_CONTACT_DISTANCE = 3;
+// A date on these first rows is printed above the header, not below it.
+const TOP_ROW_COUNT = 2;
+
+const ABBREVIATION_PATTERN = /^\w{1,3}$/;
+const REGISTRATION_NUMBER_PATTERN = /(?<![\d-])\d{5,9} ?-? ?[A-Z]\b|\b(?:CO|COMPANY)\W{0,2}(?:REG|NO)\b/i;
+const CITY_SUFFIX_PATTERN = /^[A-Z]{0,14}\d{5}|^[市区町駅店]/;
+
+function isRepeated({ name, rowIndex, endRowIndex }: PrintedName, { rows }: ReceiptLayout): boolean {
+  const foldedName = foldText(name);
+  const matchingRows = rows
+    .filter(({ foldedText }) => foldedText.includes(foldedName))
+    .filter(({ index, isAddress, hasPrice }) => (index < rowIndex || index > endRowIndex) && !isAddress && !hasPrice);
+  if (!ABBREVIATION_PATTERN.test(foldedName)) return matchingRows.length > 0;
+  // A few letters also occur inside unrelated words.
+  return matchingRows.some(({ text }) => text.toUpperCase().split(/\W/).includes(foldedName));
+}
+
+/** Returns whether the address has `name` as its city, as when a chain's logo is a picture above the location. */
+function isLocality({ name, rowIndex }: PrintedName, { headerRows }: ReceiptLayout): boolean {
+  return headerRows
+    .filter(({ index, isAddress }) => isAddress && index !== rowIndex)
+    .some(({ foldedText }) => CITY_SUFFIX_PATTERN.test(foldedText.split(foldText(name))[1] ?? ''));
+}
+
+function hasRegistrationNumber({ endRowIndex }: PrintedName, { headerRows }: ReceiptLayout): boolean {
+  const [text = '', nextText = ''] = [headerRows[endRowIndex]?.text, headerRows[endRowIndex + 1]?.text];
+  // A number beside another company's name is that company's.
+  const isOnNextRow = REGISTRATION_NUMBER_PATTERN.test(nextText) && !MALAYSIAN_COMPANY_PATTERN.test(nextText);
+  return isOnNextRow || REGISTRATION_NUMBER_PATTERN.test(text);
+}
+
+export function getPositionFeatures(printedName: PrintedName, layout: ReceiptLayout): PositionFeatures {
+  const { name, source, rowIndex, endRowIndex, cells } = printedName;
+  const { firstContactRowIndex, firstDateRowIndex, medianHeight } = layout;
+  const heightRatio = source === 'header' || source === 'issuer' ? getTextHeight(cells) / medianHeight : 1;
+  const contactDistance = firstContactRowIndex - endRowIndex;
+  const isAboveContactRow = contactDistance >= 0;
+  // A Japanese or Chinese company is the issuer wherever it is printed.
+  const isOrderRelevant = source === 'header' && !CJK_COMPANY_PATTERN.test(name);
+  return {
+    isLarge: heightRatio >= LARGE_HEIGHT_RATIO,
+    isVeryLarge: heightRatio >= VERY_LARGE_HEIGHT_RATIO,
+    isRepeated: isRepeated(printedName, layout),
+    isMalaysianIssuer: isAboveContactRow && MALAYSIAN_COMPANY_PATTERN.test(name),
+    hasRegistrationNumber: isAboveContactRow && hasRegistrationNumber(printedName, layout),
+    precedesContactRow: isAboveContactRow && contactDistance <= MAX_CONTACT_DISTANCE,
+    followsContactRow: isOrderRelevant && !isAboveContactRow,
+    followsDateRow: isOrderRelevant && firstDateRowIndex >= TOP_ROW_COUNT && rowIndex > firstDateRowIndex,
+    isLocality: source === 'header' && isLocality(printedName, layout),
+  };
+}
