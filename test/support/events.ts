@@ -1,0 +1,52 @@
+import { act, fireEvent } from '@testing-library/react-native';
+import { DeviceEventEmitter, type Role } from 'react-native';
+
+import { getActiveQueries, getButton, getInput, queryModal } from './queries';
+
+const FLUSH_STEP_COUNT = 5;
+const FLUSH_STEP_MILLISECONDS = 50;
+
+export async function advanceTime(milliseconds: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/** React renders only when `act` returns, so a chain of effects, thunks and dismissals needs several steps. */
+export async function flushUpdates(): Promise<void> {
+  for (let stepIndex = 0; stepIndex < FLUSH_STEP_COUNT; stepIndex += 1) await advanceTime(FLUSH_STEP_MILLISECONDS);
+}
+
+/** Runs `emitEvent`, which calls the app's listeners from outside React. */
+export async function emitSystemEvent(emitEvent: () => void): Promise<void> {
+  await act(async () => emitEvent());
+  await flushUpdates();
+}
+
+export async function pressControl(role: Role, name: string | RegExp): Promise<void> {
+  fireEvent.press(getActiveQueries().getByRole(role, { name, disabled: false }));
+  await flushUpdates();
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function longPressButton(name: string): Promise<void> {
+  fireEvent(getButton(name), 'longPress');
+  await flushUpdates();
+}
+
+/** Replaces the input's text, and leaves the focus in it. */
+export async function enterText(label: string, text: string): Promise<void> {
+  fireEvent.changeText(getInput(label), text);
+  await flushUpdates();
+}
+
+/** An open modal receives the press in place of the `BackHandler` listeners. */
+export function pressAndroidBack(): Promise<void> {
+  const modal = queryModal();
+  return emitSystemEvent(() => (modal ? modal.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress')));
+}
+
+export function enterForeground(): Promise<void> {
+  return emitSystemEvent(() => DeviceEventEmitter.emit('appState.change', 'active'));
+}

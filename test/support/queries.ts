@@ -1,0 +1,60 @@
+import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { MODAL_TEST_ID } from './MockModal';
+
+export type TestElement = typeof screen.root;
+
+export function queryModal(): TestElement | undefined {
+  return screen.queryAllByTestId(MODAL_TEST_ID, { includeHiddenElements: true }).at(-1);
+}
+
+/** Limits the queries to the open sheet or dialog, if there is one, since it covers the screen. */
+export function getActiveQueries(): ReturnType<typeof within> {
+  const modal = queryModal();
+  return modal ? within(modal) : screen;
+}
+
+export function getButton(name: string | RegExp): TestElement {
+  return getActiveQueries().getByRole('button', { name });
+}
+
+export function getInput(label: string): TestElement {
+  return getActiveQueries().getByLabelText(label);
+}
+
+export function queryHeading(name: string): TestElement | null {
+  return getActiveQueries().queryByRole('heading', { name });
+}
+
+function getTextContent(node: TestElement | string): string {
+  return typeof node === 'string' ? node : node.children.map(getTextContent).join('');
+}
+
+/** Returns the visible texts under `element`, in reading order. */
+export function getTexts(element: TestElement): string[] {
+  if (String(element.type) === 'Text') return isHiddenFromAccessibility(element) ? [] : [getTextContent(element)];
+  return element.children.flatMap((child: TestElement | string) => (typeof child === 'string' ? [] : getTexts(child)));
+}
+
+function getListIndex(element: TestElement): number {
+  return element.props.index ?? getListIndex(element.parent);
+}
+
+/** FlashList recycles its views, so their order in the tree is not their order on the screen. */
+export function getListItemTexts(elements: TestElement[]): string[][] {
+  return elements.toSorted((first, second) => getListIndex(first) - getListIndex(second)).map(getTexts);
+}
+
+export function getRowTexts(): string[][] {
+  return getListItemTexts(screen.queryAllByTestId('receipt-row'));
+}
+
+export function getListedStoreNames(): (string | undefined)[] {
+  return getRowTexts().map(([storeName]) => storeName);
+}
+
+/** Returns what the screen reader was asked to speak during this test. */
+export function getAnnouncements(): string[] {
+  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.map(([message]) => message);
+}
