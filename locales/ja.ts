@@ -150,8 +150,7 @@ export const ja: Translation = {
     editTitle: 'レシートを編集',
     reading: 'この端末でレシートを読み取っています…',
     banner: '読み取りは誤ることがあります。紙の原本と見比べ、原本は保管してください。',
-    unreadable:
-      '文字を読み取れませんでした。横向きの画像は回転してください。紙の原本を見て入力することもできます。原本は保管してください。',
+    unreadable: '文字を読み取れませんでした。画像を回転するか、紙の原本を見て入力してください。',
     rotate: '回転して読み取り直す',
     storeMissing: '店名を読み取れません',
     dateMissing: '日付を読み取れません',
@@ -242,7 +241,7 @@ export const ja: Translation = {
     footer: '通知は9:00に届きます。',
     emptyTitle: '予定はありません',
     emptyMessage: 'レシートを開いて、返品期限や保証期限を設定できます。',
-    freeTitle: '返品期限を逃さない',
+    freeTitle: '期限の前にお知らせ',
     freeMessage: 'Hikae Pro なら、設定した返品期限や保証期限の前にお知らせします。',
   },
   notifications: {

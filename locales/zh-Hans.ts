@@ -149,7 +149,7 @@ export const zhHans: Translation = {
     editTitle: '编辑小票',
     reading: '正在本机识别小票…',
     banner: '识别可能有误。请对照纸质原件核对，并保留原件。',
-    unreadable: '未识别到文字。图片若是横向的请旋转，或对照纸质原件填写，并保留原件。',
+    unreadable: '未识别到文字。请旋转图片，或对照纸质原件填写。',
     rotate: '旋转并重新识别',
     storeMissing: '未识别到商家',
     dateMissing: '未识别到日期',
@@ -240,7 +240,7 @@ export const zhHans: Translation = {
     footer: '提醒会在 9:00 送达。',
     emptyTitle: '暂无提醒',
     emptyMessage: '打开一张小票，即可设置退货或保修期限。',
-    freeTitle: '不再错过退货期限',
+    freeTitle: '到期前提醒你',
     freeMessage: 'Hikae Pro 会在你设置的退货和保修期限前提醒你。',
   },
   notifications: {

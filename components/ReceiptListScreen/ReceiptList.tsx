@@ -3,7 +3,6 @@ import { useScrollToTop } from 'expo-router';
 import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SummaryLine } from '@/components/common/SummaryLine';
 import { useFloatingBarClearance } from '@/components/ui/layout';
 import { SPACING } from '@/components/ui/theme';
 import type { ReceiptFilter } from '@/domain/filter';
@@ -15,6 +14,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { ArchiveNotices } from './ArchiveNotices';
 import { buildListItems, type ListItem } from './listItems';
 import { ReceiptRow } from './ReceiptRow';
+import { ResultSummary } from './ResultSummary';
 import { SectionHeader } from './SectionHeader';
 import { SpendingCard } from './SpendingCard';
 
@@ -60,7 +60,7 @@ export const ReceiptList = memo(function ReceiptList({ result, summary, query, f
   const header = (
     <View style={styles.header}>
       <ArchiveNotices />
-      {summary ? <SummaryLine summary={summary} /> : <SpendingCard onMonthPress={scrollToMonth} />}
+      {summary ? <ResultSummary summary={summary} /> : <SpendingCard onMonthPress={scrollToMonth} />}
     </View>
   );
 

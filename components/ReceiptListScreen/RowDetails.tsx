@@ -63,7 +63,9 @@ export function RowDetails({ receipt, today, hasMonthHeader, width }: RowDetails
       {visibleTagNames.map((tagName) => (
         <Badge key={tagName} label={tagName} />
       ))}
-      {hiddenTagCount > 0 && <Badge label={`+${hiddenTagCount}`} />}
+      {hiddenTagCount > 0 && (
+        <Badge label={`+${hiddenTagCount}`} icon={visibleTagNames.length === 0 ? 'tag-outline' : undefined} />
+      )}
       {deadlineText !== null && <Badge tone="danger" icon="bell-outline" label={deadlineText} />}
     </View>
   );

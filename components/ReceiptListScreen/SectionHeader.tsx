@@ -19,7 +19,13 @@ export function SectionHeader({ month, summary, isSticky }: SectionHeaderProps):
   const { formatDate } = useFormat();
   // The sticky header is a copy of one in the list, so the screen reader skips it.
   return (
-    <View aria-hidden={isSticky} style={[styles.header, isSticky && { backgroundColor: colors.backgroundTop }]}>
+    <View
+      aria-hidden={isSticky}
+      style={[
+        styles.header,
+        isSticky && { backgroundColor: colors.backgroundTop, boxShadow: `0 1px 0 ${colors.border}` },
+      ]}
+    >
       <SummaryLine title={month ? formatDate(month, 'yearMonth') : t('list.printedMatches')} summary={summary} />
     </View>
   );

@@ -14,12 +14,17 @@ export function estimateBadgeWidth(label: string): number {
   return estimateTextWidth(label) + BADGE_PADDING_AND_GAP;
 }
 
-/** Returns the leading `tagNames` that fit in `availableWidth`, leaving room for a "+n" badge when some do not. */
+/** Returns the `tagNames` that fit in `availableWidth`, leaving room for a "+n" badge when some do not. */
 export function fitTagNames(tagNames: string[], availableWidth: number): string[] {
-  let usedWidth = 0;
-  const firstHiddenIndex = tagNames.findIndex((tagName, index) => {
-    usedWidth += estimateBadgeWidth(tagName);
-    return usedWidth + (index < tagNames.length - 1 ? OVERFLOW_BADGE_WIDTH : 0) > availableWidth;
-  });
-  return firstHiddenIndex < 0 ? tagNames : tagNames.slice(0, firstHiddenIndex);
+  const totalWidth = tagNames.reduce((sum, tagName) => sum + estimateBadgeWidth(tagName), 0);
+  if (totalWidth <= availableWidth) return tagNames;
+
+  const fittingNames: string[] = [];
+  let remainingWidth = availableWidth - OVERFLOW_BADGE_WIDTH;
+  for (const tagName of tagNames) {
+    if (estimateBadgeWidth(tagName) > remainingWidth) continue;
+    fittingNames.push(tagName);
+    remainingWidth -= estimateBadgeWidth(tagName);
+  }
+  return fittingNames;
 }

@@ -1,6 +1,6 @@
 import type { SegmentPosition } from '@/components/ui/CardSegment';
 import type { SearchResult } from '@/domain/search';
-import { summarizeReceipts, type ReceiptSummary } from '@/domain/totals';
+import type { ReceiptSummary } from '@/domain/totals';
 import type { Receipt } from '@/domain/types';
 
 interface HeaderItem {
@@ -33,6 +33,10 @@ function buildSectionItems(month: string | null, receipts: Receipt[], summary: R
 export function buildListItems({ sections, printedMatches }: SearchResult): ListItem[] {
   return [
     ...sections.flatMap(({ month, receipts, summary }) => buildSectionItems(month, receipts, summary)),
-    ...buildSectionItems(null, printedMatches, summarizeReceipts(printedMatches)),
+    ...buildSectionItems(null, printedMatches, {
+      receiptCount: printedMatches.length,
+      missingAmountCount: 0,
+      totals: [],
+    }),
   ];
 }

@@ -1,12 +1,11 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, useColors } from '@/components/ui/theme';
 import type { BoundingBox } from '@/domain/parser/types';
 import type { ImageSize } from '@/domain/types';
 
-const FRAME_WIDTH_FRACTION = 0.38;
 const FRAME_HEIGHT = 38;
 const FRAME_PADDING = 4;
 
@@ -15,12 +14,12 @@ interface FieldCropProps {
   imageUri: string;
   imageSize: ImageSize;
   box: BoundingBox;
+  width: number;
 }
 
 /** Shows the area of the image that a value was read from. */
-export function FieldCrop({ label, imageUri, imageSize, box }: FieldCropProps): ReactNode {
+export function FieldCrop({ label, imageUri, imageSize, box, width }: FieldCropProps): ReactNode {
   const colors = useColors();
-  const width = Math.round(useWindowDimensions().width * FRAME_WIDTH_FRACTION);
   const scale = Math.min((width - 2 * FRAME_PADDING) / box.width, (FRAME_HEIGHT - 2 * FRAME_PADDING) / box.height);
   const clipStyle = { width: box.width * scale + 2 * FRAME_PADDING, height: box.height * scale + FRAME_PADDING };
   const imageStyle = {

@@ -33,6 +33,6 @@ export function MemoField(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 2, paddingHorizontal: 14, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  field: { gap: 2, paddingHorizontal: 14, paddingTop: SPACING.sm },
   input: { maxHeight: 160, textAlignVertical: 'top' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -11,6 +11,11 @@ import type { BoundingBox } from '@/domain/parser/types';
 import { FieldCrop } from './FieldCrop';
 import type { FieldStatus } from './fieldStatus';
 import type { DraftScan } from './useDraftScan';
+
+const HORIZONTAL_PADDING = 14;
+const SIDE_CROP_WIDTH_FRACTION = 0.38;
+// A longer line of print is too small to read beside the input, so it goes underneath at full width.
+const MAX_SIDE_CROP_ASPECT_RATIO = 10;
 
 interface RecognizedFieldProps {
   name: 'store' | 'date' | 'total';
@@ -36,7 +41,12 @@ export function RecognizedField({
 }: RecognizedFieldProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const isSingleColumn = useIsSingleColumn();
+  const { width: windowWidth } = useWindowDimensions();
+  const hasLongCrop = box !== undefined && box.width / box.height > MAX_SIDE_CROP_ASPECT_RATIO;
+  const isSingleColumn = useIsSingleColumn() || hasLongCrop;
+  const cropWidth = isSingleColumn
+    ? windowWidth - 2 * (SPACING.lg + HORIZONTAL_PADDING)
+    : windowWidth * SIDE_CROP_WIDTH_FRACTION;
   const isHighlighted = status === 'missing' || status === 'uncertain';
   const fieldLabel = t(`receipt.${name}`);
   const warningLabel = t(status === 'missing' ? `review.${name}Missing` : `review.${name}Uncertain`);
@@ -60,6 +70,7 @@ export function RecognizedField({
             imageUri={scan.imageUri}
             imageSize={scan.recognition.imageSize}
             box={box}
+            width={Math.round(cropWidth)}
           />
         ) : (
           accessory
@@ -71,7 +82,7 @@ export function RecognizedField({
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: 14, paddingVertical: SPACING.xs },
+  field: { paddingHorizontal: HORIZONTAL_PADDING, paddingVertical: SPACING.xs },
   singleColumn: { paddingVertical: SPACING.sm },
   twoColumns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   inputColumn: { flex: 1, paddingTop: SPACING.sm, marginBottom: -SPACING.xs },

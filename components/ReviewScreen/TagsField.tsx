@@ -15,7 +15,7 @@ import { selectTagUsages } from '@/redux/selectors/tags';
 
 import { useFormField } from './useReceiptForm';
 
-const MAX_OFFERED_TAG_COUNT = 5;
+const FREQUENT_TAG_COUNT = 3;
 
 /** Offers `preferredNames` first, then the most used tags. The rest are in the sheet. */
 export function TagsField({ preferredNames }: { preferredNames: string[] }): ReactNode {
@@ -24,8 +24,7 @@ export function TagsField({ preferredNames }: { preferredNames: string[] }): Rea
   const { value: selectedNames, editValue } = useFormField('tagNames');
   const storedNames = useAppSelector(selectTagUsages).map((tag) => tag.name);
 
-  const offeredNames = [...new Set([...preferredNames, ...storedNames])].slice(0, MAX_OFFERED_TAG_COUNT);
-  const shownNames = [...new Set([...offeredNames, ...selectedNames])];
+  const shownNames = [...new Set([...preferredNames, ...storedNames.slice(0, FREQUENT_TAG_COUNT), ...selectedNames])];
 
   function addTag(typedName: string): void {
     const name = [...selectedNames, ...storedNames].find((known) => isSameTagName(known, typedName)) ?? typedName;
@@ -46,7 +45,12 @@ export function TagsField({ preferredNames }: { preferredNames: string[] }): Rea
             onPress={() => editValue(toggleItem(selectedNames, name))}
           />
         ))}
-        <Chip leadingIcon="plus" label={t('tags.add')} onPress={modal.open} />
+        <Chip
+          leadingIcon="plus"
+          label={t(shownNames.length > 0 ? 'selection.tag' : 'tags.add')}
+          accessibleName={t('tags.add')}
+          onPress={modal.open}
+        />
       </ChipGroup>
       <Sheet modal={modal} title={t('tags.add')}>
         <TagChooser onChoose={addTag} />
@@ -56,5 +60,5 @@ export function TagsField({ preferredNames }: { preferredNames: string[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: 14, paddingVertical: SPACING.sm },
+  field: { paddingHorizontal: 14, paddingVertical: SPACING.xs },
 });

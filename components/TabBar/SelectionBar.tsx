@@ -23,7 +23,7 @@ export function SelectionBar(): ReactNode {
   const receipts = useAppSelector(selectSelectedReceipts);
   const [pdfPageCount, setPdfPageCount] = useState(0);
 
-  const [confirmAndDelete, isDeleting] = useDeleteReceipts(receipts, () => dispatch(clearSelection()));
+  const [confirmAndDelete, isDeleting] = useDeleteReceipts(receipts, { onDeleted: () => dispatch(clearSelection()) });
 
   const [applyTag, isTagging] = useTask(async (tagName: string) => {
     await tagModal.close();

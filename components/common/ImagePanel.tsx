@@ -13,7 +13,7 @@ import { useModal } from '@/hooks/useModal';
 
 import { ImageViewer } from './ImageViewer';
 
-const PANEL_HEIGHT_FRACTION = 0.28;
+const PANEL_HEIGHT_FRACTION = 0.26;
 
 interface ImagePanelProps {
   uri: string;

@@ -14,10 +14,11 @@ interface CurrencyOption {
 // Hermes has no Intl.DisplayNames, so the name is taken from a formatted amount.
 function getCurrencyName(currency: string, language: Language): string {
   const format = new Intl.NumberFormat(language, { style: 'currency', currency, currencyDisplay: 'name' });
-  return format
+  const name = format
     .format(2)
     .replace(/2[.0]*/, '')
     .trim();
+  return name.charAt(0).toUpperCase() + name.slice(1);
 }
 
 /** Lists `preferredCodes` first, then the common currencies, then the rest by code. */

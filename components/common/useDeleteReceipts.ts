@@ -12,7 +12,7 @@ import { deleteReceipts } from '@/redux/thunks/receipts';
 /** Returns a function that deletes `receipts` after a confirmation. */
 export function useDeleteReceipts(
   receipts: Receipt[],
-  onDeleted: () => void,
+  { onConfirmed, onDeleted }: { onConfirmed?: () => void; onDeleted?: () => void },
 ): [confirmAndDelete: () => Promise<void>, isDeleting: boolean] {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -20,9 +20,10 @@ export function useDeleteReceipts(
   const { formatStoreName, formatReceiptTotal } = useFormat();
 
   const [runDeletion, isDeleting] = useTask(async () => {
+    onConfirmed?.();
     await dispatch(deleteReceipts(receipts.map((receipt) => receipt.id))).unwrap();
     showToast('success', t('deletion.deleted', { count: receipts.length }));
-    onDeleted();
+    onDeleted?.();
   }, showErrorToast);
 
   function describeDeletion(): { title: string; message: string } {

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useBottomMargin } from './layout';
 import { NavigationHeader, type NavigationHeaderProps } from './NavigationHeader';
@@ -20,12 +20,16 @@ export function StackScreen({ children, footer, ...headerProps }: StackScreenPro
   const colors = useColors();
   const bottomMargin = useBottomMargin();
   const [footerHeight, setFooterHeight] = useState(0);
+  // Above the keyboard the footer covers the form, so it needs a background there.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const footerColor = isKeyboardVisible ? colors.backgroundTop : undefined;
 
   return (
     <Screen>
       <NavigationHeader {...headerProps} />
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.md : bottomMargin }]}
       >
@@ -33,7 +37,7 @@ export function StackScreen({ children, footer, ...headerProps }: StackScreenPro
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomMargin - SPACING.sm }}>
-          <View style={[styles.footer, { paddingBottom: bottomMargin, backgroundColor: colors.backgroundBottom }]}>
+          <View style={[styles.footer, { paddingBottom: bottomMargin, backgroundColor: footerColor }]}>
             <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footerContent}>
               {footer}
             </View>

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatEditableAmount, getFractionDigitCount, MAX_TOTAL_MINOR } from '@/domain/money';
 import type { ValidationError } from '@/domain/validation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
+import { SPACING } from './theme';
 
 interface ValidationMessageProps {
   /** Its `message` is a `ValidationError`. */
@@ -28,8 +30,12 @@ export function ValidationMessage({ error, currency = '' }: ValidationMessagePro
 
   if (message === null) return null;
   return (
-    <AppText role="alert" variant="caption" color="danger">
+    <AppText role="alert" variant="caption" color="danger" style={styles.message}>
       {message}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: SPACING.xs },
+});
