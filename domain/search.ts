@@ -43,8 +43,9 @@ function splitQuery(query: string): string[] {
   return normalizeSearchText(query).split(/\s+/).filter(Boolean);
 }
 
-function createTotalMatcher(text: string): ReceiptPredicate {
-  if (!isNumericText(text)) return () => false;
+/** Returns null when `text` is not a number. */
+function createTotalMatcher(text: string): ReceiptPredicate | null {
+  if (!isNumericText(text)) return null;
 
   const totalsByCurrency = new Map<string, number | null>();
   return ({ totalMinor, currency }) => {
@@ -53,34 +54,36 @@ function createTotalMatcher(text: string): ReceiptPredicate {
   };
 }
 
-function createFieldMatcher(word: string, tags: Tag[]): ReceiptPredicate {
-  const matchesTotal = createTotalMatcher(word);
-  const tagIds = tags.filter((tag) => normalizeSearchText(tag.name).includes(word)).map((tag) => tag.id);
-  return (receipt) =>
-    getSearchText(receipt).fields.includes(word) ||
-    tagIds.some((tagId) => receipt.tagIds.includes(tagId)) ||
-    matchesTotal(receipt);
+/** Returns null when no tag name contains `word`. */
+function createTagMatcher(word: string, tags: Tag[]): ReceiptPredicate | null {
+  const matchingTags = tags.filter((tag) => normalizeSearchText(tag.name).includes(word));
+  return matchingTags.length === 0 ? null : ({ tagIds }) => matchingTags.some((tag) => tagIds.includes(tag.id));
 }
 
 /** Every word of `query` must match. A numeric query skips `ocrRaw`, where most numbers occur by chance. */
 export function searchSections(sections: MonthSection[], tags: Tag[], query: string): SearchResult {
-  const terms = splitQuery(query).map((word) => ({ word, matchesField: createFieldMatcher(word, tags) }));
+  const terms = splitQuery(query).map((word) => ({
+    word,
+    matchesTag: createTagMatcher(word, tags),
+    matchesTotal: createTotalMatcher(word),
+  }));
   if (terms.length === 0) return { sections, printedMatches: [] };
 
   // "¥ 1 280" is three words and one amount.
   const matchesWholeTotal = createTotalMatcher(query);
-  const shouldSearchPrintedText = !isNumericText(query);
   const printedMatches: Receipt[] = [];
 
   const matchingSections = filterSections(sections, (receipt) => {
-    const unmatchedTerms = terms.filter(({ matchesField }) => !matchesField(receipt));
-    if (unmatchedTerms.length === 0 || matchesWholeTotal(receipt)) return true;
-
-    const { printed } = getSearchText(receipt);
-    if (shouldSearchPrintedText && unmatchedTerms.every(({ word }) => printed.includes(word))) {
-      printedMatches.push(receipt);
+    const { fields, printed } = getSearchText(receipt);
+    let isPrintedMatch = false;
+    for (const { word, matchesTag, matchesTotal } of terms) {
+      if (fields.includes(word) || matchesTag?.(receipt) || matchesTotal?.(receipt)) continue;
+      if (matchesWholeTotal) return matchesWholeTotal(receipt);
+      if (!printed.includes(word)) return false;
+      isPrintedMatch = true;
     }
-    return false;
+    if (isPrintedMatch) printedMatches.push(receipt);
+    return !isPrintedMatch;
   });
   return { sections: matchingSections, printedMatches };
 }

@@ -1,22 +1,40 @@
 import { findShopPhoneNumber } from './parser/phoneNumber';
-import { normalizeSearchText } from './text';
+import { compareStrings, normalizeSearchText } from './text';
 import type { Receipt } from './types';
 
 const MAX_STORE_SUGGESTION_COUNT = 3;
+const PHONE_SUFFIX_DIGIT_COUNT = 4;
+const FULL_WIDTH_DIGITS = '０１２３４５６７８９';
 
-// Receipts are immutable, so an entry stays valid until its receipt is replaced.
-const phoneNumberCache = new WeakMap<Receipt, string | null>();
-
-function getShopPhoneNumber(receipt: Receipt): string | null {
-  if (!phoneNumberCache.has(receipt)) phoneNumberCache.set(receipt, findShopPhoneNumber(receipt.ocrRaw));
-  return phoneNumberCache.get(receipt) ?? null;
+function sortByLatestEdit(receipts: Receipt[]): Receipt[] {
+  return [...receipts].sort((first, second) => compareStrings(second.updatedAt, first.updatedAt));
 }
 
-/** Returns the first of `receipts` that has a store name and the shop phone number of `ocrRaw`. */
+/** Returns the most recently edited of `receipts` that has a store name and the shop phone number of `ocrRaw`. */
 export function findSameShopReceipt(receipts: Receipt[], ocrRaw: string): Receipt | undefined {
   const phoneNumber = findShopPhoneNumber(ocrRaw);
   if (phoneNumber === null) return undefined;
-  return receipts.find((receipt) => receipt.storeName !== '' && getShopPhoneNumber(receipt) === phoneNumber);
+
+  // A search for the last digits is far cheaper than `findShopPhoneNumber`, but some shops print them in pairs.
+  const suffix = phoneNumber.slice(-PHONE_SUFFIX_DIGIT_COUNT);
+  const fullWidthSuffix = suffix.replace(/\d/g, (digit) => FULL_WIDTH_DIGITS.charAt(Number(digit)));
+  const hasSuffix = (text: string): boolean => text.includes(suffix) || text.includes(fullWidthSuffix);
+  const candidates = hasSuffix(ocrRaw) ? receipts.filter((receipt) => hasSuffix(receipt.ocrRaw)) : receipts;
+
+  return sortByLatestEdit(candidates).find(
+    (receipt) => receipt.storeName !== '' && findShopPhoneNumber(receipt.ocrRaw) === phoneNumber,
+  );
+}
+
+/** Returns each store name once, the most recently edited first. */
+export function listStoreNames(receipts: Receipt[]): string[] {
+  const latestReceiptsByName = new Map<string, Receipt>();
+  for (const receipt of receipts) {
+    const latestReceipt = latestReceiptsByName.get(receipt.storeName);
+    if (!latestReceipt || receipt.updatedAt > latestReceipt.updatedAt)
+      latestReceiptsByName.set(receipt.storeName, receipt);
+  }
+  return sortByLatestEdit([...latestReceiptsByName.values()]).map(({ storeName }) => storeName);
 }
 
 /** Returns a function that lists the first `storeNames` that contain the typed text. */

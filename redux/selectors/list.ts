@@ -2,16 +2,30 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { isFilterActive, matchesFilter, type ReceiptFilter } from '@/domain/filter';
 import { searchSections } from '@/domain/search';
-import { filterSections, groupReceiptsByMonth } from '@/domain/sections';
+import { buildSortedSection, filterSections, groupReceiptsByMonth } from '@/domain/sections';
 import { buildSpendingChart } from '@/domain/spending';
 import type { RootState } from '@/redux/types';
 
 import { selectReceipts } from './receipts';
 import { selectTags } from './tags';
 
+// Ten years under both sort keys.
+const CACHED_SECTION_COUNT = 240;
+
+function isSameArgument(first: unknown, second: unknown): boolean {
+  if (!Array.isArray(first) || !Array.isArray(second)) return first === second;
+  return first.length === second.length && first.every((element, index) => element === second[index]);
+}
+
+// A save changes one or two months, and the others are not sorted and summed again.
+const getCachedSection = lruMemoize(buildSortedSection, {
+  maxSize: CACHED_SECTION_COUNT,
+  equalityCheck: isSameArgument,
+});
+
 export const selectMonthSections = createSelector(
   [selectReceipts, (state: RootState) => state.settings.sortKey],
-  groupReceiptsByMonth,
+  (receipts, sortKey) => groupReceiptsByMonth(receipts, sortKey, getCachedSection),
 );
 
 export const selectSpendingChart = createSelector([selectMonthSections], buildSpendingChart);

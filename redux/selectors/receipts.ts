@@ -1,15 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { findReceipt } from '@/db/shards';
-import { createStoreNameSuggester } from '@/domain/suggestions';
-import { compareStrings } from '@/domain/text';
+import { createStoreNameSuggester, listStoreNames } from '@/domain/suggestions';
 import { summarizeReceipts } from '@/domain/totals';
 import type { Receipt } from '@/domain/types';
 import type { RootState } from '@/redux/types';
 
 /** In no particular order. */
 export const selectReceipts = createSelector([(state: RootState) => state.receipts], (shards) =>
-  Object.values(shards).flat(),
+  // `concat` copies whole arrays, where `flat` visits each element.
+  ([] as Receipt[]).concat(...Object.values(shards)),
 );
 
 export function selectReceiptCount(state: RootState): number {
@@ -24,12 +24,8 @@ export const selectReceiptsWithDeadlines = createSelector([selectReceipts], (rec
   receipts.filter((receipt) => receipt.deadlines.length > 0),
 );
 
-export const selectRecentlyEditedReceipts = createSelector([selectReceipts], (receipts) =>
-  [...receipts].sort((first, second) => compareStrings(second.updatedAt, first.updatedAt)),
-);
-
-export const selectStoreNameSuggester = createSelector([selectRecentlyEditedReceipts], (receipts) =>
-  createStoreNameSuggester([...new Set(receipts.map((receipt) => receipt.storeName))]),
+export const selectStoreNameSuggester = createSelector([selectReceipts], (receipts) =>
+  createStoreNameSuggester(listStoreNames(receipts)),
 );
 
 /** The most used first. */

@@ -8,7 +8,7 @@ import { findSameShopReceipt } from '@/domain/suggestions';
 import { getTagNames } from '@/domain/tags';
 import type { ImageSize } from '@/domain/types';
 import { createAppThunk } from '@/redux/createAppThunk';
-import { selectRecentlyEditedReceipts } from '@/redux/selectors/receipts';
+import { selectReceipts } from '@/redux/selectors/receipts';
 import { selectLanguage } from '@/redux/selectors/settings';
 import type { RecognizedText, Recognizer, Script } from '@/services/recognizer';
 
@@ -53,7 +53,7 @@ export const recognizeDraft = createAppThunk(
 
     const state = getState();
     const ocrRaw = buildReceiptText(result.lines);
-    const shopReceipt = findSameShopReceipt(selectRecentlyEditedReceipts(state), ocrRaw);
+    const shopReceipt = findSameShopReceipt(selectReceipts(state), ocrRaw);
     return {
       imageSize: { width: result.imageWidth, height: result.imageHeight },
       parsed: parseReceipt(result.lines, {

@@ -1,4 +1,9 @@
-import { createStoreNameSuggester, findDuplicateReceipt, findSameShopReceipt } from '@/domain/suggestions';
+import {
+  createStoreNameSuggester,
+  findDuplicateReceipt,
+  findSameShopReceipt,
+  listStoreNames,
+} from '@/domain/suggestions';
 import { buildReceipt } from '@/test/fakes/builders';
 
 describe('findSameShopReceipt', () => {
@@ -18,6 +23,12 @@ describe('findSameShopReceipt', () => {
     expect(findSameShopReceipt([buildReceipt(fields)], 'TEL 03-1234-5678')).toBeUndefined();
   });
 
+  test('finds a number whose digits are printed in pairs', () => {
+    const ocrRaw = 'TEL 01 23 45 67 89';
+
+    expect(findSameShopReceipt([buildReceipt({ id: 'sameShop', ocrRaw })], ocrRaw)?.id).toBe('sameShop');
+  });
+
   test('does not match two receipts without a phone number', () => {
     expect(findSameShopReceipt([buildReceipt({ ocrRaw: '合計 ¥500' })], '合計 ¥500')).toBeUndefined();
   });
@@ -33,6 +44,16 @@ test.each([
   const suggestNames = createStoreNameSuggester(['', 'ミドリ薬局', 'Cafe One', 'Cafe Two', 'Book Cafe', 'Cafe Four']);
 
   expect(suggestNames(typedText)).toEqual(expectedNames);
+});
+
+test('listStoreNames orders the names by their latest edit', () => {
+  const storeNames = listStoreNames([
+    buildReceipt({ storeName: 'Books', updatedAt: '2025-03-06T00:00:00.000Z' }),
+    buildReceipt({ storeName: 'Cafe', updatedAt: '2025-03-07T00:00:00.000Z' }),
+    buildReceipt({ storeName: 'Cafe', updatedAt: '2025-03-05T00:00:00.000Z' }),
+  ]);
+
+  expect(storeNames).toEqual(['Cafe', 'Books']);
 });
 
 describe('findDuplicateReceipt', () => {
