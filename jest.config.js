@@ -29,6 +29,8 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
   testMatch: ['<rootDir>/test/{acceptance,components,services}/**/*.test.{ts,tsx}'],
+  // A file named *.ios.test.ts or *.android.test.ts runs under that preset only.
+  testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.' : '\\.ios\\.test\\.'],
 }));
 
 module.exports = { projects: [logicProject, ...platformProjects], testTimeout: 90_000 };

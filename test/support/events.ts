@@ -30,6 +30,16 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+/** Both presses arrive before React renders the result of the first. */
+export async function doublePressButton(name: string): Promise<void> {
+  const button = getButton(name);
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await flushUpdates();
+}
+
 export async function longPressButton(name: string): Promise<void> {
   fireEvent(getButton(name), 'longPress');
   await flushUpdates();

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { AppProviders } from '@/components/AppRoot/AppProviders';
 import { createStore } from '@/redux/store';
@@ -9,11 +10,13 @@ import { seedArchive, type ArchiveSeed } from '@/test/fakes/seedArchive';
 
 import { flushUpdates } from './events';
 
-interface RenderOptions extends ArchiveSeed {
+export interface RenderOptions extends ArchiveSeed {
   initialUrl?: string;
   /** Runs before the launch. */
   configureServices?: (services: FakeServices) => void;
 }
+
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 // Each test starts on Monday 2025-03-10 at 12:00 local time.
 beforeEach(() => {

@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Deadline } from '@/domain/types';
+import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
+import type { FakeServices } from '@/test/fakes/createFakeServices';
+import { enterForeground, pressButton, pressControl } from '@/test/support/events';
+import { getButton, getTexts, queryHeading } from '@/test/support/queries';
+import { renderApp } from '@/test/support/renderApp';
+
+const NOTIFICATIONS_OFF_MESSAGE = 'Notifications are off. Your dates are still saved.';
+
+async function renderDeadlines(deadlines: Deadline[] = []): Promise<FakeServices> {
+  const receipt = buildReceipt({ deadlines });
+  const services = await renderApp({
+    receipts: [receipt],
+    isPro: true,
+    initialUrl: `/receipt/${receipt.id}`,
+    configureServices: ({ notifier }) => (notifier.permission = deadlines.length > 0 ? 'granted' : 'undetermined'),
+  });
+  await pressButton('Return');
+  return services;
+}
+
+async function saveReturnOnMarch18(): Promise<void> {
+  await pressControl('switch', 'Return deadline');
+  await pressButton('18');
+  await pressButton('Save');
+}
+
+test('starts with both deadlines off, and says that the user enters the dates', async () => {
+  await renderDeadlines();
+
+  expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(2);
+  expect(screen.getByText(/^You enter these dates yourself/)).toBeOnTheScreen();
+});
+
+test('suggests no date, and refuses a deadline without one', async () => {
+  await renderDeadlines();
+  await pressControl('switch', 'Warranty deadline');
+  await pressButton('Close');
+
+  await pressButton('Save');
+
+  expect(getButton('Choose a date')).toBeOnTheScreen();
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a date, or turn this deadline off.');
+});
+
+test('asks for notification permission at the first save', async () => {
+  const { notifier } = await renderDeadlines();
+  expect(notifier.promptCount).toBe(0);
+
+  await saveReturnOnMarch18();
+
+  expect(notifier.promptCount).toBe(1);
+  expect(getTexts(getButton('Return'))).toEqual(['Return', 'Mar 18, 2025', 'In 8 days']);
+});
+
+test('saves the date when permission is denied, and links to the system settings', async () => {
+  const { notifier, system } = await renderDeadlines();
+  notifier.promptAnswer = 'denied';
+
+  await saveReturnOnMarch18();
+  await pressButton(NOTIFICATIONS_OFF_MESSAGE);
+  await pressButton('Back');
+
+  expect(system.openSettingsCount).toBe(1);
+  expect(getTexts(getButton('Return'))).toEqual(['Return', 'Mar 18, 2025', 'In 8 days']);
+});
+
+test('schedules the reminder when the user comes back with permission', async () => {
+  const { notifier } = await renderDeadlines();
+  notifier.promptAnswer = 'denied';
+  await saveReturnOnMarch18();
+  expect(screen.getByText('Not scheduled')).toBeOnTheScreen();
+
+  notifier.permission = 'granted';
+  await enterForeground();
+
+  expect(screen.queryByText(NOTIFICATIONS_OFF_MESSAGE)).toBeNull();
+  expect(notifier.pendingNotifications).toMatchObject([{ fireAt: new Date(2025, 2, 17, 9) }]);
+});
+
+test.each([
+  { date: '2025-03-18', leadDays: [1, 7], status: 'Next reminder tomorrow' },
+  { date: '2025-03-18', leadDays: [1, 30], status: 'Next reminder Mar 17, 2025' },
+  { date: '2025-03-10', leadDays: [0], status: 'These reminder times have passed' },
+  { date: '2025-03-09', leadDays: [0], status: 'This date has passed' },
+  { date: '2025-03-18', leadDays: [], status: 'No reminder chosen' },
+])('says "$status"', async ({ status, ...fields }) => {
+  await renderDeadlines([buildDeadline(fields)]);
+
+  expect(screen.getByText(status)).toBeOnTheScreen();
+});
+
+test('replaces the notification of an edited deadline', async () => {
+  const { notifier } = await renderDeadlines([buildDeadline()]);
+
+  await pressButton('Mar 18, 2025');
+  await pressButton('Next year');
+  await pressButton('20');
+  await pressButton('Save');
+
+  expect(notifier.pendingNotifications).toMatchObject([{ fireAt: new Date(2026, 2, 19, 9) }]);
+});
+
+test('cancels the notification of a deadline that is turned off', async () => {
+  const { notifier } = await renderDeadlines([buildDeadline()]);
+
+  await pressControl('switch', 'Return deadline');
+  await pressButton('Save');
+
+  expect(getTexts(getButton('Return'))).toEqual(['Return', 'Not set']);
+  expect(notifier.pendingNotifications).toEqual([]);
+});
+
+test('asks before it leaves with changes', async () => {
+  await renderDeadlines([buildDeadline()]);
+  await pressControl('checkbox', 'On the day');
+
+  await pressButton('Back');
+
+  expect(queryHeading('Discard your changes?')).toBeOnTheScreen();
+});

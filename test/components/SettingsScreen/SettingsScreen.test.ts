@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildReceipt, buildTag } from '@/test/fakes/builders';
+import { enterText, pressButton, pressControl } from '@/test/support/events';
+import { captureFrom } from '@/test/support/flows';
+import { getActiveQueries, getButton, getTexts, queryHeading } from '@/test/support/queries';
+import { buildReceipts, readSharedCsvColumn } from '@/test/support/records';
+import { renderApp } from '@/test/support/renderApp';
+
+const initialUrl = '/settings';
+
+test('shows the plan and the version', async () => {
+  await renderApp({ receipts: buildReceipts(3), initialUrl });
+
+  expect(screen.getByText('Free plan')).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: '3 of 10 receipts used' })).toHaveAccessibilityValue({ now: 30 });
+  expect(screen.getByText('Hikae version 1.0.0')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Privacy', 'Everything stays on this phone'],
+  ['Disclaimer', 'Hikae gives no advice on returns, warranties, tax, accounting or law.'],
+])('opens %s', async (name, statement) => {
+  await renderApp({ initialUrl });
+
+  await pressButton(name);
+
+  expect(screen.getByText(statement)).toBeOnTheScreen();
+});
+
+describe('preferences', () => {
+  test('starts with the language and the currency of the system', async () => {
+    const locales = [{ languageCode: 'zh', regionCode: 'CN', currencyCode: 'CNY' }];
+
+    await renderApp({ initialUrl, configureServices: ({ system }) => (system.locales = locales) });
+
+    expect(queryHeading('设置')).toBeOnTheScreen();
+    expect(getButton('CNY')).toBeOnTheScreen();
+  });
+
+  test('applies a language at once', async () => {
+    await renderApp({ initialUrl });
+    await pressButton('Language');
+
+    await pressControl('radio', '日本語');
+
+    expect(queryHeading('設定')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('設定');
+  });
+
+  test('uses the default currency for an image without text', async () => {
+    const { recognizer } = await renderApp({ initialUrl });
+    recognizer.lines = [];
+    await pressButton('Default currency');
+    await pressControl('radio', 'EUR');
+
+    await captureFrom('Scan');
+
+    expect(getButton('Currency: EUR')).toBeOnTheScreen();
+  });
+});
+
+describe('CSV export', () => {
+  const receipts = ['2025-03-02', '2025-03-03', '2025-03-05', '2025-03-06'].map((transactionDate) =>
+    buildReceipt({ transactionDate }),
+  );
+
+  test('shows the count and total of an inclusive date range, and exports it', async () => {
+    const { exporter } = await renderApp({ receipts, initialUrl });
+
+    for (const name of ['Export CSV', 'From', '3', 'To', '5']) await pressButton(name);
+    expect(getActiveQueries().getByText('2 receipts')).toBeOnTheScreen();
+    expect(getActiveQueries().getByText('¥2,000')).toBeOnTheScreen();
+    await pressButton('Export');
+
+    expect(readSharedCsvColumn(exporter, 'transaction_date')).toEqual(['2025-03-03', '2025-03-05']);
+  });
+
+  test('refuses a range without receipts', async () => {
+    await renderApp({ receipts, initialUrl });
+    await pressButton('Export CSV');
+
+    await pressControl('radio', 'Last year');
+
+    expect(screen.getByText('Nothing to export')).toBeOnTheScreen();
+    expect(getButton('Export')).toBeDisabled();
+  });
+});
+
+describe('tags', () => {
+  const [workTag, tripTag] = [buildTag({ name: 'Work' }), buildTag({ name: 'Trip' })];
+  const receipts = [[workTag.id], [workTag.id], [tripTag.id]].map((tagIds) => buildReceipt({ tagIds }));
+
+  function getTagTexts(): string[][] {
+    return screen.getAllByRole('button', { name: /^\d receipts?$/ }).map(getTexts);
+  }
+
+  beforeEach(async () => {
+    await renderApp({ receipts, tags: [workTag, tripTag], initialUrl });
+    await pressButton('Tags');
+    await pressButton('Trip');
+  });
+
+  test('renames a tag', async () => {
+    await enterText('Tag name', 'Travel');
+    await pressButton('Save');
+
+    expect(getTagTexts()).toEqual([
+      ['Work', '2 receipts'],
+      ['Travel', '1 receipt'],
+    ]);
+  });
+
+  test('merges a tag into an existing name after a confirmation', async () => {
+    await enterText('Tag name', 'work');
+    await pressButton('Save');
+    await pressButton('Merge');
+
+    expect(getTagTexts()).toEqual([['Work', '3 receipts']]);
+  });
+
+  test('deletes a tag after a confirmation', async () => {
+    await pressButton('Delete');
+    await pressButton('Delete tag');
+
+    expect(getTagTexts()).toEqual([['Work', '2 receipts']]);
+  });
+});

@@ -1,0 +1,175 @@
+import { screen } from '@testing-library/react-native';
+
+import type { FakeBilling } from '@/dev/fakeBilling';
+import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
+import { advanceTime, emitSystemEvent, enterForeground, pressButton } from '@/test/support/events';
+import { fillStorage } from '@/test/support/faults';
+import { openTab } from '@/test/support/flows';
+import { getAnnouncements, getButton, getTexts, queryHeading, queryModal } from '@/test/support/queries';
+import { buildReceipts } from '@/test/support/records';
+import { renderApp } from '@/test/support/renderApp';
+
+const BUY_LABEL = 'Buy for ¥980';
+const PRO_PLAN_TEXT = 'Unlimited receipts and reminders';
+
+async function renderUpgrade(outcome: FakeBilling['outcome'] = 'succeed'): Promise<FakeBilling> {
+  const { billing } = await renderApp({ initialUrl: '/settings' });
+  billing.outcome = outcome;
+  await pressButton('Get Pro');
+  return billing;
+}
+
+describe('price', () => {
+  test('lists the benefits, and disables the button until the price is loaded', async () => {
+    await renderUpgrade('slow');
+    expect(getTexts(screen.root)).toEqual(
+      expect.arrayContaining(['Unlimited receipts', 'Up to 5 at once', 'Return and warranty reminders']),
+    );
+    expect(getButton('Loading the price…')).toBeDisabled();
+
+    await advanceTime(4000);
+
+    expect(getButton(BUY_LABEL)).toBeEnabled();
+  });
+
+  test('loads a missing price on Retry', async () => {
+    const billing = await renderUpgrade('unreachable');
+    expect(screen.getByText('The price could not be loaded.')).toBeOnTheScreen();
+
+    billing.outcome = 'succeed';
+    await pressButton('Retry');
+
+    expect(getButton(BUY_LABEL)).toBeEnabled();
+  });
+});
+
+describe('purchase', () => {
+  test('disables both buttons while the store is slow', async () => {
+    const billing = await renderUpgrade();
+    billing.outcome = 'slow';
+
+    await pressButton(BUY_LABEL);
+
+    expect(getButton(BUY_LABEL)).toBeBusy();
+    expect(getButton(BUY_LABEL)).toBeDisabled();
+    expect(getButton('Restore purchase')).toBeDisabled();
+  });
+
+  test.each([
+    ['cancelled', []],
+    ['refuse', ['The purchase did not go through. Your payment method was declined.']],
+    [
+      'unreachable',
+      ['The purchase did not go through. Cannot connect to the store. Check your connection and try again.'],
+    ],
+  ] as const)('stays open for outcome=%s and announces %j', async (outcome, announcements) => {
+    const billing = await renderUpgrade();
+    billing.outcome = outcome;
+
+    await pressButton(BUY_LABEL);
+
+    expect(getAnnouncements()).toEqual(announcements);
+    expect(getButton(BUY_LABEL)).toBeEnabled();
+  });
+
+  test('does not call a paid purchase failed when the storage is full', async () => {
+    const services = await renderApp({ initialUrl: '/upgrade' });
+    fillStorage(services);
+
+    await pressButton(BUY_LABEL);
+
+    expect(services.billing.ownership).toBe('owned');
+    expect(getTexts(screen.root)).not.toContain('The purchase did not go through.');
+  });
+
+  test('starts Pro when a pending purchase completes', async () => {
+    const billing = await renderUpgrade('pending');
+    await pressButton(BUY_LABEL);
+    expect(screen.getByText('Your purchase is pending.')).toBeOnTheScreen();
+
+    await emitSystemEvent(billing.completePendingPurchase);
+
+    expect(screen.getByText(PRO_PLAN_TEXT)).toBeOnTheScreen();
+  });
+
+  test('opens the capture sheet after a purchase at the cap', async () => {
+    await renderApp({ receipts: buildReceipts(10) });
+    await pressButton('Add a receipt');
+
+    await pressButton(BUY_LABEL);
+
+    expect(queryHeading('Add a receipt')).toBeOnTheScreen();
+    expect(getAnnouncements()).toEqual(['Hikae Pro is active. Thank you!']);
+  });
+
+  test('returns to the list when it is closed at the cap', async () => {
+    await renderApp({ receipts: buildReceipts(10) });
+    await pressButton('Add a receipt');
+
+    await pressButton('Close');
+
+    expect(queryHeading('Receipts')).toBeOnTheScreen();
+    expect(queryModal()).toBeUndefined();
+  });
+
+  test('shows Deadlines after a purchase that it asked for', async () => {
+    const receipt = buildReceipt();
+    await renderApp({ receipts: [receipt], initialUrl: `/receipt/${receipt.id}/deadlines` });
+
+    await pressButton(BUY_LABEL);
+
+    expect(screen.getByRole('switch', { name: 'Return deadline' })).toBeOnTheScreen();
+  });
+});
+
+describe.each(['/upgrade', '/settings'])('Restore purchase on %s', (initialUrl) => {
+  test.each([
+    { billingState: { ownership: 'owned' }, message: 'Hikae Pro is active. Thank you!' },
+    { billingState: { ownership: 'absent' }, message: 'Nothing to restore.' },
+    { billingState: { outcome: 'unreachable' }, message: 'The purchase could not be restored.' },
+  ])('shows "$message"', async ({ billingState, message }) => {
+    const { billing } = await renderApp({ initialUrl });
+    Object.assign(billing, billingState);
+
+    await pressButton('Restore purchase');
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+});
+
+describe('lost Pro', () => {
+  test('keeps Pro while the store is unreachable', async () => {
+    const { billing } = await renderApp({ isPro: true, initialUrl: '/settings' });
+
+    billing.outcome = 'unreachable';
+    await enterForeground();
+
+    expect(screen.getByText(PRO_PLAN_TEXT)).toBeOnTheScreen();
+  });
+
+  test('keeps the receipts and applies the cap again after a refund', async () => {
+    const { billing } = await renderApp({ receipts: buildReceipts(11), isPro: true });
+
+    await emitSystemEvent(billing.refundPurchase);
+    expect(screen.getByText('11/10')).toBeOnTheScreen();
+    await pressButton('Add a receipt');
+
+    expect(screen.getByText(/^You have used all 10 free receipts/)).toBeOnTheScreen();
+  });
+
+  test('keeps the reminders after a refund, and shows Upgrade in place of their form', async () => {
+    const { billing, notifier } = await renderApp({
+      receipts: [buildReceipt({ deadlines: [buildDeadline()] })],
+      isPro: true,
+      configureServices: (services) => (services.notifier.permission = 'granted'),
+    });
+
+    await emitSystemEvent(billing.refundPurchase);
+    await openTab('Upcoming');
+    await pressButton('Return by Mar 18');
+    await pressButton('Mar 18, 2025');
+
+    expect(screen.getByText(/^Reminders are part of Pro/)).toBeOnTheScreen();
+    expect(notifier.pendingNotifications).toHaveLength(1);
+  });
+});
