@@ -12,7 +12,7 @@ export interface ModalController {
 export function useModal(): ModalController {
   const [isOpen, setIsOpen] = useState(false);
   const isPresentedRef = useRef(false);
-  const resolveCloseRef = useRef<() => void>(undefined);
+  const dismissListenersRef = useRef<(() => void)[]>([]);
 
   function openModal(): void {
     Keyboard.dismiss();
@@ -24,14 +24,12 @@ export function useModal(): ModalController {
     setIsOpen(false);
     // iOS ignores a presentation during a dismissal. Android has no such limit, and never calls `onDismiss`.
     if (Platform.OS !== 'ios' || !isPresentedRef.current) return Promise.resolve();
-    return new Promise((resolve) => {
-      resolveCloseRef.current = resolve;
-    });
+    return new Promise((resolve) => dismissListenersRef.current.push(resolve));
   }
 
   function handleDismiss(): void {
     isPresentedRef.current = false;
-    resolveCloseRef.current?.();
+    for (const listener of dismissListenersRef.current.splice(0)) listener();
   }
 
   return { isOpen, open: openModal, close: closeModal, handleDismiss };

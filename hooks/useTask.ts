@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-/** Wraps `task` so that a call is ignored while an earlier one is running, which makes a double tap harmless. */
+/** Wraps `task` so that a call is ignored while an earlier one is running, as on a double tap. */
 export function useTask<Arguments extends unknown[]>(
   task: (...taskArguments: Arguments) => Promise<void>,
   onError: (error: unknown) => void,

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
 import { openReceipt } from '@/components/common/openReceipt';
@@ -27,11 +27,13 @@ export function AppNavigator(): ReactNode {
 
   return (
     <DialogProvider>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.backgroundTop } }}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="review" options={{ animation: 'slide_from_bottom' }} />
-        <Stack.Screen name="upgrade" options={{ animation: 'slide_from_bottom' }} />
-      </Stack>
+      <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.backgroundTop } }}>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="review" options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen name="upgrade" options={{ animation: 'slide_from_bottom' }} />
+        </Stack>
+      </ThemeProvider>
       <ToastHost />
     </DialogProvider>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { waitForPickerDismissal } from '@/components/common/waitForPickerDismissal';
 import { showToast } from '@/components/ui/toast';
 import { useUpgradePrompt } from '@/components/UpgradeScreen/useUpgradePrompt';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
@@ -64,8 +65,10 @@ export function useBackupTasks(previewModal: ModalController): BackupTasks {
   function chooseBackup(): void {
     void runStep('check', async () => {
       const result = await dispatch(prepareRestore({ onProgress: reportProgress })).unwrap();
+      if (!result) return;
       setPreparedRestore(result);
-      if (result) previewModal.open();
+      await waitForPickerDismissal();
+      previewModal.open();
     });
   }
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 
+import { waitForPickerDismissal } from '@/components/common/waitForPickerDismissal';
 import { showErrorToast } from '@/components/ui/toast';
 import { useUpgradePrompt } from '@/components/UpgradeScreen/useUpgradePrompt';
 import { getErrorCode } from '@/domain/errors';
@@ -31,7 +32,8 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
     else promptUpgrade();
   }
 
-  function handleCaptureError(error: unknown): void {
+  async function handleCaptureError(error: unknown): Promise<void> {
+    await waitForPickerDismissal();
     if (getErrorCode(error) === 'scannerUnavailable') openCaptureSheet('scannerError');
     else showErrorToast(error);
   }
@@ -50,7 +52,7 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
       openCaptureSheet(source === 'scanner' || source === 'camera' ? 'cameraDenied' : 'photosDenied');
     } else if (result.status === 'imported') {
       if (result.draftIds.length > 0) router.push({ pathname: '/review', params: { ids: result.draftIds.join() } });
-      reportImport(result);
+      void reportImport(result);
     }
   }, handleCaptureError);
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { waitForPickerDismissal } from '@/components/common/waitForPickerDismissal';
 import { showToast } from '@/components/ui/toast';
 import { useDialog } from '@/hooks/useDialog';
 import { useAppSelector } from '@/hooks/useStore';
@@ -7,12 +8,12 @@ import { selectIsPro } from '@/redux/selectors/entitlement';
 import type { ImportResult } from '@/redux/thunks/capture';
 
 /** Returns a function that tells the user which of the chosen files were left out, and why. */
-export function useImportReport(): (result: ImportResult) => void {
+export function useImportReport(): (result: ImportResult) => Promise<void> {
   const { t } = useTranslation();
   const showDialog = useDialog();
   const isPro = useAppSelector(selectIsPro);
 
-  return ({ isTruncated, failures }) => {
+  return async ({ isTruncated, failures }) => {
     if (isTruncated) {
       const limitKey = isPro ? 'capture.batchLimit' : 'capture.freeBatchLimit';
       showToast('info', t(limitKey), t(`${limitKey}Detail`));
@@ -21,7 +22,8 @@ export function useImportReport(): (result: ImportResult) => void {
       const reasons = failures.map(({ fileName, errorCode }) =>
         t('capture.failure', { fileName, reason: t(`errors.${errorCode}`) }),
       );
-      void showDialog({ title: t('capture.failureTitle', { count: failures.length }), message: reasons.join('\n\n') });
+      await waitForPickerDismissal();
+      await showDialog({ title: t('capture.failureTitle', { count: failures.length }), message: reasons.join('\n\n') });
     }
   };
 }

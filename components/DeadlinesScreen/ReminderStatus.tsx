@@ -38,7 +38,7 @@ export function ReminderStatus({ date, leadDays }: Pick<Deadline, 'date' | 'lead
   return (
     <View style={styles.line}>
       <Icon name={willNotify ? 'bell-outline' : 'bell-off-outline'} color={color} size={16} />
-      <AppText aria-live="polite" variant="caption" color={color} style={styles.text}>
+      <AppText variant="caption" color={color} style={styles.text}>
         {describeStatus()}
       </AppText>
     </View>

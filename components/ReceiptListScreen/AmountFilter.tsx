@@ -15,8 +15,8 @@ export function AmountFilter({ range, onChange }: AmountRangeFormProps): ReactNo
   const modal = useModal();
 
   function describeRange({ minMinor, maxMinor, currency }: AmountRange): string {
-    const lowerEnd = formatMoney({ totalMinor: minMinor ?? 0, currency });
-    return maxMinor === null ? `${lowerEnd}+` : `${lowerEnd} – ${formatMoney({ totalMinor: maxMinor, currency })}`;
+    const lowerBound = formatMoney({ totalMinor: minMinor ?? 0, currency });
+    return maxMinor === null ? `${lowerBound}+` : `${lowerBound} – ${formatMoney({ totalMinor: maxMinor, currency })}`;
   }
 
   function applyRange(nextRange: AmountRange | null): void {

@@ -10,24 +10,25 @@ import { ListTitle } from './ListTitle';
 import { NoResults } from './NoResults';
 import { ReceiptList } from './ReceiptList';
 import { SelectionHeader } from './SelectionHeader';
+import { useReceiptFilter } from './useReceiptFilter';
 import { useSearchTextPrefetch } from './useSearchTextPrefetch';
 
 /** The list of a non-empty archive, with its search and filters. */
 export function ReceiptBrowser(): ReactNode {
   const [typedQuery, setTypedQuery] = useState('');
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [filter, setFilter] = useReceiptFilter();
   // The input renders each keystroke first, and the list follows.
   const query = useDeferredValue(typedQuery).trim();
   const result = useAppSelector((state) => selectSearchResult(state, query, filter));
   const isSelecting = useAppSelector(selectIsSelecting);
-  const isNarrowed = query !== '' || isFilterActive(filter);
+  const isFiltered = query !== '' || isFilterActive(filter);
   useSearchTextPrefetch();
 
   const shownReceipts = useMemo(
     () => [...result.sections.flatMap((section) => section.receipts), ...result.printedMatches],
     [result],
   );
-  const summary = useMemo(() => (isNarrowed ? summarizeReceipts(shownReceipts) : null), [isNarrowed, shownReceipts]);
+  const summary = useMemo(() => (isFiltered ? summarizeReceipts(shownReceipts) : null), [isFiltered, shownReceipts]);
 
   function clearSearchAndFilter(): void {
     setTypedQuery('');

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { formatAmountText } from '@/components/common/formatAmountText';
 import { AppText } from '@/components/ui/AppText';
@@ -19,7 +19,7 @@ import type { DraftScan } from './useDraftScan';
 import { useFormField } from './useReceiptForm';
 
 // A longer amount is set in smaller type, so that it stays whole beside its crop.
-const MAX_LARGE_TEXT_LENGTH = 8;
+const MAX_LARGE_TEXT_LENGTH = 7;
 
 export function AmountField({ scan }: { scan: DraftScan | null }): ReactNode {
   const { t } = useTranslation();
@@ -52,16 +52,17 @@ export function AmountField({ scan }: { scan: DraftScan | null }): ReactNode {
           ref={registerInput}
           variant={variant}
           aria-label={t('receipt.total')}
-          placeholder={status === 'reading' ? '' : t('review.amountPlaceholder')}
+          placeholder={status === 'recognizing' ? '' : t('review.amountPlaceholder')}
           inputMode="decimal"
           value={value}
           onChangeText={editValue}
           onBlur={validateValue}
-          selectTextOnFocus
+          // Android selects again at the next layout, so the second typed digit would replace the first.
+          selectTextOnFocus={Platform.OS !== 'android'}
           style={StyleSheet.absoluteFill}
         />
       </View>
-      {status !== 'reading' && <CurrencyButton value={currency} onChange={chooseCurrency} />}
+      {status !== 'recognizing' && <CurrencyButton value={currency} onChange={chooseCurrency} />}
     </View>
   );
 
@@ -81,5 +82,5 @@ export function AmountField({ scan }: { scan: DraftScan | null }): ReactNode {
 const styles = StyleSheet.create({
   inputLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   inputFrame: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
-  widthSample: { opacity: 0, paddingRight: SPACING.sm },
+  widthSample: { opacity: 0, paddingRight: SPACING.lg },
 });

@@ -42,7 +42,7 @@ export function DateField({ scan }: { scan: DraftScan | null }): ReactNode {
 
   const input = (
     <HapticPressable aria-label={`${t('receipt.date')}: ${dateText}`} onPress={pickerModal.open} style={styles.button}>
-      {status !== 'reading' && (
+      {status !== 'recognizing' && (
         <AppText variant="value" color={value ? 'text' : 'textSecondary'}>
           {dateText}
         </AppText>
@@ -57,7 +57,9 @@ export function DateField({ scan }: { scan: DraftScan | null }): ReactNode {
       scan={scan}
       box={value ? parsedField?.boundingBox : undefined}
       input={input}
-      accessory={!value && status !== 'reading' && <Chip label={t('dates.today')} onPress={() => chooseDate(today)} />}
+      accessory={
+        !value && status !== 'recognizing' && <Chip label={t('dates.today')} onPress={() => chooseDate(today)} />
+      }
     >
       <ValidationMessage error={error} />
       <SuggestionChips

@@ -37,7 +37,7 @@ export function FieldCrop({ label, imageUri, imageSize, box, width }: FieldCropP
       style={[styles.frame, { width, backgroundColor: colors.paper, borderColor: colors.border }]}
     >
       <View style={[styles.clip, clipStyle]}>
-        <Image source={imageUri} cachePolicy="none" contentFit="fill" style={[styles.image, imageStyle]} />
+        <Image source={imageUri} cachePolicy="none" style={[styles.image, imageStyle]} />
       </View>
     </View>
   );

@@ -61,7 +61,7 @@ export function RecognizedField({
               {isHighlighted ? warningLabel : fieldLabel}
             </AppText>
           </View>
-          {status === 'reading' && <View style={[styles.skeleton, { backgroundColor: colors.surfaceMuted }]} />}
+          {status === 'recognizing' && <View style={[styles.skeleton, { backgroundColor: colors.surfaceMuted }]} />}
           {input}
         </View>
         {scan?.recognition && box ? (

@@ -69,7 +69,7 @@ export function ReviewPage({ draftId, pageIndex, pageCount, onFinish }: ReviewPa
         secondary={
           <Button variant="secondary" label={t('common.discard')} isDisabled={isSaving} onPress={confirmAndDiscard} />
         }
-        primary={<Button label={saveLabel} isDisabled={scan.isReading} isBusy={isSaving} onPress={submitForm} />}
+        primary={<Button label={saveLabel} isDisabled={scan.isRecognizing} isBusy={isSaving} onPress={submitForm} />}
       />
     </>
   );

@@ -22,14 +22,14 @@ export function StoreField({ scan }: { scan: DraftScan | null }): ReactNode {
   const isKnownShop = Boolean(scan?.recognition?.knownShop);
   const isConfident = isKnownShop || Boolean(parsedField?.isConfident);
   const status = getFieldStatus(scan, { isEmpty: value === '', isEdited, isConfident });
-  const earlierNames = isEdited ? suggestStoreNames(value) : [];
+  const suggestedNames = isEdited ? suggestStoreNames(value) : [];
 
   const input = (
     <AppTextInput
       ref={registerInput}
       variant="value"
       aria-label={t('receipt.store')}
-      placeholder={status === 'reading' ? '' : t('review.storePlaceholder')}
+      placeholder={status === 'recognizing' ? '' : t('review.storePlaceholder')}
       value={value}
       onChangeText={editValue}
       onBlur={validateValue}
@@ -41,8 +41,8 @@ export function StoreField({ scan }: { scan: DraftScan | null }): ReactNode {
   return (
     <RecognizedField name="store" status={status} scan={scan} box={parsedField?.boundingBox} input={input}>
       <ValidationMessage error={error} />
-      {earlierNames.length > 0 || isKnownShop ? (
-        <SuggestionChips title={t('review.earlierStores')} values={earlierNames} onChoose={editValue} />
+      {suggestedNames.length > 0 || isKnownShop ? (
+        <SuggestionChips title={t('review.earlierStores')} values={suggestedNames} onChoose={editValue} />
       ) : (
         <SuggestionChips
           title={t('review.alternatives')}

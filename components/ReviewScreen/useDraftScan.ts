@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { formatAmountText } from '@/components/common/formatAmountText';
 import { showErrorToast } from '@/components/ui/toast';
 import { getImagePath } from '@/domain/images';
+import type { ReceiptFormValues } from '@/domain/validation';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useTask } from '@/hooks/useTask';
@@ -11,29 +12,27 @@ import { recognizeDraft, type Recognition } from '@/redux/thunks/recognizeDraft'
 
 import type { ReceiptForm } from './useReceiptForm';
 
-const RECOGNIZED_FIELD_NAMES = ['storeName', 'transactionDate', 'amountText', 'currency'] as const;
-
 export interface DraftScan {
   imageUri: string;
   /** Increases when a rotation replaces the file at `imageUri`. */
   imageVersion: number;
-  isReading: boolean;
+  isRecognizing: boolean;
   /** Null while reading, and when no text was found. */
   recognition: Recognition | null;
 }
 
 function fillUneditedFields(form: ReceiptForm, recognition: Recognition | null): void {
   const { parsed, knownShop } = recognition ?? {};
+  const isEdited = (name: keyof ReceiptFormValues): boolean => form.getFieldState(name).isTouched;
+
+  if (!isEdited('storeName')) form.setValue('storeName', knownShop?.storeName ?? parsed?.storeName?.value ?? '');
+  if (!isEdited('transactionDate')) form.setValue('transactionDate', parsed?.transactionDate?.value ?? null);
+  // A typed amount also fixes the currency that was shown beside it.
+  if (isEdited('amountText')) return;
+
   const currency = parsed?.currency ?? form.getValues('currency');
-  const values = {
-    storeName: knownShop?.storeName ?? parsed?.storeName?.value ?? '',
-    transactionDate: parsed?.transactionDate?.value ?? null,
-    amountText: formatAmountText(parsed?.totalMinor?.value, currency),
-    currency,
-  };
-  for (const name of RECOGNIZED_FIELD_NAMES) {
-    if (!form.getFieldState(name).isTouched) form.setValue(name, values[name]);
-  }
+  form.setValue('amountText', formatAmountText(parsed?.totalMinor?.value, currency));
+  if (!isEdited('currency')) form.setValue('currency', currency);
 }
 
 /** Reads the draft's image into `form`, at first and after each rotation. */
@@ -61,10 +60,10 @@ export function useDraftScan(draftId: string, form: ReceiptForm): { scan: DraftS
     setImageVersion((version) => version + 1);
   }, showErrorToast);
 
-  const isReading = isRotating || result?.imageVersion !== imageVersion;
+  const isRecognizing = isRotating || result?.imageVersion !== imageVersion;
   const imageUri = imageStorage.resolveUri(getImagePath(draftId));
   return {
-    scan: { imageUri, imageVersion, isReading, recognition: isReading ? null : result.recognition },
+    scan: { imageUri, imageVersion, isRecognizing, recognition: isRecognizing ? null : result.recognition },
     rotateImage,
   };
 }

@@ -38,7 +38,7 @@ export function useFormField<Name extends keyof ReceiptFormValues>(
     value: field.value,
     error: fieldState.error,
     isEdited: fieldState.isTouched,
-    // Typing only clears an error, since a half-typed amount such as "1,2" is not yet a mistake.
+    // Only an invalid field is validated on change, since a prefix of a valid amount, such as "1,2", can be invalid.
     editValue: (value) =>
       setValue(name, value, { shouldDirty: true, shouldTouch: true, shouldValidate: fieldState.invalid }),
     validateValue: () => trigger(name),

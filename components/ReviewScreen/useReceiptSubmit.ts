@@ -18,7 +18,7 @@ interface ReceiptSubmit {
   errorCode: ErrorCode | null;
 }
 
-function findOmission({
+function findMissingFields({
   transactionDate,
   totalMinor,
 }: ReceiptFields): 'withoutBoth' | 'withoutDate' | 'withoutAmount' | null {
@@ -37,11 +37,11 @@ export function useReceiptSubmit(
 
   async function confirmAndSave(fields: ReceiptFields): Promise<void> {
     Keyboard.dismiss();
-    const omission = findOmission(fields);
-    if (omission) {
+    const missingFields = findMissingFields(fields);
+    if (missingFields) {
       const choice = await showDialog({
-        title: t(`review.${omission}Title`),
-        message: t(`review.${omission}Message`),
+        title: t(`review.${missingFields}Title`),
+        message: t(`review.${missingFields}Message`),
         confirmLabel: t('review.saveAnyway'),
       });
       if (choice !== 'confirm') return;

@@ -15,7 +15,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
 
 const PRESETS: DateRangePreset[] = ['all', 'thisMonth', 'thisYear', 'lastYear'];
-const RANGE_ENDS = ['from', 'to'] as const;
+const RANGE_BOUNDS = ['from', 'to'] as const;
 
 interface DateRangePickerProps {
   range: DateRange;
@@ -27,15 +27,15 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps): Reac
   const colors = useColors();
   const { formatDate } = useFormat();
   const today = useToday();
-  const [editedEnd, setEditedEnd] = useState<keyof DateRange | null>(null);
+  const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
 
   function changeRange(nextRange: DateRange): void {
-    setEditedEnd(null);
+    setEditedBound(null);
     onChange(nextRange);
   }
 
-  function changeEnd(end: keyof DateRange, date: CalendarDate): void {
-    const { from, to }: DateRange = { ...range, [end]: date };
+  function changeBound(bound: keyof DateRange, date: CalendarDate): void {
+    const { from, to }: DateRange = { ...range, [bound]: date };
     const isReversed = from !== null && to !== null && from > to;
     changeRange(isReversed ? { from: date, to: date } : { from, to });
   }
@@ -53,35 +53,35 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps): Reac
           />
         ))}
       </ChipGroup>
-      <Card style={styles.ends}>
-        {RANGE_ENDS.map((end) => (
+      <Card style={styles.bounds}>
+        {RANGE_BOUNDS.map((bound) => (
           <HapticPressable
-            key={end}
-            aria-expanded={editedEnd === end}
-            onPress={() => setEditedEnd(editedEnd === end ? null : end)}
+            key={bound}
+            aria-expanded={editedBound === bound}
+            onPress={() => setEditedBound(editedBound === bound ? null : bound)}
             style={[
-              styles.end,
-              end === 'to' && { borderLeftWidth: 1, borderColor: colors.border },
-              editedEnd === end && { backgroundColor: colors.primarySoft },
+              styles.bound,
+              bound === 'to' && { borderLeftWidth: 1, borderColor: colors.border },
+              editedBound === bound && { backgroundColor: colors.primarySoft },
             ]}
           >
             <AppText variant="tag" color="textSecondary">
-              {t(`dates.${end}`)}
+              {t(`dates.${bound}`)}
             </AppText>
-            <AppText variant="value" color={range[end] ? 'text' : 'textSecondary'}>
-              {range[end] ? formatDate(range[end], 'date') : t('dates.unbounded')}
+            <AppText variant="value" color={range[bound] ? 'text' : 'textSecondary'}>
+              {range[bound] ? formatDate(range[bound], 'date') : t('dates.unbounded')}
             </AppText>
           </HapticPressable>
         ))}
       </Card>
-      {editedEnd && (
-        <Calendar key={editedEnd} value={range[editedEnd]} onChange={(date) => changeEnd(editedEnd, date)} />
+      {editedBound && (
+        <Calendar key={editedBound} value={range[editedBound]} onChange={(date) => changeBound(editedBound, date)} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  ends: { flexDirection: 'row' },
-  end: { flex: 1, paddingVertical: 10, paddingLeft: SPACING.md },
+  bounds: { flexDirection: 'row' },
+  bound: { flex: 1, paddingVertical: 10, paddingLeft: SPACING.md },
 });

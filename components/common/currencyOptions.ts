@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { data as currencyRecords } from 'currency-codes';
 
 import { normalizeSearchText } from '@/domain/text';
@@ -11,15 +12,15 @@ interface CurrencyOption {
   searchText: string;
 }
 
-// Hermes has no Intl.DisplayNames, so the name is taken from a formatted amount.
-function getCurrencyName(currency: string, language: Language): string {
+// Hermes has no Intl.DisplayNames, so the name is taken from a formatted amount, which is slow on Android.
+const getCurrencyName = weakMapMemoize((currency: string, language: Language): string => {
   const format = new Intl.NumberFormat(language, { style: 'currency', currency, currencyDisplay: 'name' });
   const name = format
     .format(2)
     .replace(/2[.0]*/, '')
     .trim();
   return name.charAt(0).toUpperCase() + name.slice(1);
-}
+});
 
 /** Lists `preferredCodes` first, then the common currencies, then the rest by code. */
 export function listCurrencyOptions(preferredCodes: string[], language: Language): CurrencyOption[] {

@@ -8,7 +8,6 @@ export function countDaysUntil(date: CalendarDate, today: CalendarDate): number 
   return differenceInCalendarDays(parseISO(date), parseISO(today));
 }
 
-/** A near deadline gets a coral badge. */
 export function isNearDeadline(date: CalendarDate, today: CalendarDate): boolean {
   return date >= today && countDaysUntil(date, today) <= NEAR_DEADLINE_DAY_COUNT;
 }

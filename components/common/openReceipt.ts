@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
 export function openReceipt(receiptId: string): void {
-  router.push(`/receipt/${receiptId}`);
+  // A singular route is pushed once, also on a double tap.
+  router.push(`/receipt/${receiptId}`, { dangerouslySingular: true });
 }

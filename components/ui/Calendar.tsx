@@ -1,4 +1,4 @@
-import { addMonths, isSameMonth, parseISO, startOfMonth } from 'date-fns';
+import { addMonths, parseISO, setDate, startOfMonth } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,14 +6,16 @@ import DateTimePicker from 'react-native-ui-datepicker';
 
 import { getCalendarDate } from '@/domain/dates';
 import type { CalendarDate, Language } from '@/domain/types';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLanguage } from '@/redux/selectors/settings';
 
 import { AppText } from './AppText';
+import { CalendarDay } from './CalendarDay';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
-import { RADIUS, SPACING, TEXT_STYLES, useColors } from './theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from './theme';
 
 const PICKER_LOCALES: Record<Language, string> = { en: 'en', ja: 'ja', 'zh-Hans': 'zh' };
 
@@ -24,16 +26,12 @@ interface CalendarProps {
 
 export function Calendar({ value, onChange }: CalendarProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { formatDate } = useFormat();
   const language = useAppSelector(selectLanguage);
   const [month, setMonth] = useState(() => startOfMonth(value ? parseISO(value) : new Date()));
   const monthStart = getCalendarDate(month);
-  const selectedDate = value !== null && isSameMonth(parseISO(value), month) ? value : null;
-  const selectionStyles = {
-    selected: { backgroundColor: colors.primary },
-    selected_label: { color: colors.onPrimary },
-  };
+  const monthText = formatDate(monthStart, 'yearMonth');
+  useAnnouncement(monthText);
 
   // The picker's own header has English labels and the wrong word order in Japanese and Chinese.
   return (
@@ -49,8 +47,8 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
           label={t('dates.previousMonth')}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <AppText role="heading" aria-live="polite" variant="rowTitle" isCentered style={styles.month}>
-          {formatDate(monthStart, 'yearMonth')}
+        <AppText role="heading" variant="rowTitle" isCentered style={styles.month}>
+          {monthText}
         </AppText>
         <IconButton icon="chevron-right" label={t('dates.nextMonth')} onPress={() => setMonth(addMonths(month, 1))} />
         <IconButton
@@ -59,22 +57,28 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
           onPress={() => setMonth(addMonths(month, 12))}
         />
       </View>
-      {/* The picker shows the month of `date`. In a month without the selected date, `date` gets no styling. */}
+      {/* `date` only chooses the month that is shown. `CalendarDay` draws the selection. */}
       <DateTimePicker
         key={monthStart}
         mode="single"
         hideHeader
         locale={PICKER_LOCALES[language]}
-        date={selectedDate ?? monthStart}
+        date={monthStart}
         onChange={({ date }) => onChange(getCalendarDate(date as Date))}
         containerHeight={290}
-        styles={{
-          weekday_label: { ...TEXT_STYLES.tag, color: colors.textSecondary },
-          day: { borderRadius: RADIUS.input },
-          day_label: { ...TEXT_STYLES.rowLabel, color: colors.text },
-          today: { backgroundColor: colors.primarySoft },
-          today_label: { color: colors.primary, fontWeight: '700' },
-          ...(selectedDate !== null && selectionStyles),
+        components={{
+          Weekday: ({ name }) => (
+            <AppText variant="tag" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {name.min}
+            </AppText>
+          ),
+          Day: ({ number, isToday }) => (
+            <CalendarDay
+              dayOfMonth={number}
+              isToday={isToday}
+              isSelected={getCalendarDate(setDate(month, number)) === value}
+            />
+          ),
         }}
       />
     </Card>

@@ -11,7 +11,7 @@ import { MAX_BAR_FONT_SCALE, SPACING } from './theme';
 export interface NavigationHeaderProps {
   title?: string;
   subtitle?: string;
-  /** Shows a cross with this label in place of the back arrow. */
+  /** When set, a close button with this accessible name replaces the back button. */
   closeLabel?: string;
   onBack?: () => void;
   action?: { label: string; onPress: () => void };
