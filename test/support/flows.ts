@@ -1,4 +1,6 @@
-import { pressButton, pressControl } from './events';
+import { advanceTime, pressButton, pressControl } from './events';
+
+const MAX_PICKER_DISMISSAL_MILLISECONDS = 1000;
 
 export function openTab(name: string): Promise<void> {
   return pressControl('tab', name);
@@ -8,6 +10,7 @@ export function openTab(name: string): Promise<void> {
 export async function captureFrom(sourceLabel: 'Scan' | 'Photos' | 'Files'): Promise<void> {
   await pressButton('Add a receipt');
   await pressButton(sourceLabel);
+  await advanceTime(MAX_PICKER_DISMISSAL_MILLISECONDS);
 }
 
 export async function exportAllAsCsv(): Promise<void> {

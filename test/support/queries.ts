@@ -38,7 +38,7 @@ export function getTexts(element: TestElement): string[] {
 }
 
 function getListIndex(element: TestElement): number {
-  return element.props.index ?? getListIndex(element.parent);
+  return element.props.index ?? getListIndex(element.parent!);
 }
 
 /** FlashList recycles its views, so their order in the tree is not their order on the screen. */

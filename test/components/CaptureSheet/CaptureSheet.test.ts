@@ -14,7 +14,7 @@ test.each([
   { label: 'Scan', source: 'scanner', isPro: false, maxImageCount: 1 },
   { label: 'Photos', source: 'photos', isPro: true, maxImageCount: 5 },
   { label: 'Files', source: 'files', isPro: true, maxImageCount: 5 },
-] as const)('$label requests $maxImageCount images when isPro=$isPro', async ({ label, isPro, ...request }) => {
+] as const)('$label requests maxImageCount=$maxImageCount when isPro=$isPro', async ({ label, isPro, ...request }) => {
   const { imageCapture } = await renderApp({ isPro });
 
   await captureFrom(label);
@@ -116,10 +116,10 @@ test('keeps the first of several images on the free tier', async () => {
 test('counts the images while it prepares a batch', async () => {
   const { imageCapture, imageStorage } = await renderApp({ isPro: true });
   imageCapture.nextResult = buildCaptureResult(3);
-  imageStorage.writeJpeg = addDelay(imageStorage.writeJpeg, 1000);
+  imageStorage.writeJpeg = addDelay(imageStorage.writeJpeg, 5000);
 
   await captureFrom('Photos');
-  await advanceTime(1000);
+  await advanceTime(5000);
 
   expect(screen.getByText('Preparing images…')).toBeOnTheScreen();
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();

@@ -187,7 +187,7 @@ describe('selection', () => {
 
   test('states the limit of a PDF', async () => {
     await renderApp({ receipts: buildReceipts(31), isPro: true });
-    fireEvent(screen.getAllByTestId('receipt-row')[0], 'longPress');
+    fireEvent(screen.getAllByTestId('receipt-row')[0]!, 'longPress');
     await pressButton('All');
 
     await pressButton('PDF');
