@@ -1,4 +1,4 @@
-import { endOfMonth, format, lightFormat, parseISO, startOfMonth } from 'date-fns';
+import { endOfMonth, format, formatISO, parseISO, startOfMonth } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 import { zhCN } from 'date-fns/locale/zh-CN';
@@ -39,7 +39,7 @@ export function formatDate(isoText: string, style: DateStyle, language: Language
 
 /** Returns the local calendar date of `instant`. */
 export function getCalendarDate(instant: Date): CalendarDate {
-  return lightFormat(instant, 'yyyy-MM-dd');
+  return formatISO(instant, { representation: 'date' });
 }
 
 /** Returns the date that groups, filters and exports `receipt`. */

@@ -2,26 +2,30 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { isFilterActive, matchesFilter, type ReceiptFilter } from '@/domain/filter';
 import { searchSections } from '@/domain/search';
-import { buildSortedSection, filterSections, groupReceiptsByMonth } from '@/domain/sections';
+import { buildSortedSection, filterSections, groupReceiptsByMonth, type MonthSection } from '@/domain/sections';
 import { buildSpendingChart } from '@/domain/spending';
+import type { Receipt, SortKey } from '@/domain/types';
 import type { RootState } from '@/redux/types';
 
 import { selectReceipts } from './receipts';
 import { selectTags } from './tags';
 
-// Ten years under both sort keys.
-const CACHED_SECTION_COUNT = 240;
+const sectionCache = new Map<string, { receipts: Receipt[]; section: MonthSection }>();
 
-function isSameArgument(first: unknown, second: unknown): boolean {
-  if (!Array.isArray(first) || !Array.isArray(second)) return first === second;
-  return first.length === second.length && first.every((element, index) => element === second[index]);
+/** Reuses the last section of `month` while its `receipts` are the same, so that a save sorts only one month. */
+function getCachedSection(month: string, receipts: Receipt[], sortKey: SortKey): MonthSection {
+  const cacheKey = `${sortKey}/${month}`;
+  const entry = sectionCache.get(cacheKey);
+  if (
+    entry?.receipts.length === receipts.length &&
+    entry.receipts.every((receipt, index) => receipt === receipts[index])
+  ) {
+    return entry.section;
+  }
+  const section = buildSortedSection(month, receipts, sortKey);
+  sectionCache.set(cacheKey, { receipts, section });
+  return section;
 }
-
-// A save changes one or two months, and the others are not sorted and summed again.
-const getCachedSection = lruMemoize(buildSortedSection, {
-  maxSize: CACHED_SECTION_COUNT,
-  equalityCheck: isSameArgument,
-});
 
 export const selectMonthSections = createSelector(
   [selectReceipts, (state: RootState) => state.settings.sortKey],

@@ -14,8 +14,9 @@ export const replaceShards = createAction<Shards>('receipts/replaceShards');
 
 /** Stored values are built from the state, so a write before the archive is loaded would erase records. */
 function getWritableStorage({ getState, extra }: ThunkApi): KeyValueStorage {
-  if (!selectIsArchiveLoaded(getState()))
+  if (!selectIsArchiveLoaded(getState())) {
     throw new Error(`Cannot write while launch.status=${getState().launch.status}`);
+  }
   return extra.keyValueStorage;
 }
 

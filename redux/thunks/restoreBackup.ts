@@ -74,9 +74,14 @@ async function executeRestorePlan(
   onProgress(1);
 }
 
-/** Deletes the staging directory. If that fails, the next launch deletes it. */
+/** Ignores a failure, since the next launch deletes all temporary files. */
+function deleteStaging({ archiver }: Services): Promise<void> {
+  return archiver.deleteStaging().catch(() => undefined);
+}
+
+/** Deletes the staging directory, after a running `applyRestore` has finished with it. */
 export const cancelRestore = createAppThunk('backup/cancelRestore', (_: void, { extra }) =>
-  extra.archiver.deleteStaging(),
+  extra.writeLock.runExclusive(() => deleteStaging(extra)),
 );
 
 /** Opens the picker, then unpacks and validates the backup without changing the archive. Resolves to null on cancel. */
@@ -117,7 +122,7 @@ export const applyRestore = createAppThunk('backup/applyRestore', (request: Rest
       await api.dispatch(refreshDrafts());
       throw error;
     } finally {
-      await api.dispatch(cancelRestore());
+      await deleteStaging(api.extra);
     }
   }),
 );

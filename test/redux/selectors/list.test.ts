@@ -1,9 +1,17 @@
 import { EMPTY_FILTER } from '@/domain/filter';
 import { setSelection, toggleSelection } from '@/redux/selectionSlice';
 import { selectMonthSections, selectSearchResult, selectSelectedReceipts } from '@/redux/selectors/list';
+import { updateReceipt } from '@/redux/thunks/receipts';
 import { updateSettings } from '@/redux/thunks/settings';
 import { buildReceipt } from '@/test/fakes/builders';
-import { addDraft, launchStore, relaunchStore, submitDraft, type TestApp } from '@/test/redux/support/launchStore';
+import {
+  addDraft,
+  buildFields,
+  launchStore,
+  relaunchStore,
+  submitDraft,
+  type TestApp,
+} from '@/test/redux/support/launchStore';
 
 const MARCH_CAFE = buildReceipt({ storeName: 'Cafe' });
 const JANUARY_CAFE = buildReceipt({
@@ -32,6 +40,16 @@ test('the sort key is remembered', async () => {
   const sections = selectMonthSections((await relaunchStore(app)).getState());
 
   expect(sections.map(({ month }) => month)).toEqual(['2025-01', '2025-03']);
+});
+
+test('an edit rebuilds its month and reuses the others', async () => {
+  const [, januarySection] = selectMonthSections(app.getState());
+
+  await app.dispatch(updateReceipt({ receiptId: MARCH_CAFE.id, fields: buildFields({ totalMinor: 1 }) }));
+
+  const sections = selectMonthSections(app.getState());
+  expect(sections[0]?.summary.totals).toMatchObject([{ totalMinor: 1001 }]);
+  expect(sections[1]).toBe(januarySection);
 });
 
 test('toggling removes a selected receipt and adds another', () => {

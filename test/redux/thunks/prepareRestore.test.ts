@@ -1,9 +1,9 @@
 import { strToU8, unzipSync, zipSync, type Zippable } from 'fflate';
 
-import { cancelRestore, prepareRestore } from '@/redux/thunks/restoreBackup';
+import { applyRestore, cancelRestore, prepareRestore } from '@/redux/thunks/restoreBackup';
 import { buildReceipt, buildTag } from '@/test/fakes/builders';
 import { createBackupBytes, ignoreProgress, prepareZip } from '@/test/redux/support/backups';
-import { copyStorage, launchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { copyStorage, launchStore, listReceipts, type TestApp } from '@/test/redux/support/launchStore';
 
 let zipBytes: Uint8Array;
 let app: TestApp;
@@ -39,6 +39,17 @@ test('cancelRestore deletes the staged files', async () => {
   await app.dispatch(cancelRestore());
 
   expect(app.archiver.stagedFiles.size).toBe(0);
+});
+
+test('cancelRestore lets a running restore finish', async () => {
+  const { backup } = await prepareZip(app, zipBytes);
+
+  await Promise.all([
+    app.dispatch(applyRestore({ backup, onProgress: ignoreProgress })),
+    app.dispatch(cancelRestore()),
+  ]);
+
+  expect(listReceipts(app)).toHaveLength(3);
 });
 
 test.each([
