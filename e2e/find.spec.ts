@@ -68,3 +68,12 @@ test('fast typing in a list of 10,000 receipts drops no character', async ({ pag
 
   await expect(page.getByRole('searchbox')).toHaveValue('harbor books paperback 1280');
 });
+
+test('a list of 10,000 receipts mounts under 50 rows while a receipt covers it', async ({ page }) => {
+  await page.goto('/?data=10000&plan=pro');
+
+  await getRows(page).first().click();
+  await expect(page.getByRole('button', { name: 'Share PDF' })).toBeVisible();
+
+  expect(await getRows(page).count()).toBeLessThan(50);
+});

@@ -1,3 +1,5 @@
+import './nativeStack.css';
+
 import type { ComponentType } from 'react';
 
 import { createApp } from '@/createApp';

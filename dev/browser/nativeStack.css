@@ -1,0 +1,8 @@
+/*
+ * On a phone, a covered screen keeps its layout. The web stack sets `display: none` instead, under which FlashList
+ * measures every row as 0 px high and mounts them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
