@@ -69,7 +69,7 @@ export const zhHans: Translation = {
     emptyMessage: '扫一扫小票，商家、日期和金额自动填好。',
     import: '导入',
     privacyNote: '无需账号，识别和保存都在本机完成。',
-    search: '商家、金额、备注、标签',
+    search: '搜索小票',
     clearSearch: '清除搜索',
     clearFilters: '清除筛选',
     clearSearchAndFilters: '清除搜索和筛选',

@@ -38,6 +38,6 @@ export function ImportSourceButton({ source, icon }: { source: 'photos' | 'files
 
 const styles = StyleSheet.create({
   button: { flex: 1 },
-  card: { flexGrow: 1, padding: SPACING.lg },
+  card: { flexGrow: 1, padding: SPACING.lg, paddingRight: SPACING.xs },
   label: { marginTop: SPACING.sm },
 });

@@ -1,25 +1,24 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCapture } from '@/components/CaptureSheet/useCapture';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { useIsCompactHeight } from '@/components/ui/layout';
 import { TabScrollView } from '@/components/ui/TabScrollView';
 import { SPACING } from '@/components/ui/theme';
 
 import { ArchiveNotices } from './ArchiveNotices';
 import { ListTitle } from './ListTitle';
 
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
-
 export function EmptyArchive(): ReactNode {
   const { t } = useTranslation();
   const { openCaptureSheet, startCapture } = useCapture();
-  const size = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 130 : 220;
+  const size = useIsCompactHeight() ? 130 : 220;
   const illustration = (
     <Image
       source={require('@/assets/empty-receipts.png')}

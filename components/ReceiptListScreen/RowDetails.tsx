@@ -13,7 +13,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectTags } from '@/redux/selectors/tags';
 
-import { estimateBadgeWidth, estimateTextWidth, fitTagNames } from './fitTagNames';
+import { estimateBadgeWidth, estimateTextWidth, fitTagNames, OVERFLOW_BADGE_WIDTH } from './fitTagNames';
 
 interface RowDetailsProps {
   receipt: Receipt;
@@ -51,8 +51,13 @@ export function RowDetails({ receipt, today, hasMonthHeader, width }: RowDetails
 
   const dateText = describeDates();
   const deadlineText = describeNearestDeadline();
-  const reservedWidth = estimateTextWidth(dateText) + (deadlineText ? estimateBadgeWidth(deadlineText) : 0);
-  const visibleTagNames = fitTagNames(tagNames, width / fontScale - reservedWidth);
+  const widthAfterDate = width / fontScale - estimateTextWidth(dateText);
+  const widthBesideDeadline = widthAfterDate - (deadlineText ? estimateBadgeWidth(deadlineText) : 0);
+  // A deadline badge that leaves no room for tags wraps to the next line.
+  const visibleTagNames = fitTagNames(
+    tagNames,
+    widthBesideDeadline < OVERFLOW_BADGE_WIDTH ? widthAfterDate : widthBesideDeadline,
+  );
   const hiddenTagCount = tagNames.length - visibleTagNames.length;
 
   return (

@@ -3,7 +3,7 @@ const WIDE_CHARACTER_PATTERN = /[^\u0020-\u024F]/gu;
 const WIDE_CHARACTER_WIDTH = 13;
 const NARROW_CHARACTER_WIDTH = 7;
 const BADGE_PADDING_AND_GAP = 22;
-const OVERFLOW_BADGE_WIDTH = 42;
+export const OVERFLOW_BADGE_WIDTH = 42;
 
 export function estimateTextWidth(text: string): number {
   const wideCount = text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0;

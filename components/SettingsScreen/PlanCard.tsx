@@ -69,7 +69,8 @@ export function PlanCard(): ReactNode {
 
 const styles = StyleSheet.create({
   plan: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
-  headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
-  upgradeButton: { minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.pill },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  // The button grows only when it wraps to a line of its own.
+  texts: { flexGrow: 100, flexBasis: 110 },
+  upgradeButton: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.pill },
 });

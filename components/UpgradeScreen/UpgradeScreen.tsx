@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/ui/AppText';
 import { InfoCard } from '@/components/ui/InfoCard';
+import { useIsCompactHeight } from '@/components/ui/layout';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/components/ui/theme';
 import { showToast } from '@/components/ui/toast';
@@ -24,6 +25,7 @@ interface UpgradeScreenProps {
 export function UpgradeScreen({ reason, onUpgraded }: UpgradeScreenProps): ReactNode {
   const { t } = useTranslation();
   const isPro = useAppSelector(selectIsPro);
+  const isCompactHeight = useIsCompactHeight();
   const isFocused = useIsFocused();
 
   const handleUpgrade = useEffectEvent(() => {
@@ -38,8 +40,8 @@ export function UpgradeScreen({ reason, onUpgraded }: UpgradeScreenProps): React
   return (
     <StackScreen closeLabel={t('common.close')} footer={<PurchaseActions />}>
       <View style={styles.introduction}>
-        <AppIcon size={84} />
-        <AppText role="heading" variant="title" style={styles.title}>
+        {!isCompactHeight && <AppIcon size={84} />}
+        <AppText role="heading" variant="title" style={!isCompactHeight && styles.title}>
           {t('upgrade.title')}
         </AppText>
         <AppText color="textSecondary" isCentered>

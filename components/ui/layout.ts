@@ -5,6 +5,7 @@ import { SPACING } from './theme';
 
 export const FLOATING_BAR_HEIGHT = 60;
 const MIN_REGULAR_WIDTH = 300;
+const MIN_REGULAR_HEIGHT = 700;
 
 /** Returns the distance that bottom bars and buttons keep from the screen's edge. */
 export function useBottomMargin(): number {
@@ -20,4 +21,8 @@ export function useFloatingBarClearance(): number {
 export function useIsSingleColumn(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
+}
+
+export function useIsCompactHeight(): boolean {
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }
