@@ -13,20 +13,23 @@ export const UK_POSTCODE_PATTERN = /\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}
 const STREET_TYPES =
   'street|st|road|rd|avenue|ave|boulevard|blvd|drive|dr|lane|ln|highway|hwy|parkway|pkwy|way|place|pl|court|ct|square|sq|pike|plaza|broadway';
 
-const ADDRESS_PATTERNS = [
-  US_ZIP_CODE_PATTERN,
-  CANADIAN_POSTAL_CODE_PATTERN,
-  UK_POSTCODE_PATTERN,
-  /[A-Z][,.] ?[A-Z]{4,} \d{5}\b/i,
-  new RegExp(`\\d(?!\\d|(?:st|nd|rd|th)\\b).{2,40}\\b(?:${STREET_TYPES})\\b`, 'i'),
-  /^\d{3,5} ?[A-Z].{5}/i,
-  /^\d+(?!st |nd |rd |th )[A-Z].*(?:street|road|avenue|blvd|lane)/i,
-  /[A-Za-z], ?[A-Z]{2}\.?(?: ?\d{5})?$/,
-  /\b(?:suite|ste|unit|level|lot|floor)\b\W{0,3}[A-Z]{0,2}-?\d|\b(?:ground|first|\d\w\w) floor\b|\bP\.? ?O\.? box\b/i,
-  /^(?=.*[\d,]).*\b(?:jalan|jln|lorong|persiaran|lebuh)\b|^(?:jalan|jln|taman|tmn|bandar)\b|^no[.: ]*\d/i,
-  /(?:東京都|北海道|大阪府|京都府|.[県省]).*[市区郡町村]|^.{2,3}市.{1,3}区(?!.*[店厅市]$)/,
-  /[市区區郡町].*\d ?(?:[-ー一番号]|$)|\d ?(?:丁目(?!店)|番地)|〒|[路街道]\d+号|ビル ?\d/,
-];
+const ADDRESS_PATTERNS = Object.values({
+  usZipCode: US_ZIP_CODE_PATTERN,
+  canadianPostalCode: CANADIAN_POSTAL_CODE_PATTERN,
+  ukPostcode: UK_POSTCODE_PATTERN,
+  australianState: /[A-Za-z][, ]+(?:NSW|VIC|QLD|TAS)(?:,? ?\d{4})?$/,
+  stateNameAndZipCode: /[A-Z][,.] ?[A-Z]{4,} \d{5}\b/i,
+  cityAndState: /[A-Za-z], ?[A-Z]{2}\.?(?: ?\d{5})?$/,
+  street: new RegExp(`\\d(?!\\d|(?:st|nd|rd|th)\\b).{2,40}\\b(?:${STREET_TYPES})\\b`, 'i'),
+  streetWithoutSpaces: /^\d+(?!st |nd |rd |th )[A-Z].*(?:street|road|avenue|blvd|lane)/i,
+  houseNumber: /^\d{3,5} ?[A-Z].{5}|^no[.: ]*\d.*(?:,|[A-Z]{3})/i,
+  unit: /\b(?:suite|ste|unit|level|lot|floor)\b\W{0,3}[A-Z]{0,2}-?\d/i,
+  floor: /\b(?:ground|first|\d\w\w) floor\b/i,
+  postOfficeBox: /\bP\.? ?O\.? box\b/i,
+  malaysianStreet: /^(?=.*[\d,]).*\b(?:jalan|jln|lorong|persiaran|lebuh)\b|^(?:jalan|jln|taman|tmn|bandar)\b/i,
+  cjkMunicipality: /(?:東京都|北海道|大阪府|京都府|.[県省]).*[市区郡町村]|^.{2,3}市.{1,3}区(?!.*[店厅市]$)/,
+  cjkBlock: /[市区區郡町].*(?<!第)\d ?(?:[-ー一番号]|$)|\d ?(?:丁目(?!店)|番地)|〒|[路街道]\d+号|ビル ?\d/,
+});
 
 export function isAddress(text: string): boolean {
   return matchesAny(text, ADDRESS_PATTERNS);

@@ -15,6 +15,8 @@ const SLOPE_STEP = 0.005;
 const MAX_SLOPE_STEP_COUNT = 18;
 // A slope that pairs each label with the next row's amount aligns almost as well as the true one.
 const MIN_ALIGNMENT_GAIN = 1.25;
+// On a receipt with few rows, chance alone can give that gain.
+const MIN_ALIGNMENT_MARGIN = 0.75;
 const MIN_ALIGNMENT_SCORE = 2;
 
 export function areSideBySide({ first, second }: BoxPair): boolean {
@@ -38,7 +40,7 @@ function scoreAlignment(pairs: BoxPair[], layoutSlope: number): number {
 /** An engine can report upright boxes for tilted text. Returns the slope at which most of `pairs` line up. */
 function estimateLayoutSlope(pairs: BoxPair[]): number {
   let bestSlope = 0;
-  let bestScore = Math.max(scoreAlignment(pairs, 0) * MIN_ALIGNMENT_GAIN, MIN_ALIGNMENT_SCORE);
+  let bestScore = Math.max(scoreAlignment(pairs, 0) * MIN_ALIGNMENT_GAIN + MIN_ALIGNMENT_MARGIN, MIN_ALIGNMENT_SCORE);
   for (let stepCount = 1; stepCount <= MAX_SLOPE_STEP_COUNT; stepCount++) {
     for (const slope of [stepCount * SLOPE_STEP, -stepCount * SLOPE_STEP]) {
       const score = scoreAlignment(pairs, slope);

@@ -1,28 +1,13 @@
 // OCR mixes the Japanese, simplified and traditional forms of a character. Each group folds to its first member.
-const CHARACTER_VARIANT_GROUPS = [
-  ...['計计', '額额', '総总總', '税稅', '収收', '領领嶺', '証證证', '書书', '現现', '費费', '預预', '釣钓', '銭钱錢'],
-  ...[
-    '買买',
-    '対对對',
-    '抜拔',
-    '様樣样',
-    '内內',
-    '号號',
-    '録錄录',
-    '電电',
-    '話话',
-    '区區',
-    '応应應',
-    '実实實',
-    '発发發',
-  ],
-  ...['員员', '時时', '価价價', '数數', '点點', '値值', '済濟', '決决', 'カ力', 'ト卜', 'タ夕', 'ロ口', 'ー一'],
-];
+const CHARACTER_VARIANT_GROUPS = `計计 額额 総总總 税稅 収收 領领嶺 証證证 書书 現现 費费 預预 釣钓 銭钱錢 買买 対对對
+  抜拔 様樣样 内內 号號 録錄录禄 電电 話话 区區 応应應 実实實 発发發 員员 時时 価价價 数數 点點 値值 済濟 決决 会會
+  カ力 ト卜 タ夕 ロ口 ー一 エ工 ニ二 ハ八`.split(/\s+/);
 const foldedCharacters = new Map(
   CHARACTER_VARIANT_GROUPS.flatMap((group) => [...group].map((variant) => [variant, group.charAt(0)] as const)),
 );
 const VARIANT_PATTERN = new RegExp(`[${CHARACTER_VARIANT_GROUPS.join('')}]`, 'g');
 const NON_ALPHANUMERIC_PATTERN = /[^\p{L}\p{N}]/gu;
+export const CJK_PATTERN = /[ぁ-ヶ一-鿿]/;
 
 /** Converts full-width characters, dashes and runs of white space to their plain forms. */
 export function normalizeText(text: string): string {
@@ -51,23 +36,29 @@ interface KeywordTable {
   prefix?: string;
   suffix?: string;
   whole?: string;
+  /** Anywhere, with one character misread or lost. Only for keywords that are long enough to stay distinctive. */
+  approximate?: string;
 }
 
-function buildAlternation(keywords: string): string {
+function splitKeywords(keywords: string): string[] {
   return keywords
     .split(',')
     .map(foldText)
-    .sort((first, second) => second.length - first.length)
-    .join('|');
+    .sort((first, second) => second.length - first.length);
+}
+
+function buildMisreadForms(keyword: string): string[] {
+  return [...keyword].map((_, index) => `${keyword.slice(0, index)}.?${keyword.slice(index + 1)}`);
 }
 
 /** Returns a pattern that finds the table's keywords in the result of `foldText`. */
-export function compileKeywords({ anywhere, prefix, suffix, whole }: KeywordTable, flags = ''): RegExp {
+export function compileKeywords({ anywhere, prefix, suffix, whole, approximate }: KeywordTable, flags = ''): RegExp {
   const branches = [
-    whole && `^(?:${buildAlternation(whole)})$`,
-    prefix && `^(?:${buildAlternation(prefix)})`,
-    suffix && `(?:${buildAlternation(suffix)})$`,
-    anywhere && buildAlternation(anywhere),
+    whole && `^(?:${splitKeywords(whole).join('|')})$`,
+    prefix && `^(?:${splitKeywords(prefix).join('|')})`,
+    suffix && `(?:${splitKeywords(suffix).join('|')})$`,
+    anywhere && splitKeywords(anywhere).join('|'),
+    approximate && splitKeywords(approximate).flatMap(buildMisreadForms).join('|'),
   ];
   return new RegExp(branches.filter(Boolean).join('|'), flags);
 }

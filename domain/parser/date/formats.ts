@@ -124,14 +124,14 @@ const DATE_FORMATS: DateFormat[] = [
   { pattern: compileFormat('([0-3]?\\d)/<NN>/<YEAR>'), parseFields: parseUnorderedDate, isLoose: true },
   // With misread separators.
   {
-    pattern: compileFormat('(20\\d\\d)(?=.{0,8}[年月日/])(?:\\D{1,2}|\\d(?=\\d\\d月)) ?<NN>[^\\d:]{1,3}<NN>'),
+    pattern: compileFormat('(20\\d\\d)(?=.{0,8}[年月日/])\\D{1,2} ?<NN>[^\\d:]{1,3}<NN>'),
     parseFields: parseYearFirst,
     isLoose: true,
   },
   // Without separators.
   { pattern: compileFormat('(?<!\\d)(20\\d\\d)(\\d\\d)(\\d\\d)'), parseFields: parseYearFirst, isLoose: true },
   {
-    pattern: compileFormat('\\b(\\d\\d)[ /17]?(\\d\\d)[ /17]?(20\\d\\d)<END>'),
+    pattern: compileFormat('\\b(\\d\\d)[ /]?(\\d\\d)[ /]?(20\\d\\d)<END>'),
     parseFields: parseUnorderedDate,
     isLoose: true,
   },
@@ -141,6 +141,7 @@ const MISREAD_ZERO_PATTERN = /(?<![A-Z])O(?=[\d/])|(?<=\d)O(?![A-Z])/gi;
 // A dot-matrix zero has a slash, and no month or day starts with 8.
 const SLASHED_ZERO_PATTERN = /(?<=[年月])[8日](?=\d[月日])/g;
 const MISREAD_ONE_PATTERN = /(?<![A-Za-z])[Il](?=[\d/])|(?<=\d)[Il](?![A-Za-z])/g;
+const MISREAD_HYPHEN_PATTERN = /(?<=\d)[ー一](?=\d)/g;
 const TWO_DIGITS_PATTERN = /\d\D*\d/;
 
 /** Returns the dates in `rowText`. Where two formats overlap, the preferred one is kept. */
@@ -149,7 +150,8 @@ export function findDateMatches(rowText: string): DateMatch[] {
   const text = rowText
     .replace(MISREAD_ZERO_PATTERN, '0')
     .replace(SLASHED_ZERO_PATTERN, '0')
-    .replace(MISREAD_ONE_PATTERN, '1');
+    .replace(MISREAD_ONE_PATTERN, '1')
+    .replace(MISREAD_HYPHEN_PATTERN, '-');
   const matches: DateMatch[] = [];
   DATE_FORMATS.forEach(({ pattern, parseFields, isLoose = false }, formatIndex) => {
     for (const match of text.matchAll(pattern)) {

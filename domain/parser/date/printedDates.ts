@@ -37,6 +37,7 @@ const KANJI_WEEKDAY_PATTERN = /^ ?日? ?(?:[([] ?([日月火水木金土])|([日
 const ENGLISH_WEEKDAY_PATTERN = /\b(SUN|MON|TUE|WED|THU|FRI|SAT)(?:S|RS?)?(?:(?:NES|UR)?DAY)?(?![A-Z])/;
 const KANJI_WEEKDAYS = '日月火水木金土';
 const ENGLISH_WEEKDAYS = ['SUN', 'MON', 'TUE', 'WED', 'THU', 'FRI', 'SAT'];
+const BLOCK_NUMBER_PATTERN = /^\d\d?(?:[-ー一]\d\d?){2}$/;
 // The label of a date is within this many characters before it.
 const LABEL_LENGTH = 28;
 
@@ -54,11 +55,12 @@ function findRowDates(row: Row, previousRowText = '', nextRowText = ''): Printed
     const hasTime = TIME_PATTERN.test(row.text);
     // A date that begins its row can continue the sentence or the label above it.
     const continuesPreviousRow = !hasTime && !/\d/.test(previousRowText);
-    const label = foldText(textBefore) || (continuesPreviousRow ? foldText(previousRowText.slice(-LABEL_LENGTH)) : '');
+    const rowLabel = foldText(textBefore.toUpperCase().replace(ENGLISH_WEEKDAY_PATTERN, ''));
+    const label = rowLabel || (continuesPreviousRow ? foldText(previousRowText.slice(-LABEL_LENGTH)) : '');
     const isOtherDate = OTHER_DATE_LABEL_KEYWORDS.test(label) || DEADLINE_SUFFIX_PATTERN.test(textAfter);
     const hasTransactionLabel = TRANSACTION_DATE_KEYWORDS.test(label);
     const isBlockNumber =
-      /^\d\d?-\d\d?-\d\d?$/.test(row.text.slice(match.startIndex, match.endIndex)) && isAddress(row.text);
+      BLOCK_NUMBER_PATTERN.test(row.text.slice(match.startIndex, match.endIndex)) && isAddress(row.text);
     if (isBlockNumber && !hasTime && !hasTransactionLabel) return [];
 
     const lines = getLinesInRange(row, match.startIndex, match.endIndex);

@@ -1,11 +1,12 @@
 import { joinCellTexts } from '../rows';
 import { getTextHeight, type LayoutRow, type ReceiptLayout } from './layout';
-import { extractStoreName, isGenericName, isSlogan, MALAYSIAN_COMPANY_PATTERN } from './nameText';
+import { isGenericName, isSlogan, MALAYSIAN_COMPANY_PATTERN } from './nameKinds';
+import { extractStoreName } from './nameText';
 import { buildPrintedNames, findRowNames, type PrintedName } from './printedName';
 
 const CONTINUATION_START_PATTERN = /^(?:& ?\w|AND\b|(?:\(\w+\) ?|CO\.? ?)*(?:SDN|BHD|S\/B|LTD|LLC|INC)\b)/i;
-const CONTINUATION_END_PATTERN = /(?:\w ?&|\bAND|^THE|\bSDN\.?|^(?:株式|有限)会社)$/i;
-const LOGO_PART_PATTERN = /^[A-Z][A-Z' ]{1,11}$/i;
+const CONTINUATION_END_PATTERN = /(?:\w ?&|\bAND|^(?:THE|RESTORAN|KEDAI|SYARIKAT)|\bSDN\.?|^(?:株式|有限)会社)$/i;
+const LOGO_PART_PATTERN = /^[A-Z][A-Z' ]{1,13}$/i;
 const LOGO_NUMBER_PATTERN = /^\d{1,3}$/;
 const MAX_LOGO_GAP_RATIO = 0.25;
 const LATIN_START_PATTERN = /^[A-Z]/i;

@@ -3,7 +3,8 @@ import { findDateMatches } from '../date/formats';
 import { getMedian } from '../geometry';
 import { findShopPhoneNumber } from '../phoneNumber';
 import type { Cell, Row } from '../rows';
-import { foldText } from '../text';
+import { CJK_PATTERN, foldText } from '../text';
+import { buildConfidenceScale, type ConfidenceScale } from './ocrConfidence';
 
 export interface LayoutRow extends Row {
   foldedText: string;
@@ -19,14 +20,19 @@ export interface ReceiptLayout {
   /** Infinity when there is no such row. */
   firstContactRowIndex: number;
   firstDateRowIndex: number;
+  /** The first row below the last price; Infinity when there is no price. */
+  footerRowIndex: number;
   medianHeight: number;
-  medianConfidence: number;
+  /** True when hardly any row has Japanese or Chinese text. */
+  isLatinScript: boolean;
+  confidenceScale: ConfidenceScale;
 }
 
 const HEADER_ROW_RATIO = 0.25;
 // A quarter of a short receipt can end above its name, and a quarter of a long one reaches far into its items.
 const MIN_HEADER_ROW_COUNT = 8;
 const MAX_HEADER_ROW_COUNT = 24;
+const MIN_CJK_ROW_RATIO = 0.15;
 const PRICE_PATTERN = /[$£€] ?\d+[.,]\d\d\b|[¥\\] ?\d[\d,.]|(?<![\d.])\d+\.\d\d ?[A-Z]{0,2}$|\d[円元]$/;
 
 export function getTextHeight(cells: Cell[]): number {
@@ -63,7 +69,9 @@ export function buildLayout(receiptRows: Row[]): ReceiptLayout {
     headerRows,
     firstContactRowIndex: rows.find(({ isContact, hasPrice }) => isContact && !hasPrice)?.index ?? Infinity,
     firstDateRowIndex: dateRow?.index ?? Infinity,
+    footerRowIndex: (rows.findLast(({ hasPrice }) => hasPrice)?.index ?? Infinity) + 1,
     medianHeight: getTextHeight(cells),
-    medianConfidence: getMedian(cells.map(({ line }) => line.confidence)),
+    isLatinScript: rows.filter(({ text }) => CJK_PATTERN.test(text)).length < rows.length * MIN_CJK_ROW_RATIO,
+    confidenceScale: buildConfidenceScale(cells),
   };
 }

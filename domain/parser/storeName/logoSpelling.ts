@@ -1,8 +1,10 @@
-import { getMinConfidence } from '../field';
 import { foldText } from '../text';
 import { findApproximateMatch } from './approximateMatch';
 import { getTextHeight, type ReceiptLayout } from './layout';
-import { extractStoreName, isBranchName, isCompanyName, isSlogan } from './nameText';
+import { isBranchName, isCompanyName, isSlogan } from './nameKinds';
+import { extractStoreName } from './nameText';
+import { getRelativeConfidence } from './ocrConfidence';
+import { isRepeated } from './position';
 import type { PrintedName } from './printedName';
 
 const MIN_LOGO_LENGTH = 4;
@@ -25,15 +27,14 @@ function includesSpelling(text: string, name: string): boolean {
   return ASCII_PATTERN.test(name) ? foldText(text).includes(foldText(name)) : text.includes(name);
 }
 
-function getNameConfidence({ cells }: PrintedName): number {
-  return getMinConfidence(cells.map(({ line }) => line));
-}
-
-function isMoreLegible(other: PrintedName, logo: PrintedName): boolean {
-  // A domain name often differs from the store's name on purpose, so it must be read clearly better.
-  const minConfidenceGain = other.source === 'website' ? CONFIDENCE_TOLERANCE : -CONFIDENCE_TOLERANCE;
+function isMoreLegible(other: PrintedName, logo: PrintedName, layout: ReceiptLayout): boolean {
+  const { confidenceScale } = layout;
+  const confidenceGain =
+    getRelativeConfidence(other.cells, confidenceScale) - getRelativeConfidence(logo.cells, confidenceScale);
+  if (Math.abs(confidenceGain) >= CONFIDENCE_TOLERANCE) return confidenceGain > 0;
   const isSmaller = getTextHeight(other.cells) * MIN_LOGO_HEIGHT_RATIO <= getTextHeight(logo.cells);
-  return isSmaller && getNameConfidence(other) - getNameConfidence(logo) >= minConfidenceGain;
+  // A domain name often differs from the store's name on purpose, so its size says nothing.
+  return (isSmaller && other.source !== 'website') || (isRepeated(other, layout) && !isRepeated(logo, layout));
 }
 
 /** Returns the part of `other` that spells `logo` with a few different characters. */
@@ -45,18 +46,19 @@ function findSimilarSpelling(logo: PrintedName, other: PrintedName): PrintedName
   return name && (startsWord || isCompanyName(other.name)) ? { ...other, name } : undefined;
 }
 
-/** OCR misreads logos more often than plain type, so a smaller name that nearly repeats `logo` has its spelling. */
+/** OCR misreads logos more often than plain type, so a more legible name that nearly repeats `logo` has its spelling. */
 export function findPlainSpelling(
   logo: PrintedName,
   otherNames: PrintedName[],
-  { firstDateRowIndex }: ReceiptLayout,
+  layout: ReceiptLayout,
 ): PrintedName | undefined {
   const { name } = logo;
   if (name.length < MIN_LOGO_LENGTH || name.length > MAX_LOGO_LENGTH || isCompanyName(name)) return undefined;
+  if (logo.source !== 'header') return undefined;
   if (otherNames.some((other) => includesSpelling(other.name, name))) return undefined;
   return otherNames
-    .filter(({ source, rowIndex }) => source !== 'header' || rowIndex < firstDateRowIndex)
-    .filter((other) => isMoreLegible(other, logo))
+    .filter(({ source, rowIndex }) => source !== 'header' || rowIndex < layout.firstDateRowIndex)
+    .filter((other) => !isSlogan(other.name) && isMoreLegible(other, logo, layout))
     .map((other) => findSimilarSpelling(logo, other))
     .find(Boolean);
 }

@@ -2,7 +2,7 @@ import { joinCellTexts, type Cell, type Row } from '../rows';
 import { foldText } from '../text';
 import { extractStoreName } from './nameText';
 
-export type NameSource = 'header' | 'label' | 'greeting' | 'issuer' | 'website';
+export type NameSource = 'header' | 'tradingName' | 'label' | 'greeting' | 'mention' | 'issuer' | 'footer' | 'website';
 
 /** A text that can be the store name, and where it is printed. */
 export interface PrintedName {

@@ -39,7 +39,8 @@ const INTEGER_CURRENCY_PATTERN = compileNumberPattern([GROUPED_NUMBER, SPACED_NU
 const CURRENCY_PREFIX_PATTERN = /(?:[$¥£€₩฿₹\\半羊]|(?<![A-Z])(?:Y|RMB?|USD|GBP|EUR|JPY|CNY|MYR)) ?$/i;
 const CURRENCY_SUFFIX_PATTERN = /^ ?[円元€]/;
 const NON_MONEY_PREFIX_PATTERN = /(?:\d[-/:]|@ ?|\bNo[.: ]*)$/i;
-const NON_MONEY_SUFFIX_PATTERN = /^(?:[-/:.]\d| ?(?:[%点個件枚名年月日時分]|(?:P|PTS?|KG|KM|ML|LB|ITEMS?)\b))/i;
+const NON_MONEY_SUFFIX_PATTERN =
+  /^(?:[-/:.]\d| ?(?:[%点個件枚名年月日時分]|[円元]?以上|(?:P|PTS?|KG|KM|ML|LB|ITEMS?)\b))/i;
 const MINUS_PREFIX_PATTERN = /(?:(?<!-)-|[▲△] ?)$/;
 const PADDING_ZEROS_PATTERN = /(?<=\d)\.00(?! ?[\d%])/g;
 const MISREAD_ZERO_PATTERN = /(?<=\d[.,]?[Oo]{0,2})[Oo](?![A-NP-Za-np-z])/g;

@@ -8,6 +8,7 @@ import {
 import type { AmountEntry } from './entries';
 import { SETTLEMENT_KEYWORDS, TAX_KEYWORDS } from './keywords';
 import type { AmountRole } from './labels';
+import { inferItemSum, inferTenderAndChange } from './unreadableLabels';
 
 const MAX_TAX_RATIO = 0.25;
 // A plain integer beside these labels is as often a card's last digits, a code or a count as it is money.
@@ -98,12 +99,14 @@ function reclassifyRestatedTotal(entries: AmountEntry[]): AmountEntry[] {
   });
 }
 
-/** A total that gives another total when the tax below it is added is the amount before tax, as in "Net Total". */
+/** A total that gives another total when the adjacent tax is added is the amount before tax, as in "Net Total". */
 function reclassifyNetTotal(entries: AmountEntry[]): AmountEntry[] {
   const totalValues = collectValues(entries.filter(({ role }) => role === 'total' || role === 'subtotal'));
   return entries.map((entry, index) => {
-    const tax = entries[index + 1];
-    const isNetAmount = tax?.role === 'tax' && tax.valueMinor > 0 && totalValues.has(entry.valueMinor + tax.valueMinor);
+    const adjacentEntries = [entries[index + 1], entry.label.startsWith('NET') ? entries[index - 1] : undefined];
+    const isNetAmount = adjacentEntries.some(
+      (tax) => tax?.role === 'tax' && tax.valueMinor > 0 && totalValues.has(entry.valueMinor + tax.valueMinor),
+    );
     return entry.role === 'total' && isNetAmount ? { ...entry, role: 'subtotal' } : entry;
   });
 }
@@ -113,6 +116,8 @@ export function correctEntries(entries: AmountEntry[]): AmountEntry[] {
   const corrections = [
     restoreDecimalPoint,
     removePlainIntegers,
+    inferTenderAndChange,
+    inferItemSum,
     removeMisreadSymbol,
     reclassifyIncludedTax,
     reclassifyRestatedTotal,

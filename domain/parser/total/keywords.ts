@@ -1,10 +1,11 @@
 import { compileKeywords } from '../text';
 
 export const TOTAL_KEYWORDS = compileKeywords({
-  anywhere: `合計, 総計, 総額, お買上, 買上, お買い上げ, 領収額, 領収金額, 請求額, 請求金額, お会計, 御会計, 应付,
-    应收, 实付, 总金额, 总价, 共计, 消费金额, 订单金额, 实际支付, total, amount due, amt due, balance, bal due,
-    to pay, payable, to be paid, payment due, jumlah`,
-  whole: 'due, tot, ttl, bal, nett, net amount, net amt, nett amount, 会計, 税込計, 税込金額',
+  anywhere: `合計, 総計, 総額, お買上, 買上, お買い上げ, 領収額, 領収金額, 請求額, 請求金額, お会計, 御会計, 精算額,
+    精算金額, 患者負担, 自己負担, 部負担金, 应付, 应收, 实付, 总金额, 总价, 共计, 消费金额, 订单金额, 实际支付, total,
+    amount due, amt due, balance, bal due, to pay, payable, to be paid, payment due, jumlah`,
+  whole: `due, tot, ttl, chk ttl, TL, bal, nett, net amount, net amt, nett amount, 会計, 税込計, 税込金額, 負担額,
+    負担金`,
 });
 
 /** Total labels that contain a payment keyword. */
@@ -31,14 +32,14 @@ export const TOTAL_QUALIFIER_KEYWORDS = compileKeywords(
 
 /** Labels that state the total on a slip without a total row, and something else on other receipts. */
 export const GENERIC_AMOUNT_KEYWORDS = compileKeywords({
-  anywhere: '金額, 料金, 運賃, 代金, 利用額, 车费, 票价, amount',
+  anywhere: '金額, 料金, 運賃, 代金, 利用額, チャージ額, 车费, 票价, amount',
   whole: '計, 合, 金, amt, fare, sale, fuel sale, purchase, fee',
 });
 
 export const SUBTOTAL_KEYWORDS = compileKeywords({
   anywhere: `小計, 税抜, 本体, 商品計, 商品合計, 商品代金, 割引前, 値引前, 原价, 商品总, subtotal, sub ttl, subtl,
     excl, before, pre tax, ex GST, exc GST, ex VAT, exc VAT, without`,
-  whole: '小, s total, net sales, items, merchandise',
+  whole: '小, sbtl, s total, net sales, items, merchandise',
 });
 
 export const CHANGE_KEYWORDS = compileKeywords({
@@ -47,16 +48,16 @@ export const CHANGE_KEYWORDS = compileKeywords({
 });
 
 export const CASH_KEYWORDS = compileKeywords({
-  anywhere: '預, あずかり, 現金, 实收, 收款, cash, tender, received, tunai',
-  whole: 'tend',
+  anywhere: '預, あずかり, 現金, 投入, 实收, 收款, cash, tender, received, tunai',
+  whole: 'tend, CA tend',
 });
 
 export const PAYMENT_KEYWORDS = compileKeywords({
   anywhere: `現計, 信計, 信用, 支払, 決済, クレジット, カード, 電子マネー, 交通系, 商品券, 金券, ペイ, 支付, 付款,
-    扣款, 微信, 银联, 银行卡, 刷卡, Suica, PASMO, ICOCA, WAON, nanaco, visa, master, amex, American Express,
-    discover, debit, credit, EFTPOS, interac, contactless, payment, paid`,
+    扣款, 微信, 银联, 银行卡, 刷卡, Suica, PASMO, ICOCA, WAON, nanaco, visa, master, amex, American Express, discover,
+    debit, credit, EFTPOS, interac, contactless, payment, paid`,
   suffix: 'card, pay, tend, Edy',
-  whole: 'EFT, MC',
+  whole: 'EFT, MC, ご入金, ご入金額',
 });
 
 /** Points and vouchers that settle a part of the total. */
@@ -89,8 +90,8 @@ export const ROUNDING_KEYWORDS = compileKeywords({
 
 /** Labels of numbers that are never the total, whatever else the label says. */
 export const UNRELATED_KEYWORDS = compileKeywords({
-  anywhere: `点数, 個数, 品数, 数量, 件数, 枚数, 人数, 対象, ポイント, 残高, 残額, 累計, 番号, 単価, 单价, 积分,
-    余额, 卡号, 单号, qty, quantity, total item, number of, no of, items sold, item count, points, reward, remaining,
-    available, card balance, account balance, new balance, previous, opening, closing, year to date, taxable,
-    supplies, eligible, qualifying, suggested, chance`,
+  anywhere: `点数, 個数, 品数, 数量, 件数, 枚数, 人数, 対象, ポイント, 残高, 残額, 累計, 年間, 今月, 総医療費,
+    医療費総額, 保険合計, 番号, 単価, 单价, 积分, 余额, 卡号, 单号, qty, quantity, total item, number of, no of,
+    items sold, item count, points, reward, remaining, available, card balance, account balance, new balance, previous,
+    opening, closing, year to date, taxable, supplies, eligible, qualifying, suggested, chance`,
 });

@@ -34,7 +34,11 @@ const MISREAD_KEYWORDS: [RegExp, string][] = [
   [/\b(?:S\wB|SU\w|\w?UB)[ -]?TOTAL/gi, 'SUBTOTAL'],
   [/[含台盒今令] ?[計计]|合 ?[言訃討針診十什汁]十?/g, '合計'],
   [/小 ?[言訃討針十]十?/g, '小計'],
+  [/言十/g, '計'],
+  [/お[予頂項須頭]頁?か?り/g, 'お預り'],
 ];
+// 8%合計 sums the items of one tax rate.
+const TAX_RATE_TOTAL_PATTERN = /^\(? ?\d\d?(?:\.0+)? ?% ?(?:税込)?合計/;
 
 const ITEM_COUNT_PATTERNS = [/\d+ ?(?:点|(?:ITEM|UNIT)\(?S?\)?)/gi, /(?:ITEM\(?S?\)?|QTY|件数|数量)[ :.]*\d+/gi];
 // Applied to folded text. These phrases say what a total contains, and do not turn it into a tax or a discount.
@@ -53,7 +57,8 @@ export function normalizeLabel(labelText: string): string {
     (text, [pattern, keyword]) => text.replace(pattern, keyword),
     labelText,
   );
-  return foldText(removeMatches(correctedText, ITEM_COUNT_PATTERNS)).replace(/\d/g, '');
+  const labelWords = removeMatches(correctedText, ITEM_COUNT_PATTERNS).replace(TAX_RATE_TOTAL_PATTERN, '小計');
+  return foldText(labelWords).replace(/\d/g, '');
 }
 
 function findKeywordRole(label: string): AmountRole | undefined {

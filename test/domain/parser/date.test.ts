@@ -21,6 +21,7 @@ describe('formats', () => {
   test.each([
     '2025/ 2/17',
     '2025.02.17',
+    '2025ー02ー17',
     '2025.-2.17',
     '２０２５年０２月１７日',
     '令和7年2月17日',
@@ -140,4 +141,8 @@ describe('misread years', () => {
   test('is not confident of a recent date on the wrong weekday', () => {
     expect(parseDate(['2025年2月7日(月)'])).toMatchObject({ value: '2025-02-07', isConfident: false });
   });
+});
+
+test('applies the label on the previous row to a date after a weekday', () => {
+  expect(parseDate(['02/17/2025', 'Delivery date', 'Wed 02/19/2025'], US_CONTEXT)?.value).toBe('2025-02-17');
 });

@@ -25,6 +25,10 @@ export function buildLine(text: string, { x, y, width, height }: BoundingBox, co
   };
 }
 
+export function buildLogo(text: string, confidence = 1): RowFixture {
+  return { text, height: 50, confidence };
+}
+
 export function buildLines(rows: RowFixture[]): OcrLine[] {
   let nextY = 0;
   return rows.flatMap((row) => {

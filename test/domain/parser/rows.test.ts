@@ -22,6 +22,16 @@ test.each([1.5, -1.5])('rebuilds rows tilted by %d degrees from upright boxes', 
   expect(buildReceiptText(lines)).toBe(RECEIPT_TEXT);
 });
 
+test('keeps level rows when a tilt of one row aligns only slightly better', () => {
+  const lines = ['SUBTOTAL', 'TAX', 'TOTAL'].flatMap((label, index) => [
+    buildLine(label, { x: 0, y: 28 + index * 28, width: 100, height: 20 }),
+    buildLine(`${index}.00`, { x: 500, y: 26.3 + index * 28, width: 100, height: 20 }),
+  ]);
+  const titleLine = buildLine('SALE', { x: 0, y: 0, width: 100, height: 20 });
+
+  expect(buildReceiptText([titleLine, ...lines])).toBe('SALE\nSUBTOTAL 0.00\nTAX 1.00\nTOTAL 2.00');
+});
+
 test('keeps overlapping lines of one column in separate rows', () => {
   const lines = [
     buildLine('UPPER', { x: 0, y: 0, width: 100, height: 30 }),

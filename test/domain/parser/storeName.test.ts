@@ -1,13 +1,9 @@
-import { parseRows, type RowFixture } from './receiptFixtures';
+import { buildLogo, parseRows, type RowFixture } from './receiptFixtures';
 
 const ITEM_ROWS = ['TEA|$3.20', 'BUN|$1.10', 'TOTAL|$4.30'];
 
 function parseStoreName(rows: RowFixture[]) {
   return parseRows(rows).storeName;
-}
-
-function buildLogo(text: string, confidence = 1): RowFixture {
-  return { text, height: 50, confidence };
 }
 
 describe('specified rules', () => {
@@ -46,6 +42,8 @@ describe('header', () => {
   test.each([
     ['*** Larkspur ***', 'Larkspur'],
     ['Larkspur #0412', 'Larkspur'],
+    ['Larkspur - Northgate', 'Larkspur'],
+    ['川蝉石油株式会社芝浦SS', '川蝉石油株式会社'],
     ['Larkspur Store 412', 'Larkspur'],
     ['Larkspur (503) 555-0150', 'Larkspur'],
     ['Welcome to Larkspur!', 'Larkspur'],
