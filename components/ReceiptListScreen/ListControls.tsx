@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FramedInput } from '@/components/ui/FramedInput';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACING } from '@/components/ui/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/components/ui/theme';
 import { isFilterActive, type ReceiptFilter } from '@/domain/filter';
 
 import { FilterBar } from './FilterBar';
@@ -65,6 +65,7 @@ export function ListControls({
           autoCorrect={false}
           autoCapitalize="none"
           returnKeyType="search"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           trailing={inputButtons}
           style={styles.input}
         />

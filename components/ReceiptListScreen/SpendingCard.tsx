@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { SPACING } from '@/components/ui/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/components/ui/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
@@ -41,7 +41,7 @@ export function SpendingCard({ onMonthPress }: { onMonthPress: (month: string) =
           {t('list.chartPeriod')}
         </AppText>
       </View>
-      <AppText variant="largeAmount" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="largeAmount" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {formatMoney({ totalMinor: selectedBar.totalMinor, currency })}
       </AppText>
       <View style={styles.bars}>

@@ -47,7 +47,13 @@ export function Calendar({ value, onChange }: CalendarProps): ReactNode {
           label={t('dates.previousMonth')}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <AppText role="heading" variant="rowTitle" isCentered style={styles.month}>
+        <AppText
+          role="heading"
+          variant="rowTitle"
+          isCentered
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.month}
+        >
           {monthText}
         </AppText>
         <IconButton icon="chevron-right" label={t('dates.nextMonth')} onPress={() => setMonth(addMonths(month, 1))} />
