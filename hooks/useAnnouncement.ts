@@ -1,9 +1,15 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+export function announceMessage(message: string): void {
+  // Without `queue`, which only iOS has, a screen change or a second message interrupts VoiceOver.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  else AccessibilityInfo.announceForAccessibility(message);
+}
 
 /** Has the screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message: string | null): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceMessage(message);
   }, [message]);
 }

@@ -1,3 +1,5 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +12,14 @@ import { launchApp } from '@/redux/thunks/lifecycle';
 import { AppNavigator } from './AppNavigator';
 import { RetryScreen } from './RetryScreen';
 
-/** Keeps the splash screen until the archive is loaded, so that the empty state never flashes. */
+/** Keeps the splash screen until the archive and the icons are loaded, so that the empty state never flashes. */
 export function RootLayout(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { status, errorCode } = useAppSelector((state) => state.launch);
   const language = useAppSelector(selectLanguage);
+  const [isFontLoaded, fontError] = useFonts(MaterialCommunityIcons.font);
+  const isSplashNeeded = status === 'loading' || (!isFontLoaded && !fontError);
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
@@ -23,8 +27,11 @@ export function RootLayout(): ReactNode {
 
   useEffect(() => {
     if (status === 'loading') void dispatch(launchApp());
-    else hideSplashScreen();
   }, [dispatch, status]);
+
+  useEffect(() => {
+    if (!isSplashNeeded) hideSplashScreen();
+  }, [isSplashNeeded]);
 
   if (status === 'loading') return null;
   if (status === 'ready') return <AppNavigator />;

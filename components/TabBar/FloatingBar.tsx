@@ -6,7 +6,7 @@ import { FLOATING_BAR_HEIGHT, useBottomMargin } from '@/components/ui/layout';
 import { getFloatingShadow, RADIUS, SPACING, useColors } from '@/components/ui/theme';
 
 interface FloatingBarProps {
-  role: 'tablist' | 'toolbar';
+  role: 'tabbar' | 'tablist' | 'toolbar';
   children: ReactNode;
   /** Placed beside the pill. */
   accessory?: ReactNode;
@@ -27,7 +27,7 @@ export function FloatingBar({ role, children, accessory }: FloatingBarProps): Re
         locations={[0, 0.6]}
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
-      <View role={role} style={[styles.pill, pillStyle]}>
+      <View accessibilityRole={role} style={[styles.pill, pillStyle]}>
         {children}
       </View>
       {accessory}

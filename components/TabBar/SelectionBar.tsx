@@ -8,7 +8,6 @@ import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useModal } from '@/hooks/useModal';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTask } from '@/hooks/useTask';
-import { clearSelection } from '@/redux/selectionSlice';
 import { selectSelectedReceipts } from '@/redux/selectors/list';
 import { createCsvExport, createPdfExport, shareFile } from '@/redux/thunks/exportFiles';
 import { tagReceipts } from '@/redux/thunks/tags';
@@ -23,7 +22,7 @@ export function SelectionBar(): ReactNode {
   const receipts = useAppSelector(selectSelectedReceipts);
   const [pdfPageCount, setPdfPageCount] = useState(0);
 
-  const [confirmAndDelete, isDeleting] = useDeleteReceipts(receipts, { onDeleted: () => dispatch(clearSelection()) });
+  const [confirmAndDelete, isDeleting] = useDeleteReceipts(receipts);
 
   const [applyTag, isTagging] = useTask(async (tagName: string) => {
     await tagModal.close();

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useCapture } from '@/components/CaptureSheet/useCapture';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,6 +13,9 @@ import { selectIsSelecting } from '@/redux/selectors/list';
 import { FloatingBar } from './FloatingBar';
 import { FloatingBarItem } from './FloatingBarItem';
 import { SelectionBar } from './SelectionBar';
+
+// iOS has no trait for a tab. VoiceOver derives it from the container's "tabbar" trait, which Android rejects.
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.receipts', icon: 'receipt-text-outline', selectedIcon: 'receipt-text' },
@@ -47,7 +50,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     />
   );
   return (
-    <FloatingBar role="tablist" accessory={addButton}>
+    <FloatingBar role={TAB_BAR_ROLE} accessory={addButton}>
       {TABS.map(({ routeName, labelKey, icon, selectedIcon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         return (

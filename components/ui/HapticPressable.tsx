@@ -1,6 +1,6 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 interface HapticPressableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   onPress: () => void;
@@ -10,7 +10,8 @@ interface HapticPressableProps extends Omit<PressableProps, 'style' | 'onPress' 
 
 function addHapticFeedback(handler: () => void): () => void {
   return () => {
-    void selectionAsync();
+    // On Android, `selectionAsync` runs the vibrator for 50 ms and ignores the touch feedback setting.
+    void (Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key) : selectionAsync());
     handler();
   };
 }

@@ -30,7 +30,7 @@ export function NavigationRow({
 }: NavigationRowProps): ReactNode {
   const colors = useColors();
   return (
-    <HapticPressable onPress={onPress} disabled={isBusy} aria-busy={isBusy} style={styles.row}>
+    <HapticPressable onPress={onPress} disabled={isBusy} style={styles.row}>
       <Icon name={icon} color="primary" />
       <View style={styles.content}>
         <View style={styles.texts}>

@@ -1,7 +1,7 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { getErrorCode } from '@/domain/errors';
+import { announceMessage } from '@/hooks/useAnnouncement';
 import { i18n } from '@/locales/i18n';
 
 export type ToastType = 'success' | 'info' | 'error';
@@ -10,7 +10,7 @@ const VISIBLE_MILLISECONDS: Record<ToastType, number> = { success: 2500, info: 5
 
 export function showToast(type: ToastType, message: string, detail?: string): void {
   Toast.show({ type, text1: message, text2: detail, visibilityTime: VISIBLE_MILLISECONDS[type] });
-  AccessibilityInfo.announceForAccessibility(detail ? `${message} ${detail}` : message);
+  announceMessage(detail ? `${message} ${detail}` : message);
 }
 
 export function showErrorToast(error: unknown): void {

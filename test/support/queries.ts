@@ -1,5 +1,5 @@
 import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { MODAL_TEST_ID } from './MockModal';
 
@@ -56,5 +56,6 @@ export function getListedStoreNames(): (string | undefined)[] {
 
 /** Returns what the screen reader was asked to speak during this test. */
 export function getAnnouncements(): string[] {
-  return jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.map(([message]) => message);
+  const methodName = Platform.OS === 'ios' ? 'announceForAccessibilityWithOptions' : 'announceForAccessibility';
+  return jest.mocked(AccessibilityInfo[methodName]).mock.calls.map(([message]) => message);
 }

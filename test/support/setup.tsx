@@ -12,6 +12,7 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
       jest.requireActual('react-native').DeviceEventEmitter.addListener(`appState.${eventName}`, listener),
   },
 }));
+jest.mock('expo-haptics');
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 // A throw inside `console.error` could be caught by the caller, so the messages are checked after each test.
