@@ -4,7 +4,8 @@ import { execSync } from 'node:child_process';
 const EXPORT_PORT = 8082;
 
 // With PREVIEW_URL, the tests use a running `npm run dev` instead of a fresh export.
-const { PREVIEW_URL, CHROMIUM_PATH } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
+const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,7 +20,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-JP',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim() },
+    launchOptions: { executablePath: CHROMIUM_PATH },
   },
   webServer: PREVIEW_URL
     ? undefined

@@ -13,26 +13,26 @@ export const FREE_ENTITLEMENT: Entitlement = {
 };
 
 /**
- * The store's answer about `PRO_PRODUCT_ID`.
+ * The result of a store query for `PRO_PRODUCT_ID`.
  * - 'revoked': the App Store reports a refund.
  * - 'absent': a Google Play query succeeded without the purchase, which is how Play reports a refund.
- * - 'unknown': the App Store has no transaction, which it has also answered for valid purchases.
+ * - 'unknown': the App Store has no transaction, which it has also returned for valid purchases.
  */
 export type StoreEntitlement =
   { status: 'owned'; purchaseToken: string } | { status: 'pending' | 'revoked' | 'absent' | 'unknown' };
 
-/** Returns the entitlement to store after `answer`, or `current` itself when nothing changes. */
+/** Returns the entitlement to store after `billingResult`, or `current` itself when nothing changes. */
 export function resolveEntitlement(
   current: Entitlement,
-  answer: StoreEntitlement,
+  billingResult: StoreEntitlement,
   { isOnline, now }: { isOnline: boolean; now: Date },
 ): Entitlement {
   const verifiedAt = now.toISOString();
-  if (answer.status === 'owned') {
-    return { isPro: true, productId: PRO_PRODUCT_ID, purchaseToken: answer.purchaseToken, verifiedAt };
+  if (billingResult.status === 'owned') {
+    return { isPro: true, productId: PRO_PRODUCT_ID, purchaseToken: billingResult.purchaseToken, verifiedAt };
   }
-  // Offline, Google Play answers from a cache that can lose purchases.
-  const isRefunded = answer.status === 'revoked' || (answer.status === 'absent' && isOnline);
+  // Offline, Google Play reads from a cache that can lose purchases.
+  const isRefunded = billingResult.status === 'revoked' || (billingResult.status === 'absent' && isOnline);
   return current.isPro && isRefunded ? { ...FREE_ENTITLEMENT, verifiedAt } : current;
 }
 

@@ -31,7 +31,7 @@ const NUMBER_PATTERNS = [
   PLAIN_NUMBER_PATTERN,
 ];
 
-export function isCurrencyCode(code: string): boolean {
+function isCurrencyCode(code: string): boolean {
   return fractionDigitCounts.has(code);
 }
 
@@ -87,7 +87,7 @@ export function parseAmount(text: string, currency: string): number | null {
   return 'totalMinor' in result ? result.totalMinor : null;
 }
 
-export function convertToMajorUnits({ totalMinor, currency }: Money): number {
+function convertToMajorUnits({ totalMinor, currency }: Money): number {
   return totalMinor / 10 ** getFractionDigitCount(currency);
 }
 

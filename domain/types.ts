@@ -2,7 +2,7 @@
 export type CalendarDate = string;
 
 /** An instant, as returned by `Date.prototype.toISOString`. */
-export type Timestamp = string;
+type Timestamp = string;
 
 export const LANGUAGES = ['en', 'ja', 'zh-Hans'] as const;
 export type Language = (typeof LANGUAGES)[number];

@@ -61,7 +61,7 @@ function checkOptionalAmount(context: z.RefinementCtx, fieldName: string, text: 
 }
 
 /** Tomorrow is allowed, since a receipt from another time zone can be a day ahead. */
-export function getMaxTransactionDate(today: CalendarDate): CalendarDate {
+function getMaxTransactionDate(today: CalendarDate): CalendarDate {
   return getCalendarDate(addDays(parseISO(today), 1));
 }
 

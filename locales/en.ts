@@ -280,6 +280,7 @@ export const en = {
     restore: 'Restore purchase',
     priceFailed: 'The price could not be loaded.',
     purchaseFailed: 'The purchase did not go through.',
+    purchaseUnsaved: 'Pro is paid for, but could not be turned on yet.',
     restoreFailed: 'The purchase could not be restored.',
     pendingTitle: 'Your purchase is pending.',
     pendingDetail: 'Pro starts as soon as the store confirms the payment.',

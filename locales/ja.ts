@@ -270,6 +270,7 @@ export const ja: Translation = {
     restore: '購入を復元',
     priceFailed: '価格を取得できませんでした。',
     purchaseFailed: '購入できませんでした。',
+    purchaseUnsaved: '購入は完了しましたが、Pro をまだ有効にできません。',
     restoreFailed: '購入を復元できませんでした。',
     pendingTitle: '購入は保留中です。',
     pendingDetail: 'ストアで支払いが確認されると Pro を使えます。',

@@ -269,6 +269,7 @@ export const zhHans: Translation = {
     restore: '恢复购买',
     priceFailed: '未能获取价格。',
     purchaseFailed: '购买未完成。',
+    purchaseUnsaved: '已完成购买，但暂时无法开通 Pro。',
     restoreFailed: '未能恢复购买。',
     pendingTitle: '购买正在等待处理。',
     pendingDetail: '商店确认付款后即可使用 Pro。',

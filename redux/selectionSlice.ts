@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { deleteReceipts } from './thunks/receipts';
 import type { RootState } from './types';
 
 const initialState: RootState['selection'] = [];
@@ -12,6 +13,9 @@ export const selectionSlice = createSlice({
     clearSelection: () => initialState,
     toggleSelection: (state, { payload: receiptId }: PayloadAction<string>) =>
       state.includes(receiptId) ? state.filter((id) => id !== receiptId) : [...state, receiptId],
+  },
+  extraReducers: (builder) => {
+    builder.addCase(deleteReceipts.fulfilled, () => initialState);
   },
 });
 

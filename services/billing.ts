@@ -6,8 +6,7 @@ export interface Product {
   localizedPrice: string;
 }
 
-export type PurchaseResult =
-  { status: 'purchased'; purchaseToken: string } | { status: 'pending' } | { status: 'cancelled' };
+type PurchaseResult = { status: 'purchased'; purchaseToken: string } | { status: 'pending' } | { status: 'cancelled' };
 
 /**
  * The one-time purchase of `PRO_PRODUCT_ID`. A call rejects with 'storeUnreachable', 'storeUnavailable',

@@ -25,7 +25,7 @@ export function ReceiptDetailScreen({ receipt }: { receipt: Receipt }): ReactNod
   const { formatDate } = useFormat();
   const { imageStorage } = useServices();
 
-  const [confirmAndDelete, isDeleting] = useDeleteReceipts([receipt], { onConfirmed: router.back });
+  const [confirmAndDelete, isDeleting] = useDeleteReceipts([receipt], router.back);
   const [sharePdf, isSharing] = useTask(async () => {
     const file = await dispatch(createPdfExport({ receipts: [receipt] })).unwrap();
     await dispatch(shareFile(file)).unwrap();

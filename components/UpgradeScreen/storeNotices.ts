@@ -11,7 +11,7 @@ export interface StoreNotice extends BannerProps {
 /** Uses the store's own localized text for a refusal, when it gives one. */
 export function buildErrorNotice(
   t: TFunction,
-  failure: 'priceFailed' | 'purchaseFailed' | 'restoreFailed',
+  failure: 'priceFailed' | 'purchaseFailed' | 'purchaseUnsaved' | 'restoreFailed',
   error: unknown,
 ): StoreNotice {
   const errorCode = getErrorCode(error);

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorCode } from '@/domain/errors';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTask } from '@/hooks/useTask';
 import { loadProduct, purchasePro, restorePro } from '@/redux/thunks/purchase';
@@ -49,7 +50,11 @@ export function usePurchase(): Purchase {
       setNotice(null);
       await dispatch(purchasePro()).unwrap();
     },
-    (error) => setNotice(buildErrorNotice(t, 'purchaseFailed', error)),
+    (error) => {
+      // Storage is written only after the store has charged the user.
+      const failure = getErrorCode(error) === 'storageFull' ? 'purchaseUnsaved' : 'purchaseFailed';
+      setNotice(buildErrorNotice(t, failure, error));
+    },
   );
 
   const [restorePurchase, isRestoring] = useTask(

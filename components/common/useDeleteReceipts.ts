@@ -12,7 +12,7 @@ import { deleteReceipts } from '@/redux/thunks/receipts';
 /** Returns a function that deletes `receipts` after a confirmation. */
 export function useDeleteReceipts(
   receipts: Receipt[],
-  { onConfirmed, onDeleted }: { onConfirmed?: () => void; onDeleted?: () => void },
+  onConfirmed?: () => void,
 ): [confirmAndDelete: () => Promise<void>, isDeleting: boolean] {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -23,7 +23,6 @@ export function useDeleteReceipts(
     onConfirmed?.();
     await dispatch(deleteReceipts(receipts.map((receipt) => receipt.id))).unwrap();
     showToast('success', t('deletion.deleted', { count: receipts.length }));
-    onDeleted?.();
   }, showErrorToast);
 
   function describeDeletion(): { title: string; message: string } {

@@ -48,8 +48,9 @@ export const selectSearchResult = createSelector(
       : sections;
     return searchSections(filteredSections, tags, query);
   },
-  // The default memoizer would keep the result of every `query` that was ever typed.
-  { memoize: lruMemoize, argsMemoize: lruMemoize },
+  // The default memoizer would keep the result of every `query` that was ever typed. While the user types, React
+  // alternates between the shown `query` and the next one, so two results are kept.
+  { memoize: lruMemoize, memoizeOptions: { maxSize: 2 }, argsMemoize: lruMemoize },
 );
 
 export const selectSelectedIds = createSelector([(state: RootState) => state.selection], (ids) => new Set(ids));

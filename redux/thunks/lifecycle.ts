@@ -30,7 +30,7 @@ export const finishLaunch = createAppThunk('launch/finishLaunch', async (_: void
   ]);
 });
 
-/** Picks up what may have changed while the app was in the background. */
+/** Refreshes the locale, the reminders and the entitlement, which can change while the app is in the background. */
 export const resumeApp = createAppThunk('launch/resumeApp', async (_: void, { dispatch, extra }) => {
   dispatch(setSystemLocales(extra.system.getLocales()));
   await Promise.all([dispatch(syncReminders()), dispatch(refreshEntitlement())]);

@@ -10,32 +10,32 @@ import { persistEntitlement } from './persist';
 
 export const setPurchasePending = createAction<boolean>('entitlement/setPurchasePending');
 
-async function storeAnswer(
+async function persistBillingResult(
   { dispatch, getState, extra }: ThunkApi,
-  answer: StoreEntitlement,
+  billingResult: StoreEntitlement,
   entitlementBeforeQuery?: Entitlement,
 ): Promise<void> {
-  const isOnline = answer.status === 'absent' && (await extra.system.isOnline().catch(() => false));
+  const isOnline = billingResult.status === 'absent' && (await extra.system.isOnline().catch(() => false));
   await extra.writeLock.runExclusive(async () => {
     const { stored } = getState().entitlement;
-    // Closing Android's purchase sheet also starts a query, whose answer is stale once the purchase is stored.
+    // Closing Android's purchase sheet also starts a query, whose result is stale once the purchase is stored.
     if (entitlementBeforeQuery && entitlementBeforeQuery !== stored) return;
 
-    if (answer.status !== 'unknown') dispatch(setPurchasePending(answer.status === 'pending'));
-    const entitlement = resolveEntitlement(stored, answer, { isOnline, now: new Date() });
+    if (billingResult.status !== 'unknown') dispatch(setPurchasePending(billingResult.status === 'pending'));
+    const entitlement = resolveEntitlement(stored, billingResult, { isOnline, now: new Date() });
     if (entitlement === stored) return;
     await detectFullStorage(extra.system, () => dispatch(persistEntitlement(entitlement)).unwrap());
   });
 }
 
-export const applyStoreEntitlement = createAppThunk('entitlement/apply', (answer: StoreEntitlement, api) =>
-  storeAnswer(api, answer),
+export const applyStoreEntitlement = createAppThunk('entitlement/apply', (billingResult: StoreEntitlement, api) =>
+  persistBillingResult(api, billingResult),
 );
 
 /** Asks the store without prompting. A failed query changes nothing. */
 export const refreshEntitlement = createAppThunk('entitlement/refresh', async (_: void, api) => {
   const entitlementBeforeQuery = api.getState().entitlement.stored;
-  await storeAnswer(api, await api.extra.billing.getEntitlement(), entitlementBeforeQuery);
+  await persistBillingResult(api, await api.extra.billing.getEntitlement(), entitlementBeforeQuery);
 });
 
 export const loadProduct = createAppThunk('entitlement/loadProduct', (_: void, { extra }) =>
@@ -52,7 +52,7 @@ export const purchasePro = createAppThunk('entitlement/purchase', async (_: void
 });
 
 export const restorePro = createAppThunk('entitlement/restore', async (_: void, { dispatch, extra }) => {
-  const answer = await extra.billing.restorePurchases();
-  await dispatch(applyStoreEntitlement(answer)).unwrap();
-  return answer.status;
+  const billingResult = await extra.billing.restorePurchases();
+  await dispatch(applyStoreEntitlement(billingResult)).unwrap();
+  return billingResult.status;
 });

@@ -80,6 +80,7 @@ describe('purchase', () => {
 
     expect(services.billing.ownership).toBe('owned');
     expect(getTexts(screen.root)).not.toContain('The purchase did not go through.');
+    expect(screen.getByText('Pro is paid for, but could not be turned on yet.')).toBeOnTheScreen();
   });
 
   test('starts Pro when a pending purchase completes', async () => {
