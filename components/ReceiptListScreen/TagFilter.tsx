@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TagChip } from '@/components/common/TagChip';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Footnote } from '@/components/ui/Footnote';
 import { Sheet } from '@/components/ui/Sheet';
@@ -30,13 +30,11 @@ export function TagFilter({ tagIds, onChange }: { tagIds: string[]; onChange: (t
         <Footnote text={t(tags.length > 0 ? 'filter.tagsHint' : 'tags.emptyMessage')} />
         <ChipGroup>
           {tags.map(({ id, name }) => (
-            <Chip
+            <TagChip
               key={id}
-              role="checkbox"
-              label={name}
+              name={name}
               isSelected={tagIds.includes(id)}
-              leadingIcon={tagIds.includes(id) ? 'check' : undefined}
-              onPress={() => onChange(toggleItem(tagIds, id))}
+              onToggle={() => onChange(toggleItem(tagIds, id))}
             />
           ))}
         </ChipGroup>

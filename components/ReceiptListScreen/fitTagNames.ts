@@ -1,7 +1,7 @@
 // Measuring each recycled row would lay it out twice, so widths are estimated from the characters.
 const WIDE_CHARACTER_PATTERN = /[^\u0020-\u024F]/gu;
 const WIDE_CHARACTER_WIDTH = 13;
-const NARROW_CHARACTER_WIDTH = 7;
+const NARROW_CHARACTER_WIDTH = 6.5;
 const BADGE_PADDING_AND_GAP = 22;
 export const OVERFLOW_BADGE_WIDTH = 42;
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TagChip } from '@/components/common/TagChip';
 import { TagChooser } from '@/components/common/TagChooser';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -36,13 +37,11 @@ export function TagsField({ preferredNames }: { preferredNames: string[] }): Rea
     <View style={styles.field}>
       <ChipGroup>
         {shownNames.map((name) => (
-          <Chip
+          <TagChip
             key={name}
-            role="checkbox"
-            label={name}
+            name={name}
             isSelected={selectedNames.includes(name)}
-            leadingIcon={selectedNames.includes(name) ? 'check' : undefined}
-            onPress={() => editValue(toggleItem(selectedNames, name))}
+            onToggle={() => editValue(toggleItem(selectedNames, name))}
           />
         ))}
         <Chip

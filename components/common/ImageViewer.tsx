@@ -11,7 +11,7 @@ import { Overlay } from '@/components/ui/Overlay';
 import { SPACING, useColors } from '@/components/ui/theme';
 import type { ModalController } from '@/hooks/useModal';
 
-// Relative to the screen's width, so that a long, narrow receipt can be enlarged as far as any other.
+// Relative to the screen's width, so that a long, narrow receipt can be enlarged to the same width as a short one.
 const MAX_WIDTH_FACTOR = 3;
 
 interface ImageViewerProps {

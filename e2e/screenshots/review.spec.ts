@@ -28,6 +28,10 @@ function defineReviewScene(name, url, arrange?: Parameters<typeof defineScene>[2
 defineScene('capture-sheet', '/?data=7', ({ pressControl }) => pressControl('tabs.add'));
 defineScene('capture-denied', '/?data=7&camera=denied', ({ scanReceipt }) => scanReceipt());
 defineScene('capture-scanner-error', '/?data=7&camera=unavailable', ({ scanReceipt }) => scanReceipt());
+defineScene('capture-photos-denied', '/?photos=denied', async ({ pressControl }) => {
+  await pressControl('list.import');
+  await pressControl('capture.photos');
+});
 defineScene('capture-bad-file', '/?data=7', ({ importFiles }) => importFiles([TEXT_FILE]));
 
 defineScene('review-reading', '/?data=7&ocr=slow', async ({ scanReceipt, waitForText }) => {
@@ -72,6 +76,8 @@ defineScene('edit-storage-full', `${SECOND_RECEIPT_PATH}/edit?data=7&storage=ful
 defineScene('detail-free', `${SECOND_RECEIPT_PATH}?data=7`);
 defineScene('detail-pro', `${SECOND_RECEIPT_PATH}?data=7&plan=pro`);
 defineScene('detail-awkward', `${FIRST_RECEIPT_PATH}?data=awkward&plan=lost`);
+defineScene('detail-empty-fields', `${SECOND_RECEIPT_PATH}?data=awkward`);
+defineScene('detail-missing-image', '/receipt/03000000-0000-4000-8000-000000000000?data=awkward');
 defineScene('detail-deleted', FIRST_RECEIPT_PATH);
 defineScene('detail-delete', `${SECOND_RECEIPT_PATH}?data=7&plan=pro`, ({ pressControl }) =>
   pressControl('common.delete'),

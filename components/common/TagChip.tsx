@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+
+interface TagChipProps {
+  name: string;
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+export function TagChip({ name, isSelected, onToggle }: TagChipProps): ReactNode {
+  const icon = isSelected ? 'check' : undefined;
+  return <Chip role="checkbox" label={name} isSelected={isSelected} leadingIcon={icon} onPress={onToggle} />;
+}
