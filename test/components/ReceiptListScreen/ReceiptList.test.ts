@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
+import { Icon } from '@/components/ui/Icon';
 import { buildDeadline, buildReceipt, buildTag } from '@/test/fakes/builders';
 import {
   advanceTime,
@@ -47,6 +49,16 @@ describe('sections and rows', () => {
     await pressButton('Back');
 
     expect(queryHeading('Receipts')).toBeOnTheScreen();
+  });
+
+  test('replaces a thumbnail that does not load with a placeholder', async () => {
+    await renderApp({ receipts: [buildReceipt()] });
+    const rowQueries = within(screen.getByTestId('receipt-row'));
+
+    fireEvent(rowQueries.UNSAFE_getByType(Image), 'error', { error: 'ENOENT' });
+
+    expect(rowQueries.UNSAFE_queryByType(Image)).toBeNull();
+    expect(rowQueries.UNSAFE_getByType(Icon).props.name).toBe('image-off-outline');
   });
 
   test('shows the count of free receipts', async () => {
