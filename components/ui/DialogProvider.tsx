@@ -1,4 +1,4 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { DialogContext, type DialogChoice, type DialogOptions } from '@/hooks/useDialog';
 import { useModal } from '@/hooks/useModal';
@@ -14,6 +14,9 @@ interface DialogRequest {
 export function DialogProvider({ children }: PropsWithChildren): ReactNode {
   const modal = useModal();
   const [request, setRequest] = useState<DialogRequest | null>(null);
+
+  // The caller of a replaced `request` would otherwise await it forever.
+  useEffect(() => () => request?.resolve('cancel'), [request]);
 
   function showDialog(options: DialogOptions): Promise<DialogChoice> {
     modal.open();

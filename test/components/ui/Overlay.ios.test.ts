@@ -1,6 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import { buildReceipt } from '@/test/fakes/builders';
+import { buildCaptureResult } from '@/test/fakes/fakeImageCapture';
 import { advanceTime, flushUpdates, pressButton } from '@/test/support/events';
 import { openTab } from '@/test/support/flows';
 import { getButton, queryHeading } from '@/test/support/queries';
@@ -42,4 +43,19 @@ test('still opens the scanner when the backdrop is pressed during the dismissal'
   await pressButton('Close');
 
   expect(queryHeading('Review')).toBeOnTheScreen();
+});
+
+test('cancels a dialog that an import report replaces, so that its action can run again', async () => {
+  const { imageCapture, imageStorage } = await renderApp({ isPro: true });
+  imageCapture.nextResult = buildCaptureResult(2);
+  imageStorage.undecodableUris.add('file:///cache/photo-1.jpg');
+  await pressButton('Add a receipt');
+  await pressButton('Files');
+  await pressButton('Discard');
+  await advanceTime(1000);
+  await pressButton('OK');
+
+  await pressButton('Discard');
+
+  expect(queryHeading('Discard this image?')).toBeOnTheScreen();
 });
