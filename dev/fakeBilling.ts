@@ -4,12 +4,12 @@ import type { Billing } from '@/services/billing';
 
 export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 const SLOW_RESPONSE_MILLISECONDS = 4000;
+const REFUSAL_MESSAGE = 'Your payment method was declined.';
 
 type BillingOutcome = 'succeed' | 'cancelled' | 'refuse' | 'slow' | 'unreachable' | 'pending';
 export type Ownership = StoreEntitlement['status'];
 
 interface FakeBillingOptions {
-  outcome?: BillingOutcome;
   ownership?: Ownership;
   /** Called after a purchase, a completion or a refund. */
   onOwnershipChange?: (ownership: Ownership) => void;
@@ -20,8 +20,6 @@ export interface FakeBilling extends Billing {
   outcome: BillingOutcome;
   /** The store's record of the purchase. Assigning it emits no event. */
   ownership: Ownership;
-  /** The `message` of 'storeRefused'. */
-  refusalMessage: string;
   /** Emits 'owned'. Does nothing unless `ownership` is 'pending'. */
   completePendingPurchase(): void;
   /** Emits 'revoked'. */
@@ -56,9 +54,8 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
   }
 
   const billing: FakeBilling = {
-    outcome: options.outcome ?? 'succeed',
+    outcome: 'succeed',
     ownership: options.ownership ?? 'absent',
-    refusalMessage: 'Your payment method was declined.',
 
     async getProduct() {
       await waitForResponse();
@@ -67,7 +64,7 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
 
     async purchaseProduct() {
       await waitForResponse();
-      if (billing.outcome === 'refuse') throw new AppError('storeRefused', billing.refusalMessage);
+      if (billing.outcome === 'refuse') throw new AppError('storeRefused', REFUSAL_MESSAGE);
       if (billing.outcome === 'cancelled') return { status: 'cancelled' };
       if (billing.outcome === 'pending') {
         setOwnership('pending');

@@ -1,4 +1,4 @@
-import { endOfMonth, format, formatISO, parseISO, startOfMonth } from 'date-fns';
+import { differenceInCalendarDays, endOfMonth, format, formatISO, parseISO, startOfMonth } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 import { zhCN } from 'date-fns/locale/zh-CN';
@@ -45,6 +45,10 @@ export function getCalendarDate(instant: Date): CalendarDate {
 /** Returns the date that groups, filters and exports `receipt`. */
 export function getListDate({ transactionDate, createdAt }: Receipt): CalendarDate {
   return transactionDate ?? getCalendarDate(new Date(createdAt));
+}
+
+export function countDaysUntil(date: CalendarDate, today: CalendarDate): number {
+  return differenceInCalendarDays(parseISO(date), parseISO(today));
 }
 
 export function isInDateRange(date: CalendarDate, { from, to }: DateRange): boolean {

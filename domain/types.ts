@@ -29,6 +29,8 @@ export interface Deadline {
   state: DeadlineState;
 }
 
+export const MAX_STORE_NAME_LENGTH = 100;
+
 export interface Receipt {
   id: string;
   storeName: string;

@@ -5,7 +5,7 @@ import { getCalendarDate } from './dates';
 import type { AmountRange } from './filter';
 import { parseAmount, validateAmount, type AmountError } from './money';
 import { countCharacters } from './text';
-import type { CalendarDate, Receipt } from './types';
+import { MAX_STORE_NAME_LENGTH, type CalendarDate, type Receipt } from './types';
 
 /** The `message` of each schema issue. It has a user-facing text under `validation` in locales/. */
 export type ValidationError =
@@ -46,7 +46,7 @@ function createTextSchema(maxCharacterCount: number, error: ValidationError): z.
     .refine((text) => countCharacters(text) <= maxCharacterCount, error);
 }
 
-export const storeNameSchema = createTextSchema(100, 'storeNameTooLong');
+export const storeNameSchema = createTextSchema(MAX_STORE_NAME_LENGTH, 'storeNameTooLong');
 export const memoSchema = createTextSchema(1000, 'memoTooLong');
 export const tagNameSchema = createTextSchema(30, 'tagNameTooLong')
   .min(1, 'tagNameEmpty')

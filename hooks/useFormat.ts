@@ -1,7 +1,7 @@
-import { differenceInCalendarDays, differenceInMonths, differenceInYears, isSameYear, parseISO } from 'date-fns';
+import { differenceInMonths, differenceInYears, isSameYear, parseISO } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
-import { formatDate, type DateStyle } from '@/domain/dates';
+import { countDaysUntil, formatDate, type DateStyle } from '@/domain/dates';
 import { formatMoney, type Money } from '@/domain/money';
 import type { CalendarDate, Receipt } from '@/domain/types';
 import { selectLanguage } from '@/redux/selectors/settings';
@@ -26,7 +26,7 @@ export function useFormat(): Formatters {
 
   function formatTimeUntil(date: CalendarDate, today: CalendarDate): string {
     const [end, start] = [parseISO(date), parseISO(today)];
-    const dayCount = differenceInCalendarDays(end, start);
+    const dayCount = countDaysUntil(date, today);
     const monthCount = differenceInMonths(end, start);
     const yearCount = differenceInYears(end, start);
     if (dayCount < 0) return t('dates.passed');

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { countDaysUntil } from '@/components/common/nearDeadline';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { getCalendarDate } from '@/domain/dates';
+import { countDaysUntil, getCalendarDate } from '@/domain/dates';
 import { getReminderTimes } from '@/domain/reminders';
 import type { Deadline } from '@/domain/types';
 import { useFormat } from '@/hooks/useFormat';

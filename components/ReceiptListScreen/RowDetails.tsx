@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { countDaysUntil, isNearDeadline } from '@/components/common/nearDeadline';
+import { isNearDeadline } from '@/components/common/nearDeadline';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { SPACING } from '@/components/ui/theme';
+import { countDaysUntil } from '@/domain/dates';
 import { getTagNames } from '@/domain/tags';
 import { compareStrings } from '@/domain/text';
 import type { CalendarDate, Receipt } from '@/domain/types';

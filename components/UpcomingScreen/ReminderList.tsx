@@ -3,14 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { countDaysUntil } from '@/components/common/nearDeadline';
 import { NotificationsOffBanner } from '@/components/common/NotificationsOffBanner';
 import { AppText } from '@/components/ui/AppText';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { Footnote } from '@/components/ui/Footnote';
 import { useFloatingBarClearance } from '@/components/ui/layout';
 import { SPACING } from '@/components/ui/theme';
-import { getCalendarDate } from '@/domain/dates';
+import { countDaysUntil, getCalendarDate } from '@/domain/dates';
 import type { Reminder } from '@/domain/reminders';
 import type { CalendarDate } from '@/domain/types';
 import { useFormat } from '@/hooks/useFormat';

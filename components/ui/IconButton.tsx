@@ -12,18 +12,16 @@ interface IconButtonProps {
   color?: ColorName;
   background?: ColorName;
   iconSize?: number;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton(props: IconButtonProps): ReactNode {
-  const { icon, label, onPress, color, background, iconSize, isDisabled, style } = props;
+  const { icon, label, onPress, color, background, iconSize, style } = props;
   const colors = useColors();
   return (
     <HapticPressable
       aria-label={label}
       onPress={onPress}
-      disabled={isDisabled}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
       <Icon name={icon} color={color} size={iconSize} />

@@ -1,10 +1,9 @@
+import { MAX_STORE_NAME_LENGTH } from '../../types';
 import { isAddress } from '../address';
 import { findDateMatches } from '../date/formats';
 import { foldText, matchesAny, removeMatches } from '../text';
 import { FIELD_LABEL_KEYWORDS, MESSAGE_KEYWORDS, TITLE_KEYWORDS } from './keywords';
 import { isBranchName, isCompanyName, MALAYSIAN_COMPANY_PATTERN } from './nameKinds';
-
-const MAX_STORE_NAME_LENGTH = 100;
 
 // Applied in order; each removes text that is printed on the same row as a name.
 const ATTACHED_TEXT_PATTERNS = Object.values({

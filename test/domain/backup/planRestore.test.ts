@@ -1,6 +1,7 @@
 import { planRestore, type ArchiveContents } from '@/domain/backup/planRestore';
 import type { Receipt, Tag } from '@/domain/types';
 import { buildReceipt } from '@/test/fakes/builders';
+import { buildReceipts } from '@/test/support/records';
 
 const RECEIPT = buildReceipt({ id: 'a' });
 const FILE_PATHS = ['images/a.jpg', 'thumbnails/a.jpg'];
@@ -106,7 +107,6 @@ test.each([
 ])(
   '%i other, %i shared and %i new receipts give isProRequired=%s',
   (otherCount, sharedCount, newCount, isProRequired) => {
-    const buildReceipts = (length: number): Receipt[] => Array.from({ length }, () => buildReceipt());
     const sharedReceipts = buildReceipts(sharedCount);
     const local = buildContents([...sharedReceipts, ...buildReceipts(otherCount)]);
     const backup = buildContents([...sharedReceipts, ...buildReceipts(newCount)]);

@@ -17,6 +17,7 @@ import {
   type TestApp,
 } from '@/test/redux/support/launchStore';
 import { runWithFault } from '@/test/redux/support/writeFaults';
+import { buildReceipts } from '@/test/support/records';
 
 jest.useFakeTimers({ now: new Date(2025, 2, 10, 12) });
 
@@ -135,7 +136,7 @@ test('schedules the restored reminders', async () => {
 
 describe('a backup of 15 receipts on the free tier', () => {
   beforeEach(async () => {
-    sourceApp = await launchStore({ receipts: Array.from({ length: 15 }, () => buildReceipt()), isPro: true });
+    sourceApp = await launchStore({ receipts: buildReceipts(15), isPro: true });
     zipBytes = await createBackupBytes(sourceApp);
   });
 

@@ -3,6 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { createCsvExport, createPdfExport } from '@/redux/thunks/exportFiles';
 import { buildReceipt, buildTag } from '@/test/fakes/builders';
 import { launchStore } from '@/test/redux/support/launchStore';
+import { buildReceipts } from '@/test/support/records';
 
 test('the CSV lists the oldest receipt first', async () => {
   const receipts = ['2025-03-04', '2024-12-31', '2025-03-20'].map((transactionDate) =>
@@ -50,9 +51,9 @@ test('a PDF reports progress for each receipt, with or without its image', async
 test.each([
   [0, 'nothingToExport'],
   [31, 'pdfLimitExceeded'],
-])('a PDF of %i receipts is refused with %s', async (length, code) => {
+])('a PDF of %i receipts is refused with %s', async (receiptCount, code) => {
   const app = await launchStore();
-  const receipts = Array.from({ length }, () => buildReceipt());
+  const receipts = buildReceipts(receiptCount);
 
   await expect(app.dispatch(createPdfExport({ receipts })).unwrap()).rejects.toMatchObject({ code });
 });

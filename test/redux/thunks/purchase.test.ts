@@ -1,8 +1,8 @@
 import { selectCanAddReceipt, selectIsPro } from '@/redux/selectors/entitlement';
 import { resumeApp } from '@/redux/thunks/lifecycle';
 import { applyStoreEntitlement, purchasePro, refreshEntitlement, restorePro } from '@/redux/thunks/purchase';
-import { buildReceipt } from '@/test/fakes/builders';
 import { launchStore, listReceipts, relaunchStore } from '@/test/redux/support/launchStore';
+import { buildReceipts } from '@/test/support/records';
 
 test('a purchase is still there at an offline launch', async () => {
   const app = await launchStore();
@@ -75,7 +75,7 @@ test.each([
 });
 
 test('a refund keeps every receipt and applies the free limit', async () => {
-  const app = await launchStore({ isPro: true, receipts: Array.from({ length: 12 }, () => buildReceipt()) });
+  const app = await launchStore({ isPro: true, receipts: buildReceipts(12) });
 
   await app.dispatch(applyStoreEntitlement({ status: 'revoked' }));
 

@@ -9,6 +9,7 @@ import {
   relaunchStore,
   submitDraft,
 } from '@/test/redux/support/launchStore';
+import { buildReceipts } from '@/test/support/records';
 
 const NOW = '2025-04-01T03:00:00.000Z';
 
@@ -68,7 +69,7 @@ describe('saveDraft', () => {
   ])(
     'with isPro=%s, an eleventh receipt saved with the tenth is %j',
     async (isPro, expectedResult, expectedDraftCount) => {
-      const app = await launchStore({ isPro, receipts: Array.from({ length: 9 }, () => buildReceipt()) });
+      const app = await launchStore({ isPro, receipts: buildReceipts(9) });
       const draftIds = [await addDraft(app), await addDraft(app)];
 
       const results = await Promise.allSettled(draftIds.map((draftId) => submitDraft(app, draftId)));
@@ -101,7 +102,7 @@ describe('updateReceipt', () => {
   });
 
   test('works past the free limit', async () => {
-    const app = await launchStore({ receipts: [receipt, ...Array.from({ length: 12 }, () => buildReceipt())] });
+    const app = await launchStore({ receipts: [receipt, ...buildReceipts(12)] });
 
     await app.dispatch(updateReceipt(request));
 

@@ -1,21 +1,7 @@
-import type { OcrLine } from '@/domain/parser/types';
 import { recognizeDraft, type Recognition } from '@/redux/thunks/recognizeDraft';
+import { buildLines } from '@/test/domain/parser/receiptFixtures';
 import { buildReceipt, buildTag } from '@/test/fakes/builders';
 import { addDraft, launchStore, type TestApp } from '@/test/redux/support/launchStore';
-
-function buildLine(text: string, rowIndex: number, confidence = 1): OcrLine {
-  const y = rowIndex * 50;
-  return {
-    text,
-    confidence,
-    cornerPoints: [
-      { x: 0, y },
-      { x: 400, y },
-      { x: 400, y: y + 30 },
-      { x: 0, y: y + 30 },
-    ],
-  };
-}
 
 async function recognizeNewDraft(app: TestApp): Promise<Recognition | null> {
   return app.dispatch(recognizeDraft(await addDraft(app))).unwrap();
@@ -29,7 +15,7 @@ test('parses the recognized lines', async () => {
 
 test('returns the rows in printed order and their mean confidence', async () => {
   const app = await launchStore();
-  app.recognizer.lines = [buildLine('TOTAL 5.00', 1, 0.5), buildLine('Corner Market', 0)];
+  app.recognizer.lines = buildLines(['Corner Market', { text: 'TOTAL 5.00', confidence: 0.5 }]).reverse();
 
   expect(await recognizeNewDraft(app)).toMatchObject({ ocrRaw: 'Corner Market\nTOTAL 5.00', ocrConfidence: 0.75 });
 });
@@ -51,7 +37,7 @@ test.each([
   ['the first script when neither has a total line', 'ありがとう', '谢谢', 'ありがとう'],
 ])('uses %s', async (_description, japaneseText, chineseText, expectedText) => {
   const app = await launchStore();
-  app.recognizer.linesByScript = { japanese: [buildLine(japaneseText, 0)], chinese: [buildLine(chineseText, 0)] };
+  app.recognizer.linesByScript = { japanese: buildLines([japaneseText]), chinese: buildLines([chineseText]) };
 
   expect((await recognizeNewDraft(app))?.ocrRaw).toBe(expectedText);
 });
@@ -82,7 +68,7 @@ test('offers the name and tags of the most recently edited receipt of the same s
     buildReceipt({ ocrRaw, storeName: 'Misread', updatedAt: '2025-03-06T00:00:00.000Z' }),
   ];
   const app = await launchStore({ receipts, tags: [tag] });
-  app.recognizer.lines = [buildLine(ocrRaw, 0)];
+  app.recognizer.lines = buildLines([ocrRaw]);
 
   expect((await recognizeNewDraft(app))?.knownShop).toEqual({ storeName: 'Corrected', tagNames: ['経費'] });
 });
