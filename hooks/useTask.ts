@@ -5,7 +5,7 @@ export function useTask<Arguments extends unknown[]>(
   task: (...taskArguments: Arguments) => Promise<void>,
   onError: (error: unknown) => void,
 ): [runTask: (...taskArguments: Arguments) => Promise<void>, isRunning: boolean] {
-  // State alone would let a second tap through before the next render.
+  // `isRunning` changes only at the next render, too late for a second call in the same frame.
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 

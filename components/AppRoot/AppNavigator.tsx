@@ -19,7 +19,7 @@ export function AppNavigator(): ReactNode {
 
   useEffect(() => void dispatch(finishLaunch()), [dispatch]);
   useEffect(
-    () => billing.onEntitlementChange((answer) => dispatch(applyStoreEntitlement(answer))),
+    () => billing.onEntitlementChange((billingResult) => dispatch(applyStoreEntitlement(billingResult))),
     [billing, dispatch],
   );
   useEffect(() => notifier.onNotificationPress(openReceipt), [notifier]);

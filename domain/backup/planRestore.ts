@@ -38,7 +38,7 @@ function mergeTags(localTags: Tag[], backupTags: Tag[]): { addedTags: Tag[]; mer
   return { addedTags: tags.slice(localTags.length), mergedTagIds };
 }
 
-/** A later `createdAt` marks a record that was re-created from its draft, and that loses to the original. */
+/** A later `createdAt` marks a record that was re-created from its draft, so the original takes precedence. */
 function shouldReplaceReceipt(localReceipt: Receipt, backupReceipt: Receipt): boolean {
   if (backupReceipt.createdAt !== localReceipt.createdAt) return backupReceipt.createdAt < localReceipt.createdAt;
   return backupReceipt.updatedAt > localReceipt.updatedAt;

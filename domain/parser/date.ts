@@ -13,14 +13,21 @@ import type { ParseContext, ParsedField } from './types';
 
 const MIN_CONFIDENT_MARGIN = 1.25;
 
-function isDateConfident(best: DateCandidate, rivals: DateCandidate[], isOrderFromReceipt: boolean): boolean {
+function isDateConfident(
+  best: DateCandidate,
+  competingCandidates: DateCandidate[],
+  isOrderFromReceipt: boolean,
+): boolean {
   const { isLooseFormat, isOtherDate, isYearCorrected, contradictsWeekday, matchesWeekday, isVeryOld } = best.features;
   if (isLooseFormat || isOtherDate || isYearCorrected || contradictsWeekday) return false;
   if (isVeryOld && !matchesWeekday) return false;
 
   const isOrderKnown = matchesWeekday || (isOrderFromReceipt && !best.features.contradictsOrder);
-  const hasOtherOrder = rivals.some(({ printedDate }) => printedDate === best.printedDate);
-  return (isOrderKnown || !hasOtherOrder) && rivals.every(({ score }) => best.score - score >= MIN_CONFIDENT_MARGIN);
+  const hasOtherOrder = competingCandidates.some(({ printedDate }) => printedDate === best.printedDate);
+  return (
+    (isOrderKnown || !hasOtherOrder) &&
+    competingCandidates.every(({ score }) => best.score - score >= MIN_CONFIDENT_MARGIN)
+  );
 }
 
 export function parseTransactionDate(
@@ -39,7 +46,7 @@ export function parseTransactionDate(
   const [best] = candidates;
   if (!best) return null;
 
-  const rivals = candidates.filter(({ value }) => value !== best.value);
-  const rivalValues = rivals.map(({ value }) => value);
-  return buildField(best, isDateConfident(best, rivals, isFromReceipt), rivalValues);
+  const competingCandidates = candidates.filter(({ value }) => value !== best.value);
+  const competingValues = competingCandidates.map(({ value }) => value);
+  return buildField(best, isDateConfident(best, competingCandidates, isFromReceipt), competingValues);
 }

@@ -31,8 +31,8 @@ export function parseTotal(rows: Row[], currency: string): ParsedField<number> |
   const zeroTotal = findZeroTotal(entries);
   if (zeroTotal) return buildField({ value: 0, lines: zeroTotal.lines }, false, values);
 
-  const [best, runnerUp] = candidates;
-  return best ? buildField(best, isTotalConfident(best, runnerUp), values) : null;
+  const [best, secondBest] = candidates;
+  return best ? buildField(best, isTotalConfident(best, secondBest), values) : null;
 }
 
 /** Returns whether a row has a total label, with or without a readable amount. */

@@ -19,7 +19,7 @@ export const requestNotificationPermission = createAppThunk(
   },
 );
 
-/** Replaces the deadlines of a receipt. They are stored before the permission prompt, whatever its answer. */
+/** Replaces the deadlines of a receipt. They are stored before the permission prompt, whatever its result. */
 export const saveDeadlines = createAppThunk(
   'reminders/saveDeadlines',
   async ({ receiptId, entries }: { receiptId: string; entries: DeadlineFields[] }, api) => {

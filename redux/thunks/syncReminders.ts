@@ -15,7 +15,7 @@ export const readNotificationPermission = createAppThunk('reminders/readPermissi
   extra.notifier.getPermission(),
 );
 
-/** Returns `deadline` itself when its `state` and `notificationIds` are already true. */
+/** Returns `deadline` itself when its `state` and `notificationIds` are up to date. */
 function updateDeadline(deadline: Deadline, result: ReconcileResult, hasPermission: boolean, now: Date): Deadline {
   const belongsToDeadline = (reminder: Reminder): boolean => reminder.deadline === deadline;
   const notificationIds = result.scheduledReminders

@@ -4,9 +4,9 @@ const now = new Date('2025-03-04T12:00:00Z');
 const PRO_ENTITLEMENT = { ...FREE_ENTITLEMENT, isPro: true, purchaseToken: 'token' };
 
 test('an owned purchase grants Pro, also offline', () => {
-  const answer = { status: 'owned', purchaseToken: 'token' } as const;
+  const billingResult = { status: 'owned', purchaseToken: 'token' } as const;
 
-  expect(resolveEntitlement(FREE_ENTITLEMENT, answer, { isOnline: false, now })).toEqual({
+  expect(resolveEntitlement(FREE_ENTITLEMENT, billingResult, { isOnline: false, now })).toEqual({
     isPro: true,
     productId: 'hikae_pro',
     purchaseToken: 'token',
@@ -21,12 +21,12 @@ test.each([
   ['absent', false, true],
   ['unknown', true, true],
   ['pending', true, true],
-] as const)('the answer %s with isOnline=%s leaves a Pro user with isPro=%s', (status, isOnline, isPro) => {
+] as const)('the status %s with isOnline=%s leaves a Pro user with isPro=%s', (status, isOnline, isPro) => {
   expect(resolveEntitlement(PRO_ENTITLEMENT, { status }, { isOnline, now }).isPro).toBe(isPro);
 });
 
 test.each(['pending', 'absent', 'revoked', 'unknown'] as const)(
-  'the answer %s leaves the free tier unchanged',
+  'the status %s leaves the free tier unchanged',
   (status) => {
     expect(resolveEntitlement(FREE_ENTITLEMENT, { status }, { isOnline: true, now })).toBe(FREE_ENTITLEMENT);
   },

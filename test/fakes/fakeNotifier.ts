@@ -8,7 +8,7 @@ export interface FakeNotifier extends Notifier {
   pendingNotifications: NotificationRequest[];
   permission: NotificationPermission;
   /** The permission after the system prompt, which shows only while `permission` is 'undetermined'. */
-  promptAnswer: NotificationPermission;
+  promptResult: NotificationPermission;
   promptCount: number;
   channelName: string | null;
   /** Removes the requests with `fireAt` at or before `now`. */
@@ -24,7 +24,7 @@ export function createFakeNotifier(): FakeNotifier {
   const notifier: FakeNotifier = {
     pendingNotifications: [],
     permission: 'undetermined',
-    promptAnswer: 'granted',
+    promptResult: 'granted',
     promptCount: 0,
     channelName: null,
 
@@ -37,7 +37,7 @@ export function createFakeNotifier(): FakeNotifier {
     async requestPermission() {
       if (notifier.permission === 'undetermined') {
         notifier.promptCount += 1;
-        notifier.permission = notifier.promptAnswer;
+        notifier.permission = notifier.promptResult;
       }
       return notifier.permission;
     },

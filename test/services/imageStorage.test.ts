@@ -68,7 +68,7 @@ describe('writeJpeg', () => {
     expect(deviceState.unreleasedImageObjectCount).toBe(0);
   });
 
-  test('keeps the stored image, and no other file, when a rotation meets a full disk', async () => {
+  test('keeps the stored image, and no other file, when a rotation fails on a full disk', async () => {
     writeContainerFile('Documents/images/a.jpg', encodeImage({ width: 800, height: 2000 }));
     deviceState.isDiskFull = true;
 

@@ -80,7 +80,7 @@ function buildCandidates(printedDate: PrintedDate, expectedOrder: DateOrder, tod
     const score = sumWeights(FEATURE_WEIGHTS, features) + formatIndex * FORMAT_INDEX_WEIGHT;
     return [{ value: formatISO(date, { representation: 'date' }), score, lines, features, printedDate }];
   });
-  // 03/04/25 can also be read as a day in 2003, which is not worth offering.
+  // 03/04/25 can also be read as a day in 2003, which is too unlikely to be an alternative.
   const likelyCandidates = candidates.filter(({ features }) => !features.isVeryOld && !features.isYearCorrected);
   return likelyCandidates.length > 0 ? likelyCandidates : candidates;
 }

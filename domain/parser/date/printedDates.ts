@@ -4,7 +4,7 @@ import { compileKeywords, foldText } from '../text';
 import type { OcrLine } from '../types';
 import { findDateMatches, type DateMatch } from './formats';
 
-/** A printed date, with what the text around it says about it. */
+/** A printed date, with the features of its surrounding text. */
 export interface PrintedDate extends DateMatch {
   lines: OcrLine[];
   /** An expiry date, a deadline or another date that is never the transaction date. */

@@ -34,7 +34,7 @@ const TEXT_WEIGHTS = {
   hasStrayCharacters: -3,
   hasIrregularSpelling: -1,
   isIllegible: -2,
-  // Yields to the same name in Japanese or Chinese plain type.
+  // Ranks below the same name in Japanese or Chinese plain type.
   isUnconfirmedLatinLogo: -1,
 };
 
@@ -48,7 +48,7 @@ export interface StoreNameCandidate extends Candidate<string> {
 const CONFIDENCE_DEFICIT_WEIGHT = -15;
 const MAX_CONFIDENCE_DEFICIT = 0.35;
 const MAX_LEGIBLE_DEFICIT = 0.25;
-// Goes to the topmost name in the header that scores at least MIN_FIRST_NAME_SCORE without it.
+// Added to the topmost name in the header that scores at least MIN_FIRST_NAME_SCORE without it.
 const FIRST_NAME_WEIGHT = 2.5;
 const MIN_FIRST_NAME_SCORE = 2.25;
 

@@ -9,8 +9,8 @@ const MAX_CONFIDENT_DEFICIT = 0.04;
 // These sources also yield the names of products and of other businesses.
 const WEAK_SOURCES: NameSource[] = ['website', 'mention', 'footer'];
 
-/** A longer or shorter form of the name is no rival, and neither is the company or the website behind it. */
-function isRival({ value, features, printedName }: StoreNameCandidate, best: StoreNameCandidate): boolean {
+/** Excludes `WEAK_SOURCES`, the company of the brand `best`, and a name that contains or is a part of `best.value`. */
+function isCompetingCandidate({ value, features, printedName }: StoreNameCandidate, best: StoreNameCandidate): boolean {
   const isBestBrand = !best.features.isCompany && (best.features.isRepeated || best.features.isLarge);
   if (WEAK_SOURCES.includes(printedName.source) || (features.isCompany && isBestBrand)) return false;
   return !foldText(value).includes(foldText(best.value)) && !foldText(best.value).includes(foldText(value));
@@ -33,6 +33,6 @@ export function isStoreNameConfident(
   if (WEAK_SOURCES.includes(printedName.source)) return false;
   if (features.isGeneric || features.isBranch || features.hasStrayCharacters) return false;
   if (needsRepetition(best, layout) && !features.isRepeated) return false;
-  const rivalScore = others.find((other) => isRival(other, best))?.score ?? 0;
-  return score >= MIN_CONFIDENT_SCORE && score - rivalScore >= MIN_CONFIDENT_MARGIN;
+  const competingScore = others.find((other) => isCompetingCandidate(other, best))?.score ?? 0;
+  return score >= MIN_CONFIDENT_SCORE && score - competingScore >= MIN_CONFIDENT_MARGIN;
 }

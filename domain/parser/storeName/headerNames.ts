@@ -18,7 +18,7 @@ function isLogoPart({ text, cells }: LayoutRow, medianHeight: number): boolean {
   return isLarge && LOGO_PART_PATTERN.test(text) && !isSlogan(text) && extractStoreName(text) !== null;
 }
 
-/** A number that tops the receipt and touches the word below it is a part of the logo, not an order number. */
+/** A number on the first row, adjacent to the word below it, is a part of the logo, not an order number. */
 function isLogoNumber({ index, text, cells: [cell] }: LayoutRow, { cells: [nextCell] }: LayoutRow): boolean {
   if (index > 0 || !LOGO_NUMBER_PATTERN.test(text) || !cell || !nextCell) return false;
   const gap = nextCell.centerY - cell.centerY - (cell.height + nextCell.height) / 2;

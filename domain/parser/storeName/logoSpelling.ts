@@ -33,7 +33,7 @@ function isMoreLegible(other: PrintedName, logo: PrintedName, layout: ReceiptLay
     getRelativeConfidence(other.cells, confidenceScale) - getRelativeConfidence(logo.cells, confidenceScale);
   if (Math.abs(confidenceGain) >= CONFIDENCE_TOLERANCE) return confidenceGain > 0;
   const isSmaller = getTextHeight(other.cells) * MIN_LOGO_HEIGHT_RATIO <= getTextHeight(logo.cells);
-  // A domain name often differs from the store's name on purpose, so its size says nothing.
+  // A domain name often differs from the store's name on purpose, so its text height is ignored.
   return (isSmaller && other.source !== 'website') || (isRepeated(other, layout) && !isRepeated(logo, layout));
 }
 

@@ -5,7 +5,7 @@ import { CJK_COMPANY_PATTERN, isBranchName, isCompanyName, MALAYSIAN_COMPANY_PAT
 import { extractStoreName } from './nameText';
 import type { PrintedName } from './printedName';
 
-/** What the rest of the receipt says about a name. */
+/** The weights of the features that depend on the receipt's other rows. */
 export const POSITION_WEIGHTS = {
   isLarge: 2,
   isVeryLarge: 1,

@@ -17,20 +17,20 @@ function isContradicted(best: TotalCandidate, { features }: TotalCandidate): boo
   );
 }
 
-/** A label alone is enough when its amount is read cleanly and no other amount has any evidence. */
-function isUncontested(best: TotalCandidate, runnerUp: TotalCandidate | undefined): boolean {
+/** A labelled `best` needs no cross-check when its OCR is reliable and `secondBest` has no evidence. */
+function isOnlySupportedCandidate(best: TotalCandidate, secondBest: TotalCandidate | undefined): boolean {
   const { entry, features, lines, value } = best;
-  const isLabelled = features.hasTotalLabel || (features.hasGenericLabel && value > (runnerUp?.value ?? 0));
-  const isReadCleanly = Boolean(entry?.isMoneyFormat) && getMinConfidence(lines) >= MIN_UNCHECKED_LINE_CONFIDENCE;
-  return isLabelled && isReadCleanly && (runnerUp?.score ?? 0) <= MAX_UNSUPPORTED_SCORE;
+  const isLabelled = features.hasTotalLabel || (features.hasGenericLabel && value > (secondBest?.value ?? 0));
+  const hasReliableOcr = Boolean(entry?.isMoneyFormat) && getMinConfidence(lines) >= MIN_UNCHECKED_LINE_CONFIDENCE;
+  return isLabelled && hasReliableOcr && (secondBest?.score ?? 0) <= MAX_UNSUPPORTED_SCORE;
 }
 
-export function isTotalConfident(best: TotalCandidate, runnerUp: TotalCandidate | undefined): boolean {
+export function isTotalConfident(best: TotalCandidate, secondBest: TotalCandidate | undefined): boolean {
   const { entry, features, score } = best;
-  if (!entry || entry.isNegative || (runnerUp && isContradicted(best, runnerUp))) return false;
+  if (!entry || entry.isNegative || (secondBest && isContradicted(best, secondBest))) return false;
 
-  const hasClearLead = score - (runnerUp?.score ?? 0) >= MIN_CONFIDENT_MARGIN;
+  const hasConfidentMargin = score - (secondBest?.score ?? 0) >= MIN_CONFIDENT_MARGIN;
   const needsTwoChecks = entry.isInferred || entry.role === 'item';
-  if (needsTwoChecks) return hasClearLead && features.equalsTenderMinusChange && features.isRepeated;
-  return (hasClearLead && isCrossChecked(best)) || isUncontested(best, runnerUp);
+  if (needsTwoChecks) return hasConfidentMargin && features.equalsTenderMinusChange && features.isRepeated;
+  return (hasConfidentMargin && isCrossChecked(best)) || isOnlySupportedCandidate(best, secondBest);
 }

@@ -77,7 +77,7 @@ export function computeAdjustedTotals(entries: AmountEntry[]): ComputedTotal[] {
   });
 }
 
-/** Returns cash minus change and subtotal plus tax, which stand in for a total that OCR lost. */
+/** Returns cash minus change and subtotal plus tax, the fallbacks for a total that OCR lost. */
 export function computeMissingTotals(entries: AmountEntry[]): ComputedTotal[] {
   const nonZeroEntries = entries.filter(({ valueMinor }) => valueMinor > 0);
   return nonZeroEntries.flatMap((entry, index) => {

@@ -4,7 +4,7 @@ import type { AmountRole } from './labels';
 
 // A label that OCR misread leaves its amount with one of these roles.
 const UNKNOWN_ROLES: AmountRole[] = ['item', 'genericAmount'];
-// A tax breakdown can stand between the total and the cash.
+// A tax breakdown can be printed between the total and the cash.
 const MAX_TENDER_DISTANCE = 5;
 const MIN_SUMMED_ENTRY_COUNT = 2;
 

@@ -57,7 +57,7 @@ test('asks for notification permission at the first save', async () => {
 
 test('saves the date when permission is denied, and links to the system settings', async () => {
   const { notifier, system } = await renderDeadlines();
-  notifier.promptAnswer = 'denied';
+  notifier.promptResult = 'denied';
 
   await saveReturnOnMarch18();
   await pressButton(NOTIFICATIONS_OFF_MESSAGE);
@@ -69,7 +69,7 @@ test('saves the date when permission is denied, and links to the system settings
 
 test('schedules the reminder when the user comes back with permission', async () => {
   const { notifier } = await renderDeadlines();
-  notifier.promptAnswer = 'denied';
+  notifier.promptResult = 'denied';
   await saveReturnOnMarch18();
   expect(screen.getByText('Not scheduled')).toBeOnTheScreen();
 

@@ -19,8 +19,8 @@ test.each([
   ['a newer edit in the backup wins', [1, 2], [1, 3], 1],
   ['a newer local edit wins', [1, 3], [1, 2], 0],
   ['equal versions change nothing', [1, 2], [1, 2], 0],
-  ['an original in the backup beats a re-created local record', [5, 9], [1, 1], 1],
-  ['a local original beats a re-created record in the backup', [1, 1], [5, 9], 0],
+  ['an original in the backup takes precedence over a re-created local record', [5, 9], [1, 1], 1],
+  ['a local original takes precedence over a re-created record in the backup', [1, 1], [5, 9], 0],
 ])('%s', (_description, localDays, backupDays, expectedSavedCount) => {
   const plan = planRestore(buildContents([buildVersion(localDays)]), buildContents([buildVersion(backupDays)]));
 

@@ -105,7 +105,7 @@ describe.each<[string, number, (app: TestApp) => Promise<unknown>]>([
       expect(describeState(app)).toEqual(describeState(await relaunchStore(app)));
     });
 
-    test('gives the result of an undisturbed run when it is repeated', async () => {
+    test('gives the result of a run without a fault when it is repeated', async () => {
       const { app } = await runUntilFull(writeIndex);
 
       await runOperation(app);

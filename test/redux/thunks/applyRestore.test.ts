@@ -113,7 +113,7 @@ describe('a backup of one receipt', () => {
   test.each([
     ['is still a draft', false],
     ['was saved again from its draft', true],
-  ])('brings back a lost record whose image %s', async (_description, isSavedAgain) => {
+  ])('restores a lost record whose image %s', async (_description, isSavedAgain) => {
     sourceApp.keyValueStorage.values.delete(getShardKey(receipt.id));
     const app = await relaunchStore(sourceApp);
     if (isSavedAgain) await submitDraft(app, receipt.id);

@@ -57,8 +57,8 @@ test.each([
 test.each([
   ['granted', 'scheduled'],
   ['denied', 'unscheduled'],
-] as const)('with permission %s at the first save, the deadline is stored as %s', async (promptAnswer, state) => {
-  Object.assign(app.notifier, { permission: 'undetermined', promptAnswer });
+] as const)('with permission %s at the first save, the deadline is stored as %s', async (promptResult, state) => {
+  Object.assign(app.notifier, { permission: 'undetermined', promptResult });
 
   await saveEntries([ENTRY]);
 

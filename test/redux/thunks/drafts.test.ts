@@ -41,7 +41,7 @@ test('rotating replaces the image of the draft', async () => {
 test.each([
   ['discard', discardDraft],
   ['rotation', rotateDraft],
-])('a %s during a save leaves the image of the receipt alone', async (_description, changeDraft) => {
+])('a %s during a save does not change the image of the receipt', async (_description, changeDraft) => {
   const app = await launchStore();
   const draftId = await addDraft(app);
   const imageBytes = app.imageStorage.files.get(`images/${draftId}.jpg`);

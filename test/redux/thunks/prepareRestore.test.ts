@@ -62,7 +62,7 @@ test.each([
     'backupTooNew',
     () => addEntries({ 'hikae-backup.json': strToU8('{"format":"hikae-backup","formatVersion":2}') }),
   ],
-])('%s is refused with %s and leaves nothing behind', async (_description, code, buildZip) => {
+])('%s is refused with %s and leaves the storage unchanged', async (_description, code, buildZip) => {
   const storageBefore = copyStorage(app);
 
   await expect(prepareZip(app, buildZip())).rejects.toMatchObject({ code });

@@ -83,7 +83,7 @@ test('a refund keeps every receipt and applies the free limit', async () => {
   expect(selectCanAddReceipt(app.getState())).toBe(false);
 });
 
-test('an empty answer that arrives while a purchase is being stored does not remove Pro', async () => {
+test('an empty query result that arrives while a purchase is being stored does not remove Pro', async () => {
   const app = await launchStore();
 
   await Promise.all([

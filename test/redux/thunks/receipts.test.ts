@@ -109,7 +109,7 @@ describe('updateReceipt', () => {
     expect(listReceipts(app)).toContainEqual(expect.objectContaining({ totalMinor: 1380 }));
   });
 
-  test('does not bring back a receipt that is being deleted', async () => {
+  test('does not re-create a receipt that is being deleted', async () => {
     const app = await launchStore({ receipts: [receipt] });
 
     void app.dispatch(deleteReceipts([receipt.id]));

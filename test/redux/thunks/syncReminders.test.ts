@@ -26,7 +26,7 @@ function getDeadline(): Deadline | undefined {
   return listReceipts(app)[0]?.deadlines[0];
 }
 
-test('stores the notification ids and the state, and leaves updatedAt alone', () => {
+test('stores the notification ids and the state without changing updatedAt', () => {
   expect(listReceipts(app)).toMatchObject([
     { updatedAt: RECEIPT.updatedAt, deadlines: [{ notificationIds: NOTIFICATION_IDS, state: 'scheduled' }] },
   ]);
@@ -62,11 +62,11 @@ describe('without permission', () => {
   });
 });
 
-test.each([1, 2])('%i syncs at once refill an emptied system queue with one call per reminder', async (length) => {
+test.each([1, 2])('%i syncs at once refill an emptied system queue with one call per reminder', async (syncCount) => {
   app.notifier.pendingNotifications = [];
   const scheduleNotification = jest.spyOn(app.notifier, 'scheduleNotification');
 
-  await Promise.all(Array.from({ length }, () => app.dispatch(syncReminders())));
+  await Promise.all(Array.from({ length: syncCount }, () => app.dispatch(syncReminders())));
 
   expect(scheduleNotification.mock.calls.map(([request]) => request.id)).toEqual(NOTIFICATION_IDS);
 });
@@ -121,7 +121,7 @@ test('cancels the reminders of a deleted receipt, a due one included', async () 
   expect(listPendingIds()).toEqual([]);
 });
 
-test.each(['2025-03-05T09:30+09:00', '2025-03-13T00:30+09:00'])('leaves a due request alone at %s', async (time) => {
+test.each(['2025-03-05T09:30+09:00', '2025-03-13T00:30+09:00'])('keeps a due request unchanged at %s', async (time) => {
   const [dueRequest] = app.notifier.pendingNotifications;
   jest.setSystemTime(new Date(time));
 

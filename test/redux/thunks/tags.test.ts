@@ -30,7 +30,7 @@ test.each([
   expect(await readTagUsages()).toEqual(expectedUsages);
 });
 
-test('tagging leaves updatedAt alone on a receipt that has the tag', async () => {
+test('tagging does not change updatedAt of a receipt that has the tag', async () => {
   await app.dispatch(tagReceipts({ receiptIds, tagName: 'Travel' })).unwrap();
 
   expect(selectReceipt(app.getState(), TWO_TAG_RECEIPT.id)?.updatedAt).toBe('2025-03-04T12:00:00.000Z');
