@@ -63,16 +63,25 @@ describe('launch', () => {
     expect(screen.getByText(/^They were saved by a newer version of Hikae/)).toBeOnTheScreen();
   });
 
-  test('shows a notice for a corrupt shard until it is dismissed, and offers the image for review', async () => {
-    await renderApp({
-      receipts,
-      configureServices: ({ keyValueStorage }) => keyValueStorage.values.set(getShardKey(receipt.id), '[{"id":'),
+  describe('with a corrupt shard', () => {
+    beforeEach(() =>
+      renderApp({
+        receipts,
+        configureServices: ({ keyValueStorage }) => keyValueStorage.values.set(getShardKey(receipt.id), '[{"id":'),
+      }),
+    );
+
+    test('shows a notice until it is dismissed', async () => {
+      await pressButton(/^Some stored records could not be read/);
+
+      expect(screen.queryByText(/^Some stored records could not be read/)).toBeNull();
     });
 
-    await pressButton(/^Some stored records could not be read/);
+    test('offers the image for review, also after the notice is dismissed', async () => {
+      await pressButton(/^Some stored records could not be read/);
 
-    expect(screen.queryByText(/^Some stored records could not be read/)).toBeNull();
-    expect(getButton('1 image is not saved as a receipt yet.')).toBeOnTheScreen();
+      expect(getButton('1 image is not saved as a receipt yet.')).toBeOnTheScreen();
+    });
   });
 
   test.each(['/unknown', '/review'])('shows the list for a link to %s', async (initialUrl) => {

@@ -27,14 +27,19 @@ async function saveReturnOnMarch18(): Promise<void> {
   await pressButton('Save');
 }
 
-test('starts with both deadlines off, and says that the user enters the dates', async () => {
+test('starts with both deadlines off', async () => {
   await renderDeadlines();
 
   expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(2);
+});
+
+test('says that the user enters the dates', async () => {
+  await renderDeadlines();
+
   expect(screen.getByText(/^You enter these dates yourself/)).toBeOnTheScreen();
 });
 
-test('suggests no date, and refuses a deadline without one', async () => {
+test('refuses a deadline without a date instead of suggesting one', async () => {
   await renderDeadlines();
   await pressControl('switch', 'Warranty deadline');
   await pressButton('Close');
@@ -55,16 +60,24 @@ test('asks for notification permission at the first save', async () => {
   expect(getTexts(getButton('Return'))).toEqual(['Return', 'Mar 18, 2025', 'In 8 days']);
 });
 
-test('saves the date when permission is denied, and links to the system settings', async () => {
-  const { notifier, system } = await renderDeadlines();
+test('saves the date when permission is denied', async () => {
+  const { notifier } = await renderDeadlines();
   notifier.promptResult = 'denied';
 
   await saveReturnOnMarch18();
-  await pressButton(NOTIFICATIONS_OFF_MESSAGE);
   await pressButton('Back');
 
-  expect(system.openSettingsCount).toBe(1);
   expect(getTexts(getButton('Return'))).toEqual(['Return', 'Mar 18, 2025', 'In 8 days']);
+});
+
+test('links to the system settings when permission is denied', async () => {
+  const { notifier, system } = await renderDeadlines();
+  notifier.promptResult = 'denied';
+  await saveReturnOnMarch18();
+
+  await pressButton(NOTIFICATIONS_OFF_MESSAGE);
+
+  expect(system.openSettingsCount).toBe(1);
 });
 
 test('schedules the reminder when the user comes back with permission', async () => {

@@ -81,11 +81,18 @@ describe('detail', () => {
     expect(exporter.sharedFiles).toMatchObject([{ fileName: '2025-03-04_Corner-Market_1000JPY.pdf' }]);
   });
 
-  test('says what a deletion removes, and keeps the receipt on Cancel', async () => {
+  test('says what a deletion removes', async () => {
     await renderDetail();
 
     await pressButton('Delete');
+
     expect(screen.getByText(/^Corner Market, ¥1,000\. Its image and 2 reminders are deleted too/)).toBeOnTheScreen();
+  });
+
+  test('keeps the receipt when its deletion is cancelled', async () => {
+    await renderDetail();
+    await pressButton('Delete');
+
     await pressButton('Cancel');
 
     expect(screen.getByText('Printer paper')).toBeOnTheScreen();
@@ -126,17 +133,27 @@ describe('editing', () => {
     expect(queryHeading('Receipt')).toBeOnTheScreen();
   });
 
-  test('keeps unsaved changes on "Keep editing", and drops them on "Discard"', async () => {
+  test('keeps unsaved changes on "Keep editing"', async () => {
     await renderDetail();
     await pressButton('Edit');
     await enterText('Memo', 'Ink');
+    await pressButton('Back');
 
+    await pressButton('Keep editing');
+
+    expect(getInput('Memo')).toHaveDisplayValue('Ink');
+  });
+
+  test('drops unsaved changes on "Discard" at a second prompt', async () => {
+    await renderDetail();
+    await pressButton('Edit');
+    await enterText('Memo', 'Ink');
     await pressButton('Back');
     await pressButton('Keep editing');
-    expect(getInput('Memo')).toHaveDisplayValue('Ink');
 
     await pressButton('Back');
     await pressButton('Discard');
+
     expect(screen.getByText('Printer paper')).toBeOnTheScreen();
   });
 

@@ -54,15 +54,23 @@ describe('validation', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
-  test('accepts tomorrow and refuses a later date', async () => {
+  test('refuses a date after tomorrow', async () => {
     await renderReview();
 
     await pressButton('Date: Mar 4, 2025');
     await pressButton('12');
+
     expect(screen.getByRole('alert')).toHaveTextContent('The date cannot be later than tomorrow.');
+  });
+
+  test('accepts tomorrow in place of a refused date', async () => {
+    await renderReview();
+    await pressButton('Date: Mar 4, 2025');
+    await pressButton('12');
 
     await pressButton('Date: Mar 12, 2025');
     await pressButton('11');
+
     expect(screen.queryByRole('alert')).toBeNull();
   });
 

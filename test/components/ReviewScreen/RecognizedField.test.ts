@@ -18,10 +18,15 @@ function delayRecognition({ recognizer }: FakeServices): void {
   recognizer.recognizeText = addDelay(recognizer.recognizeText, 2000);
 }
 
-test('asks for a comparison with the original, and highlights no confident value', async () => {
+test('asks for a comparison with the original', async () => {
   await renderReview();
 
   expect(screen.getByText('Scans can be wrong. Check against the paper original, and keep it.')).toBeOnTheScreen();
+});
+
+test('highlights no confident value', async () => {
+  await renderReview();
+
   expect(getHighlightLabels()).toEqual([]);
 });
 
@@ -85,7 +90,7 @@ test('reads the other script when the first finds no total line', async () => {
   expect(getButton('Currency: CNY')).toBeOnTheScreen();
 });
 
-test('prefills the store name and offers the tags of a receipt with the same phone number first', async () => {
+describe('a saved receipt with the same phone number', () => {
   const [commonTag, shopTag] = [buildTag({ name: 'Work' }), buildTag({ name: 'Groceries' })];
   const receipts = [
     buildReceipt({ tagIds: [commonTag.id] }),
@@ -93,10 +98,15 @@ test('prefills the store name and offers the tags of a receipt with the same pho
     buildReceipt({ storeName: 'Midori Greens', tagIds: [shopTag.id], ocrRaw: 'みどり青果店\nTEL 03-0000-0141' }),
   ];
 
-  await renderReview({ receipts, tags: [commonTag, shopTag] });
+  beforeEach(() => renderReview({ receipts, tags: [commonTag, shopTag] }));
 
-  expect(getInput('Store')).toHaveDisplayValue('Midori Greens');
-  expect(screen.getAllByRole('checkbox', { checked: false }).flatMap(getTexts)).toEqual(['Groceries', 'Work']);
+  test('prefills the store name', () => {
+    expect(getInput('Store')).toHaveDisplayValue('Midori Greens');
+  });
+
+  test('has its tags offered first', () => {
+    expect(screen.getAllByRole('checkbox', { checked: false }).flatMap(getTexts)).toEqual(['Groceries', 'Work']);
+  });
 });
 
 test('keeps a value that was typed while the image was being read', async () => {

@@ -9,11 +9,16 @@ import { renderApp } from '@/test/support/renderApp';
 
 const initialUrl = '/settings';
 
-test('shows the plan and the version', async () => {
+test('shows the usage of the free plan', async () => {
   await renderApp({ receipts: buildReceipts(3), initialUrl });
 
   expect(screen.getByText('Free plan')).toBeOnTheScreen();
   expect(screen.getByRole('progressbar', { name: '3 of 10 receipts used' })).toHaveAccessibilityValue({ now: 30 });
+});
+
+test('shows the version', async () => {
+  await renderApp({ initialUrl });
+
   expect(screen.getByText('Hikae version 1.0.0')).toBeOnTheScreen();
 });
 

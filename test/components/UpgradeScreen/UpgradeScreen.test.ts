@@ -20,11 +20,15 @@ async function renderUpgrade(outcome: FakeBilling['outcome'] = 'succeed'): Promi
 }
 
 describe('price', () => {
-  test('lists the benefits, and disables the button until the price is loaded', async () => {
+  test('lists the benefits while the price loads', async () => {
     await renderUpgrade('slow');
     expect(getTexts(screen.root)).toEqual(
       expect.arrayContaining(['Unlimited receipts', 'Up to 5 at once', 'Return and warranty reminders']),
     );
+  });
+
+  test('disables the button until the price is loaded', async () => {
+    await renderUpgrade('slow');
     expect(getButton('Loading the price…')).toBeDisabled();
 
     await advanceTime(4000);

@@ -94,8 +94,8 @@ describe('labels', () => {
     ...[
       'Total incl. VAT',
       'Total after discount',
-      'Rounded Total (RM)',
-      'Total Sales Inclusive of GST',
+      'Rounded Bill Total (RM)',
+      'Total Price Inclusive of GST',
       '合计',
       '应付金额',
       '价税合计',

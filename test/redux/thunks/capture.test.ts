@@ -76,6 +76,12 @@ test('rejects with the error of the scanner', async () => {
   await expect(result).rejects.toMatchObject({ code: 'scannerUnavailable' });
 });
 
+test('a launch deletes temporary files', async () => {
+  const app = await launchStore();
+
+  expect(app.system.deleteTemporaryFilesCount).toBe(1);
+});
+
 test('a launch imports an interrupted capture before it deletes temporary files', async () => {
   const app = await launchStore();
   app.imageCapture.interruptedFiles = buildCaptureResult(1).files;

@@ -96,6 +96,10 @@ test('translates the text when the app language changes', async () => {
   expect(app.notifier.pendingNotifications[0]?.text).toContain('返品');
 });
 
+test('names the Android notification channel', () => {
+  expect(app.notifier.channelName).toBe('Deadline reminders');
+});
+
 test('translates the text when the system language changes', async () => {
   app.system.locales = [{ languageCode: 'zh', regionCode: 'CN', currencyCode: 'CNY' }];
 
