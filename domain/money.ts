@@ -45,6 +45,8 @@ function splitNumber(text: string): { whole: string; fraction: string } | null {
   const numberText = text
     .normalize('NFKC')
     .toUpperCase()
+    // Pasted text can contain zero-width spaces and direction marks.
+    .replace(/\p{Cf}/gu, '')
     // A Japanese keyboard types these two characters on the comma and point keys.
     .replaceAll('、', ',')
     .replaceAll('。', '.')
