@@ -1,6 +1,7 @@
 import { test, type Page } from '@playwright/test';
 
 import { getTranslator } from '../../locales/i18n';
+import { chooseFiles } from '../support/app';
 
 // Covers the longest transition and the decoding of images.
 const TRANSITION_MILLISECONDS = 700;
@@ -18,12 +19,6 @@ function createActions(page: Page, language) {
       .click();
   }
 
-  async function chooseFiles(buttonKey, files) {
-    const fileChooser = page.waitForEvent('filechooser');
-    await pressControl(buttonKey);
-    await (await fileChooser).setFiles(files);
-  }
-
   async function scanReceipt() {
     await pressControl('tabs.add');
     await pressControl('capture.scan');
@@ -31,7 +26,7 @@ function createActions(page: Page, language) {
 
   async function importFiles(files) {
     await pressControl('tabs.add');
-    await chooseFiles('capture.files', files);
+    await chooseFiles(page, t('capture.files'), files);
   }
 
   async function waitForText(key) {
@@ -42,7 +37,7 @@ function createActions(page: Page, language) {
     await page.getByLabel(t(key), { exact: true }).last().fill(text);
   }
 
-  return { page, t, pressControl, chooseFiles, scanReceipt, importFiles, waitForText, fillInput };
+  return { page, t, pressControl, scanReceipt, importFiles, waitForText, fillInput };
 }
 
 /** Opens `url`, runs `arrange`, and writes screenshots/<project>/<name>.png. */

@@ -1,3 +1,4 @@
+import { chooseFiles } from '../support/app';
 import { defineScene } from './scene';
 
 const TEXT_FILE = { name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from('not a ZIP') };
@@ -15,9 +16,9 @@ defineScene('tags-awkward', '/tags?data=awkward');
 defineScene('tags-edit', '/tags?data=7', ({ page }) => page.getByRole('button').last().click());
 
 defineScene('backup', '/backup?data=10000&plan=pro');
-defineScene('backup-damaged', '/backup', ({ chooseFiles }) => chooseFiles('backup.chooseFile', [TEXT_FILE]));
+defineScene('backup-damaged', '/backup', ({ page, t }) => chooseFiles(page, t('backup.chooseFile'), [TEXT_FILE]));
 
-defineScene('backup-preview', '/backup', async ({ chooseFiles, waitForText }) => {
-  await chooseFiles('backup.chooseFile', ['test/fixtures/format-1/backup.zip']);
+defineScene('backup-preview', '/backup', async ({ page, t, waitForText }) => {
+  await chooseFiles(page, t('backup.chooseFile'), ['test/fixtures/format-1/backup.zip']);
   await waitForText('backup.previewTitle');
 });
