@@ -1,4 +1,4 @@
-import './nativeStack.css';
+import './phoneBehaviour.css';
 
 import type { ComponentType } from 'react';
 

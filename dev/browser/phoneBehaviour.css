@@ -6,3 +6,11 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/*
+ * On iOS, a closing modal blocks touches. The web modal lets them through, and then cancels a long press that has
+ * started when it moves the focus back.
+ */
+[aria-modal='true'] {
+  pointer-events: auto;
+}
