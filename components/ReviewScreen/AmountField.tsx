@@ -80,7 +80,8 @@ export function AmountField({ scan }: { scan: DraftScan | null }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  inputLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  inputFrame: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
+  inputLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginBottom: SPACING.xs },
+  inputFrame: { minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, marginRight: -SPACING.sm },
+  // The padding leaves room for the next digit, which the input shows before React widens it.
   widthSample: { opacity: 0, paddingRight: SPACING.lg },
 });
