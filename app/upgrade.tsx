@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { parseUpgradeReason } from '@/components/UpgradeScreen/upgradeReason';
 import { UpgradeScreen } from '@/components/UpgradeScreen/UpgradeScreen';
+import { parseUpgradeReason } from '@/navigation/upgrade';
 
 export default function UpgradeRoute(): ReactNode {
   const { reason } = useLocalSearchParams<{ reason?: string }>();

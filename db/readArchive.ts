@@ -2,7 +2,7 @@ import type { ZodType } from 'zod';
 
 import { FREE_ENTITLEMENT } from '@/domain/entitlement';
 import { AppError } from '@/domain/errors';
-import type { Entitlement, Settings, Tag } from '@/domain/types';
+import type { Entitlement, Settings, Tag } from '@/domain/records';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 import { CURRENT_SCHEMA_VERSION, ENTITLEMENT_KEY, SETTINGS_KEY, SHARD_KEYS, TAGS_KEY } from './keys';

@@ -1,4 +1,4 @@
-import type { Receipt } from '@/domain/types';
+import type { Receipt } from '@/domain/records';
 
 import { getShardKey } from './keys';
 

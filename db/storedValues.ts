@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { LANGUAGES, SORT_KEYS, type Entitlement, type Receipt, type Settings, type Tag } from '@/domain/types';
+import { LANGUAGES, SORT_KEYS, type Entitlement, type Receipt, type Settings, type Tag } from '@/domain/records';
 
 import { CURRENT_SCHEMA_VERSION } from './keys';
 

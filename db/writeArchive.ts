@@ -1,4 +1,4 @@
-import type { Entitlement, Receipt, Settings, Tag } from '@/domain/types';
+import type { Entitlement, Receipt, Settings, Tag } from '@/domain/records';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 import { ENTITLEMENT_KEY, SETTINGS_KEY, TAGS_KEY } from './keys';

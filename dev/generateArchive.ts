@@ -2,7 +2,7 @@ import { addMinutes, addYears, min, parseISO, subDays } from 'date-fns';
 
 import { getCalendarDate } from '@/domain/dates';
 import { getImagePath, getThumbnailPath } from '@/domain/images';
-import type { CalendarDate, Deadline, Receipt, Tag } from '@/domain/types';
+import type { CalendarDate, Deadline, Receipt, Tag } from '@/domain/records';
 
 import { generateReceiptText } from './data/generateReceiptText';
 import { createRandom, type Random } from './data/random';

@@ -2,7 +2,7 @@ import { buildChangedShards } from '@/db/shards';
 import { writeEntitlement, writeShard, writeTags } from '@/db/writeArchive';
 import { FAKE_PURCHASE_TOKEN } from '@/dev/fakeBilling';
 import { PRO_PRODUCT_ID } from '@/domain/entitlement';
-import type { Receipt, Tag } from '@/domain/types';
+import type { Receipt, Tag } from '@/domain/records';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 export interface ArchiveRecords {

@@ -3,7 +3,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 import { zhCN } from 'date-fns/locale/zh-CN';
 
-import type { CalendarDate, Language, Receipt } from './types';
+import type { CalendarDate, Language, Receipt } from './records';
 
 /** Inclusive at both ends. A null end is unbounded. */
 export interface DateRange {

@@ -1,4 +1,4 @@
-import type { Entitlement } from './types';
+import type { Entitlement } from './records';
 
 export const PRO_PRODUCT_ID = 'hikae_pro';
 export const FREE_RECEIPT_LIMIT = 10;

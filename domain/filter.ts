@@ -1,5 +1,5 @@
 import { getListDate, isInDateRange, isSameDateRange, UNBOUNDED_RANGE, type DateRange } from './dates';
-import type { Receipt } from './types';
+import type { Receipt } from './records';
 
 /** Inclusive at both ends. A null end is unbounded. */
 export interface AmountRange {

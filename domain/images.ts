@@ -1,4 +1,4 @@
-import type { ImageSize } from './types';
+import type { ImageSize } from './records';
 
 export const IMAGE_DIRECTORY = 'images';
 export const THUMBNAIL_DIRECTORY = 'thumbnails';

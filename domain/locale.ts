@@ -1,4 +1,4 @@
-import type { Language } from './types';
+import type { Language } from './records';
 
 const LANGUAGES_BY_CODE = new Map<string | null, Language>([
   ['en', 'en'],

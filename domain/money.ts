@@ -1,6 +1,7 @@
 import { data as currencyRecords } from 'currency-codes';
 
-import type { Language } from './types';
+import type { Language } from './records';
+import { normalizeUnicode } from './text';
 
 export const MAX_TOTAL_MINOR = 999_999_999;
 
@@ -42,8 +43,7 @@ export function getFractionDigitCount(currency: string): number {
 
 /** Returns the digits before and after the decimal mark, or null when `text` is not a number. */
 function splitNumber(text: string): { whole: string; fraction: string } | null {
-  const numberText = text
-    .normalize('NFKC')
+  const numberText = normalizeUnicode(text)
     .toUpperCase()
     // Pasted text can contain zero-width spaces and direction marks.
     .replace(/\p{Cf}/gu, '')

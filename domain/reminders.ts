@@ -1,7 +1,7 @@
 import { compareAsc, parseISO, setHours, subDays } from 'date-fns';
 
 import { getCalendarDate } from './dates';
-import type { Deadline, DeadlineState, Receipt } from './types';
+import type { Deadline, DeadlineState, Receipt } from './records';
 
 const REMINDER_HOUR = 9;
 

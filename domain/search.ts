@@ -1,7 +1,7 @@
 import { isNumericText, parseAmount } from './money';
+import type { Receipt, Tag } from './records';
 import { filterSections, type MonthSection } from './sections';
-import { normalizeSearchText } from './text';
-import type { Receipt, Tag } from './types';
+import { normalizeSearchText, normalizeUnicode } from './text';
 
 interface SearchText {
   fields: string;
@@ -91,8 +91,7 @@ export function searchSections(sections: MonthSection[], tags: Tag[], query: str
 /** Returns the line of `ocrRaw` with the most words of `query`, split around them. */
 export function findMatchedLine(ocrRaw: string, query: string): MatchedLine | null {
   const words = splitQuery(query);
-  const candidates = ocrRaw
-    .normalize('NFKC')
+  const candidates = normalizeUnicode(ocrRaw)
     .split('\n')
     .map((line) => {
       const searchLine = normalizeSearchText(line);

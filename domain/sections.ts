@@ -1,6 +1,6 @@
 import { getListDate } from './dates';
+import type { Receipt, SortKey } from './records';
 import { summarizeReceipts, type ReceiptSummary } from './totals';
-import type { Receipt, SortKey } from './types';
 
 export interface MonthSection {
   /** YYYY-MM. */

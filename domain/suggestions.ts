@@ -1,6 +1,6 @@
 import { findShopPhoneNumber } from './parser/phoneNumber';
+import type { Receipt } from './records';
 import { compareStrings, normalizeSearchText } from './text';
-import type { Receipt } from './types';
 
 const MAX_STORE_SUGGESTION_COUNT = 3;
 const PHONE_SUFFIX_DIGIT_COUNT = 4;

@@ -1,7 +1,8 @@
-import type { Tag } from './types';
+import type { Tag } from './records';
+import { normalizeUnicode } from './text';
 
 function getComparisonKey(name: string): string {
-  return name.normalize('NFKC').toLowerCase();
+  return normalizeUnicode(name).toLowerCase();
 }
 
 /** Tag names are unique regardless of case and character width. */

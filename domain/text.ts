@@ -5,10 +5,25 @@ function convertToKatakana(hiragana: string): string {
   return String.fromCharCode(hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET);
 }
 
+/** Returns the NFKD form, in which accents and voicing marks are separate characters. */
+export function decomposeText(text: string): string {
+  return text.normalize('NFKD');
+}
+
+/** Returns the NFC form, which keeps character width. */
+export function composeText(text: string): string {
+  return text.normalize('NFC');
+}
+
+/** Returns the NFKC form. Hermes's own NFKC leaves the voicing mark of ﾄﾞ uncomposed on iOS. */
+export function normalizeUnicode(text: string): string {
+  return composeText(decomposeText(text));
+}
+
 /** Removes the differences that search ignores: case, character width, kana type and the iOS smart apostrophe. */
 export function normalizeSearchText(text: string): string {
   // The lower case of İ is two code units, which would shift the offsets of a match.
-  const lowerCaseText = text.normalize('NFKC').replaceAll('İ', 'I').toLowerCase();
+  const lowerCaseText = normalizeUnicode(text).replaceAll('İ', 'I').toLowerCase();
   return lowerCaseText.replaceAll('’', "'").replace(HIRAGANA_PATTERN, convertToKatakana);
 }
 

@@ -1,6 +1,6 @@
 import type { Money } from './money';
+import type { Receipt } from './records';
 import { compareStrings } from './text';
-import type { Receipt } from './types';
 
 interface CurrencyTotal extends Money {
   receiptCount: number;

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { getCalendarDate } from './dates';
 import type { AmountRange } from './filter';
 import { parseAmount, validateAmount, type AmountError } from './money';
+import { MAX_STORE_NAME_LENGTH, type CalendarDate, type Receipt } from './records';
 import { countCharacters } from './text';
-import { MAX_STORE_NAME_LENGTH, type CalendarDate, type Receipt } from './types';
 
 /** The `message` of each schema issue. It has a user-facing text under `validation` in locales/. */
 export type ValidationError =

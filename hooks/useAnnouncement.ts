@@ -1,11 +1,6 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
 
-export function announceMessage(message: string): void {
-  // Without `queue`, which only iOS has, a screen change or a second message interrupts VoiceOver.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-  else AccessibilityInfo.announceForAccessibility(message);
-}
+import { announceMessage } from '@/utils/announceMessage';
 
 /** Has the screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message: string | null): void {

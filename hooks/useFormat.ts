@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { countDaysUntil, formatDate, type DateStyle } from '@/domain/dates';
 import { formatMoney, type Money } from '@/domain/money';
-import type { CalendarDate, Receipt } from '@/domain/types';
+import type { CalendarDate, Receipt } from '@/domain/records';
 import { selectLanguage } from '@/redux/selectors/settings';
 
-import { useAppSelector } from './useStore';
+import { useAppSelector } from './useRedux';
 
 interface Formatters {
   formatDate(isoText: string, style: DateStyle): string;

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 
 import { getCalendarDate } from '@/domain/dates';
-import type { CalendarDate } from '@/domain/types';
+import type { CalendarDate } from '@/domain/records';
 
 import { useOnForeground } from './useOnForeground';
 

@@ -1,27 +1,32 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { createInstance, type TFunction } from 'i18next';
+import { createInstance, type ResourceLanguage, type TFunction } from 'i18next';
 
 import { FREE_RECEIPT_LIMIT, PRO_BATCH_LIMIT } from '@/domain/entitlement';
 import { MAX_PDF_RECEIPT_COUNT } from '@/domain/export/buildPdfHtml';
-import type { Language } from '@/domain/types';
+import { LANGUAGES, type Language } from '@/domain/records';
 
-import { en } from './en';
-import { ja } from './ja';
-import { zhHans } from './zh-Hans';
+import { MESSAGE_GROUPS } from './messages';
+
+type MessageGroups = typeof MESSAGE_GROUPS;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: { [Name in keyof MessageGroups]: MessageGroups[Name]['en'] } };
   }
+}
+
+function buildResource(language: Language): ResourceLanguage {
+  const entries = Object.entries(MESSAGE_GROUPS).map(([name, messageGroup]) => [name, messageGroup[language]]);
+  return { translation: Object.fromEntries(entries) };
 }
 
 export const i18n = createInstance();
 
 void i18n.init({
   lng: 'en',
-  resources: { en: { translation: en }, ja: { translation: ja }, 'zh-Hans': { translation: zhHans } },
+  resources: Object.fromEntries(LANGUAGES.map((language) => [language, buildResource(language)])),
   interpolation: {
     // React and `buildPdfHtml` escape the text that they render.
     escapeValue: false,

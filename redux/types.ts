@@ -3,7 +3,7 @@ import type { Mutex } from 'async-mutex';
 
 import type { Shards } from '@/db/shards';
 import type { ErrorCode } from '@/domain/errors';
-import type { Entitlement, Language, Settings, Tag } from '@/domain/types';
+import type { Entitlement, Language, Settings, Tag } from '@/domain/records';
 import type { Services } from '@/services';
 import type { NotificationPermission } from '@/services/notifier';
 

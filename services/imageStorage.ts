@@ -1,4 +1,4 @@
-import type { ImageSize } from '@/domain/types';
+import type { ImageSize } from '@/domain/records';
 
 export interface JpegOptions {
   /** Receives the upright size after rotation, and returns the width to encode. The aspect ratio is kept. */

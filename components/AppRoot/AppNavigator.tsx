@@ -1,13 +1,13 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
-import { openReceipt } from '@/components/common/openReceipt';
 import { DialogProvider } from '@/components/ui/DialogProvider';
 import { useColors } from '@/components/ui/theme';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useOnForeground } from '@/hooks/useOnForeground';
+import { useAppDispatch } from '@/hooks/useRedux';
 import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/hooks/useStore';
+import { openReceipt } from '@/navigation/receipt';
 import { finishLaunch, resumeApp } from '@/redux/thunks/lifecycle';
 import { applyStoreEntitlement } from '@/redux/thunks/purchase';
 

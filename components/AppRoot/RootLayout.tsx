@@ -4,7 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { i18n } from '@/locales/i18n';
 import { selectLanguage } from '@/redux/selectors/settings';
 import { launchApp } from '@/redux/thunks/lifecycle';

@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/hooks/useFormat';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectMonthSections } from '@/redux/selectors/list';
 
 interface BackupScopeProps {

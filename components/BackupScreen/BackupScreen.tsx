@@ -10,12 +10,12 @@ import { NavigationRow } from '@/components/ui/NavigationRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { showToast } from '@/components/ui/toast';
 import { useFormat } from '@/hooks/useFormat';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useModal } from '@/hooks/useModal';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectReceiptCount } from '@/redux/selectors/receipts';
+import { showToast } from '@/utils/toast';
 
 import { BackupProgress } from './BackupProgress';
 import { BackupScope } from './BackupScope';

@@ -2,15 +2,15 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { waitForPickerDismissal } from '@/components/common/waitForPickerDismissal';
-import { showToast } from '@/components/ui/toast';
-import { useUpgradePrompt } from '@/components/UpgradeScreen/useUpgradePrompt';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { ModalController } from '@/hooks/useModal';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
+import { useUpgradePrompt } from '@/hooks/useUpgradePrompt';
 import { createBackup } from '@/redux/thunks/createBackup';
 import { shareFile } from '@/redux/thunks/exportFiles';
 import { applyRestore, cancelRestore, prepareRestore, type PreparedRestore } from '@/redux/thunks/restoreBackup';
+import { showToast } from '@/utils/toast';
 
 type BackupStep = 'create' | 'check' | 'restore';
 

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCapture } from '@/hooks/useCapture';
 import { useServices } from '@/hooks/useServices';
-
-import { useCapture } from './useCapture';
 
 const FAILURE_CONTENTS = {
   cameraDenied: { icon: 'camera-off-outline', messageKey: 'capture.cameraDeniedMessage' },

@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 
 import { waitForPickerDismissal } from '@/components/common/waitForPickerDismissal';
-import { showErrorToast } from '@/components/ui/toast';
-import { useUpgradePrompt } from '@/components/UpgradeScreen/useUpgradePrompt';
 import { getErrorCode } from '@/domain/errors';
+import { CaptureContext, type CaptureSheetView } from '@/hooks/useCapture';
 import { useModal } from '@/hooks/useModal';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
+import { useUpgradePrompt } from '@/hooks/useUpgradePrompt';
 import { selectCanAddReceipt } from '@/redux/selectors/entitlement';
 import { captureDrafts } from '@/redux/thunks/capture';
 import type { CaptureSource } from '@/services/imageCapture';
+import { showErrorToast } from '@/utils/toast';
 
 import { CaptureSheet } from './CaptureSheet';
 import { ImportProgress, type ImportProgressProps } from './ImportProgress';
-import { CaptureContext, type CaptureSheetView } from './useCapture';
 import { useImportReport } from './useImportReport';
 
 export function CaptureProvider({ children }: PropsWithChildren): ReactNode {

@@ -6,15 +6,15 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/components/ui/theme';
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
+import { useCapture, type CaptureSheetView } from '@/hooks/useCapture';
 import type { ModalController } from '@/hooks/useModal';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 import { selectReceiptCount } from '@/redux/selectors/receipts';
 
 import { CaptureFailure } from './CaptureFailure';
 import { ImportSourceButton } from './ImportSourceButton';
 import { ScanButton } from './ScanButton';
-import { useCapture, type CaptureSheetView } from './useCapture';
 
 export function CaptureSheet({ modal, view }: { modal: ModalController; view: CaptureSheetView }): ReactNode {
   const { t } = useTranslation();

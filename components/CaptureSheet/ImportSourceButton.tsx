@@ -8,8 +8,7 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { SPACING } from '@/components/ui/theme';
-
-import { useCapture } from './useCapture';
+import { useCapture } from '@/hooks/useCapture';
 
 export function ImportSourceButton({ source, icon }: { source: 'photos' | 'files'; icon: IconName }): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { waitForPickerDismissal } from '@/components/common/waitForPickerDismissal';
-import { showToast } from '@/components/ui/toast';
 import { useDialog } from '@/hooks/useDialog';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 import type { ImportResult } from '@/redux/thunks/capture';
+import { showToast } from '@/utils/toast';
 
 /** Returns a function that tells the user which of the chosen files were left out, and why. */
 export function useImportReport(): (result: ImportResult) => Promise<void> {

@@ -10,10 +10,10 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { SPACING } from '@/components/ui/theme';
-import { toggleItem } from '@/components/ui/toggleItem';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
-import { LEAD_DAY_OPTIONS, type DeadlineKind } from '@/domain/types';
+import { LEAD_DAY_OPTIONS, type DeadlineKind } from '@/domain/records';
 import { useModal } from '@/hooks/useModal';
+import { toggleItem } from '@/utils/toggleItem';
 
 import { DeadlineDateButton } from './DeadlineDateButton';
 import type { DeadlineEntry } from './deadlinesForm';

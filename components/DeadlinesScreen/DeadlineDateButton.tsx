@@ -7,7 +7,7 @@ import { Footnote } from '@/components/ui/Footnote';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
 import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
-import type { CalendarDate } from '@/domain/types';
+import type { CalendarDate } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
 

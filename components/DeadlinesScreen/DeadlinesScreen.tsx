@@ -7,16 +7,16 @@ import { NotificationsOffBanner } from '@/components/common/NotificationsOffBann
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { showErrorToast, showToast } from '@/components/ui/toast';
 import { getListDate } from '@/domain/dates';
+import { DEADLINE_KINDS, type Receipt } from '@/domain/records';
 import type { DeadlineFields } from '@/domain/reminders';
-import { DEADLINE_KINDS, type Receipt } from '@/domain/types';
 import { useFormat } from '@/hooks/useFormat';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { saveDeadlines } from '@/redux/thunks/deadlines';
 import { readNotificationPermission } from '@/redux/thunks/syncReminders';
+import { showErrorToast, showToast } from '@/utils/toast';
 
 import { DeadlineCard } from './DeadlineCard';
 import { deadlinesFormSchema, getInitialEntry } from './deadlinesForm';

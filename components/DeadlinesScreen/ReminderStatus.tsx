@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { countDaysUntil, getCalendarDate } from '@/domain/dates';
+import type { Deadline } from '@/domain/records';
 import { getReminderTimes } from '@/domain/reminders';
-import type { Deadline } from '@/domain/types';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 
 /** Says when the next reminder comes, or why none will. */
 export function ReminderStatus({ date, leadDays }: Pick<Deadline, 'date' | 'leadDays'>): ReactNode {

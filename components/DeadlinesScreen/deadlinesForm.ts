@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { DEADLINE_KINDS, type Deadline, type DeadlineKind } from '@/domain/records';
 import type { DeadlineFields } from '@/domain/reminders';
-import { DEADLINE_KINDS, type Deadline, type DeadlineKind } from '@/domain/types';
 
 const DEFAULT_LEAD_DAYS = [1];
 

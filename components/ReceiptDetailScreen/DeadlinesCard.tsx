@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DEADLINE_ICONS } from '@/components/common/deadlineIcons';
-import { isNearDeadline } from '@/components/common/nearDeadline';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { NAVIGATION_ROW_INSET, NavigationRow } from '@/components/ui/NavigationRow';
 import { Section } from '@/components/ui/Section';
-import { DEADLINE_KINDS, type Deadline, type Receipt } from '@/domain/types';
+import { isNearDeadline } from '@/domain/deadlines';
+import { DEADLINE_KINDS, type Deadline, type Receipt } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 
 export function DeadlinesCard({ receipt }: { receipt: Receipt }): ReactNode {

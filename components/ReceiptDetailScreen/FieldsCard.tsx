@@ -6,10 +6,10 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/components/ui/theme';
+import type { Receipt } from '@/domain/records';
 import { getTagNames } from '@/domain/tags';
-import type { Receipt } from '@/domain/types';
 import { useFormat } from '@/hooks/useFormat';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectTags } from '@/redux/selectors/tags';
 
 export function FieldsCard({ receipt }: { receipt: Receipt }): ReactNode {

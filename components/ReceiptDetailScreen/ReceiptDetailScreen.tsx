@@ -3,18 +3,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ImagePanel } from '@/components/common/ImagePanel';
-import { useDeleteReceipts } from '@/components/common/useDeleteReceipts';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Footnote } from '@/components/ui/Footnote';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { showErrorToast } from '@/components/ui/toast';
-import type { Receipt } from '@/domain/types';
+import type { Receipt } from '@/domain/records';
+import { useDeleteReceipts } from '@/hooks/useDeleteReceipts';
 import { useFormat } from '@/hooks/useFormat';
+import { useAppDispatch } from '@/hooks/useRedux';
 import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/hooks/useStore';
 import { useTask } from '@/hooks/useTask';
 import { createPdfExport, shareFile } from '@/redux/thunks/exportFiles';
+import { showErrorToast } from '@/utils/toast';
 
 import { DeadlinesCard } from './DeadlinesCard';
 import { FieldsCard } from './FieldsCard';

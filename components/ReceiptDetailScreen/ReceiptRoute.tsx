@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
-import type { Receipt } from '@/domain/types';
-import { useAppSelector } from '@/hooks/useStore';
+import type { Receipt } from '@/domain/records';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectReceipt } from '@/redux/selectors/receipts';
 
 /** Renders `screen` for the receipt of the route's `id`, or says that the receipt was deleted. */

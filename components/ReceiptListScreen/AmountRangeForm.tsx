@@ -4,6 +4,7 @@ import { Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatAmountText } from '@/components/common/formatAmountText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Chip } from '@/components/ui/Chip';
@@ -14,8 +15,7 @@ import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
 import type { AmountRange } from '@/domain/filter';
 import { amountRangeSchema } from '@/domain/validation';
-import { formatAmountText } from '@/components/common/formatAmountText';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectUsedCurrencies } from '@/redux/selectors/receipts';
 
 const AMOUNT_INPUTS = [

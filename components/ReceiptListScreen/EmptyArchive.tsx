@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCapture } from '@/components/CaptureSheet/useCapture';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { useIsCompactHeight } from '@/components/ui/layout';
 import { TabScrollView } from '@/components/ui/TabScrollView';
 import { SPACING } from '@/components/ui/theme';
+import { useCapture } from '@/hooks/useCapture';
 
 import { ArchiveNotices } from './ArchiveNotices';
 import { ListTitle } from './ListTitle';

@@ -6,9 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES, useColors } from '@/components/ui/theme';
-import { openUpgrade } from '@/components/UpgradeScreen/upgradeReason';
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
+import { openUpgrade } from '@/navigation/upgrade';
 import { selectCanAddReceipt, selectIsPro } from '@/redux/selectors/entitlement';
 import { selectReceiptCount } from '@/redux/selectors/receipts';
 

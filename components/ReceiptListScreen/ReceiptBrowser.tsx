@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 
 import { EMPTY_FILTER, isFilterActive } from '@/domain/filter';
 import { summarizeReceipts } from '@/domain/totals';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectIsSelecting, selectSearchResult } from '@/redux/selectors/list';
 
 import { ListControls } from './ListControls';

@@ -9,7 +9,7 @@ import type { ReceiptFilter } from '@/domain/filter';
 import type { SearchResult } from '@/domain/search';
 import type { ReceiptSummary } from '@/domain/totals';
 import { useToday } from '@/hooks/useNow';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 
 import { ArchiveNotices } from './ArchiveNotices';
 import { buildListItems, type ListItem } from './listItems';

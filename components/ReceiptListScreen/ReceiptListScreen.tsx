@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/Screen';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectReceiptCount } from '@/redux/selectors/receipts';
 
 import { EmptyArchive } from './EmptyArchive';

@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { openReceipt } from '@/components/common/openReceipt';
 import { ReceiptThumbnail, THUMBNAIL_WIDTH } from '@/components/common/ReceiptThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { CardSegment, type SegmentPosition } from '@/components/ui/CardSegment';
@@ -10,9 +9,10 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
 import { useIsSingleColumn } from '@/components/ui/layout';
 import { SPACING } from '@/components/ui/theme';
-import type { CalendarDate, Receipt } from '@/domain/types';
+import type { CalendarDate, Receipt } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
+import { openReceipt } from '@/navigation/receipt';
 import { toggleSelection } from '@/redux/selectionSlice';
 import { selectIsSelecting, selectSelectedIds } from '@/redux/selectors/list';
 

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { isNearDeadline } from '@/components/common/nearDeadline';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { SPACING } from '@/components/ui/theme';
 import { countDaysUntil } from '@/domain/dates';
+import { isNearDeadline } from '@/domain/deadlines';
+import type { CalendarDate, Receipt } from '@/domain/records';
 import { getTagNames } from '@/domain/tags';
 import { compareStrings } from '@/domain/text';
-import type { CalendarDate, Receipt } from '@/domain/types';
 import { useFormat } from '@/hooks/useFormat';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectTags } from '@/redux/selectors/tags';
 
 import { estimateBadgeWidth, estimateTextWidth, fitTagNames, OVERFLOW_BADGE_WIDTH } from './fitTagNames';

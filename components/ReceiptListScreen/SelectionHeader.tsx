@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import type { Receipt } from '@/domain/records';
 import { summarizeReceipts } from '@/domain/totals';
-import type { Receipt } from '@/domain/types';
 import { useFormat } from '@/hooks/useFormat';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { clearSelection, setSelection } from '@/redux/selectionSlice';
 import { selectSelectedReceipts } from '@/redux/selectors/list';
 

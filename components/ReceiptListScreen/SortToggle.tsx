@@ -7,9 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/components/ui/theme';
-import { showErrorToast } from '@/components/ui/toast';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { updateSettings } from '@/redux/thunks/settings';
+import { showErrorToast } from '@/utils/toast';
 
 export function SortToggle(): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/components/ui/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectSpendingChart } from '@/redux/selectors/list';
 
 import { SpendingBar } from './SpendingBar';

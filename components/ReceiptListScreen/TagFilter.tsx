@@ -6,11 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Footnote } from '@/components/ui/Footnote';
 import { Sheet } from '@/components/ui/Sheet';
-import { toggleItem } from '@/components/ui/toggleItem';
 import { getTagNames } from '@/domain/tags';
 import { useModal } from '@/hooks/useModal';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectTags } from '@/redux/selectors/tags';
+import { toggleItem } from '@/utils/toggleItem';
 
 import { FilterChip } from './FilterChip';
 

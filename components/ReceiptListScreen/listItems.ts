@@ -1,7 +1,7 @@
 import type { SegmentPosition } from '@/components/ui/CardSegment';
+import type { Receipt } from '@/domain/records';
 import type { SearchResult } from '@/domain/search';
 import type { ReceiptSummary } from '@/domain/totals';
-import type { Receipt } from '@/domain/types';
 
 interface HeaderItem {
   type: 'header';

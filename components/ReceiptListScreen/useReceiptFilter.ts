@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { EMPTY_FILTER, type ReceiptFilter } from '@/domain/filter';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectTags } from '@/redux/selectors/tags';
 
 /** Holds the list's filter, without the tags that were deleted or merged after it was set. */

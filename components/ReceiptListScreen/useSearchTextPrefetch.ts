@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { getSearchText } from '@/domain/search';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectReceipts } from '@/redux/selectors/receipts';
 
 const START_DELAY_MILLISECONDS = 500;

@@ -8,7 +8,7 @@ import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { MIN_TOUCH_SIZE } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
-import type { CalendarDate } from '@/domain/types';
+import type { CalendarDate } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useModal } from '@/hooks/useModal';
 import { useToday } from '@/hooks/useNow';

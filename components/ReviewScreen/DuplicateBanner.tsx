@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { openReceipt } from '@/components/common/openReceipt';
 import { Banner } from '@/components/ui/Banner';
 import { parseAmount } from '@/domain/money';
 import { findDuplicateReceipt } from '@/domain/suggestions';
 import type { ReceiptFormValues } from '@/domain/validation';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
+import { openReceipt } from '@/navigation/receipt';
 import { selectReceipts } from '@/redux/selectors/receipts';
 
 const WATCHED_FIELDS = ['transactionDate', 'amountText', 'currency'] as const;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, useColors } from '@/components/ui/theme';
 import type { BoundingBox } from '@/domain/parser/types';
-import type { ImageSize } from '@/domain/types';
+import type { ImageSize } from '@/domain/records';
 
 const FRAME_HEIGHT = 38;
 const FRAME_PADDING = 4;

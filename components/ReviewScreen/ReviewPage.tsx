@@ -6,12 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { showErrorToast } from '@/components/ui/toast';
 import { useDialog } from '@/hooks/useDialog';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
 import { discardDraft } from '@/redux/thunks/drafts';
 import { saveDraft } from '@/redux/thunks/receipts';
+import { showErrorToast } from '@/utils/toast';
 
 import { DraftImage } from './DraftImage';
 import { ReceiptFormFields } from './ReceiptFormFields';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDialog } from '@/hooks/useDialog';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { discardDraft } from '@/redux/thunks/drafts';
 
 import { ReviewPage } from './ReviewPage';

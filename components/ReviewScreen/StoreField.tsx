@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectStoreNameSuggester } from '@/redux/selectors/receipts';
 
 import { getFieldStatus } from './fieldStatus';

@@ -8,11 +8,11 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/components/ui/theme';
-import { toggleItem } from '@/components/ui/toggleItem';
 import { isSameTagName } from '@/domain/tags';
 import { useModal } from '@/hooks/useModal';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectTagUsages } from '@/redux/selectors/tags';
+import { toggleItem } from '@/utils/toggleItem';
 
 import { useFormField } from './useReceiptForm';
 

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { formatAmountText } from '@/components/common/formatAmountText';
-import { showErrorToast } from '@/components/ui/toast';
 import { getImagePath } from '@/domain/images';
 import type { ReceiptFormValues } from '@/domain/validation';
+import { useAppDispatch } from '@/hooks/useRedux';
 import { useServices } from '@/hooks/useServices';
-import { useAppDispatch } from '@/hooks/useStore';
 import { useTask } from '@/hooks/useTask';
 import { rotateDraft } from '@/redux/thunks/drafts';
 import { recognizeDraft, type Recognition } from '@/redux/thunks/recognizeDraft';
+import { showErrorToast } from '@/utils/toast';
 
 import type { ReceiptForm } from './useReceiptForm';
 

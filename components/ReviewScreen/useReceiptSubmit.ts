@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { showToast } from '@/components/ui/toast';
-import { openUpgrade } from '@/components/UpgradeScreen/upgradeReason';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { ReceiptFields } from '@/domain/validation';
 import { useDialog } from '@/hooks/useDialog';
 import { useTask } from '@/hooks/useTask';
+import { openUpgrade } from '@/navigation/upgrade';
+import { showToast } from '@/utils/toast';
 
 import type { ReceiptForm } from './useReceiptForm';
 

@@ -6,14 +6,14 @@ import { Card } from '@/components/ui/Card';
 import { NAVIGATION_ROW_INSET, NavigationRow } from '@/components/ui/NavigationRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
-import { showErrorToast } from '@/components/ui/toast';
-import type { Receipt } from '@/domain/types';
+import type { Receipt } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useModal } from '@/hooks/useModal';
 import { useToday } from '@/hooks/useNow';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
 import { createCsvExport, shareFile } from '@/redux/thunks/exportFiles';
+import { showErrorToast } from '@/utils/toast';
 
 import { CsvExportForm } from './CsvExportForm';
 

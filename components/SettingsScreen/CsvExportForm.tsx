@@ -7,9 +7,9 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { UNBOUNDED_RANGE } from '@/domain/dates';
 import { filterByDateRange } from '@/domain/filter';
+import type { Receipt } from '@/domain/records';
 import { summarizeReceipts } from '@/domain/totals';
-import type { Receipt } from '@/domain/types';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectReceipts } from '@/redux/selectors/receipts';
 
 export function CsvExportForm({ onExport }: { onExport: (receipts: Receipt[]) => void }): ReactNode {

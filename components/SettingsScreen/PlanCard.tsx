@@ -11,15 +11,15 @@ import { Icon } from '@/components/ui/Icon';
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/components/ui/theme';
-import { showToast } from '@/components/ui/toast';
 import { buildErrorNotice, buildStatusNotice, type StoreNotice } from '@/components/UpgradeScreen/storeNotices';
-import { openUpgrade } from '@/components/UpgradeScreen/upgradeReason';
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
+import { openUpgrade } from '@/navigation/upgrade';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 import { selectReceiptCount } from '@/redux/selectors/receipts';
 import { restorePro } from '@/redux/thunks/purchase';
+import { showToast } from '@/utils/toast';
 
 function showNotice({ tone, title, message }: StoreNotice): void {
   showToast(tone === 'danger' ? 'error' : 'info', title, message);

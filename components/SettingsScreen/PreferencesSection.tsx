@@ -8,12 +8,12 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/components/ui/theme';
-import { showErrorToast } from '@/components/ui/toast';
-import { LANGUAGES, type Language, type Settings } from '@/domain/types';
+import { LANGUAGES, type Language, type Settings } from '@/domain/records';
 import { useModal } from '@/hooks/useModal';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { selectLanguage } from '@/redux/selectors/settings';
 import { updateSettings } from '@/redux/thunks/settings';
+import { showErrorToast } from '@/utils/toast';
 
 // Each language is named in itself, so that it can be found whatever the current one is.
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ja: '日本語', 'zh-Hans': '简体中文' };

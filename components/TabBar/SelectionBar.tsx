@@ -2,15 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TagChooser } from '@/components/common/TagChooser';
-import { useDeleteReceipts } from '@/components/common/useDeleteReceipts';
 import { Sheet } from '@/components/ui/Sheet';
-import { showErrorToast, showToast } from '@/components/ui/toast';
+import { useDeleteReceipts } from '@/hooks/useDeleteReceipts';
 import { useModal } from '@/hooks/useModal';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
 import { selectSelectedReceipts } from '@/redux/selectors/list';
 import { createCsvExport, createPdfExport, shareFile } from '@/redux/thunks/exportFiles';
 import { tagReceipts } from '@/redux/thunks/tags';
+import { showErrorToast, showToast } from '@/utils/toast';
 
 import { FloatingBar } from './FloatingBar';
 import { FloatingBarItem } from './FloatingBarItem';

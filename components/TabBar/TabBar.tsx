@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
-import { useCapture } from '@/components/CaptureSheet/useCapture';
 import { IconButton } from '@/components/ui/IconButton';
 import { FLOATING_BAR_HEIGHT } from '@/components/ui/layout';
 import { getFloatingShadow, useColors } from '@/components/ui/theme';
-import { useAppSelector } from '@/hooks/useStore';
+import { useCapture } from '@/hooks/useCapture';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectIsSelecting } from '@/redux/selectors/list';
 
 import { FloatingBar } from './FloatingBar';

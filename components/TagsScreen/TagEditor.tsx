@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTagNameForm } from '@/components/common/useTagNameForm';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FramedInput } from '@/components/ui/FramedInput';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
+import { useTagNameForm } from '@/hooks/useTagNameForm';
 
 interface TagEditorProps {
   initialName: string;

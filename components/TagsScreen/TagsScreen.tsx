@@ -7,9 +7,9 @@ import { Footnote } from '@/components/ui/Footnote';
 import { NAVIGATION_ROW_INSET, NavigationRow } from '@/components/ui/NavigationRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { StackScreen } from '@/components/ui/StackScreen';
-import type { Tag } from '@/domain/types';
+import type { Tag } from '@/domain/records';
 import { useModal } from '@/hooks/useModal';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectTagUsages } from '@/redux/selectors/tags';
 
 import { TagEditor } from './TagEditor';

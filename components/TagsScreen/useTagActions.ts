@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, showToast } from '@/components/ui/toast';
+import type { Tag } from '@/domain/records';
 import { findTagByName } from '@/domain/tags';
-import type { Tag } from '@/domain/types';
 import { useDialog } from '@/hooks/useDialog';
 import type { ModalController } from '@/hooks/useModal';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
 import { selectTags } from '@/redux/selectors/tags';
 import { deleteTag, renameTag } from '@/redux/thunks/tags';
+import { showErrorToast, showToast } from '@/utils/toast';
 
 interface TagActions {
   renameOrMerge: (tag: Tag, name: string) => void;

@@ -6,8 +6,8 @@ import { NotificationsOffBanner } from '@/components/common/NotificationsOffBann
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabScrollView } from '@/components/ui/TabScrollView';
-import { openUpgrade } from '@/components/UpgradeScreen/upgradeReason';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
+import { openUpgrade } from '@/navigation/upgrade';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 
 export function NoReminders(): ReactNode {

@@ -10,8 +10,8 @@ import { Footnote } from '@/components/ui/Footnote';
 import { useFloatingBarClearance } from '@/components/ui/layout';
 import { SPACING } from '@/components/ui/theme';
 import { countDaysUntil, getCalendarDate } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/records';
 import type { Reminder } from '@/domain/reminders';
-import type { CalendarDate } from '@/domain/types';
 import { useFormat } from '@/hooks/useFormat';
 
 import { ReminderRow } from './ReminderRow';

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { openReceipt } from '@/components/common/openReceipt';
 import { ReceiptThumbnail } from '@/components/common/ReceiptThumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
@@ -10,6 +9,7 @@ import { MAX_BAR_FONT_SCALE, RADIUS, SPACING, TONES, useColors } from '@/compone
 import { getCalendarDate } from '@/domain/dates';
 import type { Reminder } from '@/domain/reminders';
 import { useFormat } from '@/hooks/useFormat';
+import { openReceipt } from '@/navigation/receipt';
 
 export function ReminderRow({ reminder, isSoon }: { reminder: Reminder; isSoon: boolean }): ReactNode {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { getCalendarDate } from '@/domain/dates';
 import { listUpcomingReminders } from '@/domain/reminders';
 import { useNow } from '@/hooks/useNow';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectReceiptsWithDeadlines } from '@/redux/selectors/receipts';
 
 import { NoReminders } from './NoReminders';

@@ -9,12 +9,12 @@ import { InfoCard } from '@/components/ui/InfoCard';
 import { useIsCompactHeight } from '@/components/ui/layout';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/components/ui/theme';
-import { showToast } from '@/components/ui/toast';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
+import type { UpgradeReason } from '@/navigation/upgrade';
 import { selectIsPro } from '@/redux/selectors/entitlement';
+import { showToast } from '@/utils/toast';
 
 import { PurchaseActions } from './PurchaseActions';
-import type { UpgradeReason } from './upgradeReason';
 
 interface UpgradeScreenProps {
   reason: UpgradeReason;

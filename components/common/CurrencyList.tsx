@@ -9,11 +9,10 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { Separator } from '@/components/ui/Separator';
 import { SPACING } from '@/components/ui/theme';
 import { normalizeSearchText } from '@/domain/text';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectUsedCurrencies } from '@/redux/selectors/receipts';
 import { selectLanguage } from '@/redux/selectors/settings';
-
-import { listCurrencyOptions } from './currencyOptions';
+import { listCurrencyOptions } from '@/utils/currencyOptions';
 
 export interface CurrencyListProps {
   value: string;

@@ -10,7 +10,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { SPACING, useColors } from '@/components/ui/theme';
 import { getPresetRange, isSameDateRange, type DateRange, type DateRangePreset } from '@/domain/dates';
-import type { CalendarDate } from '@/domain/types';
+import type { CalendarDate } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useServices } from '@/hooks/useServices';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { requestNotificationPermission } from '@/redux/thunks/deadlines';
 
 /** Hidden before the first deadline is saved, unless permission is already denied, since that save asks for it. */

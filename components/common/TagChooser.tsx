@@ -9,10 +9,9 @@ import { FramedInput } from '@/components/ui/FramedInput';
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
 import { normalizeSearchText } from '@/domain/text';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
+import { useTagNameForm } from '@/hooks/useTagNameForm';
 import { selectTagUsages } from '@/redux/selectors/tags';
-
-import { useTagNameForm } from './useTagNameForm';
 
 /** An input for a new tag, above the existing tags that match it. */
 export function TagChooser({ onChoose }: { onChoose: (tagName: string) => void }): ReactNode {

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { DeadlineKind } from '@/domain/types';
+import type { DeadlineKind } from '@/domain/records';
 
 export const DEADLINE_ICONS: Record<DeadlineKind, IconName> = {
   return: 'keyboard-return',

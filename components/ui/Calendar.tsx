@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 
 import { getCalendarDate } from '@/domain/dates';
-import type { CalendarDate, Language } from '@/domain/types';
+import type { CalendarDate, Language } from '@/domain/records';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectLanguage } from '@/redux/selectors/settings';
 
 import { AppText } from './AppText';

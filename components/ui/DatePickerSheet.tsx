@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { CalendarDate } from '@/domain/types';
+import type { CalendarDate } from '@/domain/records';
 import type { ModalController } from '@/hooks/useModal';
 
 import { Button } from './Button';

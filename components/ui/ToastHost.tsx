@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import type { ToastType } from '@/utils/toast';
+
 import { useFloatingBarClearance } from './layout';
-import type { ToastType } from './toast';
 import { ToastBody } from './ToastBody';
 
 const TOAST_CONFIG: Pick<ToastConfig, ToastType> = {

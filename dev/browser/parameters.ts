@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@/domain/types';
+import { LANGUAGES } from '@/domain/records';
 
 /** The first value of each parameter is its default. */
 export const PARAMETER_VALUES = {

@@ -2,7 +2,7 @@ import { createDefaultSettings } from '@/db/storedValues';
 import { writeSettings } from '@/db/writeArchive';
 import { getCalendarDate } from '@/domain/dates';
 import { resolveSystemLanguage } from '@/domain/locale';
-import type { Receipt } from '@/domain/types';
+import type { Receipt } from '@/domain/records';
 
 import { buildSampleArchive, type SampleArchive } from '../data/buildSampleArchive';
 import { EDGE_CASE_TEMPLATES, FREE_LIMIT_TEMPLATES, SAMPLE_TEMPLATES } from '../data/receiptTemplates';

@@ -2,7 +2,7 @@ import { addDays, subDays, subSeconds } from 'date-fns';
 
 import { getCalendarDate } from '@/domain/dates';
 import { buildReceiptText } from '@/domain/parser/rows';
-import type { DeadlineKind, Language, Receipt } from '@/domain/types';
+import type { DeadlineKind, Language, Receipt } from '@/domain/records';
 import { buildDeadline, buildReceipt, buildTag } from '@/test/fakes/builders';
 
 import { SAMPLES, type SampleName } from '../samples';

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/domain/types';
+import type { CalendarDate } from '@/domain/records';
 
 import type { Random } from './random';
 import type { GeneratedCurrency } from './storeCategories';

@@ -1,7 +1,7 @@
 import { useReducer, type ChangeEvent, type ReactElement } from 'react';
 
-import { getParameter, PARAMETER_VALUES, parseParameter, type ParameterName } from '../browser/parameters';
 import { changeParameter } from './changeParameter';
+import { getParameter, PARAMETER_VALUES, parseParameter, type ParameterName } from '../browser/parameters';
 
 interface ParameterSelectProps {
   name: ParameterName;

@@ -2,11 +2,11 @@ import './panel.css';
 
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
-import { getPlan } from '../browser/billing';
-import { PARAMETER_VALUES } from '../browser/parameters';
 import { changeParameter } from './changeParameter';
 import { NotificationList } from './NotificationList';
 import { ParameterSelect } from './ParameterSelect';
+import { getPlan } from '../browser/billing';
+import { PARAMETER_VALUES } from '../browser/parameters';
 
 export const APP_FRAME_NAME = 'app';
 // panel.css has the same breakpoint.

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { AppError } from '@/domain/errors';
-import type { Receipt, Tag } from '@/domain/types';
+import type { Receipt, Tag } from '@/domain/records';
 
 import { recordsSchema } from './recordsSchema';
 

@@ -1,6 +1,6 @@
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
+import type { Receipt, Tag } from '@/domain/records';
 import { findTagByName } from '@/domain/tags';
-import type { Receipt, Tag } from '@/domain/types';
 
 import type { BackupRecords } from './manifest';
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { getImagePath, getThumbnailPath, RECEIPT_ID_PATTERN } from '@/domain/images';
 import { MAX_TOTAL_MINOR } from '@/domain/money';
-import { DEADLINE_KINDS, DEADLINE_STATES, LEAD_DAY_OPTIONS, type Receipt } from '@/domain/types';
+import { DEADLINE_KINDS, DEADLINE_STATES, LEAD_DAY_OPTIONS, type Receipt } from '@/domain/records';
 import { memoSchema, storeNameSchema, tagNameSchema } from '@/domain/validation';
 
 function hasUniqueValues(values: unknown[]): boolean {

@@ -1,8 +1,8 @@
 import { unparse } from 'papaparse';
 
 import { formatPlainAmount } from '@/domain/money';
+import type { Receipt, Tag } from '@/domain/records';
 import { getTagNames } from '@/domain/tags';
-import type { Receipt, Tag } from '@/domain/types';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 const ROW_TERMINATOR = '\r\n';

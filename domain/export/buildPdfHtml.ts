@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-import type { Language } from '@/domain/types';
+import type { Language } from '@/domain/records';
 
 import { PDF_STYLE_SHEET } from './pdfStyleSheet';
 

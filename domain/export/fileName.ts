@@ -1,6 +1,7 @@
 import { getListDate } from '@/domain/dates';
 import { formatPlainAmount } from '@/domain/money';
-import type { Receipt } from '@/domain/types';
+import type { Receipt } from '@/domain/records';
+import { normalizeUnicode } from '@/domain/text';
 
 // 40 characters of up to 4 bytes keep the whole name under the 255-byte limit of phone file systems.
 const MAX_STORE_NAME_CHARACTER_COUNT = 40;
@@ -8,7 +9,7 @@ const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
 /** Keeps only letters and digits, which are safe in every file system and in a file URI. */
 function sanitizeStoreName(storeName: string): string {
-  const words = storeName.normalize('NFKC').replace(/['’]/g, '').match(WORD_PATTERN) ?? [];
+  const words = normalizeUnicode(storeName).replace(/['’]/g, '').match(WORD_PATTERN) ?? [];
   return [...words.join('-')].slice(0, MAX_STORE_NAME_CHARACTER_COUNT).join('');
 }
 

@@ -1,5 +1,5 @@
+import type { Receipt } from '@/domain/records';
 import { groupReceiptsByMonth } from '@/domain/sections';
-import type { Receipt } from '@/domain/types';
 
 /** Returns `receipts` oldest first by list date, the order of a ledger. */
 export function sortForExport(receipts: Receipt[]): Receipt[] {

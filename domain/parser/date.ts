@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns';
 
-import type { CalendarDate } from '@/domain/types';
+import type { CalendarDate } from '@/domain/records';
 
 import type { DetectedCurrency } from './currency';
 import { rankDateCandidates, type DateCandidate } from './date/candidates';

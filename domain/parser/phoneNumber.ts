@@ -1,3 +1,5 @@
+import { normalizeUnicode } from '@/domain/text';
+
 // A run of digits and separators, in either width. Only these runs are normalized, which keeps the scan cheap.
 const DIGIT_RUN_PATTERN = /[+＋(（]{0,2}[\d０-９][\d０-９ ()（）.\-‐-―−－ー]{7,40}/g;
 const DASH_PATTERN = / ?[-‐-―−ー][-‐-―−ー ]*/g;
@@ -31,7 +33,7 @@ function readPhoneNumber(runText: string, label: string): string | null {
   const hasPhoneLabel = PHONE_LABEL_PATTERN.test(label);
   if (OTHER_PARTY_PATTERN.test(label)) return null;
 
-  const text = runText.normalize('NFKC').replace(DASH_PATTERN, '-');
+  const text = normalizeUnicode(runText).replace(DASH_PATTERN, '-');
   const match = FORMATTED_NUMBER_PATTERN.exec(text) ?? (hasPhoneLabel ? LABELLED_NUMBER_PATTERN.exec(text) : null);
   if (!match || DATE_PATTERN.test(match[0].trim())) return null;
   // The label applies to the first number of the run only.
@@ -48,7 +50,7 @@ export function findShopPhoneNumber(receiptText: string): string | null {
   let tollFreeNumber: string | null = null;
   for (const { 0: runText, index } of receiptText.matchAll(DIGIT_RUN_PATTERN)) {
     const textBefore = receiptText.slice(Math.max(0, index - LABEL_LENGTH), index);
-    const label = textBefore.slice(textBefore.lastIndexOf('\n') + 1).normalize('NFKC');
+    const label = normalizeUnicode(textBefore.slice(textBefore.lastIndexOf('\n') + 1));
     const phoneNumber = readPhoneNumber(runText, label);
     if (phoneNumber && !TOLL_FREE_PATTERN.test(phoneNumber)) return phoneNumber;
     tollFreeNumber ??= phoneNumber;

@@ -1,3 +1,5 @@
+import { decomposeText, normalizeUnicode } from '@/domain/text';
+
 // OCR mixes the Japanese, simplified and traditional forms of a character. Each group folds to its first member.
 const CHARACTER_VARIANT_GROUPS = `計计 額额 総总總 税稅 収收 領领嶺 証證证 書书 現现 費费 預预 釣钓 銭钱錢 買买 対对對
   抜拔 様樣样 内內 号號 録錄录禄 電电 話话 区區 応应應 実实實 発发發 員员 時时 価价價 数數 点點 値值 済濟 決决 会會
@@ -11,9 +13,7 @@ export const CJK_PATTERN = /[ぁ-ヶ一-鿿]/;
 
 /** Converts full-width characters, dashes and runs of white space to their plain forms. */
 export function normalizeText(text: string): string {
-  return text
-    .replace(/\s+/g, ' ')
-    .normalize('NFKC')
+  return normalizeUnicode(text.replace(/\s+/g, ' '))
     .replace(/[‐-―−]/g, '-')
     .trim();
 }
@@ -23,8 +23,7 @@ export function normalizeText(text: string): string {
  * accents, voicing marks (ポ, ボ, ホ) and character variants that OCR does not read reliably.
  */
 export function foldText(text: string): string {
-  return text
-    .normalize('NFD')
+  return decomposeText(text)
     .toUpperCase()
     .replace(NON_ALPHANUMERIC_PATTERN, '')
     .replace(VARIANT_PATTERN, (variant) => foldedCharacters.get(variant) ?? variant);

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/domain/types';
+import type { CalendarDate } from '@/domain/records';
 
 export interface Point {
   x: number;

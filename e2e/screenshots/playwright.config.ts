@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { LANGUAGES } from '../../domain/types';
+import { LANGUAGES } from '../../domain/records';
 import baseConfig from '../../playwright.config';
 
 const VIEWPORTS = [

@@ -1,5 +1,5 @@
-import { chooseFiles } from '../support/app';
 import { defineScene } from './scene';
+import { chooseFiles } from '../support/app';
 
 const TEXT_FILE = { name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from('not a ZIP') };
 

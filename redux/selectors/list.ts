@@ -1,10 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { isFilterActive, matchesFilter, type ReceiptFilter } from '@/domain/filter';
+import type { Receipt, SortKey } from '@/domain/records';
 import { searchSections } from '@/domain/search';
 import { buildSortedSection, filterSections, groupReceiptsByMonth, type MonthSection } from '@/domain/sections';
 import { buildSpendingChart } from '@/domain/spending';
-import type { Receipt, SortKey } from '@/domain/types';
 import type { RootState } from '@/redux/types';
 
 import { selectReceipts } from './receipts';

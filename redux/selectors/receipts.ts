@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { findReceipt } from '@/db/shards';
+import type { Receipt } from '@/domain/records';
 import { createStoreNameSuggester, listStoreNames } from '@/domain/suggestions';
 import { summarizeReceipts } from '@/domain/totals';
-import type { Receipt } from '@/domain/types';
 import type { RootState } from '@/redux/types';
 
 /** In no particular order. */

@@ -1,4 +1,4 @@
-import type { Language } from '@/domain/types';
+import type { Language } from '@/domain/records';
 import type { RootState } from '@/redux/types';
 
 export function selectLanguage(state: RootState): Language {

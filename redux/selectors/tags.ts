@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Tag } from '@/domain/types';
+import type { Tag } from '@/domain/records';
 import type { RootState } from '@/redux/types';
 
 import { selectReceipts } from './receipts';

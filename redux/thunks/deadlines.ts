@@ -1,6 +1,6 @@
 import { AppError } from '@/domain/errors';
+import type { Deadline } from '@/domain/records';
 import { hasSameFields, type DeadlineFields } from '@/domain/reminders';
-import type { Deadline } from '@/domain/types';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 

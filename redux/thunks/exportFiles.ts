@@ -5,8 +5,8 @@ import { buildPdfHtml, MAX_PDF_RECEIPT_COUNT, type PdfPage } from '@/domain/expo
 import { buildExportFileName } from '@/domain/export/fileName';
 import { sortForExport } from '@/domain/export/sortForExport';
 import { formatMoney } from '@/domain/money';
+import type { Language, Receipt, Tag } from '@/domain/records';
 import { getTagNames } from '@/domain/tags';
-import type { Language, Receipt, Tag } from '@/domain/types';
 import { getTranslator } from '@/locales/i18n';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectLanguage } from '@/redux/selectors/settings';

@@ -3,8 +3,8 @@ import { createAction } from '@reduxjs/toolkit';
 
 import { buildChangedShards, type ReceiptChanges, type Shards } from '@/db/shards';
 import { writeEntitlement, writeSettings, writeShard, writeTags } from '@/db/writeArchive';
+import type { Entitlement, Settings, Tag } from '@/domain/records';
 import { resolveTagNames } from '@/domain/tags';
-import type { Entitlement, Settings, Tag } from '@/domain/types';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectIsArchiveLoaded } from '@/redux/selectors/launch';
 import type { ThunkApi } from '@/redux/types';

@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import { resolveEntitlement, type StoreEntitlement } from '@/domain/entitlement';
-import type { Entitlement } from '@/domain/types';
+import type { Entitlement } from '@/domain/records';
 import { createAppThunk } from '@/redux/createAppThunk';
 import type { ThunkApi } from '@/redux/types';
 

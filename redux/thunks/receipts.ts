@@ -1,7 +1,7 @@
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
 import { AppError } from '@/domain/errors';
 import { getImagePath, getThumbnailPath, getThumbnailWidth } from '@/domain/images';
-import type { Receipt } from '@/domain/types';
+import type { Receipt } from '@/domain/records';
 import type { ReceiptFields } from '@/domain/validation';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectCanAddReceipt } from '@/redux/selectors/entitlement';

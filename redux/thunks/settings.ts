@@ -1,4 +1,4 @@
-import type { Settings } from '@/domain/types';
+import type { Settings } from '@/domain/records';
 import { createAppThunk } from '@/redux/createAppThunk';
 
 import { changeArchive } from './changeArchive';

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns';
 
+import type { Deadline, Receipt } from '@/domain/records';
 import { filterByDeadlineDate, getDeadlineState, listReminders, type Reminder } from '@/domain/reminders';
-import type { Deadline, Receipt } from '@/domain/types';
 import { getTranslator } from '@/locales/i18n';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectIsArchiveLoaded } from '@/redux/selectors/launch';

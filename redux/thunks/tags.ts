@@ -1,5 +1,5 @@
+import type { Receipt } from '@/domain/records';
 import { findTagByName } from '@/domain/tags';
-import type { Receipt } from '@/domain/types';
 import { tagNameSchema } from '@/domain/validation';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectReceipts } from '@/redux/selectors/receipts';

@@ -19,6 +19,8 @@ const SHARED_VIOLATIONS: Violation[] = [
   ["globalThis.fetch('');", 'no-restricted-globals'],
   ['new XMLHttpRequest();', 'no-restricted-globals'],
   ["new WebSocket('');", 'no-restricted-globals'],
+  ["''.normalize('NFKC');", 'no-restricted-properties'],
+  ["import '@/components/UpgradeScreen/UpgradeScreen';", 'import/no-restricted-paths'],
   ["console.log('');", 'no-console'],
 ];
 
@@ -32,7 +34,7 @@ function lintText(sourceText: string, filePath: string): LintMessage[] {
 describe.each([
   ['domain/example.ts', '@/services/system'],
   ['redux/example.ts', '@/services/device/system'],
-  ['components/Example.tsx', '@/modules/text-recognizer'],
+  ['components/SettingsScreen/Example.tsx', '@/modules/text-recognizer'],
 ])('in %s', (filePath, forbiddenModule) => {
   const violations: Violation[] = [
     [`import '${forbiddenModule}';`, 'import/no-restricted-paths'],

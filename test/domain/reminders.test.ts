@@ -1,5 +1,5 @@
+import type { Deadline } from '@/domain/records';
 import { getDeadlineState, getReminderTimes, hasSameFields, listUpcomingReminders } from '@/domain/reminders';
-import type { Deadline } from '@/domain/types';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
 
 import { setTimeZone } from './timeZone';

@@ -1,6 +1,6 @@
+import type { Receipt } from '@/domain/records';
 import { groupReceiptsByMonth } from '@/domain/sections';
 import { buildSpendingChart, type SpendingChart } from '@/domain/spending';
-import type { Receipt } from '@/domain/types';
 import { buildReceipt } from '@/test/fakes/builders';
 
 import { setTimeZone } from './timeZone';

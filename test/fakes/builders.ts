@@ -1,5 +1,5 @@
 import { getImagePath, getThumbnailPath } from '@/domain/images';
-import type { Deadline, Receipt, Tag } from '@/domain/types';
+import type { Deadline, Receipt, Tag } from '@/domain/records';
 
 let idCount = 0;
 

@@ -1,7 +1,7 @@
 import { createDefaultSettings } from '@/db/storedValues';
 import { writeSettings } from '@/db/writeArchive';
 import { writeProEntitlement, writeRecords, type ArchiveRecords } from '@/dev/writeRecords';
-import type { Settings } from '@/domain/types';
+import type { Settings } from '@/domain/records';
 
 import type { FakeServices } from './createFakeServices';
 import { buildImageBytes } from './fakeImageStorage';

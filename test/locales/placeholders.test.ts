@@ -1,12 +1,10 @@
-import { en } from '@/locales/en';
-import { ja } from '@/locales/ja';
-import type { Translation } from '@/locales/types';
-import { zhHans } from '@/locales/zh-Hans';
+import type { Language } from '@/domain/records';
+import { MESSAGE_GROUPS } from '@/locales/messages';
 
 /** Returns the sorted placeholders, with their formats, by "group.key". */
-function getPlaceholdersByKey(translation: Translation): Map<string, string[]> {
-  const entries = Object.entries(translation).flatMap(([group, texts]) =>
-    Object.entries<string>(texts).map(([key, text]): [string, string[]] => [
+function getPlaceholdersByKey(language: Language): Map<string, string[]> {
+  const entries = Object.entries(MESSAGE_GROUPS).flatMap(([group, texts]) =>
+    Object.entries<string>(texts[language]).map(([key, text]): [string, string[]] => [
       `${group}.${key}`,
       [...new Set(text.match(/{{.*?}}/g))].sort(),
     ]),
@@ -14,16 +12,16 @@ function getPlaceholdersByKey(translation: Translation): Map<string, string[]> {
   return new Map(entries);
 }
 
-const englishPlaceholders = getPlaceholdersByKey(en);
+const englishPlaceholders = getPlaceholdersByKey('en');
 
-test.each([
-  ['Japanese', ja],
-  ['Simplified Chinese', zhHans],
-])('%s has the English keys and placeholders, without the singular forms', (_language, translation) => {
-  const expected = new Map([...englishPlaceholders].filter(([key]) => !key.endsWith('_one')));
+test.each<Language>(['ja', 'zh-Hans'])(
+  '%s has the English keys and placeholders, without the singular forms',
+  (language) => {
+    const expected = new Map([...englishPlaceholders].filter(([key]) => !key.endsWith('_one')));
 
-  expect(getPlaceholdersByKey(translation)).toEqual(expected);
-});
+    expect(getPlaceholdersByKey(language)).toEqual(expected);
+  },
+);
 
 test.each([...englishPlaceholders].filter(([key]) => key.endsWith('_one')))(
   '%s has only placeholders of its plural form',

@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 
-import type { Receipt } from '@/domain/types';
+import type { Receipt } from '@/domain/records';
 import { buildReceipt } from '@/test/fakes/builders';
 import type { FakeExporter } from '@/test/fakes/fakeExporter';
 

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { DeadlinesScreen } from '@/components/DeadlinesScreen/DeadlinesScreen';
 import { ReceiptRoute } from '@/components/ReceiptDetailScreen/ReceiptRoute';
 import { UpgradeScreen } from '@/components/UpgradeScreen/UpgradeScreen';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useRedux';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 
 export default function DeadlinesRoute(): ReactNode {

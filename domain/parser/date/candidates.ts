@@ -1,6 +1,6 @@
 import { differenceInCalendarDays, formatISO, getDay, getYear, isExists } from 'date-fns';
 
-import type { CalendarDate } from '@/domain/types';
+import type { CalendarDate } from '@/domain/records';
 
 import { rankCandidates, sumWeights, type Candidate } from '../field';
 import type { DateOrder, DateParts } from './formats';

@@ -1,4 +1,5 @@
-import { MAX_STORE_NAME_LENGTH } from '../../types';
+import { MAX_STORE_NAME_LENGTH } from '@/domain/records';
+
 import { isAddress } from '../address';
 import { findDateMatches } from '../date/formats';
 import { foldText, matchesAny, removeMatches } from '../text';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { strToU8, zipSync } from 'fflate';
 
 import { buildManifest, MANIFEST_FILE_NAME } from '@/domain/backup/manifest';
-import type { Receipt } from '@/domain/types';
+import type { Receipt } from '@/domain/records';
 import { buildReceipt } from '@/test/fakes/builders';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
 import { pressButton, pressControl } from '@/test/support/events';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Deadline } from '@/domain/types';
+import type { Deadline } from '@/domain/records';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
 import { enterForeground, pressButton, pressControl } from '@/test/support/events';

@@ -1,5 +1,5 @@
 import { planRestore, type ArchiveContents } from '@/domain/backup/planRestore';
-import type { Receipt, Tag } from '@/domain/types';
+import type { Receipt, Tag } from '@/domain/records';
 import { buildReceipt } from '@/test/fakes/builders';
 import { buildReceipts } from '@/test/support/records';
 

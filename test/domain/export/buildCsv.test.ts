@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 
 import { buildCsv } from '@/domain/export/buildCsv';
-import type { Receipt, Tag } from '@/domain/types';
+import type { Receipt, Tag } from '@/domain/records';
 import { buildReceipt } from '@/test/fakes/builders';
 
 function readRow(fields: Partial<Receipt>, tags: Tag[] = []): Record<string, string> | undefined {

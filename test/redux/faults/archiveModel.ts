@@ -1,5 +1,5 @@
 // The expected effect of each user action, written without the code under test.
-import type { Receipt, Tag } from '@/domain/types';
+import type { Receipt, Tag } from '@/domain/records';
 import { listReceipts, type TestApp } from '@/test/redux/support/launchStore';
 
 export interface ModelReceipt extends Omit<Receipt, 'tagIds'> {

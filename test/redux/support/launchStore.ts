@@ -1,5 +1,5 @@
+import type { Receipt } from '@/domain/records';
 import { getTagNames } from '@/domain/tags';
-import type { Receipt } from '@/domain/types';
 import type { ReceiptFields } from '@/domain/validation';
 import { selectReceipt, selectReceipts } from '@/redux/selectors/receipts';
 import { createStore, type AppStore } from '@/redux/store';

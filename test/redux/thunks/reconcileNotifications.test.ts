@@ -1,5 +1,5 @@
 import { getCalendarDate } from '@/domain/dates';
-import { DEADLINE_KINDS } from '@/domain/types';
+import { DEADLINE_KINDS } from '@/domain/records';
 import { saveDeadlines } from '@/redux/thunks/deadlines';
 import { resumeApp } from '@/redux/thunks/lifecycle';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';

@@ -1,4 +1,4 @@
-import type { Deadline } from '@/domain/types';
+import type { Deadline } from '@/domain/records';
 import { resumeApp } from '@/redux/thunks/lifecycle';
 import { deleteReceipts, updateReceipt } from '@/redux/thunks/receipts';
 import { updateSettings } from '@/redux/thunks/settings';

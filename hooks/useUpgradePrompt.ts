@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useAppSelector } from '@/hooks/useStore';
+import { openUpgrade, type UpgradeReason } from '@/navigation/upgrade';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 
-import { openUpgrade, type UpgradeReason } from './upgradeReason';
+import { useAppSelector } from './useRedux';
 
 /** Returns a function that opens Upgrade. `resumeAction` runs if the user comes back with Pro. */
 export function useUpgradePrompt(reason: UpgradeReason, resumeAction: () => void): () => void {

@@ -1,5 +1,5 @@
-import { countDaysUntil } from '@/domain/dates';
-import type { CalendarDate } from '@/domain/types';
+import { countDaysUntil } from './dates';
+import type { CalendarDate } from './records';
 
 const NEAR_DEADLINE_DAY_COUNT = 14;
 

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { showErrorToast, showToast } from '@/components/ui/toast';
+import type { Receipt } from '@/domain/records';
 import { listUpcomingReminders } from '@/domain/reminders';
-import type { Receipt } from '@/domain/types';
-import { useDialog } from '@/hooks/useDialog';
-import { useFormat } from '@/hooks/useFormat';
-import { useAppDispatch } from '@/hooks/useStore';
-import { useTask } from '@/hooks/useTask';
 import { deleteReceipts } from '@/redux/thunks/receipts';
+import { showErrorToast, showToast } from '@/utils/toast';
+
+import { useDialog } from './useDialog';
+import { useFormat } from './useFormat';
+import { useAppDispatch } from './useRedux';
+import { useTask } from './useTask';
 
 /** Returns a function that deletes `receipts` after a confirmation. */
 export function useDeleteReceipts(

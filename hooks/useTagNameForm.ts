@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 
-import type { AppTextInputProps } from '@/components/ui/AppTextInput';
 import { tagNameSchema } from '@/domain/validation';
 
 const tagFormSchema = z.object({ name: tagNameSchema });
@@ -11,7 +11,7 @@ const tagFormSchema = z.object({ name: tagNameSchema });
 interface TagNameForm {
   typedName: string;
   error: FieldError | undefined;
-  inputProps: Omit<AppTextInputProps, 'style'>;
+  inputProps: Omit<TextInputProps, 'style'> & { 'aria-label': string };
   submitName: () => void;
 }
 

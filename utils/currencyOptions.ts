@@ -1,8 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { data as currencyRecords } from 'currency-codes';
 
+import type { Language } from '@/domain/records';
 import { normalizeSearchText } from '@/domain/text';
-import type { Language } from '@/domain/types';
 
 const COMMON_CURRENCIES = ['JPY', 'USD', 'CNY', 'EUR', 'GBP'];
 

@@ -1,8 +1,9 @@
 import Toast from 'react-native-toast-message';
 
 import { getErrorCode } from '@/domain/errors';
-import { announceMessage } from '@/hooks/useAnnouncement';
 import { i18n } from '@/locales/i18n';
+
+import { announceMessage } from './announceMessage';
 
 export type ToastType = 'success' | 'info' | 'error';
 

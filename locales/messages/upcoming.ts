@@ -1,0 +1,43 @@
+import { defineMessages } from '@/locales/defineMessages';
+
+export const upcoming = defineMessages({
+  en: {
+    nextWeek: 'Next 7 days',
+    later: 'Later this year',
+    returnOn: 'Return by {{date}}',
+    returnThatDay: 'Return by that day',
+    warrantyOn: 'Warranty ends {{date}}',
+    warrantyThatDay: 'Warranty ends that day',
+    footer: 'Reminders arrive at 9:00.',
+    emptyTitle: 'No reminders ahead',
+    emptyMessage: 'Open a receipt and set its return or warranty deadline.',
+    freeTitle: 'A reminder before each deadline',
+    freeMessage: 'Hikae Pro reminds you before the return and warranty deadlines that you set.',
+  },
+  ja: {
+    nextWeek: '7日以内',
+    later: '年内',
+    returnOn: '返品期限は{{date}}',
+    returnThatDay: 'この日が返品期限',
+    warrantyOn: '保証期限は{{date}}',
+    warrantyThatDay: 'この日が保証期限',
+    footer: '通知は9:00に届きます。',
+    emptyTitle: '予定はありません',
+    emptyMessage: 'レシートを開いて、返品期限や保証期限を設定できます。',
+    freeTitle: '期限の前にお知らせ',
+    freeMessage: 'Hikae Pro なら、設定した返品期限や保証期限の前にお知らせします。',
+  },
+  'zh-Hans': {
+    nextWeek: '未来 7 天',
+    later: '今年内',
+    returnOn: '{{date}}退货截止',
+    returnThatDay: '当天退货截止',
+    warrantyOn: '{{date}}保修到期',
+    warrantyThatDay: '当天保修到期',
+    footer: '提醒会在 9:00 送达。',
+    emptyTitle: '暂无提醒',
+    emptyMessage: '打开一张小票，即可设置退货或保修期限。',
+    freeTitle: '到期前提醒你',
+    freeMessage: 'Hikae Pro 会在你设置的退货和保修期限前提醒你。',
+  },
+});
