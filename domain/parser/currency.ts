@@ -46,6 +46,11 @@ const SCRIPT_SIGNALS: CurrencySignal[] = [
 ];
 
 const COUNTRY_SIGNALS: CurrencySignal[] = [
+  {
+    pattern: /T ?\d{13}(?!\d)|(?<![\d.])(?:8|10) ?%.{0,3}[税象]|[内外]税|消[费費]税|¥ ?\d+,\d{3}(?![\d.])/,
+    currencies: ['JPY'],
+    weight: 4,
+  },
   { pattern: US_ZIP_CODE_PATTERN, currencies: ['USD'], weight: 4 },
   { pattern: /\([2-9]\d\d\) ?\d{3}-\d{4}|\b[2-9]\d\d-\d{3}-\d{4}\b/, currencies: ['USD', 'CAD'], weight: 1 },
   { pattern: CANADIAN_POSTAL_CODE_PATTERN, currencies: ['CAD'], weight: 3 },

@@ -23,6 +23,25 @@ export function getBoundingBox(lines: OcrLine[]): BoundingBox {
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
+function interpolatePoint(start: Point, end: Point, ratio: number): Point {
+  const clampedRatio = Math.min(Math.max(ratio, 0), 1);
+  return { x: start.x + (end.x - start.x) * clampedRatio, y: start.y + (end.y - start.y) * clampedRatio };
+}
+
+/** Returns `line` with its corner points moved to the given fractions of its width. */
+export function sliceLine(line: OcrLine, startRatio: number, endRatio: number): OcrLine {
+  const [topLeft, topRight, bottomRight, bottomLeft] = line.cornerPoints;
+  return {
+    ...line,
+    cornerPoints: [
+      interpolatePoint(topLeft, topRight, startRatio),
+      interpolatePoint(topLeft, topRight, endRatio),
+      interpolatePoint(bottomLeft, bottomRight, endRatio),
+      interpolatePoint(bottomLeft, bottomRight, startRatio),
+    ],
+  };
+}
+
 export function getMedian(values: number[]): number {
   return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
 }

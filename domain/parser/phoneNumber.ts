@@ -22,7 +22,7 @@ const PHONE_LABEL_PATTERN =
   /(?:\b(?:T ?E ?L|TELEPHONE|PHONE|PH|CALL|MOBILE)|電話|电话|热线|☎)(?: ?[/&] ?FAX)?\W*(?:NO|番号)?\W*$/i;
 const OTHER_LABEL_PATTERN =
   /(?:\b(?:FAX|NO|ID|REG|VAT|GST|ABN|REF|AUTH|CARD|ACCT|ORDER|INVOICE|NUMBER)|[#号码〒]|传真|コード)[ .:]*$|[\d*]$|\b[TX]+$|[#:] ?[A-Z]{1,3}$/i;
-// A customer's number, or a line that many shops share.
+// A customer's number, or a line that many stores share.
 const OTHER_PARTY_PATTERN = /投诉|监督|顾客|收货|收件|会员|お届け先|\bCUST(?:OMER)?\.? (?:TEL|PH|MOBILE)/i;
 const TOLL_FREE_PATTERN = /^(?:0120|0570|0800|1?8(?:00|33|44|55|66|77|88)\d{7}$|1[38]00|400)/;
 const LABEL_LENGTH = 20;
@@ -46,7 +46,7 @@ function readPhoneNumber(runText: string, label: string): string | null {
 }
 
 /** Returns the digits of the first phone number in `receiptText`, preferring a local number to a toll-free one. */
-export function findShopPhoneNumber(receiptText: string): string | null {
+export function findStorePhoneNumber(receiptText: string): string | null {
   let tollFreeNumber: string | null = null;
   for (const { 0: runText, index } of receiptText.matchAll(DIGIT_RUN_PATTERN)) {
     const textBefore = receiptText.slice(Math.max(0, index - LABEL_LENGTH), index);
@@ -57,3 +57,5 @@ export function findShopPhoneNumber(receiptText: string): string | null {
   }
   return tollFreeNumber;
 }
+
+export const findShopPhoneNumber = findStorePhoneNumber;

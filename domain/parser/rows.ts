@@ -1,5 +1,5 @@
 import { areSideBySide, findAlignedPairs } from './alignment';
-import { buildLineBoxes, type LineBox } from './geometry';
+import { buildLineBoxes, sliceLine, type LineBox } from './geometry';
 import { normalizeText } from './text';
 import type { OcrLine } from './types';
 
@@ -19,6 +19,9 @@ export interface Row {
 // No printed row exceeds these, and they bound the cost of the grouping and of every pattern in the parser.
 const MAX_ROW_CELL_COUNT = 24;
 const MAX_ROW_LENGTH = 200;
+const FULL_WIDTH_PATTERN = /[、-鿿]/g;
+// In half-width characters. Engines give no character positions, so a position inside a line is an estimate.
+const SLICE_MARGIN = 1;
 
 /** Merges the best-aligned pairs first. Lines that are above one another never share a row. */
 function groupLinesIntoRows(lines: OcrLine[]): LineBox[][] {
@@ -55,12 +58,21 @@ export function buildRows(lines: OcrLine[]): Row[] {
   });
 }
 
-/** Returns the OCR lines that hold the characters of `row.text` from `startIndex` up to `endIndex`. */
-export function getLinesInRange({ cells }: Row, startIndex: number, endIndex: number): OcrLine[] {
+/** Returns the width of `text` in half-width characters. */
+function measureText(text: string): number {
+  return text.length + (text.match(FULL_WIDTH_PATTERN)?.length ?? 0);
+}
+
+/** Returns the parts of the OCR lines that hold the characters of `joinCellTexts(cells)` in the given range. */
+export function getLinesInRange({ cells }: Pick<Row, 'cells'>, startIndex: number, endIndex: number): OcrLine[] {
   const lines: OcrLine[] = [];
   let cellStartIndex = 0;
   for (const { line, text } of cells) {
-    if (cellStartIndex < endIndex && cellStartIndex + text.length > startIndex) lines.push(line);
+    if (cellStartIndex < endIndex && cellStartIndex + text.length > startIndex) {
+      const startOffset = measureText(text.slice(0, Math.max(0, startIndex - cellStartIndex))) - SLICE_MARGIN;
+      const endOffset = measureText(text.slice(0, endIndex - cellStartIndex)) + SLICE_MARGIN;
+      lines.push(sliceLine(line, startOffset / measureText(text), endOffset / measureText(text)));
+    }
     cellStartIndex += text.length + 1;
   }
   return lines;

@@ -1,12 +1,11 @@
-import { getFractionDigitCount, MAX_TOTAL_MINOR } from '@/domain/money';
+import { MAX_TOTAL_MINOR } from '@/domain/money';
 
 import { buildField } from './field';
-import { buildRows, type Row } from './rows';
+import { buildRows } from './rows';
 import { rankTotalCandidates, type TotalCandidate } from './total/candidates';
 import { isTotalConfident } from './total/confidence';
-import { correctEntries } from './total/corrections';
 import { isTender } from './total/crossChecks';
-import { buildAmountEntries, type AmountEntry } from './total/entries';
+import type { AmountEntry } from './total/entries';
 import { SETTLEMENT_KEYWORDS } from './total/keywords';
 import { classifyLabel, normalizeLabel } from './total/labels';
 import type { OcrLine, ParsedField } from './types';
@@ -24,8 +23,7 @@ function isUsefulAlternative({ entry, features }: TotalCandidate): boolean {
   return entry?.role !== 'cash' || features.isExactCash;
 }
 
-export function parseTotal(rows: Row[], currency: string): ParsedField<number> | null {
-  const entries = correctEntries(buildAmountEntries(rows, getFractionDigitCount(currency)));
+export function parseTotal(entries: AmountEntry[]): ParsedField<number> | null {
   const candidates = rankTotalCandidates(entries).filter(({ value }) => value <= MAX_TOTAL_MINOR);
   const values = candidates.filter(isUsefulAlternative).map(({ value }) => value);
   const zeroTotal = findZeroTotal(entries);

@@ -63,7 +63,7 @@ function findRowDates(row: Row, previousRowText = '', nextRowText = ''): Printed
       BLOCK_NUMBER_PATTERN.test(row.text.slice(match.startIndex, match.endIndex)) && isAddress(row.text);
     if (isBlockNumber && !hasTime && !hasTransactionLabel) return [];
 
-    const lines = getLinesInRange(row, match.startIndex, match.endIndex);
+    const lines = getLinesInRange(row, match.startIndex, match.endIndex + Number(textAfter.startsWith('日')));
     const weekday = findWeekday(textBefore, textAfter);
     return [
       {

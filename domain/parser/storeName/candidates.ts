@@ -1,5 +1,5 @@
 import { rankCandidates, sumWeights, type Candidate } from '../field';
-import { joinCellTexts } from '../rows';
+import { getLinesInRange, joinCellTexts } from '../rows';
 import { CJK_PATTERN, foldText } from '../text';
 import { BUSINESS_TYPE_KEYWORDS, INSTITUTION_KEYWORDS } from './keywords';
 import type { ReceiptLayout } from './layout';
@@ -85,7 +85,11 @@ function buildCandidate(printedName: PrintedName, layout: ReceiptLayout): StoreN
       !layout.isLatinScript && !CJK_PATTERN.test(name) && positionFeatures.isVeryLarge && !positionFeatures.isRepeated,
     isIllegible: confidenceDeficit > MAX_LEGIBLE_DEFICIT && !positionFeatures.isRepeated,
   };
-  const lines = spellingCells.map(({ line }) => line);
+  const startIndex = joinCellTexts(spellingCells).indexOf(name);
+  const lines =
+    startIndex < 0
+      ? spellingCells.map(({ line }) => line)
+      : getLinesInRange({ cells: spellingCells }, startIndex, startIndex + name.length);
   const score =
     SOURCE_WEIGHTS[source] +
     sumWeights({ ...TEXT_WEIGHTS, ...POSITION_WEIGHTS }, features) +

@@ -1,7 +1,7 @@
 import { isAddress } from '../address';
 import { findDateMatches } from '../date/formats';
 import { getMedian } from '../geometry';
-import { findShopPhoneNumber } from '../phoneNumber';
+import { findStorePhoneNumber } from '../phoneNumber';
 import type { Cell, Row } from '../rows';
 import { CJK_PATTERN, foldText } from '../text';
 import { buildConfidenceScale, type ConfidenceScale } from './ocrConfidence';
@@ -45,7 +45,7 @@ function describeRow(row: Row): LayoutRow {
     ...row,
     foldedText: foldText(row.text),
     isAddress: isAddressRow,
-    isContact: isAddressRow || findShopPhoneNumber(row.text) !== null,
+    isContact: isAddressRow || findStorePhoneNumber(row.text) !== null,
     hasPrice: PRICE_PATTERN.test(row.text),
   };
 }

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { MAX_TOTAL_MINOR } from '@/domain/money';
 import { parseReceipt } from '@/domain/parser/parseReceipt';
-import { findShopPhoneNumber } from '@/domain/parser/phoneNumber';
+import { findStorePhoneNumber } from '@/domain/parser/phoneNumber';
 import { buildReceiptText } from '@/domain/parser/rows';
 import { hasTotalLine } from '@/domain/parser/total';
 import type { OcrLine } from '@/domain/parser/types';
@@ -32,7 +32,22 @@ test('returns each value with the box of the line that holds it', () => {
       alternatives: [],
     },
     currency: 'JPY',
+    isRefund: false,
+    taxMinor: null,
+    registrationNumber: null,
   });
+});
+
+test('bounds only the part of a line that holds the value, with a margin of one character', () => {
+  const { storeName, transactionDate, totalMinor } = parseRows([
+    'Welcome to Larkspur',
+    'REG 04 2025/03/04 18:42',
+    'TOTAL DUE $12.80',
+  ]);
+
+  expect(storeName?.boundingBox).toEqual({ x: 100, y: 0, width: 90, height: 20 });
+  expect(transactionDate?.boundingBox).toEqual({ x: 60, y: 28, width: 120, height: 20 });
+  expect(totalMinor?.boundingBox).toEqual({ x: 100, y: 56, width: 60, height: 20 });
 });
 
 test('reads whole rows with a space between characters, as tesseract.js returns them', () => {
@@ -51,6 +66,9 @@ test('leaves every field null without lines', () => {
     transactionDate: null,
     totalMinor: null,
     currency: 'JPY',
+    isRefund: false,
+    taxMinor: null,
+    registrationNumber: null,
   });
 });
 
@@ -119,7 +137,7 @@ describe('properties', () => {
     const property = fc.property(linesArbitrary, (lines) => {
       parseReceipt(lines, JP_CONTEXT);
       hasTotalLine(lines);
-      findShopPhoneNumber(buildReceiptText(lines));
+      findStorePhoneNumber(buildReceiptText(lines));
     });
 
     fc.assert(property, PARAMETERS);

@@ -1,4 +1,4 @@
-import { findShopPhoneNumber } from '@/domain/parser/phoneNumber';
+import { findStorePhoneNumber } from '@/domain/parser/phoneNumber';
 
 test.each([
   ['TEL 03-0000-0150', '0300000150'],
@@ -20,7 +20,7 @@ test.each([
   ['0120-000-150\n03-0000-0150', '0300000150'],
   ['0120-000-150', '0120000150'],
 ])('finds the number in %j', (text, expected) => {
-  expect(findShopPhoneNumber(text)).toBe(expected);
+  expect(findStorePhoneNumber(text)).toBe(expected);
 });
 
 test.each([
@@ -41,5 +41,5 @@ test.each([
   'FAX 03-0000-0151',
   '收货人电话 13800000150',
 ])('finds no number in %j', (text) => {
-  expect(findShopPhoneNumber(text)).toBeNull();
+  expect(findStorePhoneNumber(text)).toBeNull();
 });
