@@ -1,8 +1,8 @@
-export const CURRENT_SCHEMA_VERSION = 1;
-
 export const SETTINGS_KEY = 'settings';
 export const ENTITLEMENT_KEY = 'entitlement';
 export const TAGS_KEY = 'tags';
+export const DRAFTS_KEY = 'drafts';
+export const DAMAGE_REPORTS_KEY = 'damageReports';
 
 /** Returns the key of the shard that holds `receiptId`, chosen by its first two hex digits. */
 export function getShardKey(receiptId: string): string {

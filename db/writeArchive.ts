@@ -1,20 +1,42 @@
-import type { Entitlement, Receipt, Settings, Tag } from '@/domain/records';
+import {
+  CURRENT_SCHEMA_VERSION,
+  type Draft,
+  type Entitlement,
+  type Receipt,
+  type Settings,
+  type Tag,
+} from '@/domain/records';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
-import { ENTITLEMENT_KEY, SETTINGS_KEY, TAGS_KEY } from './keys';
+import type { DamageReport } from './damage';
+import { DAMAGE_REPORTS_KEY, DRAFTS_KEY, ENTITLEMENT_KEY, SETTINGS_KEY, TAGS_KEY } from './keys';
+
+/** Each value states its own version, since values of older versions stay until they are next written. */
+function writeValue(storage: KeyValueStorage, key: string, value: object): Promise<void> {
+  return storage.setItem(key, JSON.stringify({ schemaVersion: CURRENT_SCHEMA_VERSION, ...value }));
+}
 
 export function writeShard(storage: KeyValueStorage, shardKey: string, receipts: Receipt[]): Promise<void> {
-  return storage.setItem(shardKey, JSON.stringify(receipts));
+  return writeValue(storage, shardKey, { records: receipts });
 }
 
 export function writeTags(storage: KeyValueStorage, tags: Tag[]): Promise<void> {
-  return storage.setItem(TAGS_KEY, JSON.stringify(tags));
+  return writeValue(storage, TAGS_KEY, { records: tags });
+}
+
+/** Leaves out the drafts that each launch finds again, of which a lost archive has too many for one value. */
+export function writeDrafts(storage: KeyValueStorage, drafts: Draft[]): Promise<void> {
+  return writeValue(storage, DRAFTS_KEY, { records: drafts.filter(({ source }) => source !== 'orphanedFile') });
 }
 
 export function writeSettings(storage: KeyValueStorage, settings: Settings): Promise<void> {
-  return storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  return writeValue(storage, SETTINGS_KEY, settings);
 }
 
 export function writeEntitlement(storage: KeyValueStorage, entitlement: Entitlement): Promise<void> {
-  return storage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement));
+  return writeValue(storage, ENTITLEMENT_KEY, entitlement);
+}
+
+export function writeDamageReports(storage: KeyValueStorage, damageReports: DamageReport[]): Promise<void> {
+  return writeValue(storage, DAMAGE_REPORTS_KEY, { records: damageReports });
 }

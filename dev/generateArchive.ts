@@ -1,8 +1,10 @@
 import { addMinutes, addYears, min, parseISO, subDays } from 'date-fns';
 
 import { getCalendarDate } from '@/domain/dates';
-import { getImagePath, getThumbnailPath } from '@/domain/images';
+import { buildPageFields } from '@/domain/pages';
+import { getImagePath } from '@/domain/paths';
 import type { CalendarDate, Deadline, Receipt, Tag } from '@/domain/records';
+import { getTagColor } from '@/domain/tags';
 
 import { generateReceiptText } from './data/generateReceiptText';
 import { createRandom, type Random } from './data/random';
@@ -59,8 +61,11 @@ function generateReceipt(tags: Tag[], today: Date, random: Random): Receipt {
     currency,
     memo: random.getBoolean(0.3) ? random.pickElement(category.memos) : '',
     tagIds: tags.filter(({ name }) => category.tagNames.includes(name) && random.getBoolean(0.4)).map((tag) => tag.id),
-    imageUri: getImagePath(id),
-    thumbUri: getThumbnailPath(id),
+    isRefund: false,
+    taxMinor: null,
+    registrationNumber: null,
+    ...buildPageFields([{ imageUri: getImagePath(id), pdf: null }]),
+    storeNameUpdatedAt: null,
     ocrRaw: generateReceiptText({ storeName, phoneSuffix, date, currency, items, totalMinor }, random),
     ocrConfidence: random.getInteger(70, 99) / 100,
     createdAt,
@@ -74,6 +79,6 @@ export function generateArchive({ receiptCount, today, seed }: ArchiveOptions): 
   const random = createRandom(seed);
   const todayDate = parseISO(today);
   const tagNames = new Set(STORE_CATEGORIES.flatMap((category) => category.tagNames));
-  const tags = [...tagNames].map((name) => ({ id: random.generateId(), name }));
+  const tags = [...tagNames].map((name, index) => ({ id: random.generateId(), name, color: getTagColor(index) }));
   return { receipts: Array.from({ length: receiptCount }, () => generateReceipt(tags, todayDate, random)), tags };
 }

@@ -23,5 +23,6 @@ export function writeProEntitlement(storage: KeyValueStorage): Promise<void> {
     productId: PRO_PRODUCT_ID,
     purchaseToken: FAKE_PURCHASE_TOKEN,
     verifiedAt: new Date().toISOString(),
+    pendingSince: null,
   });
 }

@@ -10,6 +10,7 @@ export const FREE_ENTITLEMENT: Entitlement = {
   productId: PRO_PRODUCT_ID,
   purchaseToken: '',
   verifiedAt: null,
+  pendingSince: null,
 };
 
 /**
@@ -29,7 +30,7 @@ export function resolveEntitlement(
 ): Entitlement {
   const verifiedAt = now.toISOString();
   if (billingResult.status === 'owned') {
-    return { isPro: true, productId: PRO_PRODUCT_ID, purchaseToken: billingResult.purchaseToken, verifiedAt };
+    return { ...FREE_ENTITLEMENT, isPro: true, purchaseToken: billingResult.purchaseToken, verifiedAt };
   }
   // Offline, Google Play reads from a cache that can lose purchases.
   const isRefunded = billingResult.status === 'revoked' || (billingResult.status === 'absent' && isOnline);

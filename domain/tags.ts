@@ -1,4 +1,6 @@
-import type { Tag } from './records';
+import { weakMapMemoize } from 'reselect';
+
+import { TAG_COLORS, type Tag, type TagColor } from './records';
 import { normalizeUnicode } from './text';
 
 function getComparisonKey(name: string): string {
@@ -14,6 +16,11 @@ export function findTagByName(tags: Tag[], name: string): Tag | undefined {
   return tags.find((tag) => isSameTagName(tag.name, name));
 }
 
+/** Tags get the colours in turn. */
+export function getTagColor(tagIndex: number): TagColor {
+  return TAG_COLORS[tagIndex % TAG_COLORS.length] ?? TAG_COLORS[0];
+}
+
 /** Returns the id of each of `names`, and the tags that must be created for them. */
 export function resolveTagNames(
   tags: Tag[],
@@ -25,7 +32,7 @@ export function resolveTagNames(
   for (const name of names) {
     let tag = findTagByName(tags, name) ?? findTagByName(createdTags, name);
     if (!tag) {
-      tag = { id: generateId(), name };
+      tag = { id: generateId(), name, color: getTagColor(tags.length + createdTags.length) };
       createdTags.push(tag);
     }
     tagIds.add(tag.id);
@@ -33,7 +40,14 @@ export function resolveTagNames(
   return { tagIds: [...tagIds], createdTags };
 }
 
+const indexTagsById = weakMapMemoize((tags: Tag[]) => new Map(tags.map((tag) => [tag.id, tag])));
+
 /** Skips an id without a tag, which remains after the stored tags were unreadable. */
+export function resolveTags(tagIds: string[], tags: Tag[]): Tag[] {
+  const tagsById = indexTagsById(tags);
+  return tagIds.flatMap((tagId) => tagsById.get(tagId) ?? []);
+}
+
 export function getTagNames(tagIds: string[], tags: Tag[]): string[] {
-  return tagIds.flatMap((tagId) => tags.find((tag) => tag.id === tagId)?.name ?? []);
+  return resolveTags(tagIds, tags).map(({ name }) => name);
 }

@@ -4,7 +4,14 @@ import { z } from 'zod';
 import { getCalendarDate } from './dates';
 import type { AmountRange } from './filter';
 import { parseAmount, validateAmount, type AmountError } from './money';
-import { MAX_STORE_NAME_LENGTH, type CalendarDate, type Receipt } from './records';
+import {
+  MAX_MEMO_LENGTH,
+  MAX_STORE_NAME_LENGTH,
+  MAX_TAG_NAME_LENGTH,
+  type CalendarDate,
+  type Receipt,
+  type ReceiptFormValues,
+} from './records';
 import { countCharacters } from './text';
 
 /** The `message` of each schema issue. It has a user-facing text under `validation` in locales/. */
@@ -19,17 +26,11 @@ export type ValidationError =
   | 'tagNameTooLong'
   | 'tagNameHasSemicolon';
 
-export interface ReceiptFormValues {
-  storeName: string;
-  transactionDate: CalendarDate | null;
-  amountText: string;
-  currency: string;
-  memo: string;
-  tagNames: string[];
-}
-
 /** A validated form. Tags are names, because a new tag is created only when its receipt is saved. */
-export type ReceiptFields = Pick<Receipt, 'storeName' | 'transactionDate' | 'totalMinor' | 'currency' | 'memo'> & {
+export type ReceiptFields = Pick<
+  Receipt,
+  'storeName' | 'transactionDate' | 'totalMinor' | 'currency' | 'isRefund' | 'taxMinor' | 'registrationNumber' | 'memo'
+> & {
   tagNames: string[];
 };
 
@@ -46,9 +47,9 @@ function createTextSchema(maxCharacterCount: number, error: ValidationError): z.
     .refine((text) => countCharacters(text) <= maxCharacterCount, error);
 }
 
-export const storeNameSchema = createTextSchema(MAX_STORE_NAME_LENGTH, 'storeNameTooLong');
-export const memoSchema = createTextSchema(1000, 'memoTooLong');
-export const tagNameSchema = createTextSchema(30, 'tagNameTooLong')
+const storeNameSchema = createTextSchema(MAX_STORE_NAME_LENGTH, 'storeNameTooLong');
+const memoSchema = createTextSchema(MAX_MEMO_LENGTH, 'memoTooLong');
+export const tagNameSchema = createTextSchema(MAX_TAG_NAME_LENGTH, 'tagNameTooLong')
   .min(1, 'tagNameEmpty')
   // The CSV export separates tags with a semicolon.
   .refine((name) => !name.includes(';'), 'tagNameHasSemicolon');
@@ -75,13 +76,21 @@ export function createReceiptFormSchema(today: CalendarDate): z.ZodType<ReceiptF
         .nullable(),
       amountText: z.string(),
       currency: z.string(),
+      isRefund: z.boolean(),
+      taxText: z.string(),
+      registrationNumber: z.string(),
       memo: memoSchema,
       tagNames: z.array(tagNameSchema),
     })
     .superRefine(({ amountText, currency }, context) =>
       checkOptionalAmount(context, 'amountText', amountText, currency),
     )
-    .transform(({ amountText, ...fields }) => ({ ...fields, totalMinor: parseAmount(amountText, fields.currency) }));
+    .transform(({ amountText, taxText, ...fields }) => ({
+      ...fields,
+      totalMinor: parseAmount(amountText, fields.currency),
+      taxMinor: parseAmount(taxText, fields.currency),
+      registrationNumber: fields.registrationNumber || null,
+    }));
 }
 
 export const amountRangeSchema: z.ZodType<AmountRange, AmountRangeFormValues> = z
@@ -99,3 +108,5 @@ export const amountRangeSchema: z.ZodType<AmountRange, AmountRangeFormValues> = 
     path: ['maxText'],
     error: 'amountRangeReversed',
   });
+
+export type { ReceiptFormValues };

@@ -5,6 +5,7 @@ import { createInstance, type ResourceLanguage, type TFunction } from 'i18next';
 
 import { FREE_RECEIPT_LIMIT, PRO_BATCH_LIMIT } from '@/domain/entitlement';
 import { MAX_PDF_RECEIPT_COUNT } from '@/domain/export/buildPdfHtml';
+import { MAX_PAGE_COUNT } from '@/domain/pages';
 import { LANGUAGES, type Language } from '@/domain/records';
 
 import { MESSAGE_GROUPS } from './messages';
@@ -30,7 +31,12 @@ void i18n.init({
   interpolation: {
     // React and `buildPdfHtml` escape the text that they render.
     escapeValue: false,
-    defaultVariables: { freeLimit: FREE_RECEIPT_LIMIT, batchLimit: PRO_BATCH_LIMIT, pdfLimit: MAX_PDF_RECEIPT_COUNT },
+    defaultVariables: {
+      freeLimit: FREE_RECEIPT_LIMIT,
+      batchLimit: PRO_BATCH_LIMIT,
+      pageLimit: MAX_PAGE_COUNT,
+      pdfLimit: MAX_PDF_RECEIPT_COUNT,
+    },
   },
 });
 

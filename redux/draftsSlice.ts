@@ -1,12 +1,12 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
-import { findReceipt } from '@/db/shards';
+import { excludeSavedDrafts } from '@/domain/drafts';
+import type { Draft } from '@/domain/records';
 
-import { createDraft, discardDraft, refreshDrafts } from './thunks/drafts';
-import { replaceShards } from './thunks/persist';
-import type { RootState } from './types';
+import { replaceDrafts, replaceShards } from './archiveActions';
+import { loadArchive } from './thunks/loadArchive';
 
-const initialState: RootState['drafts'] = [];
+const initialState: Draft[] = [];
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -14,11 +14,10 @@ export const draftsSlice = createSlice({
   reducers: {},
   extraReducers: (builder) => {
     builder
-      .addCase(refreshDrafts.fulfilled, (_state, { payload }) => payload)
-      .addCase(createDraft.fulfilled, (state, { payload }) => {
-        if (!state.includes(payload)) state.push(payload);
-      })
-      .addCase(discardDraft.fulfilled, (state, { meta }) => original(state)?.filter((id) => id !== meta.arg))
-      .addCase(replaceShards, (state, { payload }) => original(state)?.filter((id) => !findReceipt(payload, id)));
+      .addCase(loadArchive.fulfilled, (_state, { payload }) => payload.drafts)
+      .addCase(replaceDrafts, (_state, { payload }) => payload)
+      .addCase(replaceShards, (state, { payload }) =>
+        excludeSavedDrafts(original(state) ?? [], Object.values(payload).flat()),
+      );
   },
 });

@@ -1,13 +1,18 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { FREE_ENTITLEMENT } from '@/domain/entitlement';
+import type { Entitlement } from '@/domain/records';
 
+import { replaceEntitlement } from './archiveActions';
 import { loadArchive } from './thunks/loadArchive';
-import { persistEntitlement } from './thunks/persist';
 import { setPurchasePending } from './thunks/purchase';
-import type { RootState } from './types';
 
-const initialState: RootState['entitlement'] = { stored: FREE_ENTITLEMENT, isPurchasePending: false };
+export interface EntitlementState {
+  stored: Entitlement;
+  isPurchasePending: boolean;
+}
+
+const initialState: EntitlementState = { stored: FREE_ENTITLEMENT, isPurchasePending: false };
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
@@ -18,7 +23,7 @@ export const entitlementSlice = createSlice({
       .addCase(loadArchive.fulfilled, (state, { payload }) => {
         state.stored = payload.entitlement;
       })
-      .addCase(persistEntitlement.fulfilled, (state, { payload }) => {
+      .addCase(replaceEntitlement, (state, { payload }) => {
         state.stored = payload;
       })
       .addCase(setPurchasePending, (state, { payload }) => {

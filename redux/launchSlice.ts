@@ -1,26 +1,25 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { getErrorCode } from '@/domain/errors';
+import { getErrorCode, type ErrorCode } from '@/domain/errors';
 
 import { loadArchive } from './thunks/loadArchive';
-import type { RootState } from './types';
 
-const initialState: RootState['launch'] = { status: 'loading', errorCode: null, hasCorruptValues: false };
+export interface LaunchState {
+  status: 'loading' | 'ready' | 'failed';
+  errorCode: ErrorCode | null;
+}
+
+const initialState: LaunchState = { status: 'loading', errorCode: null };
 
 export const launchSlice = createSlice({
   name: 'launch',
   initialState,
-  reducers: {
-    dismissCorruptionNotice(state) {
-      state.hasCorruptValues = false;
-    },
-  },
+  reducers: {},
   extraReducers: (builder) => {
     builder
       .addCase(loadArchive.fulfilled, (state, { payload }) => {
         state.status = 'ready';
         state.errorCode = null;
-        state.hasCorruptValues = payload.corruptKeys.length > 0;
       })
       .addCase(loadArchive.rejected, (state, { error }) => {
         state.status = 'failed';
@@ -28,5 +27,3 @@ export const launchSlice = createSlice({
       });
   },
 });
-
-export const { dismissCorruptionNotice } = launchSlice.actions;

@@ -1,10 +1,11 @@
 import { createSlice, freeze, original } from '@reduxjs/toolkit';
 
-import { loadArchive } from './thunks/loadArchive';
-import { replaceShards } from './thunks/persist';
-import type { RootState } from './types';
+import type { Shards } from '@/db/shards';
 
-const initialState: RootState['receipts'] = {};
+import { replaceShards } from './archiveActions';
+import { loadArchive } from './thunks/loadArchive';
+
+const initialState: Shards = {};
 
 // Immer does not traverse a frozen result, so the shallow `freeze` saves a visit to every receipt.
 export const receiptsSlice = createSlice({

@@ -1,9 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { deleteReceipts } from './thunks/receipts';
-import type { RootState } from './types';
 
-const initialState: RootState['selection'] = [];
+/** The ids of the receipts that are selected in the list. */
+export type SelectionState = string[];
+
+const initialState: SelectionState = [];
 
 export const selectionSlice = createSlice({
   name: 'selection',

@@ -1,9 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { createDefaultSettings } from '@/db/storedValues';
+import { createDefaultSettings } from '@/domain/settings';
 
+import { replaceSettings } from './archiveActions';
 import { loadArchive } from './thunks/loadArchive';
-import { persistSettings } from './thunks/persist';
 
 export const settingsSlice = createSlice({
   name: 'settings',
@@ -12,6 +12,6 @@ export const settingsSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(loadArchive.fulfilled, (_state, { payload }) => payload.settings)
-      .addCase(persistSettings.fulfilled, (_state, { payload }) => payload);
+      .addCase(replaceSettings, (_state, { payload }) => payload);
   },
 });

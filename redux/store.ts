@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 
 import type { Services } from '@/services';
 
+import { damageSlice } from './damageSlice';
 import { draftsSlice } from './draftsSlice';
 import { entitlementSlice } from './entitlementSlice';
 import { launchSlice } from './launchSlice';
@@ -20,6 +21,7 @@ export function createStore(services: Services): AppStore {
   return configureStore({
     reducer: {
       launch: launchSlice.reducer,
+      damage: damageSlice.reducer,
       system: systemSlice.reducer,
       receipts: receiptsSlice.reducer,
       tags: tagsSlice.reducer,

@@ -1,12 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { resolveSystemLanguage } from '@/domain/locale';
+import type { Language } from '@/domain/records';
+import type { NotificationPermission } from '@/services/notifier';
 import type { SystemLocale } from '@/services/system';
 
 import { readNotificationPermission } from './thunks/syncReminders';
-import type { RootState } from './types';
 
-const initialState: RootState['system'] = { language: 'en', regionCode: null, notificationPermission: null };
+export interface SystemState {
+  language: Language;
+  regionCode: string | null;
+  notificationPermission: NotificationPermission | null;
+}
+
+const initialState: SystemState = { language: 'en', regionCode: null, notificationPermission: null };
 
 export const systemSlice = createSlice({
   name: 'system',

@@ -1,10 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { loadArchive } from './thunks/loadArchive';
-import { persistTags } from './thunks/persist';
-import type { RootState } from './types';
+import type { Tag } from '@/domain/records';
 
-const initialState: RootState['tags'] = [];
+import { replaceTags } from './archiveActions';
+import { loadArchive } from './thunks/loadArchive';
+
+const initialState: Tag[] = [];
 
 export const tagsSlice = createSlice({
   name: 'tags',
@@ -13,6 +14,6 @@ export const tagsSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(loadArchive.fulfilled, (_state, { payload }) => payload.tags)
-      .addCase(persistTags.fulfilled, (_state, { payload }) => payload);
+      .addCase(replaceTags, (_state, { payload }) => payload);
   },
 });

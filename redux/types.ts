@@ -2,23 +2,27 @@ import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { Mutex } from 'async-mutex';
 
 import type { Shards } from '@/db/shards';
-import type { ErrorCode } from '@/domain/errors';
-import type { Entitlement, Language, Settings, Tag } from '@/domain/records';
+import type { Draft, Settings, Tag } from '@/domain/records';
 import type { Services } from '@/services';
-import type { NotificationPermission } from '@/services/notifier';
+
+import type { DamageState } from './damageSlice';
+import type { EntitlementState } from './entitlementSlice';
+import type { LaunchState } from './launchSlice';
+import type { SelectionState } from './selectionSlice';
+import type { SystemState } from './systemSlice';
 
 // Declared rather than inferred from the store, since the slices import thunks that are typed with it.
 export interface RootState {
-  launch: { status: 'loading' | 'ready' | 'failed'; errorCode: ErrorCode | null; hasCorruptValues: boolean };
-  system: { language: Language; regionCode: string | null; notificationPermission: NotificationPermission | null };
+  launch: LaunchState;
+  damage: DamageState;
+  system: SystemState;
   receipts: Shards;
   tags: Tag[];
-  /** The ids of stored images that have no receipt. */
-  drafts: string[];
+  /** In the order in which they were added. */
+  drafts: Draft[];
   settings: Settings;
-  entitlement: { stored: Entitlement; isPurchasePending: boolean };
-  /** The ids of the receipts that are selected in the list. */
-  selection: string[];
+  entitlement: EntitlementState;
+  selection: SelectionState;
 }
 
 export interface ThunkExtra extends Services {

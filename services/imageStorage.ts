@@ -1,4 +1,4 @@
-import type { ImageSize } from '@/domain/records';
+import type { ImageSize } from '@/domain/images';
 
 export interface JpegOptions {
   /** Receives the upright size after rotation, and returns the width to encode. The aspect ratio is kept. */

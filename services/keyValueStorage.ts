@@ -3,4 +3,6 @@ export interface KeyValueStorage {
   getItems(keys: string[]): Promise<(string | null)[]>;
   /** Replaces the value atomically. Rejects with 'storageFull' when the platform reports a full disk. */
   setItem(key: string, value: string): Promise<void>;
+  listKeys(): Promise<readonly string[]>;
+  removeItem(key: string): Promise<void>;
 }

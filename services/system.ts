@@ -11,7 +11,10 @@ export interface System {
   /** Returns the user's locales, most preferred first. */
   getLocales(): SystemLocale[];
   getAppVersion(): string;
+  /** The space that is free now, which explains a failed write. */
   getFreeByteCount(): number;
+  /** Also counts the space that iOS purges on demand, which a large write can use. */
+  getUsableByteCount(): Promise<number>;
   isOnline(): Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;

@@ -55,7 +55,7 @@ export function ReceiptDetailScreen({ receipt }: { receipt: Receipt }): ReactNod
       action={{ label: t('common.edit'), onPress: () => router.navigate(`/receipt/${receipt.id}/edit`) }}
       footer={footer}
     >
-      <ImagePanel uri={imageStorage.resolveUri(receipt.imageUri)} />
+      {receipt.imageUri && <ImagePanel uri={imageStorage.resolveUri(receipt.imageUri)} />}
       <FieldsCard receipt={receipt} />
       <DeadlinesCard receipt={receipt} />
       <Footnote isCentered text={`${addedText}\n${editedText}`} />

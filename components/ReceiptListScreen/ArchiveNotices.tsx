@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
-import { dismissCorruptionNotice } from '@/redux/launchSlice';
+import { dismissDamageNotice } from '@/redux/thunks/damage';
 
 export function ArchiveNotices(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const draftCount = useAppSelector((state) => state.drafts.length);
-  const hasCorruptValues = useAppSelector((state) => state.launch.hasCorruptValues);
+  const hasCorruptValues = useAppSelector((state) => state.damage.reports.length > 0);
 
   return (
     <>
@@ -19,7 +19,7 @@ export function ArchiveNotices(): ReactNode {
           tone="warning"
           icon="alert-outline"
           message={t('list.corruptionNotice')}
-          action={{ label: t('common.ok'), onPress: () => dispatch(dismissCorruptionNotice()) }}
+          action={{ label: t('common.ok'), onPress: () => dispatch(dismissDamageNotice()) }}
         />
       )}
       {draftCount > 0 && (

@@ -30,6 +30,9 @@ export function EditReceiptScreen({ receipt }: { receipt: Receipt }): ReactNode 
     transactionDate: receipt.transactionDate,
     amountText: formatAmountText(receipt.totalMinor, receipt.currency),
     currency: receipt.currency,
+    isRefund: receipt.isRefund,
+    taxText: formatAmountText(receipt.taxMinor, receipt.currency),
+    registrationNumber: receipt.registrationNumber ?? '',
     memo: receipt.memo,
     tagNames: getTagNames(receipt.tagIds, tags),
   });
@@ -50,7 +53,7 @@ export function EditReceiptScreen({ receipt }: { receipt: Receipt }): ReactNode 
   return (
     <FormProvider {...form}>
       <StackScreen title={t('review.editTitle')} footer={footer}>
-        <ImagePanel uri={imageStorage.resolveUri(receipt.imageUri)} />
+        {receipt.imageUri && <ImagePanel uri={imageStorage.resolveUri(receipt.imageUri)} />}
         <ReviewBanner scan={null} />
         <ReceiptFormFields receiptId={receipt.id} scan={null} />
       </StackScreen>

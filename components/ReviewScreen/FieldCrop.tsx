@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, useColors } from '@/components/ui/theme';
+import type { ImageSize } from '@/domain/images';
 import type { BoundingBox } from '@/domain/parser/types';
-import type { ImageSize } from '@/domain/records';
 
 const FRAME_HEIGHT = 38;
 const FRAME_PADDING = 4;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useColors } from '@/components/ui/theme';
+import type { ImageSize } from '@/domain/images';
 import type { BoundingBox } from '@/domain/parser/types';
-import type { ImageSize } from '@/domain/records';
 import type { Recognition } from '@/redux/thunks/recognizeDraft';
 
 const FIELD_NAMES = ['storeName', 'transactionDate', 'totalMinor'] as const;

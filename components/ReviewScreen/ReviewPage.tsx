@@ -9,7 +9,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useDialog } from '@/hooks/useDialog';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
-import { discardDraft } from '@/redux/thunks/drafts';
+import { discardDrafts } from '@/redux/thunks/drafts';
 import { saveDraft } from '@/redux/thunks/receipts';
 import { showErrorToast } from '@/utils/toast';
 
@@ -38,6 +38,9 @@ export function ReviewPage({ draftId, pageIndex, pageCount, onFinish }: ReviewPa
     transactionDate: null,
     amountText: '',
     currency,
+    isRefund: false,
+    taxText: '',
+    registrationNumber: '',
     memo: '',
     tagNames: [],
   });
@@ -57,7 +60,7 @@ export function ReviewPage({ draftId, pageIndex, pageCount, onFinish }: ReviewPa
       isDestructive: true,
     });
     if (choice !== 'confirm') return;
-    await dispatch(discardDraft(draftId)).unwrap();
+    await dispatch(discardDrafts([draftId])).unwrap();
     onFinish();
   }, showErrorToast);
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '@/hooks/useDialog';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
-import { discardDraft } from '@/redux/thunks/drafts';
+import { discardDrafts } from '@/redux/thunks/drafts';
 
 import { ReviewPage } from './ReviewPage';
 
@@ -14,7 +14,7 @@ export function ReviewScreen({ requestedIds }: { requestedIds?: string[] }): Rea
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showDialog = useDialog();
-  const allDraftIds = useAppSelector((state) => state.drafts);
+  const allDraftIds = useAppSelector((state) => state.drafts).map(({ id }) => id);
   const [draftIds] = useState(() => requestedIds?.filter((id) => allDraftIds.includes(id)) ?? allDraftIds);
   const [pageIndex, setPageIndex] = useState(0);
   const draftId = draftIds[pageIndex];
@@ -27,7 +27,7 @@ export function ReviewScreen({ requestedIds }: { requestedIds?: string[] }): Rea
       confirmLabel: t('review.keepDrafts'),
       alternativeLabel: t('common.discard'),
     });
-    if (choice === 'alternative') await Promise.all(unsavedIds.map((id) => dispatch(discardDraft(id))));
+    if (choice === 'alternative') await dispatch(discardDrafts(unsavedIds));
     return choice !== 'cancel';
   }
 

@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { formatAmountText } from '@/components/common/formatAmountText';
-import { getImagePath } from '@/domain/images';
 import type { ReceiptFormValues } from '@/domain/validation';
-import { useAppDispatch } from '@/hooks/useRedux';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useServices } from '@/hooks/useServices';
 import { useTask } from '@/hooks/useTask';
-import { rotateDraft } from '@/redux/thunks/drafts';
+import { selectDraft } from '@/redux/selectors/drafts';
+import { updateDraft } from '@/redux/thunks/drafts';
+import { rotatePage } from '@/redux/thunks/pages';
 import { recognizeDraft, type Recognition } from '@/redux/thunks/recognizeDraft';
 import { showErrorToast } from '@/utils/toast';
 
@@ -39,6 +40,7 @@ function fillUneditedFields(form: ReceiptForm, recognition: Recognition | null):
 export function useDraftScan(draftId: string, form: ReceiptForm): { scan: DraftScan; rotateImage: () => void } {
   const dispatch = useAppDispatch();
   const { imageStorage } = useServices();
+  const page = useAppSelector((state) => selectDraft(state, draftId)?.pages[0]);
   const [imageVersion, setImageVersion] = useState(0);
   const [result, setResult] = useState<{ imageVersion: number; recognition: Recognition | null } | null>(null);
 
@@ -56,12 +58,14 @@ export function useDraftScan(draftId: string, form: ReceiptForm): { scan: DraftS
   }, [dispatch, draftId, imageVersion]);
 
   const [rotateImage, isRotating] = useTask(async () => {
-    await dispatch(rotateDraft(draftId)).unwrap();
+    if (!page) return;
+    const pages = [await dispatch(rotatePage(page)).unwrap()];
+    await dispatch(updateDraft({ draftId, pages })).unwrap();
     setImageVersion((version) => version + 1);
   }, showErrorToast);
 
   const isRecognizing = isRotating || result?.imageVersion !== imageVersion;
-  const imageUri = imageStorage.resolveUri(getImagePath(draftId));
+  const imageUri = imageStorage.resolveUri(page?.imageUri ?? '');
   return {
     scan: { imageUri, imageVersion, isRecognizing, recognition: isRecognizing ? null : result.recognition },
     rotateImage,

@@ -8,7 +8,7 @@ import { useServices } from '@/hooks/useServices';
 
 export const THUMBNAIL_WIDTH = 44;
 
-export function ReceiptThumbnail({ path }: { path: string }): ReactNode {
+export function ReceiptThumbnail({ path }: { path: string | null }): ReactNode {
   const colors = useColors();
   const { imageStorage } = useServices();
   // The path rather than a flag, because the list recycles this component for other receipts.
@@ -16,7 +16,7 @@ export function ReceiptThumbnail({ path }: { path: string }): ReactNode {
 
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceMuted, borderColor: colors.border }]}>
-      {failedPath === path ? (
+      {path === null || failedPath === path ? (
         <Icon name="image-off-outline" color="textSecondary" size={20} />
       ) : (
         <Image

@@ -1,7 +1,8 @@
-import { clear, createStore, getMany, set } from 'idb-keyval';
+import { clear, createStore, del, getMany, keys as getKeys, set } from 'idb-keyval';
 
-import { CURRENT_SCHEMA_VERSION, getShardKey, SETTINGS_KEY, SHARD_KEYS } from '@/db/keys';
+import { getShardKey, SETTINGS_KEY, SHARD_KEYS } from '@/db/keys';
 import { AppError } from '@/domain/errors';
+import { CURRENT_SCHEMA_VERSION } from '@/domain/records';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 import { getParameter } from './parameters';
@@ -13,6 +14,8 @@ const valueStore = createStore('hikae-values', 'values');
 export const indexedDbStorage: KeyValueStorage = {
   getItems: async (keys) => (await getMany<string | undefined>(keys, valueStore)).map((value) => value ?? null),
   setItem: (key, value) => set(key, value, valueStore),
+  listKeys: () => getKeys<string>(valueStore),
+  removeItem: (key) => del(key, valueStore),
 };
 
 export function clearValues(): Promise<void> {
@@ -22,7 +25,7 @@ export function clearValues(): Promise<void> {
 /** Writes invalid JSON to the first shard that holds a receipt, or to shard 00 of an empty archive. */
 export async function corruptFirstShard(): Promise<void> {
   const texts = await indexedDbStorage.getItems(SHARD_KEYS);
-  const shardKey = SHARD_KEYS.find((_, index) => (texts[index] ?? '[]') !== '[]') ?? getShardKey('00');
+  const shardKey = SHARD_KEYS.find((_, index) => texts[index]?.includes('"id"')) ?? getShardKey('00');
   await indexedDbStorage.setItem(shardKey, '[{"id":');
 }
 
@@ -34,6 +37,8 @@ export function assertFreeSpace(): void {
 export function createKeyValueStorage(): KeyValueStorage {
   let readCount = 0;
   return {
+    ...indexedDbStorage,
+
     async getItems(keys) {
       readCount += 1;
       const fault = getParameter('storage');

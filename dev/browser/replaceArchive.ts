@@ -1,7 +1,6 @@
-import { createDefaultSettings } from '@/db/storedValues';
-import { writeSettings } from '@/db/writeArchive';
 import { getCalendarDate } from '@/domain/dates';
 import { resolveSystemLanguage } from '@/domain/locale';
+import { listRecordFiles } from '@/domain/pages';
 import type { Receipt } from '@/domain/records';
 
 import { buildSampleArchive, type SampleArchive } from '../data/buildSampleArchive';
@@ -42,14 +41,12 @@ export async function replaceArchive(
 ): Promise<void> {
   const { receipts, tags, sampleNamesByReceiptId } = buildDataSet(dataSetName);
   const sampleNamesByPath = new Map<string, SampleName>();
-  for (const { id, imageUri, thumbUri } of receipts) {
-    const sampleName = sampleNamesByReceiptId.get(id);
-    if (sampleName) sampleNamesByPath.set(imageUri, sampleName).set(thumbUri, sampleName);
+  for (const receipt of receipts) {
+    const sampleName = sampleNamesByReceiptId.get(receipt.id);
+    if (sampleName) listRecordFiles(receipt).forEach((path) => sampleNamesByPath.set(path, sampleName));
   }
   await replaceFiles(sampleNamesByPath);
   await clearValues();
-  // A launch without stored settings writes them, which storage=full would reject.
-  await writeSettings(indexedDbStorage, createDefaultSettings(system.getLocales()[0]?.currencyCode ?? null));
   await writeRecords(indexedDbStorage, {
     receipts: hasDeadlines ? receipts : receipts.map((receipt) => ({ ...receipt, deadlines: [] })),
     tags,

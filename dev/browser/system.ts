@@ -30,11 +30,16 @@ function getLocales(): SystemLocale[] {
   return languageTags.map((languageTag) => ({ languageCode: languageTag.split('-')[0] ?? null, ...region }));
 }
 
+function getFreeByteCount(): number {
+  return getParameter('storage') === 'full' ? 0 : FREE_BYTE_COUNT;
+}
+
 export const system: System = {
   generateId: () => crypto.randomUUID(),
   getLocales,
   getAppVersion: () => appConfig.expo.version,
-  getFreeByteCount: () => (getParameter('storage') === 'full' ? 0 : FREE_BYTE_COUNT),
+  getFreeByteCount,
+  getUsableByteCount: async () => getFreeByteCount(),
   isOnline: async () => navigator.onLine,
   openSettings: async () =>
     alert('On a phone, this opens the system settings. Here, the preview panel sets permissions.'),

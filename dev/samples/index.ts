@@ -1,5 +1,5 @@
+import type { ImageSize } from '@/domain/images';
 import type { OcrLine } from '@/domain/parser/types';
-import type { ImageSize } from '@/domain/records';
 
 interface Sample {
   /** Metro's value for an image asset on the web. */

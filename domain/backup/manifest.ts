@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
 import { AppError } from '@/domain/errors';
-import type { Receipt, Tag } from '@/domain/records';
-
-import { recordsSchema } from './recordsSchema';
+import { parseReceiptRecords, parseTagRecords } from '@/domain/migration';
+import { CURRENT_SCHEMA_VERSION, type Receipt, type Tag } from '@/domain/records';
 
 export const MANIFEST_FILE_NAME = 'hikae-backup.json';
 
 const FORMAT_NAME = 'hikae-backup';
-const CURRENT_FORMAT_VERSION = 1;
 
 export interface BackupRecords {
   tags: Tag[];
@@ -17,9 +15,10 @@ export interface BackupRecords {
 
 /** The properties that every format version keeps. */
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int().positive() });
+const recordsSchema = z.object({ tags: z.array(z.unknown()), receipts: z.array(z.unknown()) });
 
 export function buildManifest({ tags, receipts }: BackupRecords, now: Date): string {
-  const header = { format: FORMAT_NAME, formatVersion: CURRENT_FORMAT_VERSION, createdAt: now.toISOString() };
+  const header = { format: FORMAT_NAME, formatVersion: CURRENT_SCHEMA_VERSION, createdAt: now.toISOString() };
   return JSON.stringify({ ...header, tags, receipts });
 }
 
@@ -39,10 +38,10 @@ export function parseManifest(manifestText: string): BackupRecords {
   if (!header.success) throw new AppError('backupForeign', `${MANIFEST_FILE_NAME} has no valid format header`);
 
   const { formatVersion } = header.data;
-  if (formatVersion > CURRENT_FORMAT_VERSION) {
+  if (formatVersion > CURRENT_SCHEMA_VERSION) {
     throw new AppError(
       'backupTooNew',
-      `formatVersion=${formatVersion} is newer than CURRENT_FORMAT_VERSION=${CURRENT_FORMAT_VERSION}`,
+      `formatVersion=${formatVersion} is newer than CURRENT_SCHEMA_VERSION=${CURRENT_SCHEMA_VERSION}`,
     );
   }
 
@@ -50,5 +49,9 @@ export function parseManifest(manifestText: string): BackupRecords {
   if (!records.success) {
     throw new AppError('backupDamaged', `Invalid manifest value at path=${records.error.issues[0]?.path.join('.')}`);
   }
-  return records.data;
+  const tags = parseTagRecords(records.data.tags, formatVersion);
+  const receipts = parseReceiptRecords(records.data.receipts, formatVersion);
+  const damagedRecordCount = tags.damagedRecords.length + receipts.damagedRecords.length;
+  if (damagedRecordCount > 0) throw new AppError('backupDamaged', `damagedRecordCount=${damagedRecordCount}`);
+  return { tags: tags.validRecords, receipts: receipts.validRecords };
 }

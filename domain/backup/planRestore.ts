@@ -1,4 +1,5 @@
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
+import { listRecordFiles } from '@/domain/pages';
 import type { Receipt, Tag } from '@/domain/records';
 import { findTagByName } from '@/domain/tags';
 
@@ -48,8 +49,8 @@ function shouldReplaceReceipt(localReceipt: Receipt, backupReceipt: Receipt): bo
 export function planRestore(local: ArchiveContents, backup: ArchiveContents): RestorePlan {
   const { addedTags, mergedTagIds } = mergeTags(local.tags, backup.tags);
   const localReceiptsById = new Map(local.receipts.map((receipt) => [receipt.id, receipt]));
-  const listMovedPaths = ({ imageUri, thumbUri }: Receipt): string[] =>
-    [imageUri, thumbUri].filter((path) => backup.filePaths.has(path) && !local.filePaths.has(path));
+  const listMovedPaths = (receipt: Receipt): string[] =>
+    listRecordFiles(receipt).filter((path) => backup.filePaths.has(path) && !local.filePaths.has(path));
 
   const savedReceipts = backup.receipts.flatMap((receipt) => {
     const localReceipt = localReceiptsById.get(receipt.id);

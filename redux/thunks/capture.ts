@@ -6,6 +6,7 @@ import type { ThunkApi } from '@/redux/types';
 import type { CapturedFile, CaptureSource } from '@/services/imageCapture';
 
 import { createDraft } from './drafts';
+import { importPages } from './pages';
 
 export interface ImportResult {
   status: 'imported';
@@ -23,6 +24,7 @@ interface CaptureRequest {
 /** Converts one file at a time, since a decoded photo takes up to 200 MB. Deletes all of `files`. */
 async function importFiles(
   { dispatch, getState, extra }: ThunkApi,
+  source: CaptureSource,
   files: CapturedFile[],
   onProgress?: CaptureRequest['onProgress'],
 ): Promise<ImportResult> {
@@ -32,7 +34,8 @@ async function importFiles(
   for (const [index, file] of acceptedFiles.entries()) {
     onProgress?.(index, acceptedFiles.length);
     try {
-      draftIds.push(await dispatch(createDraft(file)).unwrap());
+      const pages = await importPages(extra, file);
+      draftIds.push(await dispatch(createDraft({ source, pages })).unwrap());
     } catch (error) {
       failures.push({ fileName: file.fileName, errorCode: getErrorCode(error) });
     }
@@ -45,9 +48,9 @@ async function importFiles(
 /** Opens the scanner or a picker, and stores each image as a draft. */
 export const captureDrafts = createAppThunk('drafts/capture', async ({ source, onProgress }: CaptureRequest, api) => {
   const result = await api.extra.imageCapture.captureImages(source, getBatchLimit(selectIsPro(api.getState())));
-  return result.status === 'captured' ? importFiles(api, result.files, onProgress) : result;
+  return result.status === 'captured' ? importFiles(api, source, result.files, onProgress) : result;
 });
 
 export const importInterruptedCapture = createAppThunk('drafts/importInterruptedCapture', async (_: void, api) =>
-  importFiles(api, await api.extra.imageCapture.getInterruptedCapture()),
+  importFiles(api, 'photos', await api.extra.imageCapture.getInterruptedCapture()),
 );

@@ -1,11 +1,12 @@
 import { buildBackupFileName, buildBackupTextFiles, filterRecordsByYear } from '@/domain/backup/buildBackup';
 import { AppError } from '@/domain/errors';
+import { listRecordFiles } from '@/domain/pages';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectReceipts } from '@/redux/selectors/receipts';
 import type { ProgressListener } from '@/services/archiver';
 import type { ExportedFile } from '@/services/exporter';
 
-import { assertFreeSpace, detectFullStorage } from './detectFullStorage';
+import { assertFreeSpace, runStorageWrite } from './freeSpace';
 import { updateSettings } from './settings';
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
@@ -28,15 +29,15 @@ export const createBackup = createAppThunk(
     const now = new Date();
     const textFiles = buildBackupTextFiles(records, now);
     const imageFiles = records.receipts
-      .flatMap(({ imageUri, thumbUri }) => [imageUri, thumbUri])
+      .flatMap(listRecordFiles)
       .map((path) => ({ path, byteCount: extra.imageStorage.getByteCount(path) ?? 0 }))
       .filter(({ byteCount }) => byteCount > 0);
     const textByteCount = textFiles.reduce((sum, { text }) => sum + text.length * MAX_UTF8_BYTES_PER_CODE_UNIT, 0);
     const imageByteCount = imageFiles.reduce((sum, { byteCount }) => sum + byteCount, 0);
-    assertFreeSpace(extra.system, (textByteCount + imageByteCount) * TEMPORARY_COPY_COUNT);
+    await assertFreeSpace(extra.system, (textByteCount + imageByteCount) * TEMPORARY_COPY_COUNT);
 
     const contents = { textFiles, imagePaths: imageFiles.map(({ path }) => path) };
-    const file = await detectFullStorage(extra.system, () =>
+    const file = await runStorageWrite(extra.system, () =>
       extra.archiver.createZip(buildBackupFileName(year, now), contents, onProgress),
     );
     // The user still gets `file` when the settings cannot be written.

@@ -5,7 +5,6 @@ import { createAppThunk } from '@/redux/createAppThunk';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 
 import { changeArchive } from './changeArchive';
-import { persistReceipts } from './persist';
 import { getExistingReceipt } from './receipts';
 import { syncReminders } from './syncReminders';
 
@@ -23,7 +22,7 @@ export const requestNotificationPermission = createAppThunk(
 export const saveDeadlines = createAppThunk(
   'reminders/saveDeadlines',
   async ({ receiptId, entries }: { receiptId: string; entries: DeadlineFields[] }, api) => {
-    await changeArchive(api, async () => {
+    await changeArchive(api, async (writer) => {
       if (!selectIsPro(api.getState())) throw new AppError('proRequired', 'saveDeadlines requires isPro=true');
 
       const receipt = getExistingReceipt(api.getState(), receiptId);
@@ -35,8 +34,9 @@ export const saveDeadlines = createAppThunk(
         return { id, receiptId, ...entry, notificationIds: [], state: 'unscheduled' };
       });
       const updatedReceipt = { ...receipt, deadlines, updatedAt: new Date().toISOString() };
-      await api.dispatch(persistReceipts({ savedReceipts: [updatedReceipt] })).unwrap();
+      await writer.writeReceipts({ savedReceipts: [updatedReceipt] });
     });
+    await api.dispatch(syncReminders());
     if (entries.length > 0) await api.dispatch(requestNotificationPermission());
   },
 );

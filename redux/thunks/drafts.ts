@@ -1,60 +1,110 @@
-import { AppError } from '@/domain/errors';
-import {
-  getImagePath,
-  getStoredImageWidth,
-  getThumbnailPath,
-  IMAGE_DIRECTORY,
-  MAX_IMAGE_BYTE_COUNT,
-  parseImageFileName,
-} from '@/domain/images';
+import { reconcileDrafts } from '@/domain/drafts';
+import { assertPageLimit } from '@/domain/pages';
+import { IMAGE_DIRECTORY, parseImagePath, PDF_DIRECTORY } from '@/domain/paths';
+import { MAX_MEMO_LENGTH, type Draft } from '@/domain/records';
+import { truncateText } from '@/domain/text';
+import { replaceDrafts } from '@/redux/archiveActions';
 import { createAppThunk } from '@/redux/createAppThunk';
-import { selectReceipt, selectReceipts } from '@/redux/selectors/receipts';
-import type { ThunkApi } from '@/redux/types';
-import type { CapturedFile } from '@/services/imageCapture';
+import { selectDraft } from '@/redux/selectors/drafts';
+import { selectReceipts } from '@/redux/selectors/receipts';
+import type { RootState } from '@/redux/types';
 import type { ImageStorage } from '@/services/imageStorage';
 
-import { detectFullStorage } from './detectFullStorage';
+import { changeArchive } from './changeArchive';
+import { deleteUnreferencedFiles } from './files';
 
-/** Deletes the thumbnail first, so that an interruption leaves a visible draft and no orphaned file. */
-export async function deleteImageFiles(imageStorage: ImageStorage, receiptId: string): Promise<void> {
-  await imageStorage.deleteFile(getThumbnailPath(receiptId));
-  await imageStorage.deleteFile(getImagePath(receiptId));
+// All drafts are one stored value, which a pasted text must not make unreadable. No valid text is this long.
+const MAX_TYPED_TEXT_LENGTH = 4 * MAX_MEMO_LENGTH;
+
+type DraftChanges = Partial<Pick<Draft, 'pages' | 'typedValues'>>;
+
+export function getExistingDraft(state: RootState, draftId: string): Draft {
+  const draft = selectDraft(state, draftId);
+  if (!draft) throw new Error(`No draft has draftId=${draftId}`);
+  return draft;
 }
 
-/** Finds the stored images that have no receipt. */
-export const refreshDrafts = createAppThunk('drafts/refresh', async (_: void, { getState, extra }) => {
-  const fileNames = await extra.imageStorage.listFileNames(IMAGE_DIRECTORY);
-  const receiptIds = new Set(selectReceipts(getState()).map((receipt) => receipt.id));
-  return fileNames.flatMap((fileName) => parseImageFileName(fileName) ?? []).filter((id) => !receiptIds.has(id));
-});
-
-/** Stores `file` as the image of a new draft, and returns the draft's id. */
-export const createDraft = createAppThunk('drafts/create', async ({ uri, byteCount }: CapturedFile, { extra }) => {
-  if (byteCount > MAX_IMAGE_BYTE_COUNT) {
-    throw new AppError('imageTooLarge', `byteCount=${byteCount} exceeds MAX_IMAGE_BYTE_COUNT=${MAX_IMAGE_BYTE_COUNT}`);
-  }
-  const draftId = extra.system.generateId();
-  await detectFullStorage(extra.system, () =>
-    extra.imageStorage.writeJpeg(uri, getImagePath(draftId), { getWidth: getStoredImageWidth }),
-  );
-  return draftId;
-});
-
-/** Skips `change` when a save or a restore that held `writeLock` first has given the image a receipt. */
-function changeDraft({ getState, extra }: ThunkApi, draftId: string, change: () => Promise<void>): Promise<void> {
-  return extra.writeLock.runExclusive(async () => {
-    if (!selectReceipt(getState(), draftId)) await detectFullStorage(extra.system, change);
-  });
+function applyDraftChanges(draft: Draft, { pages = draft.pages, typedValues }: DraftChanges): Draft {
+  assertPageLimit(pages);
+  const typedEntries = Object.entries({ ...draft.typedValues, ...typedValues }).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? truncateText(value, MAX_TYPED_TEXT_LENGTH) : value,
+  ]);
+  const source = draft.source === 'orphanedFile' ? 'recovery' : draft.source;
+  return { id: draft.id, source, pages, typedValues: Object.fromEntries(typedEntries) };
 }
 
-export const rotateDraft = createAppThunk('drafts/rotate', (draftId: string, api) => {
-  const { imageStorage } = api.extra;
-  const path = getImagePath(draftId);
-  return changeDraft(api, draftId, () =>
-    imageStorage.writeJpeg(imageStorage.resolveUri(path), path, { getWidth: getStoredImageWidth, rotationDegrees: 90 }),
-  );
-});
+async function listPaths(imageStorage: ImageStorage, directoryPath: string): Promise<Set<string>> {
+  const fileNames = await imageStorage.listFileNames(directoryPath);
+  return new Set(fileNames.map((fileName) => `${directoryPath}/${fileName}`));
+}
 
-export const discardDraft = createAppThunk('drafts/discard', (draftId: string, api) =>
-  changeDraft(api, draftId, () => deleteImageFiles(api.extra.imageStorage, draftId)),
+/** Makes the drafts agree with the stored files: an image that no record refers to becomes a draft. */
+export const refreshDrafts = createAppThunk('drafts/refresh', (_: void, api) =>
+  changeArchive(api, async (writer) => {
+    const { imageStorage, system } = api.extra;
+    const imageUris = await listPaths(imageStorage, IMAGE_DIRECTORY);
+    const pdfUris = await listPaths(imageStorage, PDF_DIRECTORY);
+    const state = api.getState();
+    const drafts = reconcileDrafts(state.drafts, selectReceipts(state), { imageUris, pdfUris }, system.generateId);
+    // The result follows from what is on disk, so it holds even if the write below fails.
+    api.dispatch(replaceDrafts(drafts));
+    if (state.drafts.some((draft, index) => draft !== drafts[index])) await writer.writeDrafts(drafts);
+  }),
 );
+
+/** Appends a draft for `pages`, whose files are already stored, and returns its id. A failure deletes the files. */
+export const createDraft = createAppThunk('drafts/create', ({ source, pages }: Pick<Draft, 'source' | 'pages'>, api) =>
+  changeArchive(api, async (writer) => {
+    const id = parseImagePath(pages[0]?.imageUri ?? '')?.fileId ?? api.extra.system.generateId();
+    // `refreshDrafts` may have found the files while they were being imported.
+    const otherDrafts = api.getState().drafts.filter((draft) => draft.id !== id);
+    try {
+      await writer.writeDrafts([...otherDrafts, { id, source, pages, typedValues: {} }]);
+    } catch (error) {
+      await deleteUnreferencedFiles(api, [{ pages }]);
+      throw error;
+    }
+    return id;
+  }),
+);
+
+/** Replaces `pages` and adds to `typedValues`. Does nothing to a draft that was saved or discarded meanwhile. */
+export const updateDraft = createAppThunk(
+  'drafts/update',
+  ({ draftId, ...changes }: DraftChanges & { draftId: string }, api) =>
+    changeArchive(api, async (writer) => {
+      const { drafts } = api.getState();
+      const draft = selectDraft(api.getState(), draftId);
+      try {
+        if (!draft) return;
+        await writer.writeDrafts(drafts.map((other) => (other === draft ? applyDraftChanges(draft, changes) : other)));
+      } finally {
+        // These are the replaced pages after a success, and the new pages otherwise.
+        if (changes.pages) await deleteUnreferencedFiles(api, [{ pages: [...(draft?.pages ?? []), ...changes.pages] }]);
+      }
+    }),
+);
+
+/** Moves the pages of the draft `sourceDraftId` to the end of the draft `draftId`. */
+export const mergeDrafts = createAppThunk(
+  'drafts/merge',
+  ({ draftId, sourceDraftId }: { draftId: string; sourceDraftId: string }, api) =>
+    changeArchive(api, async (writer) => {
+      const draft = getExistingDraft(api.getState(), draftId);
+      const sourceDraft = getExistingDraft(api.getState(), sourceDraftId);
+      const mergedDraft = applyDraftChanges(draft, { pages: [...draft.pages, ...sourceDraft.pages] });
+      const remainingDrafts = api.getState().drafts.filter((other) => other !== sourceDraft);
+      await writer.writeDrafts(remainingDrafts.map((other) => (other === draft ? mergedDraft : other)));
+    }),
+);
+
+export const discardDrafts = createAppThunk('drafts/discard', async (draftIds: string[], api) => {
+  const areFilesDeleted = await changeArchive(api, async (writer) => {
+    const { drafts } = api.getState();
+    const discardedIds = new Set(draftIds);
+    await writer.writeDrafts(drafts.filter(({ id }) => !discardedIds.has(id)));
+    return deleteUnreferencedFiles(api, drafts);
+  });
+  if (!areFilesDeleted) await api.dispatch(refreshDrafts());
+});

@@ -12,7 +12,7 @@ import { createAppThunk } from '@/redux/createAppThunk';
 import { selectLanguage } from '@/redux/selectors/settings';
 import type { ExportedFile } from '@/services/exporter';
 
-import { detectFullStorage } from './detectFullStorage';
+import { runStorageWrite } from './freeSpace';
 
 interface PdfRequest {
   receipts: Receipt[];
@@ -40,7 +40,7 @@ function formatPdfValues(receipt: Receipt, tags: Tag[], language: Language): Omi
 export const createCsvExport = createAppThunk('export/createCsv', (receipts: Receipt[], { getState, extra }) => {
   assertNotEmpty(receipts);
   const csv = buildCsv(sortForExport(receipts), getState().tags);
-  return detectFullStorage(extra.system, () => extra.exporter.createCsvFile(buildExportFileName(receipts, 'csv'), csv));
+  return runStorageWrite(extra.system, () => extra.exporter.createCsvFile(buildExportFileName(receipts, 'csv'), csv));
 });
 
 export const createPdfExport = createAppThunk(
@@ -57,12 +57,12 @@ export const createPdfExport = createAppThunk(
     const language = selectLanguage(getState());
     const pages: PdfPage[] = [];
     for (const receipt of sortForExport(receipts)) {
-      const imageBase64 = await extra.imageStorage.readBase64(receipt.imageUri);
+      const imageBase64 = receipt.imageUri && (await extra.imageStorage.readBase64(receipt.imageUri));
       pages.push({ ...formatPdfValues(receipt, getState().tags, language), imageBase64 });
       onProgress?.(pages.length, receipts.length);
     }
     const html = buildPdfHtml(pages, getTranslator(language)('pdf', { returnObjects: true }), language);
-    return detectFullStorage(extra.system, () =>
+    return runStorageWrite(extra.system, () =>
       extra.exporter.createPdfFile(buildExportFileName(receipts, 'pdf'), html),
     );
   },

@@ -6,13 +6,18 @@ import { importInterruptedCapture } from './capture';
 import { refreshDrafts } from './drafts';
 import { loadArchive } from './loadArchive';
 import { refreshEntitlement } from './purchase';
+import { updateSettings } from './settings';
 import { syncReminders } from './syncReminders';
 
 /** Loads what the first screen needs. */
 export const launchApp = createAppThunk('launch/launchApp', async (_: void, { dispatch, getState, extra }) => {
   dispatch(setSystemLocales(extra.system.getLocales()));
   // A second read could overlap a write, and put an outdated shard in the state.
-  if (!selectIsArchiveLoaded(getState())) await dispatch(loadArchive()).unwrap();
+  if (selectIsArchiveLoaded(getState())) return;
+
+  const { isFirstLaunch, damagedValues } = await dispatch(loadArchive()).unwrap();
+  // This write fixes the default currency and quarantines the damaged values. If it fails, the launch goes on.
+  if (isFirstLaunch || damagedValues.length > 0) await dispatch(updateSettings({}));
 });
 
 /** Runs the launch work that can wait for the first screen. A failed step does not stop the others. */

@@ -5,18 +5,18 @@ import type { Entitlement } from '@/domain/records';
 import { createAppThunk } from '@/redux/createAppThunk';
 import type { ThunkApi } from '@/redux/types';
 
-import { detectFullStorage } from './detectFullStorage';
-import { persistEntitlement } from './persist';
+import { changeArchive } from './changeArchive';
 
 export const setPurchasePending = createAction<boolean>('entitlement/setPurchasePending');
 
 async function persistBillingResult(
-  { dispatch, getState, extra }: ThunkApi,
+  api: ThunkApi,
   billingResult: StoreEntitlement,
   entitlementBeforeQuery?: Entitlement,
 ): Promise<void> {
+  const { dispatch, getState, extra } = api;
   const isOnline = billingResult.status === 'absent' && (await extra.system.isOnline().catch(() => false));
-  await extra.writeLock.runExclusive(async () => {
+  await changeArchive(api, async (writer) => {
     const { stored } = getState().entitlement;
     // Closing Android's purchase sheet also starts a query, whose result is stale once the purchase is stored.
     if (entitlementBeforeQuery && entitlementBeforeQuery !== stored) return;
@@ -24,7 +24,7 @@ async function persistBillingResult(
     if (billingResult.status !== 'unknown') dispatch(setPurchasePending(billingResult.status === 'pending'));
     const entitlement = resolveEntitlement(stored, billingResult, { isOnline, now: new Date() });
     if (entitlement === stored) return;
-    await detectFullStorage(extra.system, () => dispatch(persistEntitlement(entitlement)).unwrap());
+    await writer.writeEntitlement(entitlement);
   });
 }
 

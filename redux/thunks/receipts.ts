@@ -1,20 +1,31 @@
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
 import { AppError } from '@/domain/errors';
-import { getImagePath, getThumbnailPath, getThumbnailWidth } from '@/domain/images';
-import type { Receipt } from '@/domain/records';
+import { getThumbnailWidth } from '@/domain/images';
+import { assertPageLimit, buildPageFields, listPages } from '@/domain/pages';
+import type { Page, Receipt } from '@/domain/records';
 import type { ReceiptFields } from '@/domain/validation';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectCanAddReceipt } from '@/redux/selectors/entitlement';
-import { selectReceipt } from '@/redux/selectors/receipts';
-import type { RootState } from '@/redux/types';
+import { selectReceipt, selectReceipts } from '@/redux/selectors/receipts';
+import type { RootState, ThunkApi } from '@/redux/types';
+import type { ImageStorage } from '@/services/imageStorage';
 
-import { changeArchive } from './changeArchive';
-import { deleteImageFiles, refreshDrafts } from './drafts';
-import { persistReceipts, persistTagNames } from './persist';
+import { changeArchive, type ArchiveWriter } from './changeArchive';
+import { getExistingDraft, refreshDrafts } from './drafts';
+import { deleteUnreferencedFiles } from './files';
+import { syncReminders } from './syncReminders';
+import { writeNewTags } from './tags';
 
 interface SaveDraftRequest extends Pick<Receipt, 'ocrRaw' | 'ocrConfidence'> {
   draftId: string;
   fields: ReceiptFields;
+}
+
+interface UpdateReceiptRequest {
+  receiptId: string;
+  fields: ReceiptFields;
+  /** Given when the pages changed. Their files are already stored, and `ocrRaw` is the text of all of them. */
+  pageChange?: { pages: Page[]; ocrRaw: string };
 }
 
 export function getExistingReceipt(state: RootState, receiptId: string): Receipt {
@@ -23,9 +34,20 @@ export function getExistingReceipt(state: RootState, receiptId: string): Receipt
   return receipt;
 }
 
-/** Creates the receipt of a draft. A second call for the same `draftId` does nothing. */
+/** A page whose image is missing gets no thumbnail, and the list shows a placeholder. */
+export async function writeThumbnail(imageStorage: ImageStorage, { imageUri, thumbUri }: Receipt): Promise<void> {
+  if (imageUri === null || thumbUri === null || !imageStorage.getByteCount(imageUri)) return;
+  await imageStorage.writeJpeg(imageStorage.resolveUri(imageUri), thumbUri, { getWidth: getThumbnailWidth });
+}
+
+/** Writing a receipt has removed its draft from the state. A stored draft that remains is dropped at the next launch. */
+function writeRemainingDrafts({ getState }: ThunkApi, writer: ArchiveWriter): Promise<void> {
+  return writer.writeDrafts(getState().drafts).catch(() => undefined);
+}
+
+/** Creates the receipt of a draft, with the draft's id. A second call for the same `draftId` does nothing. */
 export const saveDraft = createAppThunk('receipts/saveDraft', (request: SaveDraftRequest, api) =>
-  changeArchive(api, async () => {
+  changeArchive(api, async (writer) => {
     const { draftId, ocrRaw, ocrConfidence } = request;
     const { tagNames, ...fields } = request.fields;
     if (selectReceipt(api.getState(), draftId)) return;
@@ -33,52 +55,99 @@ export const saveDraft = createAppThunk('receipts/saveDraft', (request: SaveDraf
       throw new AppError('receiptLimitReached', `isPro=false and FREE_RECEIPT_LIMIT=${FREE_RECEIPT_LIMIT} is reached`);
     }
 
-    const { imageStorage } = api.extra;
-    const imageUri = getImagePath(draftId);
-    const thumbUri = getThumbnailPath(draftId);
-    await imageStorage.writeJpeg(imageStorage.resolveUri(imageUri), thumbUri, { getWidth: getThumbnailWidth });
-
-    const tagIds = await persistTagNames(api, tagNames);
     const createdAt = new Date().toISOString();
     const receipt: Receipt = {
       id: draftId,
       ...fields,
-      tagIds,
-      imageUri,
-      thumbUri,
+      ...buildPageFields(getExistingDraft(api.getState(), draftId).pages),
+      tagIds: await writeNewTags(api, writer, tagNames),
       ocrRaw,
-      ocrConfidence,
+      // The value comes from the recognizer unchecked.
+      ocrConfidence: Math.min(Math.max(ocrConfidence || 0, 0), 1),
       createdAt,
       updatedAt: createdAt,
+      storeNameUpdatedAt: null,
       deadlines: [],
     };
-    await api.dispatch(persistReceipts({ savedReceipts: [receipt] })).unwrap();
+    await writeThumbnail(api.extra.imageStorage, receipt);
+    await writer.writeReceipts({ savedReceipts: [receipt] });
+    await writeRemainingDrafts(api, writer);
   }),
 );
 
-export const updateReceipt = createAppThunk(
-  'receipts/update',
-  (request: { receiptId: string; fields: ReceiptFields }, api) =>
-    changeArchive(api, async () => {
-      const { tagNames, ...fields } = request.fields;
-      const receipt = getExistingReceipt(api.getState(), request.receiptId);
-      const tagIds = await persistTagNames(api, tagNames);
-      const updatedReceipt: Receipt = { ...receipt, ...fields, tagIds, updatedAt: new Date().toISOString() };
-      await api.dispatch(persistReceipts({ savedReceipts: [updatedReceipt] })).unwrap();
+/** Resolves to false, and writes no receipt, when the request changes nothing. */
+export const updateReceipt = createAppThunk('receipts/update', async (request: UpdateReceiptRequest, api) => {
+  const { receiptId, pageChange } = request;
+  const { isChanged, isReminderTextChanged } = await changeArchive(api, async (writer) => {
+    const { tagNames, ...fields } = request.fields;
+    const receipt = getExistingReceipt(api.getState(), receiptId);
+    assertPageLimit(pageChange?.pages ?? []);
+    const chosenTagIds = await writeNewTags(api, writer, tagNames);
+    // The form cannot show a tag that was lost to damage, and a restore needs its id.
+    const keptTagIds = receipt.tagIds.filter(
+      (tagId) => chosenTagIds.includes(tagId) || !api.getState().tags.some(({ id }) => id === tagId),
+    );
+    const editedReceipt: Receipt = {
+      ...receipt,
+      ...fields,
+      ...(pageChange && { ...buildPageFields(pageChange.pages), ocrRaw: pageChange.ocrRaw }),
+      tagIds: [...new Set([...keptTagIds, ...chosenTagIds])],
+    };
+    if (JSON.stringify(editedReceipt) === JSON.stringify(receipt)) return { isChanged: false };
+
+    const updatedAt = new Date().toISOString();
+    const isRenamed = editedReceipt.storeName !== receipt.storeName;
+    const storeNameUpdatedAt = isRenamed ? updatedAt : receipt.storeNameUpdatedAt;
+    if (editedReceipt.imageUri !== receipt.imageUri) await writeThumbnail(api.extra.imageStorage, editedReceipt);
+    await writer.writeReceipts({ savedReceipts: [{ ...editedReceipt, updatedAt, storeNameUpdatedAt }] });
+    if (pageChange) await deleteUnreferencedFiles(api, [receipt]);
+    return { isChanged: true, isReminderTextChanged: isRenamed && receipt.deadlines.length > 0 };
+  });
+  if (isReminderTextChanged) await api.dispatch(syncReminders());
+  return isChanged;
+});
+
+/** Appends the pages of a draft to a saved receipt, and `ocrRaw` to its text. No other field changes. */
+export const attachDraft = createAppThunk(
+  'receipts/attachDraft',
+  ({ draftId, receiptId, ocrRaw }: { draftId: string; receiptId: string; ocrRaw: string }, api) =>
+    changeArchive(api, async (writer) => {
+      const receipt = getExistingReceipt(api.getState(), receiptId);
+      const pages = [...listPages(receipt), ...getExistingDraft(api.getState(), draftId).pages];
+      assertPageLimit(pages);
+      const extendedReceipt: Receipt = {
+        ...receipt,
+        ...buildPageFields(pages),
+        ocrRaw: `${receipt.ocrRaw}\n${ocrRaw}`.trim(),
+        updatedAt: new Date().toISOString(),
+      };
+      if (receipt.imageUri === null) await writeThumbnail(api.extra.imageStorage, extendedReceipt);
+      await writer.writeReceipts({ savedReceipts: [extendedReceipt] });
+      await writeRemainingDrafts(api, writer);
     }),
 );
 
-/** Deletes the records before the images, so that no receipt is ever left without its image. */
-export const deleteReceipts = createAppThunk('receipts/delete', (receiptIds: string[], api) =>
-  changeArchive(api, async () => {
-    try {
-      await api.dispatch(persistReceipts({ deletedIds: receiptIds })).unwrap();
-    } finally {
-      const deletedIds = receiptIds.filter((receiptId) => !selectReceipt(api.getState(), receiptId));
-      const results = await Promise.allSettled(deletedIds.map((id) => deleteImageFiles(api.extra.imageStorage, id)));
-      // An image that cannot be deleted is a draft, until it is discarded or a second call deletes it.
-      const hasFailure = results.some(({ status }) => status === 'rejected');
-      if (hasFailure || api.getState().drafts.length > 0) await api.dispatch(refreshDrafts());
-    }
-  }),
-);
+/**
+ * Deletes the records before their files, so that no receipt is left without its image, and resolves to the number
+ * deleted. After a rejection, the receipts of the shards that were already written are deleted.
+ */
+export const deleteReceipts = createAppThunk('receipts/delete', async (receiptIds: string[], api) => {
+  let hasDeadlines = false;
+  let areFilesDeleted = true;
+  try {
+    return await changeArchive(api, async (writer) => {
+      const requestedIds = new Set(receiptIds);
+      const receipts = selectReceipts(api.getState()).filter(({ id }) => requestedIds.has(id));
+      hasDeadlines = receipts.some(({ deadlines }) => deadlines.length > 0);
+      try {
+        await writer.writeReceipts({ deletedIds: receipts.map(({ id }) => id) });
+      } finally {
+        areFilesDeleted = await deleteUnreferencedFiles(api, receipts);
+      }
+      return receipts.length;
+    });
+  } finally {
+    if (hasDeadlines) await api.dispatch(syncReminders());
+    if (!areFilesDeleted) await api.dispatch(refreshDrafts());
+  }
+});

@@ -1,13 +1,13 @@
 import { getCalendarDate } from '@/domain/dates';
-import { getImagePath } from '@/domain/images';
+import type { ImageSize } from '@/domain/images';
 import { parseReceipt } from '@/domain/parser/parseReceipt';
 import { buildReceiptText } from '@/domain/parser/rows';
 import { hasTotalLine } from '@/domain/parser/total';
 import type { OcrLine, ParsedReceipt } from '@/domain/parser/types';
-import type { ImageSize } from '@/domain/records';
 import { findSameShopReceipt } from '@/domain/suggestions';
 import { getTagNames } from '@/domain/tags';
 import { createAppThunk } from '@/redux/createAppThunk';
+import { selectDraft } from '@/redux/selectors/drafts';
 import { selectReceipts } from '@/redux/selectors/receipts';
 import { selectLanguage } from '@/redux/selectors/settings';
 import type { RecognizedText, Recognizer, Script } from '@/services/recognizer';
@@ -47,7 +47,10 @@ export const recognizeDraft = createAppThunk(
   async (draftId: string, { getState, extra }): Promise<Recognition | null> => {
     const scripts: Script[] =
       selectLanguage(getState()) === 'zh-Hans' ? ['chinese', 'japanese'] : ['japanese', 'chinese'];
-    const imageUri = extra.imageStorage.resolveUri(getImagePath(draftId));
+    const page = selectDraft(getState(), draftId)?.pages[0];
+    if (!page) return null;
+
+    const imageUri = extra.imageStorage.resolveUri(page.imageUri);
     const result = await recognizeWithScripts(extra.recognizer, imageUri, scripts);
     if (!result) return null;
 

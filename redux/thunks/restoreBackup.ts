@@ -3,7 +3,7 @@ import { MANIFEST_FILE_NAME, parseManifest } from '@/domain/backup/manifest';
 import { planRestore, type ArchiveContents, type RestorePlan, type RestoreSummary } from '@/domain/backup/planRestore';
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
 import { AppError } from '@/domain/errors';
-import { IMAGE_DIRECTORY, THUMBNAIL_DIRECTORY } from '@/domain/images';
+import { IMAGE_DIRECTORY, THUMBNAIL_DIRECTORY } from '@/domain/paths';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 import { selectReceipts } from '@/redux/selectors/receipts';
@@ -11,10 +11,10 @@ import type { ThunkApi } from '@/redux/types';
 import type { Services } from '@/services';
 import type { ProgressListener } from '@/services/archiver';
 
-import { changeArchive } from './changeArchive';
-import { assertFreeSpace, detectFullStorage } from './detectFullStorage';
+import { changeArchive, type ArchiveWriter } from './changeArchive';
 import { refreshDrafts } from './drafts';
-import { persistReceipts, persistTags } from './persist';
+import { assertFreeSpace, runStorageWrite } from './freeSpace';
+import { syncReminders } from './syncReminders';
 
 interface StagedBackup extends ArchiveContents {
   /** Precedes each of `filePaths` in the staging directory. */
@@ -41,7 +41,7 @@ async function stageBackup(
   assertSafeEntryPaths(entryPaths);
   const rootPrefix = findRootPrefix(entryPaths);
   const unpackedByteCount = entries.reduce((sum, { byteCount }) => sum + byteCount, 0);
-  assertFreeSpace(system, unpackedByteCount);
+  await assertFreeSpace(system, unpackedByteCount);
 
   await archiver.extractToStaging(zipUri, onProgress);
   const records = parseManifest(await archiver.readStagedText(rootPrefix + MANIFEST_FILE_NAME));
@@ -61,7 +61,8 @@ async function buildRestorePlan({ getState, extra }: ThunkApi, backup: StagedBac
 
 /** Moves the images, then writes the tags, then the receipts, so that no stored receipt refers to a missing one. */
 async function executeRestorePlan(
-  { dispatch, getState, extra }: ThunkApi,
+  { getState, extra }: ThunkApi,
+  writer: ArchiveWriter,
   { movedPaths, addedTags, savedReceipts }: RestorePlan,
   { backup, onProgress }: RestoreRequest,
 ): Promise<void> {
@@ -69,8 +70,8 @@ async function executeRestorePlan(
     onProgress(index / movedPaths.length);
     await extra.archiver.moveStagedFile(backup.rootPrefix + path, path);
   }
-  if (addedTags.length > 0) await dispatch(persistTags([...getState().tags, ...addedTags])).unwrap();
-  await dispatch(persistReceipts({ savedReceipts })).unwrap();
+  if (addedTags.length > 0) await writer.writeTags([...getState().tags, ...addedTags]);
+  await writer.writeReceipts({ savedReceipts });
   onProgress(1);
 }
 
@@ -80,8 +81,8 @@ function deleteStaging({ archiver }: Services): Promise<void> {
 }
 
 /** Deletes the staging directory, after a running `applyRestore` has finished with it. */
-export const cancelRestore = createAppThunk('backup/cancelRestore', (_: void, { extra }) =>
-  extra.writeLock.runExclusive(() => deleteStaging(extra)),
+export const cancelRestore = createAppThunk('backup/cancelRestore', (_: void, api) =>
+  changeArchive(api, () => deleteStaging(api.extra)),
 );
 
 /** Opens the picker, then unpacks and validates the backup without changing the archive. Resolves to null on cancel. */
@@ -91,7 +92,7 @@ export const prepareRestore = createAppThunk(
     // An earlier staged backup would count against the free space.
     await api.dispatch(cancelRestore());
     try {
-      const zipUri = await detectFullStorage(api.extra.system, () => api.extra.archiver.pickZip());
+      const zipUri = await runStorageWrite(api.extra.system, () => api.extra.archiver.pickZip());
       if (zipUri === null) return null;
 
       const backup = await stageBackup(api.extra, zipUri, onProgress);
@@ -105,7 +106,7 @@ export const prepareRestore = createAppThunk(
 
 /** Merges a prepared backup. Only 'receiptLimitReached' keeps the staging directory, for a call after the upgrade. */
 export const applyRestore = createAppThunk('backup/applyRestore', (request: RestoreRequest, api) =>
-  changeArchive(api, async () => {
+  changeArchive(api, async (writer) => {
     const plan = await buildRestorePlan(api, request.backup);
     if (plan.isProRequired && !selectIsPro(api.getState())) {
       throw new AppError(
@@ -116,13 +117,13 @@ export const applyRestore = createAppThunk('backup/applyRestore', (request: Rest
 
     try {
       // A full disk must be detected before deleting the staging directory frees space.
-      await detectFullStorage(api.extra.system, () => executeRestorePlan(api, plan, request));
-    } catch (error) {
-      // The images that were moved before the failure have no receipts yet.
-      await api.dispatch(refreshDrafts());
-      throw error;
+      await runStorageWrite(api.extra.system, () => executeRestorePlan(api, writer, plan, request));
     } finally {
       await deleteStaging(api.extra);
     }
+  }).finally(async () => {
+    // The images that were moved before a failure have no receipts yet.
+    await api.dispatch(refreshDrafts());
+    await api.dispatch(syncReminders());
   }),
 );

@@ -2,8 +2,10 @@ import type { Settings } from '@/domain/records';
 import { createAppThunk } from '@/redux/createAppThunk';
 
 import { changeArchive } from './changeArchive';
-import { persistSettings } from './persist';
+import { syncReminders } from './syncReminders';
 
-export const updateSettings = createAppThunk('settings/update', (changes: Partial<Settings>, api) =>
-  changeArchive(api, () => api.dispatch(persistSettings({ ...api.getState().settings, ...changes })).unwrap()),
-);
+export const updateSettings = createAppThunk('settings/update', async (changes: Partial<Settings>, api) => {
+  await changeArchive(api, (writer) => writer.writeSettings({ ...api.getState().settings, ...changes }));
+  // The text of a pending notification is fixed when it is scheduled.
+  if ('language' in changes) await api.dispatch(syncReminders());
+});

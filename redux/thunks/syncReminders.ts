@@ -4,11 +4,10 @@ import type { Deadline, Receipt } from '@/domain/records';
 import { filterByDeadlineDate, getDeadlineState, listReminders, type Reminder } from '@/domain/reminders';
 import { getTranslator } from '@/locales/i18n';
 import { createAppThunk } from '@/redux/createAppThunk';
-import { selectIsArchiveLoaded } from '@/redux/selectors/launch';
 import { selectReceiptsWithDeadlines } from '@/redux/selectors/receipts';
 import { selectLanguage } from '@/redux/selectors/settings';
 
-import { persistReceipts } from './persist';
+import { changeArchive } from './changeArchive';
 import { reconcileNotifications, type ReconcileResult } from './reconcileNotifications';
 
 export const readNotificationPermission = createAppThunk('reminders/readPermission', (_: void, { extra }) =>
@@ -40,11 +39,9 @@ function filterActiveReceipts(receipts: Receipt[], now: Date): Receipt[] {
  */
 export const syncReminders = createAppThunk(
   'reminders/sync',
-  (options: { shouldRescheduleAll: boolean } | undefined, { dispatch, getState, extra }) =>
-    extra.writeLock.runExclusive(async () => {
-      // Without the stored deadlines, every pending notification would be cancelled.
-      if (!selectIsArchiveLoaded(getState())) return;
-
+  (options: { shouldRescheduleAll: boolean } | undefined, api) =>
+    changeArchive(api, async (writer) => {
+      const { dispatch, getState, extra } = api;
       const t = getTranslator(selectLanguage(getState()));
       await extra.notifier.setChannelName(t('notifications.channelName'));
       const hasPermission = (await dispatch(readNotificationPermission()).unwrap()) === 'granted';
@@ -61,6 +58,6 @@ export const syncReminders = createAppThunk(
         const deadlines = receipt.deadlines.map((deadline) => updateDeadline(deadline, result, hasPermission, now));
         return deadlines.every((deadline) => receipt.deadlines.includes(deadline)) ? [] : { ...receipt, deadlines };
       });
-      await dispatch(persistReceipts({ savedReceipts })).unwrap();
+      await writer.writeReceipts({ savedReceipts });
     }),
 );

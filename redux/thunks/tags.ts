@@ -1,52 +1,71 @@
 import type { Receipt } from '@/domain/records';
-import { findTagByName } from '@/domain/tags';
+import { findTagByName, resolveTagNames } from '@/domain/tags';
 import { tagNameSchema } from '@/domain/validation';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectReceipts } from '@/redux/selectors/receipts';
 import type { ThunkApi } from '@/redux/types';
 
-import { changeArchive } from './changeArchive';
-import { persistReceipts, persistTagNames, persistTags } from './persist';
+import { changeArchive, type ArchiveWriter } from './changeArchive';
 
-async function updateTagIds(api: ThunkApi, receipts: Receipt[], update: (tagIds: string[]) => string[]): Promise<void> {
+/** Returns the ids of `tagNames` after storing the new tags, so that a tag is written before its receipts. */
+export async function writeNewTags(api: ThunkApi, writer: ArchiveWriter, tagNames: string[]): Promise<string[]> {
+  const { tags } = api.getState();
+  const { tagIds, createdTags } = resolveTagNames(tags, tagNames, api.extra.system.generateId);
+  if (createdTags.length > 0) await writer.writeTags([...tags, ...createdTags]);
+  return tagIds;
+}
+
+/** Returns the number of `receipts` that changed. */
+async function updateTagIds(
+  writer: ArchiveWriter,
+  receipts: Receipt[],
+  getTagIds: (tagIds: string[]) => string[],
+): Promise<number> {
   const updatedAt = new Date().toISOString();
   const savedReceipts = receipts.flatMap((receipt) => {
-    const tagIds = [...new Set(update(receipt.tagIds))];
+    const tagIds = [...new Set(getTagIds(receipt.tagIds))];
     return tagIds.join() === receipt.tagIds.join() ? [] : { ...receipt, tagIds, updatedAt };
   });
-  await api.dispatch(persistReceipts({ savedReceipts })).unwrap();
+  await writer.writeReceipts({ savedReceipts });
+  return savedReceipts.length;
 }
 
 /** Rewrites the receipts before it removes the tag, so that no stored receipt refers to a missing tag. */
-async function replaceTag(api: ThunkApi, tagId: string, replacementIds: string[]): Promise<void> {
+async function replaceTag(
+  api: ThunkApi,
+  writer: ArchiveWriter,
+  tagId: string,
+  replacementIds: string[],
+): Promise<void> {
   const taggedReceipts = selectReceipts(api.getState()).filter((receipt) => receipt.tagIds.includes(tagId));
-  await updateTagIds(api, taggedReceipts, (tagIds) => tagIds.flatMap((id) => (id === tagId ? replacementIds : id)));
-  await api.dispatch(persistTags(api.getState().tags.filter((tag) => tag.id !== tagId))).unwrap();
+  await updateTagIds(writer, taggedReceipts, (tagIds) => tagIds.flatMap((id) => (id === tagId ? replacementIds : id)));
+  await writer.writeTags(api.getState().tags.filter((tag) => tag.id !== tagId));
 }
 
 export const tagReceipts = createAppThunk(
   'tags/tagReceipts',
   ({ receiptIds, tagName }: { receiptIds: string[]; tagName: string }, api) =>
-    changeArchive(api, async () => {
-      const addedTagIds = await persistTagNames(api, [tagNameSchema.parse(tagName)]);
+    changeArchive(api, async (writer) => {
+      const addedTagIds = await writeNewTags(api, writer, [tagNameSchema.parse(tagName)]);
       const receiptIdSet = new Set(receiptIds);
       const receipts = selectReceipts(api.getState()).filter((receipt) => receiptIdSet.has(receipt.id));
-      await updateTagIds(api, receipts, (tagIds) => [...tagIds, ...addedTagIds]);
+      await updateTagIds(writer, receipts, (tagIds) => [...tagIds, ...addedTagIds]);
     }),
 );
 
-/** Merges the tag into another one when that already has `name`. */
+/** Merges the tag into another one when that already has `name`. Resolves to the id of the tag that has it. */
 export const renameTag = createAppThunk('tags/rename', (request: { tagId: string; name: string }, api) =>
-  changeArchive(api, async () => {
+  changeArchive(api, async (writer) => {
     const { tagId } = request;
     const name = tagNameSchema.parse(request.name);
     const { tags } = api.getState();
-    const targetTag = findTagByName(tags, name);
-    if (targetTag && targetTag.id !== tagId) await replaceTag(api, tagId, [targetTag.id]);
-    else await api.dispatch(persistTags(tags.map((tag) => (tag.id === tagId ? { ...tag, name } : tag)))).unwrap();
+    const targetTagId = findTagByName(tags, name)?.id ?? tagId;
+    if (targetTagId !== tagId) await replaceTag(api, writer, tagId, [targetTagId]);
+    else await writer.writeTags(tags.map((tag) => (tag.id === tagId ? { ...tag, name } : tag)));
+    return targetTagId;
   }),
 );
 
 export const deleteTag = createAppThunk('tags/delete', (tagId: string, api) =>
-  changeArchive(api, () => replaceTag(api, tagId, [])),
+  changeArchive(api, (writer) => replaceTag(api, writer, tagId, [])),
 );

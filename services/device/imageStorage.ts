@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import { AppError } from '@/domain/errors';
@@ -37,8 +38,8 @@ export const imageStorage: ImageStorage = {
 
   async listFileNames(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
-    // `list` would parse a URL and create a native object for each file.
-    return directory.exists ? (directory.info().files ?? []) : [];
+    // `list` and `info` block JavaScript while they create an object for each file or read its size.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
 
   async deleteFile(path) {

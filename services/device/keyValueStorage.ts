@@ -29,4 +29,7 @@ export const keyValueStorage: KeyValueStorage = {
       throw new AppError('storageFull', `No space to write key=${key}`, { cause: error });
     }
   },
+
+  listKeys: () => AsyncStorage.getAllKeys(),
+  removeItem: (key) => AsyncStorage.removeItem(key),
 };

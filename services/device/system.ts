@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { getNetworkStateAsync } from 'expo-network';
@@ -27,6 +28,8 @@ export const system: System = {
   getFreeByteCount() {
     return Paths.availableDiskSpace;
   },
+
+  getUsableByteCount: getFreeDiskStorageAsync,
 
   async isOnline() {
     // On Android, `isConnected` is also true behind a captive portal.

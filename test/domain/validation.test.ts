@@ -3,7 +3,17 @@ import type { ZodType } from 'zod';
 import { amountRangeSchema, createReceiptFormSchema, tagNameSchema } from '@/domain/validation';
 
 const formSchema = createReceiptFormSchema('2025-12-31');
-const FORM_VALUES = { storeName: '', transactionDate: null, amountText: '', currency: 'JPY', memo: '', tagNames: [] };
+const FORM_VALUES = {
+  storeName: '',
+  transactionDate: null,
+  amountText: '',
+  currency: 'JPY',
+  isRefund: false,
+  taxText: '',
+  registrationNumber: '',
+  memo: '',
+  tagNames: [],
+};
 
 function getErrors(schema: ZodType, value: unknown): Record<string, string> {
   const issues = schema.safeParse(value).error?.issues ?? [];
@@ -19,6 +29,9 @@ describe('receipt form', () => {
       transactionDate: null,
       totalMinor: 1280,
       currency: 'JPY',
+      isRefund: false,
+      taxMinor: null,
+      registrationNumber: null,
       memo: '',
       tagNames: [],
     });

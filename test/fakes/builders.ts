@@ -1,5 +1,6 @@
-import { getImagePath, getThumbnailPath } from '@/domain/images';
-import type { Deadline, Receipt, Tag } from '@/domain/records';
+import { buildPageFields } from '@/domain/pages';
+import { getImagePath, getPdfPagePath, getPdfPath } from '@/domain/paths';
+import type { Deadline, Draft, Page, Receipt, Tag } from '@/domain/records';
 
 let idCount = 0;
 
@@ -10,12 +11,29 @@ export function generateSequentialId(): string {
   return `${shardDigits}000000-0000-4000-8000-${idCount.toString(16).padStart(12, '0')}`;
 }
 
-/** `imageUri`, `thumbUri` and the `receiptId` of each deadline follow the receipt's id. */
+export function buildPage(fileId = generateSequentialId()): Page {
+  return { imageUri: getImagePath(fileId), pdf: null };
+}
+
+export function buildPdfPages(pageCount: number, fileName = 'invoice.pdf'): Page[] {
+  const fileId = generateSequentialId();
+  return Array.from({ length: pageCount }, (_, pageIndex) => ({
+    imageUri: getPdfPagePath(fileId, pageIndex),
+    pdf: { pdfUri: getPdfPath(fileId), fileName, pageCount, pageIndex },
+  }));
+}
+
+export function buildDraft({ id = generateSequentialId(), ...overrides }: Partial<Draft> = {}): Draft {
+  return { id, source: 'scanner', pages: [buildPage(id)], typedValues: {}, ...overrides };
+}
+
+/** The default page and the `receiptId` of each deadline follow the receipt's id. */
 export function buildReceipt({
   id = generateSequentialId(),
+  pages = [buildPage(id)],
   deadlines = [],
   ...overrides
-}: Partial<Receipt> = {}): Receipt {
+}: Partial<Receipt> & { pages?: Page[] } = {}): Receipt {
   const createdAt = overrides.createdAt ?? '2025-03-04T12:00:00.000Z';
   return {
     id,
@@ -25,8 +43,11 @@ export function buildReceipt({
     currency: 'JPY',
     memo: '',
     tagIds: [],
-    imageUri: getImagePath(id),
-    thumbUri: getThumbnailPath(id),
+    isRefund: false,
+    taxMinor: null,
+    registrationNumber: null,
+    ...buildPageFields(pages),
+    storeNameUpdatedAt: null,
     ocrRaw: '',
     ocrConfidence: 0,
     createdAt,
@@ -51,5 +72,5 @@ export function buildDeadline(overrides: Partial<Deadline> = {}): Deadline {
 
 export function buildTag(overrides: Partial<Tag> = {}): Tag {
   const id = generateSequentialId();
-  return { id, name: `Tag ${idCount}`, ...overrides };
+  return { id, name: `Tag ${idCount}`, color: 'green', ...overrides };
 }

@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/errors';
-import type { ImageSize } from '@/domain/records';
+import type { ImageSize } from '@/domain/images';
 import type { ImageStorage } from '@/services/imageStorage';
 
 const DOCUMENTS_URI = 'file:///documents/';

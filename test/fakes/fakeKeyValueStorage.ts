@@ -23,6 +23,9 @@ export function createFakeKeyValueStorage(): FakeKeyValueStorage {
       if (storage.writeError) throw storage.writeError;
       storage.values.set(key, value);
     },
+
+    listKeys: async () => [...storage.values.keys()],
+    removeItem: async (key) => void storage.values.delete(key),
   };
   return storage;
 }

@@ -5,6 +5,7 @@ import { generateSequentialId } from './builders';
 export interface FakeSystem extends System {
   locales: SystemLocale[];
   freeByteCount: number;
+  purgeableByteCount: number;
   /** The result of `isOnline`. */
   hasConnection: boolean;
   openSettingsCount: number;
@@ -15,6 +16,7 @@ export function createFakeSystem(): FakeSystem {
   const system: FakeSystem = {
     locales: [{ languageCode: 'en', regionCode: 'JP', currencyCode: 'JPY' }],
     freeByteCount: 32 * 1024 ** 3,
+    purgeableByteCount: 0,
     hasConnection: true,
     openSettingsCount: 0,
     deleteTemporaryFilesCount: 0,
@@ -23,6 +25,7 @@ export function createFakeSystem(): FakeSystem {
     getLocales: () => system.locales,
     getAppVersion: () => '1.0.0',
     getFreeByteCount: () => system.freeByteCount,
+    getUsableByteCount: async () => system.freeByteCount + system.purgeableByteCount,
     isOnline: async () => system.hasConnection,
 
     async openSettings() {

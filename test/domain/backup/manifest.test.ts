@@ -39,8 +39,8 @@ test('replaces an invalid ocrConfidence with 0', () => {
 test.each([
   ['{"format":"hikae-backup","formatVer', 'backupDamaged'],
   ['{"format":"hikae-backup","formatVersion":1}', 'backupDamaged'],
-  ['{"format":"hikae-backup","formatVersion":2}', 'backupTooNew'],
-  ['{"format":"other","formatVersion":2}', 'backupForeign'],
+  ['{"format":"hikae-backup","formatVersion":3}', 'backupTooNew'],
+  ['{"format":"other","formatVersion":3}', 'backupForeign'],
   ['null', 'backupForeign'],
 ])('refuses %s with %s', (text, code) => {
   expect(() => parseManifest(text)).toThrow(expect.objectContaining({ code }));

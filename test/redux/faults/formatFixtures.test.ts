@@ -30,7 +30,7 @@ test.each([
 ])('reads the records of a format 1 %s', async (_description, openFixture) => {
   const app = await openFixture();
 
-  expect(app.getState().tags).toEqual([{ id: TAG_ID, name: '経費' }]);
+  expect(app.getState().tags).toEqual([{ id: TAG_ID, name: '経費', color: 'green' }]);
   expect(listReceipts(app)).toMatchObject([
     {
       id: RECEIPT_ID,

@@ -1,6 +1,6 @@
 import { getTagNames } from '@/domain/tags';
 import { saveDeadlines } from '@/redux/thunks/deadlines';
-import { rotateDraft } from '@/redux/thunks/drafts';
+import { updateDraft } from '@/redux/thunks/drafts';
 import { purchasePro } from '@/redux/thunks/purchase';
 import { deleteReceipts, updateReceipt } from '@/redux/thunks/receipts';
 import { updateSettings } from '@/redux/thunks/settings';
@@ -62,8 +62,8 @@ function listBrokenReferences(app: TestApp): string[] {
 
 // Deleting files and storing the state of a reminder come after the required writes, and may fail unreported.
 describe.each<[string, number, (app: TestApp) => Promise<unknown>]>([
-  ['createDraft', 1, addDraft],
-  ['rotateDraft', 1, (app) => app.dispatch(rotateDraft(draftId)).unwrap()],
+  ['createDraft', 1, (app) => addDraft(app)],
+  ['updateDraft', 1, (app) => app.dispatch(updateDraft({ draftId, typedValues: { memo: 'Lunch' } })).unwrap()],
   ['saveDraft', 3, (app) => submitDraft(app, draftId, { tagNames: ['New'] })],
   [
     'updateReceipt',

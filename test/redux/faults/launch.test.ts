@@ -31,8 +31,9 @@ test('a corrupt shard is reported, its images become drafts, and the other recei
   const app = await relaunchStore(previousApp);
 
   expect(app.getState()).toMatchObject({
-    launch: { status: 'ready', hasCorruptValues: true },
-    drafts: [FIRST_RECEIPT.id],
+    launch: { status: 'ready' },
+    damage: { reports: [{ kind: 'receipts', recordCount: null }] },
+    drafts: [{ id: FIRST_RECEIPT.id }],
   });
   expect(listReceipts(app)).toEqual([SECOND_RECEIPT]);
 });
@@ -42,7 +43,7 @@ describe.each([
   [
     'a newer schemaVersion',
     'archiveTooNew',
-    () => previousApp.keyValueStorage.values.set('settings', '{"schemaVersion":2}'),
+    () => previousApp.keyValueStorage.values.set('settings', '{"schemaVersion":3}'),
   ],
 ])('%s', (_description, errorCode, injectFault) => {
   let app: TestApp;

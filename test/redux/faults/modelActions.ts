@@ -1,4 +1,4 @@
-import { discardDraft } from '@/redux/thunks/drafts';
+import { discardDrafts } from '@/redux/thunks/drafts';
 import { deleteReceipts, updateReceipt } from '@/redux/thunks/receipts';
 import { deleteTag, renameTag, tagReceipts } from '@/redux/thunks/tags';
 import { buildReceipt } from '@/test/fakes/builders';
@@ -32,7 +32,7 @@ function pickReceiptIds({ model, choice }: ActionContext): string[] {
 /** Each returns undefined when there is nothing to act on. */
 export const ACTION_BUILDERS = {
   async saveReceipt({ app, model, choice, tagName }) {
-    const id = pickElement(app.getState().drafts, choice) ?? (await addDraft(app));
+    const id = pickElement(app.getState().drafts, choice)?.id ?? (await addDraft(app));
     const fields = { totalMinor: choice, tagNames: [tagName] };
     const receipt = buildReceipt({ id, ocrRaw: '合計', ocrConfidence: 0.9, createdAt: new Date().toISOString() });
     return {
@@ -61,9 +61,9 @@ export const ACTION_BUILDERS = {
   },
 
   discardImage({ app, model, choice }) {
-    const imageId = pickElement([...app.getState().drafts, ...model.receipts.map(({ id }) => id)], choice);
+    const imageId = pickElement([...app.getState().drafts, ...model.receipts], choice)?.id;
     if (!imageId) return undefined;
-    return { run: () => app.dispatch(discardDraft(imageId)).unwrap(), expectedReceipts: model.receipts };
+    return { run: () => app.dispatch(discardDrafts([imageId])).unwrap(), expectedReceipts: model.receipts };
   },
 
   tagReceipts(context) {

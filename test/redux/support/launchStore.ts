@@ -1,4 +1,5 @@
-import type { Receipt } from '@/domain/records';
+import { listRecordFiles } from '@/domain/pages';
+import type { Page, Receipt } from '@/domain/records';
 import { getTagNames } from '@/domain/tags';
 import type { ReceiptFields } from '@/domain/validation';
 import { selectReceipt, selectReceipts } from '@/redux/selectors/receipts';
@@ -6,7 +7,9 @@ import { createStore, type AppStore } from '@/redux/store';
 import { createDraft } from '@/redux/thunks/drafts';
 import { finishLaunch, launchApp } from '@/redux/thunks/lifecycle';
 import { saveDraft } from '@/redux/thunks/receipts';
+import { buildPage } from '@/test/fakes/builders';
 import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeServices';
+import { buildImageBytes } from '@/test/fakes/fakeImageStorage';
 import { seedArchive, type ArchiveSeed } from '@/test/fakes/seedArchive';
 
 export type TestApp = AppStore & FakeServices;
@@ -33,14 +36,23 @@ export function buildFields(overrides: Partial<ReceiptFields> = {}): ReceiptFiel
     transactionDate: '2025-03-04',
     totalMinor: 1000,
     currency: 'JPY',
+    isRefund: false,
+    taxMinor: null,
+    registrationNumber: null,
     memo: '',
     tagNames: [],
     ...overrides,
   };
 }
 
-export function addDraft(app: TestApp): Promise<string> {
-  return app.dispatch(createDraft({ uri: 'file:///cache/photo.jpg', fileName: 'photo.jpg', byteCount: 1 })).unwrap();
+/** Stores the files of `pages`, as an import does. */
+export function writePageFiles({ imageStorage }: FakeServices, pages: Page[]): Page[] {
+  for (const path of listRecordFiles({ pages })) imageStorage.files.set(path, buildImageBytes(path));
+  return pages;
+}
+
+export function addDraft(app: TestApp, pages = [buildPage(app.system.generateId())]): Promise<string> {
+  return app.dispatch(createDraft({ source: 'scanner', pages: writePageFiles(app, pages) })).unwrap();
 }
 
 export function submitDraft(app: TestApp, draftId: string, fields: Partial<ReceiptFields> = {}): Promise<void> {

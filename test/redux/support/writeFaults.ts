@@ -46,7 +46,8 @@ export async function runWithFault(
 
     interceptWrites(keyValueStorage, 'setItem');
     interceptWrites(imageStorage, 'writeJpeg');
-    interceptWrites(imageStorage, 'deleteFile');
+    // Deleting a file needs no free space.
+    if (kind !== 'diskFull') interceptWrites(imageStorage, 'deleteFile');
     interceptWrites(archiver, 'moveStagedFile');
     void operation()
       .then(() => 'confirmed' as const, getErrorCode)

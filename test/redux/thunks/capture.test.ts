@@ -13,7 +13,7 @@ test('stores a photo as a draft, 1,600 px on its shorter side', async () => {
 
   await capturePhotos(app, buildCaptureResult(1));
 
-  expect(app.imageStorage.writes).toMatchObject([{ path: `images/${app.getState().drafts[0]}.jpg`, width: 1600 }]);
+  expect(app.imageStorage.writes).toMatchObject([{ path: `images/${app.getState().drafts[0].id}.jpg`, width: 1600 }]);
 });
 
 test.each([
@@ -27,7 +27,7 @@ test.each([
   const result = await capturePhotos(app, buildCaptureResult(fileCount));
 
   expect(app.getState().drafts).toHaveLength(expectedDraftCount);
-  expect(result).toMatchObject({ draftIds: app.getState().drafts, isTruncated });
+  expect(result).toMatchObject({ draftIds: app.getState().drafts.map(({ id }) => id), isTruncated });
 });
 
 test('names the files that fail and imports the rest', async () => {

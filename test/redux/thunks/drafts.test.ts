@@ -1,52 +1,144 @@
-import { discardDraft, rotateDraft } from '@/redux/thunks/drafts';
-import { buildReceipt } from '@/test/fakes/builders';
-import { addDraft, launchStore, relaunchStore, submitDraft } from '@/test/redux/support/launchStore';
+import { createDraft, discardDrafts, mergeDrafts, updateDraft } from '@/redux/thunks/drafts';
+import { buildDraft, buildPage, buildPdfPages, buildReceipt } from '@/test/fakes/builders';
+import { addDraft, launchStore, relaunchStore, submitDraft, writePageFiles } from '@/test/redux/support/launchStore';
 
-test('only an unsaved image is a draft after a relaunch', async () => {
-  const app = await launchStore({ receipts: [buildReceipt()] });
-  app.imageStorage.files.set('images/.DS_Store', new Uint8Array(1));
+describe('after a relaunch', () => {
+  test('drafts are in the order in which they were added', async () => {
+    const app = await launchStore();
+    const [firstPage, secondPage, thirdPage] = [buildPage(), buildPage(), buildPage()];
 
-  const draftId = await addDraft(app);
+    for (const page of [thirdPage, firstPage, secondPage]) await addDraft(app, [page]);
 
-  expect((await relaunchStore(app)).getState().drafts).toEqual([draftId]);
+    const { drafts } = (await relaunchStore(app)).getState();
+    expect(drafts.flatMap(({ pages }) => pages)).toEqual([thirdPage, firstPage, secondPage]);
+  });
+
+  test('a draft has the values of each updateDraft call', async () => {
+    const app = await launchStore();
+    const draftId = await addDraft(app);
+
+    await app.dispatch(updateDraft({ draftId, typedValues: { amountText: '12,' } }));
+    await app.dispatch(updateDraft({ draftId, typedValues: { tagNames: ['経費'] } }));
+
+    expect((await relaunchStore(app)).getState().drafts[0].typedValues).toEqual({
+      amountText: '12,',
+      tagNames: ['経費'],
+    });
+  });
+
+  test('a draft without pages and typed values is gone', async () => {
+    const app = await launchStore();
+
+    await app.dispatch(createDraft({ source: 'manual', pages: [] })).unwrap();
+
+    expect((await relaunchStore(app)).getState().drafts).toEqual([]);
+  });
+
+  test('a file that the app did not name is not a draft', async () => {
+    const app = await launchStore();
+
+    app.imageStorage.files.set('images/.DS_Store', new Uint8Array(1));
+
+    expect((await relaunchStore(app)).getState().drafts).toEqual([]);
+  });
+
+  test('the image of a lost receipt is a draft with the id of that receipt', async () => {
+    const receipt = buildReceipt();
+    const app = await launchStore({ receipts: [receipt] });
+
+    app.keyValueStorage.values.clear();
+
+    expect((await relaunchStore(app)).getState().drafts).toMatchObject([
+      { id: receipt.id, pages: [{ imageUri: receipt.imageUri }] },
+    ]);
+  });
+
+  test('the pages of a lost PDF are one draft that has the original', async () => {
+    const pages = buildPdfPages(2, 'receipt.pdf');
+    const app = await launchStore({ receipts: [buildReceipt({ pages })] });
+
+    app.keyValueStorage.values.clear();
+
+    expect((await relaunchStore(app)).getState().drafts).toMatchObject([{ pages }]);
+  });
 });
 
-test('the image of a lost record becomes a draft', async () => {
-  const receipt = buildReceipt();
-  const app = await launchStore({ receipts: [receipt] });
+describe('updateDraft', () => {
+  const draft = buildDraft();
 
-  app.keyValueStorage.values.clear();
+  test('deletes the file of a replaced page', async () => {
+    const app = await launchStore({ drafts: [draft] });
+    const pages = writePageFiles(app, [buildPage()]);
 
-  expect((await relaunchStore(app)).getState().drafts).toEqual([receipt.id]);
+    await app.dispatch(updateDraft({ draftId: draft.id, pages }));
+
+    expect([...app.imageStorage.files.keys()]).toEqual([pages[0].imageUri]);
+  });
+
+  test('keeps the old page and deletes the new one when the write fails', async () => {
+    const app = await launchStore({ drafts: [draft] });
+    app.keyValueStorage.writeError = new Error('EIO');
+
+    await app.dispatch(updateDraft({ draftId: draft.id, pages: writePageFiles(app, [buildPage()]) }));
+
+    expect([...app.imageStorage.files.keys()]).toEqual([draft.pages[0].imageUri]);
+  });
+
+  test('keeps a PDF while one of its pages remains', async () => {
+    const pages = buildPdfPages(2);
+    const app = await launchStore({ drafts: [{ ...draft, pages }] });
+
+    await app.dispatch(updateDraft({ draftId: draft.id, pages: [pages[1]] }));
+
+    expect([...app.imageStorage.files.keys()]).toEqual([pages[1].pdf.pdfUri, pages[1].imageUri]);
+  });
+
+  test('rejects a 21st page with pageLimitExceeded', async () => {
+    const app = await launchStore({ drafts: [draft] });
+
+    const result = app.dispatch(updateDraft({ draftId: draft.id, pages: [...draft.pages, ...buildPdfPages(20)] }));
+
+    await expect(result.unwrap()).rejects.toMatchObject({ code: 'pageLimitExceeded' });
+  });
+
+  test('stores only the first 4,000 characters of a pasted text', async () => {
+    const app = await launchStore({ drafts: [draft] });
+
+    await app.dispatch(updateDraft({ draftId: draft.id, typedValues: { memo: 'x'.repeat(3_000_000) } }));
+
+    expect(app.getState().drafts[0].typedValues.memo).toHaveLength(4000);
+  });
 });
 
-test('discarding removes the draft and its image', async () => {
-  const app = await launchStore();
+test('mergeDrafts appends the pages of the source draft and removes it', async () => {
+  const [draft, sourceDraft] = [buildDraft(), buildDraft()];
+  const app = await launchStore({ drafts: [draft, sourceDraft] });
 
-  await app.dispatch(discardDraft(await addDraft(app)));
+  await app.dispatch(mergeDrafts({ draftId: draft.id, sourceDraftId: sourceDraft.id }));
 
-  expect(app.getState().drafts).toEqual([]);
-  expect(app.imageStorage.files.size).toBe(0);
+  expect((await relaunchStore(app)).getState().drafts).toEqual([
+    { ...draft, pages: [...draft.pages, ...sourceDraft.pages] },
+  ]);
 });
 
-test('rotating replaces the image of the draft', async () => {
-  const app = await launchStore();
-  const draftId = await addDraft(app);
+test('discardDrafts deletes every file of only the given drafts', async () => {
+  const [discardedDraft, keptDraft] = [buildDraft({ pages: buildPdfPages(2) }), buildDraft()];
+  const app = await launchStore({ drafts: [discardedDraft, keptDraft] });
 
-  await app.dispatch(rotateDraft(draftId));
+  await app.dispatch(discardDrafts([discardedDraft.id]));
 
-  expect(app.imageStorage.writes.at(-1)).toMatchObject({ path: `images/${draftId}.jpg`, rotationDegrees: 90 });
+  expect(app.getState().drafts).toEqual([keptDraft]);
+  expect([...app.imageStorage.files.keys()]).toEqual([keptDraft.pages[0].imageUri]);
 });
 
 test.each([
-  ['discard', discardDraft],
-  ['rotation', rotateDraft],
-])('a %s during a save does not change the image of the receipt', async (_description, changeDraft) => {
+  ['discardDrafts', (draftId: string) => discardDrafts([draftId])],
+  ['updateDraft', (draftId: string) => updateDraft({ draftId, pages: [] })],
+])('%s during a save keeps the image of the receipt', async (_name, changeDraft) => {
   const app = await launchStore();
   const draftId = await addDraft(app);
-  const imageBytes = app.imageStorage.files.get(`images/${draftId}.jpg`);
 
   await Promise.all([submitDraft(app, draftId), app.dispatch(changeDraft(draftId))]);
 
-  expect(app.imageStorage.files.get(`images/${draftId}.jpg`)).toBe(imageBytes);
+  expect(app.imageStorage.files.has(`images/${draftId}.jpg`)).toBe(true);
 });

@@ -42,7 +42,7 @@ describe('saveDraft', () => {
 
     await submitDraft(app, await addDraft(app));
 
-    expect(app.getState().drafts).toEqual([otherDraftId]);
+    expect(app.getState().drafts).toMatchObject([{ id: otherDraftId }]);
   });
 
   test('reuses a tag regardless of case and creates the others', async () => {
@@ -136,7 +136,7 @@ describe('deleteReceipts', () => {
     await app.dispatch(deleteReceipts([deletedReceipt.id]));
 
     expect(listReceipts(await relaunchStore(app))).toEqual([keptReceipt]);
-    expect([...app.imageStorage.files.keys()]).toEqual([keptReceipt.imageUri, keptReceipt.thumbUri]);
+    expect([...app.imageStorage.files.keys()]).toEqual([keptReceipt.thumbUri, keptReceipt.imageUri]);
   });
 
   test('an image that cannot be deleted becomes a draft', async () => {
@@ -145,6 +145,6 @@ describe('deleteReceipts', () => {
 
     await app.dispatch(deleteReceipts([deletedReceipt.id])).unwrap();
 
-    expect(app.getState().drafts).toEqual([deletedReceipt.id]);
+    expect(app.getState().drafts).toMatchObject([{ id: deletedReceipt.id }]);
   });
 });

@@ -10,6 +10,9 @@ const DISK_FULL_MESSAGE = Platform.select({
 export const asyncStorageMock = {
   multiGet: jest.fn(async (keys: string[]) => keys.map((key) => [key, deviceState.storedValues.get(key) ?? null])),
 
+  getAllKeys: async () => [...deviceState.storedValues.keys()],
+  removeItem: async (key: string) => void deviceState.storedValues.delete(key),
+
   setItem: jest.fn(async (key: string, value: string) => {
     if (deviceState.isDiskFull) throw new Error(DISK_FULL_MESSAGE);
     deviceState.storedValues.set(key, value);

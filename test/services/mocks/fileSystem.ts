@@ -6,8 +6,14 @@ import { deviceState } from './deviceState';
 // The space exposes a missing or repeated URI encoding.
 const ROOT_URI = 'file:///phone/app%20data';
 const FREE_BYTE_COUNT = 8_000_000_000;
+const PURGEABLE_BYTE_COUNT = 3_000_000_000;
 
 let containerName = 'first';
+
+export const legacyFileSystemMock = {
+  getFreeDiskStorageAsync: async () => (deviceState.isDiskFull ? 0 : FREE_BYTE_COUNT + PURGEABLE_BYTE_COUNT),
+  readDirectoryAsync: async (uri: string) => new Directory(uri).list().map(({ name }) => name),
+};
 
 function getContainerDirectory(): Directory {
   return new Directory(ROOT_URI, containerName);

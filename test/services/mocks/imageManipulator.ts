@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
-import type { ImageSize } from '@/domain/records';
+import type { ImageSize } from '@/domain/images';
 
 import { createCodedError, deviceState } from './deviceState';
 import { writeContainerFile } from './fileSystem';

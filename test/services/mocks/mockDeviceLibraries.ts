@@ -6,7 +6,7 @@ import { asyncStorageMock } from './asyncStorage';
 import { documentPickerMock, documentScannerMock, imagePickerMock } from './capture';
 import { deviceState, resetDeviceState } from './deviceState';
 import { printMock, sharingMock } from './export';
-import { resetFileSystem } from './fileSystem';
+import { legacyFileSystemMock, resetFileSystem } from './fileSystem';
 import { imageManipulatorMock } from './imageManipulator';
 import { inAppPurchaseMock, textRecognizerMock } from './localModules';
 import { notificationsMock } from './notifications';
@@ -17,6 +17,7 @@ jest.doMock('@/modules/text-recognizer', () => ({ TextRecognizer: textRecognizer
 jest.doMock('@react-native-async-storage/async-storage', () => asyncStorageMock);
 jest.doMock('expo-crypto', () => ({ randomUUID }));
 jest.doMock('expo-document-picker', () => documentPickerMock);
+jest.doMock('expo-file-system/legacy', () => legacyFileSystemMock);
 jest.doMock('expo-image-manipulator', () => imageManipulatorMock);
 jest.doMock('expo-image-picker', () => imagePickerMock);
 jest.doMock('expo-localization', () => ({ getLocales: () => deviceState.locales }));

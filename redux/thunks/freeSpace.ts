@@ -4,7 +4,7 @@ import type { System } from '@/services/system';
 const MIN_FREE_BYTE_COUNT = 20 * 1024 * 1024;
 
 /** Runs `write`. File errors have no code for a full disk, so a failure with little free space becomes 'storageFull'. */
-export async function detectFullStorage<T>(system: System, write: () => Promise<T>): Promise<T> {
+export async function runStorageWrite<T>(system: System, write: () => Promise<T>): Promise<T> {
   try {
     return await write();
   } catch (error) {
@@ -14,12 +14,12 @@ export async function detectFullStorage<T>(system: System, write: () => Promise<
   }
 }
 
-export function assertFreeSpace(system: System, requiredByteCount: number): void {
-  const freeByteCount = system.getFreeByteCount();
-  if (requiredByteCount > freeByteCount) {
+export async function assertFreeSpace(system: System, requiredByteCount: number): Promise<void> {
+  const usableByteCount = await system.getUsableByteCount();
+  if (requiredByteCount > usableByteCount) {
     throw new AppError(
       'insufficientSpace',
-      `requiredByteCount=${requiredByteCount} exceeds freeByteCount=${freeByteCount}`,
+      `requiredByteCount=${requiredByteCount} exceeds usableByteCount=${usableByteCount}`,
     );
   }
 }
