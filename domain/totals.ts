@@ -13,10 +13,22 @@ export interface ReceiptSummary {
   totals: CurrencyTotal[];
 }
 
+function applySign(amountMinor: number | null, isRefund: boolean): number | null {
+  // Negating 0 gives -0, which is formatted with a minus sign.
+  return isRefund && amountMinor ? -amountMinor : amountMinor;
+}
+
+/** Returns the amount that every total, chart, filter and export uses: negative for a refund. */
+export function getSignedTotalMinor({ totalMinor, isRefund }: Pick<Receipt, 'totalMinor' | 'isRefund'>): number | null {
+  return applySign(totalMinor, isRefund);
+}
+
 export function summarizeReceipts(receipts: Receipt[]): ReceiptSummary {
   const totalsByCurrency = new Map<string, CurrencyTotal>();
   let missingAmountCount = 0;
-  for (const { totalMinor, currency } of receipts) {
+  for (const receipt of receipts) {
+    const { currency } = receipt;
+    const totalMinor = getSignedTotalMinor(receipt);
     const total = totalsByCurrency.get(currency);
     if (totalMinor === null) {
       missingAmountCount += 1;

@@ -1,4 +1,4 @@
-import { summarizeReceipts } from '@/domain/totals';
+import { getSignedTotalMinor, summarizeReceipts } from '@/domain/totals';
 import { buildReceipt } from '@/test/fakes/builders';
 
 test('sums each currency separately, the most used first', () => {
@@ -22,4 +22,19 @@ test('counts a null amount as missing, and zero as an amount', () => {
     missingAmountCount: 1,
     totals: [{ currency: 'JPY', totalMinor: 0, receiptCount: 1 }],
   });
+});
+
+test.each([
+  [{ totalMinor: 4212, isRefund: false }, 4212],
+  [{ totalMinor: 4212, isRefund: true }, -4212],
+  [{ totalMinor: 0, isRefund: true }, 0],
+  [{ totalMinor: null, isRefund: true }, null],
+])('gives %j the signed total %p', (receipt, expectedTotalMinor) => {
+  expect(getSignedTotalMinor(receipt)).toBe(expectedTotalMinor);
+});
+
+test('subtracts a refund, also below zero', () => {
+  const receipts = [buildReceipt({ totalMinor: 1000 }), buildReceipt({ totalMinor: 2980, isRefund: true })];
+
+  expect(summarizeReceipts(receipts).totals).toEqual([{ currency: 'JPY', totalMinor: -1980, receiptCount: 2 }]);
 });
