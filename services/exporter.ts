@@ -10,6 +10,8 @@ export interface Exporter {
   createCsvFile(fileName: string, text: string): Promise<ExportedFile>;
   /** Prints `html` on A4 pages. */
   createPdfFile(fileName: string, html: string): Promise<ExportedFile>;
+  /** Copies the PDF at `sourceUri` unchanged. Rejects when it is missing. */
+  copyPdfFile(fileName: string, sourceUri: string): Promise<ExportedFile>;
   /** Opens the share sheet. Resolves in the same way when the user shares and when the user cancels. */
   shareFile(file: ExportedFile): Promise<void>;
 }

@@ -1,5 +1,7 @@
 import type { ExportedFile, Exporter } from '@/services/exporter';
 
+import { fetchBlob } from './fileStore';
+
 const PRINT_FRAME_ID = 'print-frame';
 
 export function createExportedFile(
@@ -25,10 +27,15 @@ async function printHtml(html: string, fileName: string): Promise<void> {
 export const exporter: Exporter = {
   createCsvFile: async (fileName, text) => createExportedFile(fileName, 'text/csv', text),
   // The file holds `html`, which only the print dialog can convert.
-  createPdfFile: async (fileName, html) => createExportedFile(fileName, 'application/pdf', html),
+  async createPdfFile(fileName, html) {
+    return { uri: URL.createObjectURL(new Blob([html], { type: 'text/html' })), fileName, mimeType: 'application/pdf' };
+  },
+  copyPdfFile: async (fileName, sourceUri) =>
+    createExportedFile(fileName, 'application/pdf', await fetchBlob(sourceUri)),
 
-  async shareFile({ uri, fileName, mimeType }) {
-    if (mimeType === 'application/pdf') await printHtml(await (await fetch(uri)).text(), fileName);
+  async shareFile({ uri, fileName }) {
+    const blob = await fetchBlob(uri);
+    if (blob.type === 'text/html') await printHtml(await blob.text(), fileName);
     else Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
   },
 };

@@ -1,10 +1,13 @@
 import { getListDate } from '@/domain/dates';
 import { formatPlainAmount } from '@/domain/money';
 import type { Receipt } from '@/domain/records';
-import { normalizeUnicode } from '@/domain/text';
+import { normalizeUnicode, truncateText } from '@/domain/text';
 
 // 40 characters of up to 4 bytes keep the whole name under the 255-byte limit of phone file systems.
 const MAX_STORE_NAME_CHARACTER_COUNT = 40;
+// A UTF-16 code unit takes at most 3 bytes.
+const MAX_ORIGINAL_NAME_LENGTH = 80;
+const RESERVED_CHARACTER_PATTERN = /[\\/:*?"<>|\p{Cc}\p{Cf}]/gu;
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
 /** Keeps only letters and digits, which are safe in every file system and in a file URI. */
@@ -28,4 +31,13 @@ function describeDateSpan(receipts: Receipt[]): (string | undefined)[] {
 export function buildExportFileName(receipts: Receipt[], extension: 'csv' | 'pdf'): string {
   const parts = receipts.length === 1 ? receipts.flatMap(describeReceipt) : describeDateSpan(receipts);
   return `${parts.filter(Boolean).join('_')}.${extension}`;
+}
+
+/** Returns the name that a PDF was imported with, made valid as a visible file with the extension "pdf". */
+export function sanitizePdfFileName(fileName: string): string {
+  const baseName = fileName
+    .replace(/\.pdf$/i, '')
+    .replace(RESERVED_CHARACTER_PATTERN, '_')
+    .replace(/^[.\s]+/, '');
+  return `${truncateText(baseName, MAX_ORIGINAL_NAME_LENGTH) || 'Hikae'}.pdf`;
 }

@@ -2,10 +2,10 @@ import { formatDate } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
 import { buildCsv } from '@/domain/export/buildCsv';
 import { buildPdfHtml, MAX_PDF_RECEIPT_COUNT, type PdfPage } from '@/domain/export/buildPdfHtml';
-import { buildExportFileName } from '@/domain/export/fileName';
+import { buildExportFileName, sanitizePdfFileName } from '@/domain/export/fileName';
 import { sortForExport } from '@/domain/export/sortForExport';
 import { formatMoney } from '@/domain/money';
-import type { Language, Receipt, Tag } from '@/domain/records';
+import type { Language, PdfSource, Receipt, Tag } from '@/domain/records';
 import { getTagNames } from '@/domain/tags';
 import { getTranslator } from '@/locales/i18n';
 import { createAppThunk } from '@/redux/createAppThunk';
@@ -66,6 +66,15 @@ export const createPdfExport = createAppThunk(
       extra.exporter.createPdfFile(buildExportFileName(receipts, 'pdf'), html),
     );
   },
+);
+
+/** Copies an imported PDF to a temporary file with its original name. */
+export const createOriginalPdfExport = createAppThunk(
+  'export/createOriginalPdf',
+  ({ pdfUri, fileName }: PdfSource, { extra }) =>
+    runStorageWrite(extra.system, () =>
+      extra.exporter.copyPdfFile(sanitizePdfFileName(fileName), extra.imageStorage.resolveUri(pdfUri)),
+    ),
 );
 
 export const shareFile = createAppThunk('export/shareFile', (file: ExportedFile, { extra }) =>

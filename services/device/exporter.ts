@@ -25,6 +25,12 @@ export const exporter: Exporter = {
     return { uri: file.uri, fileName, mimeType: 'application/pdf' };
   },
 
+  async copyPdfFile(fileName, sourceUri) {
+    const file = prepareExportFile(fileName);
+    await new File(sourceUri).copy(file);
+    return { uri: file.uri, fileName, mimeType: 'application/pdf' };
+  },
+
   shareFile({ uri, mimeType }) {
     return shareAsync(uri, { mimeType });
   },

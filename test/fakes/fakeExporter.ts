@@ -1,9 +1,11 @@
 import type { ExportedFile, Exporter } from '@/services/exporter';
 
+import { createFakeImageStorage, type FakeImageStorage } from './fakeImageStorage';
+
 interface FakeExportedFile extends ExportedFile {
-  /** The text of a CSV file or the HTML of a PDF file. Empty for a ZIP. */
+  /** The text of a CSV file or the HTML of a PDF file. Empty for a ZIP or a copy. */
   text: string;
-  /** The contents of a ZIP, or `text` as UTF-8. */
+  /** The contents of a ZIP or a copy, or `text` as UTF-8. */
   bytes: Uint8Array;
 }
 
@@ -14,7 +16,7 @@ export interface FakeExporter extends Exporter {
   createZipFile(fileName: string, bytes: Uint8Array): ExportedFile;
 }
 
-export function createFakeExporter(): FakeExporter {
+export function createFakeExporter(imageStorage: FakeImageStorage = createFakeImageStorage()): FakeExporter {
   function createFile(
     fileName: string,
     mimeType: ExportedFile['mimeType'],
@@ -32,6 +34,12 @@ export function createFakeExporter(): FakeExporter {
     createCsvFile: async (fileName, text) => createFile(fileName, 'text/csv', text),
     createPdfFile: async (fileName, html) => createFile(fileName, 'application/pdf', html),
     createZipFile: (fileName, bytes) => createFile(fileName, 'application/zip', '', bytes),
+
+    async copyPdfFile(fileName, sourceUri) {
+      const [, bytes] = [...imageStorage.files].find(([path]) => imageStorage.resolveUri(path) === sourceUri) ?? [];
+      if (!bytes) throw new Error(`No file at sourceUri=${sourceUri}`);
+      return createFile(fileName, 'application/pdf', '', bytes);
+    },
 
     async shareFile({ uri }) {
       const file = exporter.createdFiles.findLast((createdFile) => createdFile.uri === uri);
