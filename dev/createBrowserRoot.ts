@@ -1,3 +1,5 @@
+import './browser/phoneBehaviour';
+
 import type { ComponentType } from 'react';
 
 import { applyUrlParameters } from './browser/applyUrlParameters';

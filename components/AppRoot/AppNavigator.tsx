@@ -1,9 +1,8 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
-import { DialogProvider } from '@/components/ui/DialogProvider';
+import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { useColors } from '@/components/ui/theme';
-import { ToastHost } from '@/components/ui/ToastHost';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { useAppDispatch } from '@/hooks/useRedux';
 import { useServices } from '@/hooks/useServices';
@@ -26,7 +25,7 @@ export function AppNavigator(): ReactNode {
   useOnForeground(() => dispatch(resumeApp()));
 
   return (
-    <DialogProvider>
+    <OverlayProvider>
       <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.backgroundTop } }}>
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
@@ -34,7 +33,6 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen name="upgrade" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
       </ThemeProvider>
-      <ToastHost />
-    </DialogProvider>
+    </OverlayProvider>
   );
 }

@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { waitForPickerDismissal } from '@/components/common/waitForPickerDismissal';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { ModalController } from '@/hooks/useModal';
 import { useAppDispatch } from '@/hooks/useRedux';
@@ -67,14 +66,13 @@ export function useBackupTasks(previewModal: ModalController): BackupTasks {
       const result = await dispatch(prepareRestore({ onProgress: reportProgress })).unwrap();
       if (!result) return;
       setPreparedRestore(result);
-      await waitForPickerDismissal();
       previewModal.open();
     });
   }
 
   function restoreBackup({ backup }: PreparedRestore): void {
     void runStep('restore', async () => {
-      await previewModal.close();
+      previewModal.close();
       await dispatch(applyRestore({ backup, onProgress: reportProgress })).unwrap();
       showToast('success', t('backup.restored'));
     });

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { waitForPickerDismissal } from '@/components/common/waitForPickerDismissal';
 import { getErrorCode } from '@/domain/errors';
 import { CaptureContext, type CaptureSheetView } from '@/hooks/useCapture';
 import { useModal } from '@/hooks/useModal';
@@ -33,14 +32,13 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
   }
 
   async function handleCaptureError(error: unknown): Promise<void> {
-    await waitForPickerDismissal();
     if (getErrorCode(error) === 'scannerUnavailable') openCaptureSheet('scannerError');
     else showErrorToast(error);
   }
 
   const [startCapture, isCapturing] = useTask(async (source: CaptureSource) => {
     setProgress(null);
-    await modal.close();
+    modal.close();
     const result = await dispatch(
       captureDrafts({
         source,

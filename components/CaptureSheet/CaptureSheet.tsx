@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/components/ui/theme';
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
-import { useCapture, type CaptureSheetView } from '@/hooks/useCapture';
+import { CaptureContext, useCapture, type CaptureSheetView } from '@/hooks/useCapture';
 import type { ModalController } from '@/hooks/useModal';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectIsPro } from '@/redux/selectors/entitlement';
@@ -18,14 +18,17 @@ import { ScanButton } from './ScanButton';
 
 export function CaptureSheet({ modal, view }: { modal: ModalController; view: CaptureSheetView }): ReactNode {
   const { t } = useTranslation();
-  const { startCapture } = useCapture();
+  const captureActions = useCapture();
+  const { startCapture } = captureActions;
   const isPro = useAppSelector(selectIsPro);
   const remainingCount = FREE_RECEIPT_LIMIT - useAppSelector(selectReceiptCount);
 
   if (view !== 'allSources' && view !== 'importSources') {
     return (
       <Sheet modal={modal}>
-        <CaptureFailure failure={view} />
+        <CaptureContext value={captureActions}>
+          <CaptureFailure failure={view} />
+        </CaptureContext>
       </Sheet>
     );
   }
@@ -39,8 +42,10 @@ export function CaptureSheet({ modal, view }: { modal: ModalController; view: Ca
     >
       {hasCamera && <ScanButton onPress={() => startCapture('scanner')} />}
       <View style={styles.importSources}>
-        <ImportSourceButton source="photos" icon="image-multiple-outline" />
-        <ImportSourceButton source="files" icon="folder-outline" />
+        <CaptureContext value={captureActions}>
+          <ImportSourceButton source="photos" icon="image-multiple-outline" />
+          <ImportSourceButton source="files" icon="folder-outline" />
+        </CaptureContext>
       </View>
       {/* Android's scanner needs Google Play services, and can report their absence as a cancel. */}
       {hasCamera && Platform.OS === 'android' && (

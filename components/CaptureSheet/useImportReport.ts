@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { waitForPickerDismissal } from '@/components/common/waitForPickerDismissal';
 import { useDialog } from '@/hooks/useDialog';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectIsPro } from '@/redux/selectors/entitlement';
@@ -22,7 +21,6 @@ export function useImportReport(): (result: ImportResult) => Promise<void> {
       const reasons = failures.map(({ fileName, errorCode }) =>
         t('capture.failure', { fileName, reason: t(`errors.${errorCode}`) }),
       );
-      await waitForPickerDismissal();
       await showDialog({ title: t('capture.failureTitle', { count: failures.length }), message: reasons.join('\n\n') });
     }
   };

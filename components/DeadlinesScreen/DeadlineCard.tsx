@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
 import { LEAD_DAY_OPTIONS, type DeadlineKind } from '@/domain/records';
@@ -18,7 +19,6 @@ import { toggleItem } from '@/utils/toggleItem';
 import { DeadlineDateButton } from './DeadlineDateButton';
 import type { DeadlineEntry } from './deadlinesForm';
 import { ReminderStatus } from './ReminderStatus';
-import { SwitchRow } from './SwitchRow';
 
 interface DeadlineCardProps {
   kind: DeadlineKind;
@@ -43,41 +43,42 @@ export function DeadlineCard({ kind, entry, error, onChange }: DeadlineCardProps
   }
 
   return (
-    <Card style={styles.card}>
-      <SwitchRow icon={DEADLINE_ICONS[kind]} label={title} isOn={isEnabled} onToggle={toggleDeadline} />
-      {isEnabled && (
-        <View style={styles.details}>
-          <DeadlineDateButton date={date} onPress={pickerModal.open} />
-          <ValidationMessage error={error} />
-          <AppText variant="label" color="textSecondary" style={styles.remindLabel}>
-            {t('deadlines.remindAt')}
-          </AppText>
-          <ChipGroup>
-            {LEAD_DAY_OPTIONS.map((count) => (
-              <Chip
-                key={count}
-                role="checkbox"
-                label={count === 0 ? t('deadlines.onTheDay') : t('deadlines.leadDays', { count })}
-                isSelected={leadDays.includes(count)}
-                onPress={() => toggleLeadDay(count)}
-              />
-            ))}
-          </ChipGroup>
-          {date !== null && <ReminderStatus date={date} leadDays={leadDays} />}
-        </View>
-      )}
+    <>
+      <Card>
+        <SwitchRow icon={DEADLINE_ICONS[kind]} label={title} isOn={isEnabled} onToggle={toggleDeadline} />
+        {isEnabled && (
+          <View style={styles.details}>
+            <DeadlineDateButton date={date} onPress={pickerModal.open} />
+            <ValidationMessage error={error} />
+            <AppText variant="label" color="textSecondary" style={styles.remindLabel}>
+              {t('deadlines.remindAt')}
+            </AppText>
+            <ChipGroup>
+              {LEAD_DAY_OPTIONS.map((count) => (
+                <Chip
+                  key={count}
+                  role="checkbox"
+                  label={count === 0 ? t('deadlines.onTheDay') : t('deadlines.leadDays', { count })}
+                  isSelected={leadDays.includes(count)}
+                  onPress={() => toggleLeadDay(count)}
+                />
+              ))}
+            </ChipGroup>
+            {date !== null && <ReminderStatus date={date} leadDays={leadDays} />}
+          </View>
+        )}
+      </Card>
       <DatePickerSheet
         modal={pickerModal}
         title={title}
         value={date}
         onChange={(chosenDate) => onChange({ ...entry, date: chosenDate })}
       />
-    </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 14 },
-  details: { gap: SPACING.xs, marginTop: SPACING.md },
+  details: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   remindLabel: { marginTop: SPACING.sm },
 });

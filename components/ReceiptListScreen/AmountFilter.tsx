@@ -21,7 +21,7 @@ export function AmountFilter({ range, onChange }: AmountRangeFormProps): ReactNo
 
   function applyRange(nextRange: AmountRange | null): void {
     onChange(nextRange);
-    void modal.close();
+    modal.close();
   }
 
   return (

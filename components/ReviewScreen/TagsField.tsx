@@ -30,7 +30,7 @@ export function TagsField({ preferredNames }: { preferredNames: string[] }): Rea
   function addTag(typedName: string): void {
     const name = [...selectedNames, ...storedNames].find((known) => isSameTagName(known, typedName)) ?? typedName;
     editValue([...new Set([...selectedNames, name])]);
-    void modal.close();
+    modal.close();
   }
 
   return (

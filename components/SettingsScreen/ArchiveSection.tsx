@@ -27,7 +27,7 @@ export function ArchiveSection(): ReactNode {
   const tagCount = useAppSelector((state) => state.tags.length);
 
   const [shareCsv, isSharing] = useTask(async (receipts: Receipt[]) => {
-    await exportModal.close();
+    exportModal.close();
     const file = await dispatch(createCsvExport(receipts)).unwrap();
     await dispatch(shareFile(file)).unwrap();
   }, showErrorToast);

@@ -32,7 +32,7 @@ export function PreferencesSection(): ReactNode {
 
   function chooseLanguage(language: Language | null): void {
     changeSettings({ language });
-    void languageModal.close();
+    languageModal.close();
   }
 
   return (

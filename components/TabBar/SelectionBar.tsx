@@ -25,7 +25,7 @@ export function SelectionBar(): ReactNode {
   const [confirmAndDelete, isDeleting] = useDeleteReceipts(receipts);
 
   const [applyTag, isTagging] = useTask(async (tagName: string) => {
-    await tagModal.close();
+    tagModal.close();
     await dispatch(tagReceipts({ receiptIds: receipts.map((receipt) => receipt.id), tagName })).unwrap();
     showToast('success', t('selection.tagged', { count: receipts.length, name: tagName }));
   }, showErrorToast);

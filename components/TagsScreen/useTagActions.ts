@@ -16,7 +16,6 @@ interface TagActions {
   isBusy: boolean;
 }
 
-/** Each action closes `editorModal` first, so that its confirmation can be presented. */
 export function useTagActions(editorModal: ModalController): TagActions {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -24,7 +23,7 @@ export function useTagActions(editorModal: ModalController): TagActions {
   const tags = useAppSelector(selectTags);
 
   const [renameOrMerge, isRenaming] = useTask(async (tag: Tag, name: string) => {
-    await editorModal.close();
+    editorModal.close();
     if (name === tag.name) return;
 
     const mergeTarget = findTagByName(
@@ -44,7 +43,7 @@ export function useTagActions(editorModal: ModalController): TagActions {
   }, showErrorToast);
 
   const [confirmAndDelete, isDeleting] = useTask(async (tag: Tag) => {
-    await editorModal.close();
+    editorModal.close();
     const choice = await showDialog({
       title: t('tags.deleteTitle', { name: tag.name }),
       message: t('tags.deleteMessage'),

@@ -1,14 +1,13 @@
 import { Image } from 'expo-image';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
+import { FullScreenOverlay } from '@/components/ui/FullScreenOverlay';
 import { IconButton } from '@/components/ui/IconButton';
-import { Overlay } from '@/components/ui/Overlay';
-import { SPACING, useColors } from '@/components/ui/theme';
+import { SPACING } from '@/components/ui/theme';
 import type { ModalController } from '@/hooks/useModal';
 
 // Relative to the screen's width, so that a long, narrow receipt can be enlarged to the same width as a short one.
@@ -22,38 +21,33 @@ interface ImageViewerProps {
 
 export function ImageViewer({ modal, uri, aspectRatio }: ImageViewerProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const imageSize = fitContainer(aspectRatio, { width, height: height - 2 * Math.max(insets.top, insets.bottom) });
 
   return (
-    <Overlay modal={modal}>
-      <StatusBar style="light" />
-      <View style={[styles.backdrop, { backgroundColor: colors.imageBackground }]}>
-        <ResumableZoom maxScale={(MAX_WIDTH_FACTOR * width) / imageSize.width} extendGestures>
-          <Image
-            source={uri}
-            accessibilityLabel={t('receipt.image')}
-            cachePolicy="none"
-            allowDownscaling={false}
-            style={imageSize}
-          />
-        </ResumableZoom>
-        <IconButton
-          icon="close"
-          label={t('common.close')}
-          color="onDark"
-          background="scrim"
-          onPress={modal.close}
-          style={[styles.closeButton, { top: insets.top + SPACING.sm }]}
+    <FullScreenOverlay modal={modal}>
+      <ResumableZoom maxScale={(MAX_WIDTH_FACTOR * width) / imageSize.width} extendGestures>
+        <Image
+          source={uri}
+          accessibilityLabel={t('receipt.image')}
+          cachePolicy="none"
+          allowDownscaling={false}
+          style={imageSize}
         />
-      </View>
-    </Overlay>
+      </ResumableZoom>
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        color="onDark"
+        background="scrim"
+        onPress={modal.close}
+        style={[styles.closeButton, { top: insets.top + SPACING.sm }]}
+      />
+    </FullScreenOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, overflow: 'hidden' },
   closeButton: { position: 'absolute', left: SPACING.sm },
 });

@@ -9,6 +9,5 @@ interface TagChipProps {
 }
 
 export function TagChip({ name, isSelected, onToggle }: TagChipProps): ReactNode {
-  const icon = isSelected ? 'check' : undefined;
-  return <Chip role="checkbox" label={name} isSelected={isSelected} leadingIcon={icon} onPress={onToggle} />;
+  return <Chip role="checkbox" label={name} isSelected={isSelected} onPress={onToggle} />;
 }

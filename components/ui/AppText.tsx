@@ -1,12 +1,13 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE, TEXT_STYLES, useColors, type ColorName, type TextVariant } from './theme';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+  ref?: Ref<Text>;
 }
 
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...props }: AppTextProps): ReactNode {

@@ -4,24 +4,29 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { HapticPressable } from './HapticPressable';
 import { Icon, type IconName } from './Icon';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES, useColors, type Tone } from './theme';
 
 interface ChipProps {
   label: string;
   onPress: () => void;
+  /** A selected checkbox shows a check. */
   role?: 'button' | 'checkbox' | 'radio';
   accessibleName?: string;
   isSelected?: boolean;
+  /** Tints the chip while it is selected, and is a dot otherwise. */
+  tone?: Tone;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
 }
 
 export function Chip(props: ChipProps): ReactNode {
-  const { label, onPress, role = 'button', accessibleName = label, isSelected, leadingIcon, trailingIcon } = props;
+  const { label, onPress, role = 'button', accessibleName = label, isSelected, tone, trailingIcon } = props;
   const colors = useColors();
-  const color = isSelected ? 'primary' : 'text';
+  const { foreground, background, accent } = TONES[tone ?? 'primary'];
+  const color = isSelected ? foreground : 'text';
+  const leadingIcon = role === 'checkbox' && isSelected ? 'check' : props.leadingIcon;
   const surfaceStyle = isSelected
-    ? { backgroundColor: colors.primarySoft, borderColor: colors.brand }
+    ? { backgroundColor: colors[background], borderColor: colors[accent] }
     : { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
@@ -33,6 +38,7 @@ export function Chip(props: ChipProps): ReactNode {
       style={styles.touchTarget}
     >
       <View style={[styles.chip, surfaceStyle]}>
+        {tone && !isSelected && <View style={[styles.dot, { backgroundColor: colors[accent] }]} />}
         {leadingIcon && <Icon name={leadingIcon} color={color} size={16} />}
         <AppText variant="chip" color={color} numberOfLines={1} style={styles.label}>
           {label}
@@ -56,5 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
+  // As wide as the check with its margins, so that a selection does not move the other chips.
+  dot: { width: 8, height: 8, marginHorizontal: SPACING.xs, borderRadius: RADIUS.pill },
   label: { flexShrink: 1 },
 });

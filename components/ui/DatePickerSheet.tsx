@@ -19,7 +19,7 @@ interface DatePickerSheetProps {
 export function DatePickerSheet({ modal, title, value, onChange, clearLabel }: DatePickerSheetProps): ReactNode {
   function chooseDate(date: CalendarDate | null): void {
     onChange(date);
-    void modal.close();
+    modal.close();
   }
 
   return (

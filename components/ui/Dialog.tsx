@@ -6,6 +6,7 @@ import type { DialogChoice, DialogOptions } from '@/hooks/useDialog';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { OverlayTitle } from './OverlayTitle';
 import { getFloatingShadow, RADIUS, SPACING, useColors } from './theme';
 
 interface DialogProps {
@@ -20,15 +21,9 @@ export function Dialog({ options, onChoose }: DialogProps): ReactNode {
   const cancelLabel = options.cancelLabel ?? t(confirmLabel ? 'common.cancel' : 'common.ok');
 
   return (
-    <View
-      role="alertdialog"
-      aria-label={title}
-      style={[styles.dialog, { backgroundColor: colors.surface, boxShadow: getFloatingShadow(colors) }]}
-    >
+    <View style={[styles.dialog, { backgroundColor: colors.surface, boxShadow: getFloatingShadow(colors) }]}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
+        <OverlayTitle>{title}</OverlayTitle>
         <AppText color="textSecondary">{message}</AppText>
       </ScrollView>
       <View style={alternativeLabel ? styles.buttonColumn : styles.buttonRow}>
@@ -56,7 +51,7 @@ const styles = StyleSheet.create({
     maxHeight: '85%',
     alignSelf: 'center',
     gap: SPACING.lg,
-    padding: 20,
+    padding: SPACING.lg + SPACING.xs,
     borderRadius: RADIUS.sheet,
   },
   texts: { gap: SPACING.sm },

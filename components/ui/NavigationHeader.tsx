@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center' },
   side: { minWidth: 64 },
   backButton: { marginLeft: SPACING.sm },
-  titles: { flex: 1, alignItems: 'center' },
+  titles: { flex: 1, alignItems: 'center', paddingVertical: SPACING.md },
 });

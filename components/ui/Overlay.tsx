@@ -1,57 +1,44 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 
-import type { ModalController } from '@/hooks/useModal';
-import { useServices } from '@/hooks/useServices';
+import { useOverlayActions, type OverlayContent } from './overlayContexts';
 
-import { useColors } from './theme';
-
-interface OverlayProps {
-  modal: ModalController;
-  /** Called for a tap outside, Android's back and the screen reader's escape gesture. */
-  onRequestClose?: () => void;
-  children: ReactNode;
+interface OverlayProps extends OverlayContent {
+  isOpen: boolean;
 }
 
-export function Overlay({ modal, onRequestClose = modal.close, children }: OverlayProps): ReactNode {
-  const { t } = useTranslation();
-  const colors = useColors();
-  const { notifier } = useServices();
+/**
+ * Renders `children` in the `OverlayHost` while `isOpen`, and calls `onClose` when its screen is left or covered.
+ *
+ * `children` receive the host's contexts, not the screen's, and receive new props one commit late. A text input's
+ * state must therefore be held inside `children`: a late `value` interrupts Japanese and Chinese composition.
+ */
+export function Overlay({ isOpen, ...content }: OverlayProps): null {
+  const ownerId = useId();
+  const { showLayer, closeLayer } = useOverlayActions();
+  const isFocused = useIsFocused();
+  const isVisible = isOpen && isFocused;
 
-  // An open modal would cover the receipt that a notification opens.
-  const handleNotificationPress = useEffectEvent(onRequestClose);
-  useEffect(
-    () => (modal.isOpen ? notifier.onNotificationPress(() => handleNotificationPress()) : undefined),
-    [modal.isOpen, notifier],
-  );
+  useLayoutEffect(() => {
+    if (isVisible) showLayer(ownerId, content);
+  });
 
-  return (
-    <Modal
-      visible={modal.isOpen}
-      onRequestClose={onRequestClose}
-      onDismiss={modal.handleDismiss}
-      animationType="fade"
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
-      {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onRequestClose} style={styles.root}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onRequestClose}
-          onAccessibilityTap={onRequestClose}
-          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-        />
-        {children}
-      </GestureHandlerRootView>
-    </Modal>
-  );
+  useLayoutEffect(() => {
+    if (!isVisible) return undefined;
+    Keyboard.dismiss();
+    return () => {
+      Keyboard.dismiss();
+      closeLayer(ownerId);
+    };
+  }, [closeLayer, isVisible, ownerId]);
+
+  const handleBlur = useEffectEvent(() => {
+    if (isOpen) content.onClose();
+  });
+  useEffect(() => {
+    if (!isFocused) handleBlur();
+  }, [isFocused]);
+
+  return null;
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1, justifyContent: 'center' },
-});

@@ -3,22 +3,28 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ModalController } from '@/hooks/useModal';
+
 import { Overlay } from './Overlay';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { SPACING } from './theme';
 
+interface SheetProps extends Omit<SheetPanelProps, 'onClose'> {
+  modal: ModalController;
+}
+
 /** A bottom sheet. Its children are mounted only while it is shown, so their state starts fresh each time. */
-export function Sheet(props: SheetPanelProps): ReactNode {
-  const insets = useSafeAreaInsets();
+export function Sheet({ modal, ...panelProps }: SheetProps): ReactNode {
+  const paddingTop = useSafeAreaInsets().top + SPACING.xl;
   return (
-    <Overlay modal={props.modal}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}>
-        <SheetPanel {...props} />
+    <Overlay variant="sheet" isOpen={modal.isOpen} onClose={modal.close}>
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={[styles.container, { paddingTop }]}>
+        <SheetPanel {...panelProps} onClose={modal.close} />
       </KeyboardAvoidingView>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
 });

@@ -1,75 +1,74 @@
-import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-
-import type { ModalController } from '@/hooks/useModal';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { AppText } from './AppText';
 import { useBottomMargin } from './layout';
+import { OverlayTitle } from './OverlayTitle';
+import { SheetScrollView } from './SheetScrollView';
 import { RADIUS, SPACING, useColors } from './theme';
 
-// `withTiming` follows the system's reduce-motion setting by default.
-const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 const CLOSE_DRAG_DISTANCE = 64;
+const CLOSE_DRAG_VELOCITY = 800;
 
 export interface SheetPanelProps {
-  modal: ModalController;
   title?: string;
+  /** Shown beside the title. */
   note?: string;
+  /** Shown under the title. */
+  subtitle?: string;
   /** False for content that has its own list. */
   isScrollable?: boolean;
+  onClose: () => void;
   children: ReactNode;
 }
 
-export function SheetPanel({ modal, title, note, isScrollable = true, children }: SheetPanelProps): ReactNode {
+export function SheetPanel({
+  title,
+  note,
+  subtitle,
+  isScrollable = true,
+  onClose,
+  children,
+}: SheetPanelProps): ReactNode {
   const colors = useColors();
-  const paddingBottom = useBottomMargin();
-  const { height: windowHeight } = useWindowDimensions();
-  const translateY = useSharedValue(windowHeight);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
-
-  useEffect(() => {
-    translateY.set(withTiming(modal.isOpen ? 0 : windowHeight, SLIDE_TIMING));
-  }, [modal.isOpen, translateY, windowHeight]);
+  const contentStyle = [styles.content, { paddingBottom: useBottomMargin() }];
+  const dragDistance = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
-    .onUpdate(({ translationY }) => translateY.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > CLOSE_DRAG_DISTANCE) void modal.close();
-      else translateY.set(withTiming(0, SLIDE_TIMING));
+    .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > CLOSE_DRAG_DISTANCE || velocityY > CLOSE_DRAG_VELOCITY) onClose();
+      else dragDistance.set(withTiming(0));
     });
 
   return (
     <Animated.View
-      style={[styles.panel, { backgroundColor: colors.backgroundTop, borderColor: colors.border }, slideStyle]}
+      style={[styles.panel, { backgroundColor: colors.backgroundTop, borderColor: colors.border }, dragStyle]}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={[styles.handle, { backgroundColor: colors.control }]} />
           {title !== undefined && (
             <View style={styles.titleRow}>
-              <AppText role="heading" variant="heading">
-                {title}
-              </AppText>
-              <AppText variant="caption" color="textSecondary">
-                {note}
-              </AppText>
+              <OverlayTitle>{title}</OverlayTitle>
+              {note !== undefined && (
+                <AppText variant="caption" color="textSecondary">
+                  {note}
+                </AppText>
+              )}
             </View>
           )}
+          {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView contentStyle={contentStyle}>{children}</SheetScrollView>
       ) : (
-        <View style={[styles.content, styles.shrinkable, { paddingBottom }]}>{children}</View>
+        <View style={[contentStyle, styles.shrinkable]}>{children}</View>
       )}
     </Animated.View>
   );
@@ -84,14 +83,15 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  header: { minHeight: 36, paddingHorizontal: SPACING.lg + SPACING.xs, paddingBottom: SPACING.md },
+  header: { minHeight: 36, gap: SPACING.xs, paddingHorizontal: SPACING.lg + SPACING.xs, paddingBottom: SPACING.md },
   handle: { width: 38, height: 5, alignSelf: 'center', marginTop: SPACING.sm, borderRadius: RADIUS.pill },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginTop: SPACING.lg,
+    columnGap: SPACING.sm,
+    marginTop: SPACING.md,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   shrinkable: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -6,6 +6,7 @@ import { useBottomMargin } from './layout';
 import { NavigationHeader, type NavigationHeaderProps } from './NavigationHeader';
 import { Screen } from './Screen';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
+import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 
 interface StackScreenProps extends NavigationHeaderProps {
   children: ReactNode;
@@ -19,6 +20,8 @@ const FOCUSED_INPUT_MARGIN = MIN_TOUCH_SIZE + SPACING.lg;
 export function StackScreen({ children, footer, ...headerProps }: StackScreenProps): ReactNode {
   const colors = useColors();
   const bottomMargin = useBottomMargin();
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const { contentRef, scrollToView } = useScrollToView(scrollViewRef);
   const [footerHeight, setFooterHeight] = useState(0);
   // Above the keyboard the footer covers the form, so it needs a background there.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
@@ -28,12 +31,19 @@ export function StackScreen({ children, footer, ...headerProps }: StackScreenPro
     <Screen>
       <NavigationHeader {...headerProps} />
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: footer ? SPACING.md : bottomMargin }]}
+        contentContainerStyle={styles.scrollContent}
       >
-        {children}
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, { paddingBottom: footer ? SPACING.md : bottomMargin }]}
+        >
+          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+        </View>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomMargin - SPACING.sm }}>
@@ -49,6 +59,7 @@ export function StackScreen({ children, footer, ...headerProps }: StackScreenPro
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
   footerContent: { gap: SPACING.sm },

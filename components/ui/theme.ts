@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme, type TextStyle } from 'react-native';
 
 export const LIGHT_COLORS = {
@@ -6,6 +7,8 @@ export const LIGHT_COLORS = {
   backgroundBottomClear: '#E4EED600',
   surface: '#FFFFFF',
   surfaceMuted: '#F1F3EC',
+  surfaceRaised: '#FFFFFF',
+  track: '#E5E8DF',
   border: 'rgba(20, 35, 10, 0.09)',
   text: '#1F261B',
   textSecondary: '#5E6858',
@@ -30,6 +33,31 @@ export const LIGHT_COLORS = {
   dangerOnDark: '#FF9488',
   scrim: 'rgba(12, 18, 8, 0.55)',
   shadow: 'rgba(24, 44, 10, 0.18)',
+  greenText: '#3F6E17',
+  greenSoft: '#E8F2DC',
+  greenAccent: '#6A9F35',
+  blueText: '#1F5FA8',
+  blueSoft: '#E1EDFA',
+  blueAccent: '#4A8FDB',
+  orangeText: '#8F4E00',
+  orangeSoft: '#FDEBD3',
+  orangeAccent: '#E8962E',
+  tealText: '#0B6B66',
+  tealSoft: '#D9F1EE',
+  tealAccent: '#2BA59D',
+  purpleText: '#6B46A8',
+  purpleSoft: '#EEE6FA',
+  purpleAccent: '#9873D6',
+  pinkText: '#A3336B',
+  pinkSoft: '#FBE4EF',
+  pinkAccent: '#DB6AA2',
+  indigoText: '#4250B0',
+  indigoSoft: '#E6E9FB',
+  indigoAccent: '#7482E0',
+  oliveText: '#6B5A12',
+  oliveSoft: '#F4EFCF',
+  oliveAccent: '#B9A234',
+  neutralAccent: '#A3AE9A',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -42,6 +70,8 @@ export const DARK_COLORS: Colors = {
   backgroundBottomClear: '#17231000',
   surface: '#1E251A',
   surfaceMuted: '#2A3325',
+  surfaceRaised: '#3D4A36',
+  track: '#252D21',
   border: 'rgba(255, 255, 255, 0.08)',
   text: '#EEF2E9',
   textSecondary: '#A5B09D',
@@ -59,10 +89,30 @@ export const DARK_COLORS: Colors = {
   control: '#4A5543',
   scrim: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.45)',
+  greenText: '#A9D878',
+  greenSoft: '#2B3D1C',
+  blueText: '#93C2F5',
+  blueSoft: '#1C3049',
+  orangeText: '#F4BC78',
+  orangeSoft: '#43301A',
+  tealText: '#7ED6CE',
+  tealSoft: '#173A38',
+  purpleText: '#C5ABF2',
+  purpleSoft: '#332749',
+  pinkText: '#F3A5CB',
+  pinkSoft: '#45223A',
+  indigoText: '#B0B9F7',
+  indigoSoft: '#272C4F',
+  oliveText: '#DDCD7E',
+  oliveSoft: '#393417',
 };
 
+/** Overrides the system's scheme for a subtree. */
+export const ForcedColorsContext = createContext<Colors | null>(null);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  const systemColors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(ForcedColorsContext) ?? systemColors;
 }
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
@@ -91,13 +141,21 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** Foreground and background pairs for banners, badges and icon tiles. */
+/** The colours of banners, badges and chips. `accent` is for dots, bars and borders. Each `TagColor` is a tone. */
 export const TONES = {
-  primary: { foreground: 'primary', background: 'primarySoft' },
-  warning: { foreground: 'warning', background: 'warningSoft' },
-  danger: { foreground: 'danger', background: 'dangerSoft' },
-  neutral: { foreground: 'textSecondary', background: 'surfaceMuted' },
-} satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+  primary: { foreground: 'primary', background: 'primarySoft', accent: 'brand' },
+  warning: { foreground: 'warning', background: 'warningSoft', accent: 'warning' },
+  danger: { foreground: 'danger', background: 'dangerSoft', accent: 'danger' },
+  neutral: { foreground: 'textSecondary', background: 'surfaceMuted', accent: 'neutralAccent' },
+  green: { foreground: 'greenText', background: 'greenSoft', accent: 'greenAccent' },
+  blue: { foreground: 'blueText', background: 'blueSoft', accent: 'blueAccent' },
+  orange: { foreground: 'orangeText', background: 'orangeSoft', accent: 'orangeAccent' },
+  teal: { foreground: 'tealText', background: 'tealSoft', accent: 'tealAccent' },
+  purple: { foreground: 'purpleText', background: 'purpleSoft', accent: 'purpleAccent' },
+  pink: { foreground: 'pinkText', background: 'pinkSoft', accent: 'pinkAccent' },
+  indigo: { foreground: 'indigoText', background: 'indigoSoft', accent: 'indigoAccent' },
+  olive: { foreground: 'oliveText', background: 'oliveSoft', accent: 'oliveAccent' },
+} satisfies Record<string, { foreground: ColorName; background: ColorName; accent: ColorName }>;
 
 export type Tone = keyof typeof TONES;
 

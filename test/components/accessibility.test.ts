@@ -42,9 +42,12 @@ describe('controls', () => {
     { view: 'Backup', initialUrl: '/backup' },
   ])('have a role and a name in $view', async ({ buttons = [], initialUrl, isPro }) => {
     await renderApp({ ...seed, initialUrl, isPro });
-    for (const name of buttons) await pressButton(name);
 
     const controls = listControls();
+    for (const name of buttons) {
+      await pressButton(name);
+      controls.push(...listControls());
+    }
 
     expect(controls.length).toBeGreaterThan(2);
     expect(controls.filter(({ role, name }) => !role || !name)).toEqual([]);
@@ -84,8 +87,8 @@ describe.each([
   }
 
   test.each([
-    ...buildPairs('text', [...screenBackgrounds, ...fieldBackgrounds, 'highlight']),
-    ...buildPairs('textSecondary', [...screenBackgrounds, 'primarySoft', 'warningSoft']),
+    ...buildPairs('text', [...screenBackgrounds, ...fieldBackgrounds, 'highlight', 'surfaceRaised']),
+    ...buildPairs('textSecondary', [...screenBackgrounds, 'primarySoft', 'warningSoft', 'track']),
     ...buildPairs('primary', screenBackgrounds),
     ...buildPairs('danger', [...screenBackgrounds, 'warningSoft']),
     ...buildPairs('warning', ['surface']),

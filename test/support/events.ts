@@ -1,7 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, type Role } from 'react-native';
 
-import { getActiveQueries, getButton, getInput, queryModal } from './queries';
+import { getActiveQueries, getButton, getInput } from './queries';
 
 const FLUSH_STEP_COUNT = 5;
 const FLUSH_STEP_MILLISECONDS = 50;
@@ -10,7 +10,7 @@ export async function advanceTime(milliseconds: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-/** React renders only when `act` returns, so a chain of effects, thunks and dismissals needs several steps. */
+/** React renders only when `act` returns, so a chain of effects, thunks and navigations needs several steps. */
 export async function flushUpdates(): Promise<void> {
   for (let stepIndex = 0; stepIndex < FLUSH_STEP_COUNT; stepIndex += 1) await advanceTime(FLUSH_STEP_MILLISECONDS);
 }
@@ -51,10 +51,8 @@ export async function enterText(label: string, text: string): Promise<void> {
   await flushUpdates();
 }
 
-/** An open modal receives the press in place of the `BackHandler` listeners. */
 export function pressAndroidBack(): Promise<void> {
-  const modal = queryModal();
-  return emitSystemEvent(() => (modal ? modal.props.onRequestClose() : DeviceEventEmitter.emit('hardwareBackPress')));
+  return emitSystemEvent(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 export function enterForeground(): Promise<void> {

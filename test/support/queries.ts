@@ -1,12 +1,11 @@
 import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
-
-import { MODAL_TEST_ID } from './MockModal';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 export type TestElement = typeof screen.root;
 
+/** Returns the top sheet, dialog or full-screen overlay. What it covers is hidden from all queries. */
 export function queryModal(): TestElement | undefined {
-  return screen.queryAllByTestId(MODAL_TEST_ID, { includeHiddenElements: true }).at(-1);
+  return screen.queryAllByTestId('overlay').at(-1);
 }
 
 /** Limits the queries to the open sheet or dialog, if there is one, since it covers the screen. */
@@ -58,4 +57,10 @@ export function getListedStoreNames(): (string | undefined)[] {
 export function getAnnouncements(): string[] {
   const methodName = Platform.OS === 'ios' ? 'announceForAccessibilityWithOptions' : 'announceForAccessibility';
   return jest.mocked(AccessibilityInfo[methodName]).mock.calls.map(([message]) => message);
+}
+
+/** Returns the `ScrollTarget` that was scrolled to last. */
+export function queryScrollTarget(): TestElement | undefined {
+  const measuredView = jest.mocked(View.prototype.measureLayout).mock.contexts.at(-1);
+  return screen.UNSAFE_queryAllByType(View).find((element) => element.instance === measuredView);
 }

@@ -4,7 +4,6 @@ import { format } from 'node:util';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
-jest.mock('react-native/Libraries/Modal/Modal', () => ({ default: jest.requireActual('./MockModal').MockModal }));
 jest.mock('react-native/Libraries/AppState/AppState', () => ({
   default: {
     currentState: 'active',

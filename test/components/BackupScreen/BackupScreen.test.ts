@@ -7,7 +7,6 @@ import { buildReceipt } from '@/test/fakes/builders';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
 import { pressButton, pressControl } from '@/test/support/events';
 import { addDelay, fillStorage, STORAGE_FULL_MESSAGE } from '@/test/support/faults';
-import { runPicker } from '@/test/support/flows';
 import { getAnnouncements, getButton, getListedStoreNames, queryHeading, queryModal } from '@/test/support/queries';
 import { buildReceipts } from '@/test/support/records';
 import { renderApp } from '@/test/support/renderApp';
@@ -31,7 +30,7 @@ function buildBackupZip(receipts: Receipt[]): Uint8Array {
 
 async function chooseBackupFile({ archiver }: FakeServices, zipBytes: Uint8Array | null): Promise<void> {
   archiver.pickedZipBytes = zipBytes;
-  await runPicker('Restore from a backup');
+  await pressButton('Restore from a backup');
 }
 
 describe('backup', () => {

@@ -1,0 +1,65 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OverlayActionsContext, type OverlayActions, type OverlayContent } from './overlayContexts';
+import { OverlayLayer } from './OverlayLayer';
+
+interface Layer {
+  key: string;
+  /** Null once the layer is closed. It keeps its last `content` until its exit animation ends. */
+  ownerId: string | null;
+  content: OverlayContent;
+}
+
+function upsertLayer(layers: Layer[], newLayer: Layer): Layer[] {
+  const openLayer = layers.find((layer) => layer.ownerId === newLayer.ownerId);
+  if (!openLayer) return [...layers, newLayer];
+  return layers.map((layer) => (layer === openLayer ? { ...layer, content: newLayer.content } : layer));
+}
+
+/** Draws each open `Overlay` above `children`, in the order of opening. */
+export function OverlayHost({ children }: PropsWithChildren): ReactNode {
+  const [layers, setLayers] = useState<Layer[]>([]);
+  const topLayer = layers.findLast((layer) => layer.ownerId !== null);
+
+  const actions = useMemo<OverlayActions>(
+    () => ({
+      showLayer: (ownerId, content) => {
+        const layer = { key: nanoid(), ownerId, content };
+        setLayers((current) => upsertLayer(current, layer));
+      },
+      closeLayer: (ownerId) =>
+        setLayers((current) =>
+          current.map((layer) => (layer.ownerId === ownerId ? { ...layer, ownerId: null } : layer)),
+        ),
+    }),
+    [],
+  );
+
+  function removeLayer(key: string): void {
+    setLayers((current) => current.filter((layer) => layer.key !== key));
+  }
+
+  return (
+    <OverlayActionsContext value={actions}>
+      {/* A flattened view would be created when `aria-hidden` changes, which re-attaches every native screen. */}
+      <View collapsable={false} aria-hidden={topLayer !== undefined} style={styles.screens}>
+        {children}
+      </View>
+      {layers.map((layer) => (
+        <OverlayLayer
+          key={layer.key}
+          {...layer.content}
+          isOpen={layer.ownerId !== null}
+          isTop={layer === topLayer}
+          onExited={() => removeLayer(layer.key)}
+        />
+      ))}
+    </OverlayActionsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+
+import { DialogContext, type DialogChoice, type DialogOptions } from '@/hooks/useDialog';
+
+import { DialogOverlay, type DialogRequest } from './DialogOverlay';
+import { OverlayHost } from './OverlayHost';
+import { ToastHost } from './ToastHost';
+
+/** Stacks, from the bottom: `children`, the sheets and dialogs, and the toasts. */
+export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
+  const [requests, setRequests] = useState<DialogRequest[]>([]);
+
+  // A request replaces an open one with the same `title`, as after a double tap.
+  const showDialog = useCallback(
+    (options: DialogOptions) =>
+      new Promise<DialogChoice>((resolve) =>
+        setRequests((current) => [...current.filter(({ title }) => title !== options.title), { ...options, resolve }]),
+      ),
+    [],
+  );
+
+  function removeRequest(request: DialogRequest): void {
+    setRequests((current) => current.filter((openRequest) => openRequest !== request));
+  }
+
+  return (
+    <DialogContext value={showDialog}>
+      <OverlayHost>
+        {children}
+        {requests.map((request) => (
+          <DialogOverlay key={request.title} request={request} onClosed={() => removeRequest(request)} />
+        ))}
+      </OverlayHost>
+      <ToastHost />
+    </DialogContext>
+  );
+}
