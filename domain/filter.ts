@@ -1,7 +1,12 @@
-import { getListDate, isInDateRange, isSameDateRange, UNBOUNDED_RANGE, type DateRange } from './dates';
-import type { Receipt } from './records';
+import { weakMapMemoize } from 'reselect';
 
-/** Inclusive at both ends. A null end is unbounded. */
+import { getListDate, isInDateRange, isSameDateRange, UNBOUNDED_RANGE, type DateRange } from './dates';
+import type { Receipt, Tag } from './records';
+import { resolveTags } from './tags';
+import { decomposeText, normalizeSearchText } from './text';
+import { getSignedTotalMinor } from './totals';
+
+/** Inclusive at both ends. A null end is unbounded, and a refund is below zero. */
 export interface AmountRange {
   currency: string;
   minMinor: number | null;
@@ -11,8 +16,12 @@ export interface AmountRange {
 export interface ReceiptFilter {
   dateRange: DateRange;
   amountRange: AmountRange | null;
-  /** A receipt needs any one of these. */
+  /** A receipt needs any one of these, or no tag when `includesUntagged` is true. */
   tagIds: string[];
+  includesUntagged: boolean;
+  /** Compared by `getStoreKey`. An empty name selects the receipts without a store name. */
+  storeName: string | null;
+  currency: string | null;
   isIncompleteOnly: boolean;
 }
 
@@ -20,25 +29,60 @@ export const EMPTY_FILTER: ReceiptFilter = {
   dateRange: UNBOUNDED_RANGE,
   amountRange: null,
   tagIds: [],
+  includesUntagged: false,
+  storeName: null,
+  currency: null,
   isIncompleteOnly: false,
 };
 
-export function isFilterActive({ dateRange, amountRange, tagIds, isIncompleteOnly }: ReceiptFilter): boolean {
-  return !isSameDateRange(dateRange, UNBOUNDED_RANGE) || amountRange !== null || tagIds.length > 0 || isIncompleteOnly;
+const STORE_KEY_IGNORED_PATTERN = /[\u0300-\u036F\s\p{Pd}'・·]|(?<=ン)ー/gu;
+
+/** Names that differ only in case, width, kana type, accents, spaces, hyphens or apostrophes have the same key. */
+export const getStoreKey = weakMapMemoize(
+  (storeName: string): string =>
+    decomposeText(normalizeSearchText(storeName)).replace(STORE_KEY_IGNORED_PATTERN, '') || storeName,
+);
+
+function hasTagCondition({ tagIds, includesUntagged }: ReceiptFilter): boolean {
+  return tagIds.length > 0 || includesUntagged;
 }
 
-function isInAmountRange({ totalMinor, currency }: Receipt, range: AmountRange): boolean {
-  if (totalMinor === null || currency !== range.currency) return false;
-  return totalMinor >= (range.minMinor ?? 0) && totalMinor <= (range.maxMinor ?? Infinity);
+export function isFilterActive(filter: ReceiptFilter): boolean {
+  const { dateRange, amountRange, storeName, currency, isIncompleteOnly } = filter;
+  return (
+    !isSameDateRange(dateRange, UNBOUNDED_RANGE) ||
+    hasTagCondition(filter) ||
+    [amountRange, storeName, currency].some((condition) => condition !== null) ||
+    isIncompleteOnly
+  );
 }
 
-export function matchesFilter(receipt: Receipt, filter: ReceiptFilter): boolean {
-  const { dateRange, amountRange, tagIds, isIncompleteOnly } = filter;
+function isInAmountRange(receipt: Receipt, { currency, minMinor, maxMinor }: AmountRange): boolean {
+  const totalMinor = getSignedTotalMinor(receipt);
+  if (totalMinor === null || receipt.currency !== currency) return false;
+  return totalMinor >= (minMinor ?? -Infinity) && totalMinor <= (maxMinor ?? Infinity);
+}
+
+function matchesTags(receipt: Receipt, { tagIds, includesUntagged }: ReceiptFilter, tags: Tag[]): boolean {
+  return (
+    receipt.tagIds.some((tagId) => tagIds.includes(tagId)) ||
+    (includesUntagged && resolveTags(receipt.tagIds, tags).length === 0)
+  );
+}
+
+export function isIncomplete({ transactionDate, totalMinor }: Receipt): boolean {
+  return transactionDate === null || totalMinor === null;
+}
+
+export function matchesFilter(receipt: Receipt, filter: ReceiptFilter, tags: Tag[]): boolean {
+  const { dateRange, amountRange, storeName, currency, isIncompleteOnly } = filter;
   return (
     isInDateRange(getListDate(receipt), dateRange) &&
     (amountRange === null || isInAmountRange(receipt, amountRange)) &&
-    (tagIds.length === 0 || tagIds.some((tagId) => receipt.tagIds.includes(tagId))) &&
-    (!isIncompleteOnly || receipt.transactionDate === null || receipt.totalMinor === null)
+    (!hasTagCondition(filter) || matchesTags(receipt, filter, tags)) &&
+    (storeName === null || getStoreKey(receipt.storeName) === getStoreKey(storeName)) &&
+    (currency === null || receipt.currency === currency) &&
+    (!isIncompleteOnly || isIncomplete(receipt))
   );
 }
 

@@ -3,13 +3,13 @@ import { weakMapMemoize } from 'reselect';
 import { TAG_COLORS, type Tag, type TagColor } from './records';
 import { normalizeUnicode } from './text';
 
-function getComparisonKey(name: string): string {
+/** Tag names are unique regardless of case and character width. */
+export function getTagNameKey(name: string): string {
   return normalizeUnicode(name).toLowerCase();
 }
 
-/** Tag names are unique regardless of case and character width. */
 export function isSameTagName(first: string, second: string): boolean {
-  return getComparisonKey(first) === getComparisonKey(second);
+  return getTagNameKey(first) === getTagNameKey(second);
 }
 
 export function findTagByName(tags: Tag[], name: string): Tag | undefined {

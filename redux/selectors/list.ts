@@ -44,7 +44,7 @@ export const selectSearchResult = createSelector(
   ],
   (sections, tags, query, filter) => {
     const filteredSections = isFilterActive(filter)
-      ? filterSections(sections, (receipt) => matchesFilter(receipt, filter))
+      ? filterSections(sections, (receipt) => matchesFilter(receipt, filter, tags))
       : sections;
     return searchSections(filteredSections, tags, query);
   },

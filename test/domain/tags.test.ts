@@ -1,8 +1,9 @@
 import { findTagByName, getTagNames, resolveTagNames } from '@/domain/tags';
+import { buildTag } from '@/test/fakes/builders';
 
 const TAGS = [
-  { id: 'travel', name: 'Travel' },
-  { id: 'gas', name: 'ガス' },
+  buildTag({ id: 'travel', name: 'Travel', color: 'green' }),
+  buildTag({ id: 'gas', name: 'ガス', color: 'blue' }),
 ];
 
 test.each([
@@ -18,7 +19,7 @@ test.each([
 test('resolveTagNames creates each new name once', () => {
   expect(resolveTagNames(TAGS, ['Food', 'travel', 'FOOD'], () => 'created')).toEqual({
     tagIds: ['created', 'travel'],
-    createdTags: [{ id: 'created', name: 'Food' }],
+    createdTags: [{ id: 'created', name: 'Food', color: 'orange' }],
   });
 });
 
