@@ -1,0 +1,15 @@
+import { closeSystemUi, openSystemUi } from '@/redux/appLockSlice';
+import type { ThunkApi } from '@/redux/types';
+
+/** Runs a service call that shows a system screen, such as a picker, so that the time in it does not lock the app. */
+export async function suspendAppLock<T>(
+  { dispatch }: Pick<ThunkApi, 'dispatch'>,
+  showSystemUi: () => Promise<T>,
+): Promise<T> {
+  dispatch(openSystemUi());
+  try {
+    return await showSystemUi();
+  } finally {
+    dispatch(closeSystemUi());
+  }
+}
