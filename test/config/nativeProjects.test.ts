@@ -7,6 +7,9 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const PREBUILD_INPUT_PATHS = ['app.json', 'package.json', 'assets', 'locales/native', 'modules', 'plugins'];
 const MAIN_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const RELEASE_MANIFEST_PATH = 'android/app/src/release/AndroidManifest.xml';
+const SHARE_EXTENSION_NAME = 'expo-sharing-extension';
+const APP_GROUP_ENTRY =
+  '<key>com.apple.security.application-groups</key><array><string>group.app.hikae.receipts</string></array>';
 
 let copyDirectory: string;
 let appleModules: { modules: { class: string }[] }[];
@@ -30,8 +33,8 @@ function readOutput(filePath: string): string {
 }
 
 /** Removes the whitespace between tags. */
-function readPlist(fileName: string): string {
-  return readOutput(`ios/Hikae/${fileName}`).replace(/>\s+</g, '><');
+function readPlist(fileName: string, targetName = 'Hikae'): string {
+  return readOutput(`ios/${targetName}/${fileName}`).replace(/>\s+</g, '><');
 }
 
 function listLibraryManifestPaths(): string[] {
@@ -71,8 +74,11 @@ describe('Android', () => {
       'ACCESS_NETWORK_STATE',
       'ACCESS_WIFI_STATE',
       'CAMERA',
+      'DETECT_SCREEN_CAPTURE',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
@@ -84,6 +90,14 @@ describe('Android', () => {
 
   test('the storage permission ends with Android 9', () => {
     expect(readOutput(MAIN_MANIFEST_PATH)).toContain('WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"');
+  });
+
+  test.each(['SEND', 'SEND_MULTIPLE'])('the %s intent filter accepts only images and PDFs', (actionName) => {
+    const intentFilter = readOutput(MAIN_MANIFEST_PATH)
+      .match(/<intent-filter.*?<\/intent-filter>/gs)
+      .find((element) => element.includes(`"android.intent.action.${actionName}"`));
+
+    expect(intentFilter.match(/(?<=mimeType=")[^"]+/g)).toEqual(['image/*', 'application/pdf']);
   });
 
   test('cloud backup is off', () => {
@@ -105,13 +119,14 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  test('the app has no entitlement, and so none for push', () => {
-    expect(readPlist('Hikae.entitlements')).toContain('<plist version="1.0"><dict/></plist>');
+  test('the only entitlement is the App Group, so there is none for push', () => {
+    expect(readPlist('Hikae.entitlements')).toContain(`<dict>${APP_GROUP_ENTRY}</dict>`);
   });
 
-  test('only the camera and the photo library have a usage description', () => {
+  test('only the camera, Face ID and the photo library have a usage description', () => {
     expect(readPlist('Info.plist').match(/\w+UsageDescription/g)).toEqual([
       'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
@@ -119,12 +134,32 @@ describe('iOS', () => {
   test.each([
     ['en', 'receipt'],
     ['ja', 'レシート'],
-    ['zh-Hans', '小票'],
-  ])('both usage descriptions are translated to %s', (language, expectedWord) => {
+    ['zh-Hans', '票据'],
+  ])('the usage descriptions are translated to %s', (language, expectedWord) => {
     expect(readOutput(`ios/Hikae/Supporting/${language}.lproj/InfoPlist.strings`).split('\n')).toEqual([
       expect.stringMatching(`^NSCameraUsageDescription = ".*${expectedWord}`),
+      expect.stringMatching(`^NSFaceIDUsageDescription = ".*${expectedWord}`),
       expect.stringMatching(`^NSPhotoLibraryUsageDescription = ".*${expectedWord}`),
     ]);
+  });
+
+  test('the app adopts the scene life cycle, which Xcode 27 requires', () => {
+    expect(readPlist('Info.plist')).toContain(
+      '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>',
+    );
+    expect(readOutput('ios/Hikae/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  });
+
+  test('the share extension accepts images and files, and no links or text', () => {
+    expect(
+      readPlist('Info.plist', SHARE_EXTENSION_NAME)
+        .match(/(?<=ActivationSupports)\w+/g)
+        .sort(),
+    ).toEqual(['FileWithMaxCount', 'ImageWithMaxCount']);
+  });
+
+  test("the share extension is in the app's App Group", () => {
+    expect(readPlist(`${SHARE_EXTENSION_NAME}.entitlements`, SHARE_EXTENSION_NAME)).toContain(APP_GROUP_ENTRY);
   });
 
   test('the device backup includes the records', () => {
