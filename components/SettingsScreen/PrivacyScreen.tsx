@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { InfoCard } from '@/components/ui/InfoCard';
 import { StackScreen } from '@/components/ui/StackScreen';
 
+import { DamagedCopiesButton } from './DamagedCopiesButton';
+
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   return (
@@ -15,8 +17,11 @@ export function PrivacyScreen(): ReactNode {
           { icon: 'export-variant', title: t('privacy.sharingTitle'), message: t('privacy.sharingMessage') },
           { icon: 'cloud-outline', title: t('privacy.backupTitle'), message: t('privacy.backupMessage') },
           { icon: 'line-scan', title: t('privacy.scannerTitle'), message: t('privacy.scannerMessage') },
+          { icon: 'lock-outline', title: t('privacy.appLockTitle'), message: t('privacy.appLockMessage') },
+          { icon: 'file-alert-outline', title: t('damage.copiesTitle'), message: t('damage.copiesMessage') },
         ]}
       />
+      <DamagedCopiesButton />
     </StackScreen>
   );
 }

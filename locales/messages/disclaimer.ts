@@ -14,7 +14,7 @@ export const disclaimer = defineMessages({
   },
   ja: {
     title: '免責事項',
-    accuracyTitle: '読み取りは誤ることがあります',
+    accuracyTitle: '正しく読み取れない場合があります',
     accuracyMessage: '店名・日付・合計は、紙のレシートと見比べて確認してください。',
     originalTitle: '紙の原本は保管してください',
     originalMessage: 'お店や公的機関では、画像が原本の代わりとして認められないことがあります。',
@@ -27,7 +27,7 @@ export const disclaimer = defineMessages({
   'zh-Hans': {
     title: '免责声明',
     accuracyTitle: '识别可能有误',
-    accuracyMessage: '使用前请对照纸质小票核对商家、日期和金额。',
+    accuracyMessage: '使用前请对照纸质票据核对商家、日期和金额。',
     originalTitle: '请保留纸质原件',
     originalMessage: '商家或有关机构可能不接受扫描件。',
     deadlinesTitle: '期限由你设置',

@@ -14,9 +14,9 @@ export const failure = defineMessages({
     renderMessage: '画面を表示できませんでした。保存したレシートに影響はありません。',
   },
   'zh-Hans': {
-    launchTitle: '无法打开小票',
+    launchTitle: '无法打开票据',
     launchMessage: '数据没有任何改动。请重试；若仍不行，请重启手机。',
     renderTitle: '出了点问题',
-    renderMessage: '无法显示此页面。已保存的小票不受影响。',
+    renderMessage: '无法显示此页面。已保存的票据不受影响。',
   },
 });

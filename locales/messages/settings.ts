@@ -34,9 +34,9 @@ export const settings = defineMessages({
   'zh-Hans': {
     freePlan: '免费版',
     freeUsage: '已用 {{count, number}} / {{freeLimit}} 张',
-    proUsage: '小票不限张数，可设期限提醒',
+    proUsage: '票据不限张数，可设期限提醒',
     getPro: '升级 Pro',
-    receiptsSection: '小票管理',
+    receiptsSection: '票据管理',
     preferencesSection: '偏好',
     aboutSection: '关于',
     language: '语言',

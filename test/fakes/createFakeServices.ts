@@ -24,8 +24,8 @@ export interface FakeServices extends Services {
 
 /** Returns the services of a fresh install. */
 export function createFakeServices(): FakeServices {
-  const exporter = createFakeExporter();
   const imageStorage = createFakeImageStorage();
+  const exporter = createFakeExporter(imageStorage);
   return {
     archiver: createFakeArchiver(imageStorage, exporter),
     billing: createFakeBilling(),

@@ -3,6 +3,7 @@ import { launchApp, resumeApp } from '@/redux/thunks/lifecycle';
 import { updateReceipt } from '@/redux/thunks/receipts';
 import { updateSettings } from '@/redux/thunks/settings';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
 import {
   addDraft,
   buildFields,
@@ -96,4 +97,27 @@ test('no stored value names the documents directory, which moves between iOS upd
   await submitDraft(previousApp, await addDraft(previousApp));
 
   expect([...previousApp.keyValueStorage.values.values()].join()).not.toContain('documents');
+});
+
+describe('a first launch', () => {
+  test.each([
+    ['USD', 'USD'],
+    [null, 'JPY'],
+  ])('with the region currency %s keeps %s in another region', async (currencyCode, expectedCurrency) => {
+    const services = createFakeServices();
+    services.system.locales = [{ languageCode: 'en', regionCode: null, currencyCode }];
+    await relaunchStore(services);
+
+    services.system.locales = [{ languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' }];
+
+    expect((await relaunchStore(services)).getState().settings.defaultCurrency).toBe(expectedCurrency);
+  });
+
+  test('succeeds on a full disk', async () => {
+    const services = createFakeServices();
+
+    services.keyValueStorage.writeError = new Error('ENOSPC');
+
+    expect((await relaunchStore(services)).getState().launch.status).toBe('ready');
+  });
 });
