@@ -47,7 +47,14 @@ export function parseTagRecords(records: unknown[], schemaVersion: number): Chec
 
 export function migrateSettings(settings: object, schemaVersion: number): object {
   if (schemaVersion > 1) return settings;
-  return { ...settings, isAppLockEnabled: false, isLastBackupConfirmed: false, backupPromptDismissedAt: null };
+  return {
+    ...settings,
+    isAppLockEnabled: false,
+    isLastBackupConfirmed: false,
+    backupCutoffAt: null,
+    backdatedReceiptIds: [],
+    backupPromptDismissedAt: null,
+  };
 }
 
 export function migrateEntitlement(entitlement: object, schemaVersion: number): object {

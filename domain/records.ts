@@ -137,6 +137,10 @@ export const SETTINGS_FIELDS = {
   lastBackupAt: allowNull(isTimestamp),
   /** False for a `lastBackupAt` of format 1, which a cancelled share or a backup of one year also set. */
   isLastBackupConfirmed: isBoolean,
+  /** No receipt of the last full backup has a later `updatedAt`. */
+  backupCutoffAt: allowNull(isTimestamp),
+  /** Receipts that changed after that backup but are dated before its cutoff, by a restore or a clock change. */
+  backdatedReceiptIds: matchArray(isString),
   backupPromptDismissedAt: allowNull(isTimestamp),
 };
 

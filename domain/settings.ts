@@ -10,6 +10,8 @@ export function createDefaultSettings(regionCurrency: string | null): Settings {
     isAppLockEnabled: false,
     lastBackupAt: null,
     isLastBackupConfirmed: false,
+    backupCutoffAt: null,
+    backdatedReceiptIds: [],
     backupPromptDismissedAt: null,
   };
 }

@@ -7,6 +7,7 @@ import { damageSlice } from './damageSlice';
 import { draftsSlice } from './draftsSlice';
 import { entitlementSlice } from './entitlementSlice';
 import { launchSlice } from './launchSlice';
+import { listSlice } from './listSlice';
 import { receiptsSlice } from './receiptsSlice';
 import { selectionSlice } from './selectionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -17,13 +18,14 @@ import type { AppDispatch, RootState, ThunkExtra } from './types';
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createStore(services: Services): AppStore {
-  const extraArgument: ThunkExtra = { ...services, writeLock: new Mutex() };
+  const extraArgument: ThunkExtra = { ...services, writeLock: new Mutex(), reminderLock: new Mutex() };
   return configureStore({
     reducer: {
       launch: launchSlice.reducer,
       damage: damageSlice.reducer,
       system: systemSlice.reducer,
       receipts: receiptsSlice.reducer,
+      list: listSlice.reducer,
       tags: tagsSlice.reducer,
       drafts: draftsSlice.reducer,
       settings: settingsSlice.reducer,

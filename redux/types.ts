@@ -8,6 +8,7 @@ import type { Services } from '@/services';
 import type { DamageState } from './damageSlice';
 import type { EntitlementState } from './entitlementSlice';
 import type { LaunchState } from './launchSlice';
+import type { ListState } from './listSlice';
 import type { SelectionState } from './selectionSlice';
 import type { SystemState } from './systemSlice';
 
@@ -17,6 +18,7 @@ export interface RootState {
   damage: DamageState;
   system: SystemState;
   receipts: Shards;
+  list: ListState;
   tags: Tag[];
   /** In the order in which they were added. */
   drafts: Draft[];
@@ -28,6 +30,8 @@ export interface RootState {
 export interface ThunkExtra extends Services {
   /** Serializes each whole change: read the state, write to storage, dispatch. */
   writeLock: Mutex;
+  /** Serializes reminder syncs, which wait for the notifier without `writeLock`. */
+  reminderLock: Mutex;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
