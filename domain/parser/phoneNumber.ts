@@ -45,6 +45,11 @@ function readPhoneNumber(runText: string, label: string): string | null {
   return isLengthValid && !digits.startsWith('00') ? digits : null;
 }
 
+/** `phoneNumber` is digits only. */
+export function isTollFreeNumber(phoneNumber: string): boolean {
+  return TOLL_FREE_PATTERN.test(phoneNumber);
+}
+
 /** Returns the digits of the first phone number in `receiptText`, preferring a local number to a toll-free one. */
 export function findStorePhoneNumber(receiptText: string): string | null {
   let tollFreeNumber: string | null = null;
@@ -52,7 +57,7 @@ export function findStorePhoneNumber(receiptText: string): string | null {
     const textBefore = receiptText.slice(Math.max(0, index - LABEL_LENGTH), index);
     const label = normalizeUnicode(textBefore.slice(textBefore.lastIndexOf('\n') + 1));
     const phoneNumber = readPhoneNumber(runText, label);
-    if (phoneNumber && !TOLL_FREE_PATTERN.test(phoneNumber)) return phoneNumber;
+    if (phoneNumber && !isTollFreeNumber(phoneNumber)) return phoneNumber;
     tollFreeNumber ??= phoneNumber;
   }
   return tollFreeNumber;
