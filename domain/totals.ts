@@ -23,6 +23,10 @@ export function getSignedTotalMinor({ totalMinor, isRefund }: Pick<Receipt, 'tot
   return applySign(totalMinor, isRefund);
 }
 
+export function getSignedTaxMinor({ taxMinor, isRefund }: Pick<Receipt, 'taxMinor' | 'isRefund'>): number | null {
+  return applySign(taxMinor, isRefund);
+}
+
 export function summarizeReceipts(receipts: Receipt[]): ReceiptSummary {
   const totalsByCurrency = new Map<string, CurrencyTotal>();
   let missingAmountCount = 0;

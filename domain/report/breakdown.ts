@@ -1,0 +1,54 @@
+import { getStoreKey } from '@/domain/filter';
+import type { Receipt, Tag } from '@/domain/records';
+import { resolveTags } from '@/domain/tags';
+
+import { sumAmounts, type Amounts } from './amounts';
+
+export interface TagAmounts extends Amounts {
+  /** Null for the receipts without a tag. */
+  tag: Tag | null;
+}
+
+export interface StoreAmounts extends Amounts {
+  /** Empty for the receipts without a store name. */
+  storeName: string;
+}
+
+function groupReceipts<Key>(receipts: Receipt[], listKeys: (receipt: Receipt) => Key[]): [Key, Receipt[]][] {
+  const groups = new Map<Key, Receipt[]>();
+  for (const receipt of receipts) {
+    for (const key of listKeys(receipt)) {
+      const group = groups.get(key);
+      if (group) group.push(receipt);
+      else groups.set(key, [receipt]);
+    }
+  }
+  return [...groups];
+}
+
+function compareTotalsDescending(first: Amounts, second: Amounts): number {
+  return (second.totalMinor ?? 0) - (first.totalMinor ?? 0);
+}
+
+/** The largest total is first, and the receipts without a tag are last. A receipt counts under each of its tags. */
+export function sumAmountsByTag(receipts: Receipt[], tags: Tag[]): TagAmounts[] {
+  const groups = groupReceipts<Tag | null>(receipts, ({ tagIds }) => {
+    const receiptTags = resolveTags(tagIds, tags);
+    return receiptTags.length > 0 ? receiptTags : [null];
+  });
+  return groups
+    .map(([tag, group]) => ({ tag, ...sumAmounts(group) }))
+    .sort((first, second) => Number(!first.tag) - Number(!second.tag) || compareTotalsDescending(first, second));
+}
+
+/** The largest total is first. A store is spelled as on the first of its `receipts`. */
+export function sumAmountsByStore(receipts: Receipt[]): StoreAmounts[] {
+  return groupReceipts(receipts, ({ storeName }) => [getStoreKey(storeName)])
+    .map(([, group]) => ({ storeName: group[0]?.storeName ?? '', ...sumAmounts(group) }))
+    .sort(compareTotalsDescending);
+}
+
+/** True when the rows of `sumAmountsByTag` overlap. */
+export function hasReceiptWithSeveralTags(receipts: Receipt[], tags: Tag[]): boolean {
+  return receipts.some(({ tagIds }) => tagIds.length > 1 && resolveTags(tagIds, tags).length > 1);
+}
