@@ -3,12 +3,15 @@ import { Mutex } from 'async-mutex';
 
 import type { Services } from '@/services';
 
+import { appLockSlice } from './appLockSlice';
 import { damageSlice } from './damageSlice';
 import { draftsSlice } from './draftsSlice';
 import { entitlementSlice } from './entitlementSlice';
 import { launchSlice } from './launchSlice';
 import { listSlice } from './listSlice';
+import { purchaseSlice } from './purchaseSlice';
 import { receiptsSlice } from './receiptsSlice';
+import { remindersSlice } from './remindersSlice';
 import { selectionSlice } from './selectionSlice';
 import { settingsSlice } from './settingsSlice';
 import { systemSlice } from './systemSlice';
@@ -26,6 +29,9 @@ export function createStore(services: Services): AppStore {
       system: systemSlice.reducer,
       receipts: receiptsSlice.reducer,
       list: listSlice.reducer,
+      appLock: appLockSlice.reducer,
+      reminders: remindersSlice.reducer,
+      purchase: purchaseSlice.reducer,
       tags: tagsSlice.reducer,
       drafts: draftsSlice.reducer,
       settings: settingsSlice.reducer,

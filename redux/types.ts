@@ -5,10 +5,13 @@ import type { Shards } from '@/db/shards';
 import type { Draft, Settings, Tag } from '@/domain/records';
 import type { Services } from '@/services';
 
+import type { AppLockState } from './appLockSlice';
 import type { DamageState } from './damageSlice';
 import type { EntitlementState } from './entitlementSlice';
 import type { LaunchState } from './launchSlice';
 import type { ListState } from './listSlice';
+import type { PurchaseState } from './purchaseSlice';
+import type { ReminderSyncResult } from './remindersSlice';
 import type { SelectionState } from './selectionSlice';
 import type { SystemState } from './systemSlice';
 
@@ -19,6 +22,9 @@ export interface RootState {
   system: SystemState;
   receipts: Shards;
   list: ListState;
+  appLock: AppLockState;
+  reminders: ReminderSyncResult;
+  purchase: PurchaseState;
   tags: Tag[];
   /** In the order in which they were added. */
   drafts: Draft[];

@@ -1,3 +1,4 @@
+import type { AppLock } from './appLock';
 import type { Archiver } from './archiver';
 import type { Billing } from './billing';
 import type { Exporter } from './exporter';
@@ -17,6 +18,7 @@ export interface Services {
   imageStorage: ImageStorage;
   keyValueStorage: KeyValueStorage;
   notifier: Notifier;
+  appLock: AppLock;
   recognizer: Recognizer;
   system: System;
 }

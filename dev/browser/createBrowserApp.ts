@@ -6,6 +6,7 @@ import { createApp } from '@/createApp';
 import type { FakeNotifier } from '@/test/fakes/fakeNotifier';
 
 import type { FakeBilling } from '../fakeBilling';
+import { appLock } from './appLock';
 import { createArchiver } from './archiver';
 import { createBilling } from './billing';
 import { exporter } from './exporter';
@@ -49,6 +50,7 @@ export async function createBrowserApp(): Promise<ComponentType> {
     imageCapture,
     imageStorage: createImageStorage(fileStore),
     keyValueStorage: createKeyValueStorage(),
+    appLock,
     recognizer,
     system,
   });

@@ -18,7 +18,8 @@ export const privacy = defineMessages({
     sharingTitle: 'You decide what leaves',
     sharingMessage: 'A CSV, a PDF or a backup goes only where you send it.',
     appLockTitle: 'The app lock is a screen lock',
-    appLockMessage: 'It keeps others from opening Hikae on this phone. It does not encrypt your receipts.',
+    appLockMessage:
+      'It keeps others from opening Hikae on this phone. It does not encrypt your receipts, and a reminder still shows the store’s name.',
   },
   ja: {
     title: 'プライバシー',
@@ -37,7 +38,7 @@ export const privacy = defineMessages({
     sharingTitle: '共有先はご自身で選べます',
     sharingMessage: 'CSV・PDF・バックアップは、選んだ共有先にだけ渡されます。',
     appLockTitle: 'アプリロックは画面のロックです',
-    appLockMessage: 'この端末で他の人が Hikae を開くのを防ぎます。レシートを暗号化するものではありません。',
+    appLockMessage: 'この端末で他の人が Hikae を開くのを防ぎます。レシートは暗号化されず、通知には店名が表示されます。',
   },
   'zh-Hans': {
     title: '隐私',
@@ -52,6 +53,6 @@ export const privacy = defineMessages({
     sharingTitle: '分享由你决定',
     sharingMessage: 'CSV、PDF 和备份只会发送到你选择的位置。',
     appLockTitle: '应用锁只是屏幕锁',
-    appLockMessage: '它可防止他人在本机打开 Hikae，但不会加密你的票据。',
+    appLockMessage: '它可防止他人在本机打开 Hikae，但不会加密票据，通知中仍会显示商家名称。',
   },
 });

@@ -1,5 +1,6 @@
 import type { Services } from '@/services';
 
+import { appLock } from './appLock';
 import { archiver } from './archiver';
 import { billing } from './billing';
 import { exporter } from './exporter';
@@ -12,5 +13,16 @@ import { system } from './system';
 
 export function createDeviceServices(): Services {
   enableForegroundNotifications();
-  return { archiver, billing, exporter, imageCapture, imageStorage, keyValueStorage, notifier, recognizer, system };
+  return {
+    archiver,
+    billing,
+    exporter,
+    imageCapture,
+    imageStorage,
+    keyValueStorage,
+    notifier,
+    appLock,
+    recognizer,
+    system,
+  };
 }

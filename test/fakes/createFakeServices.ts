@@ -1,6 +1,7 @@
 import { createFakeBilling, type FakeBilling } from '@/dev/fakeBilling';
 import type { Services } from '@/services';
 
+import { createFakeAppLock, type FakeAppLock } from './fakeAppLock';
 import { createFakeArchiver, type FakeArchiver } from './fakeArchiver';
 import { createFakeExporter, type FakeExporter } from './fakeExporter';
 import { createFakeImageCapture, type FakeImageCapture } from './fakeImageCapture';
@@ -18,6 +19,7 @@ export interface FakeServices extends Services {
   imageStorage: FakeImageStorage;
   keyValueStorage: FakeKeyValueStorage;
   notifier: FakeNotifier;
+  appLock: FakeAppLock;
   recognizer: FakeRecognizer;
   system: FakeSystem;
 }
@@ -34,6 +36,7 @@ export function createFakeServices(): FakeServices {
     imageStorage,
     keyValueStorage: createFakeKeyValueStorage(),
     notifier: createFakeNotifier(),
+    appLock: createFakeAppLock(),
     recognizer: createFakeRecognizer(),
     system: createFakeSystem(),
   };

@@ -1,6 +1,4 @@
-import type { StoreEntitlement } from '@/domain/entitlement';
 import type { OcrLine } from '@/domain/parser/types';
-import type { StoreFailure } from '@/modules/in-app-purchase';
 import type { NotificationPermission } from '@/services/notifier';
 
 import { encodeImage } from './imageFormat';
@@ -38,11 +36,6 @@ function createDeviceState() {
     scheduledRequests: new Map<string, ScheduledRequest>(),
     lastNotificationResponse: null as NotificationResponse | null,
     notificationListeners: new Set<(response: NotificationResponse) => void>(),
-
-    storeEntitlement: { status: 'unknown' } as StoreEntitlement,
-    /** When set, the result of every store call. */
-    storeFailure: null as StoreFailure | null,
-    purchaseListeners: new Set<() => void>(),
   };
 }
 

@@ -2,13 +2,15 @@
 import { Image } from 'expo-image';
 import { randomUUID } from 'node:crypto';
 
+import { localAuthenticationMock, screenCaptureMock } from './appLock';
 import { asyncStorageMock } from './asyncStorage';
 import { documentPickerMock, documentScannerMock, imagePickerMock } from './capture';
 import { deviceState, resetDeviceState } from './deviceState';
 import { printMock, sharingMock } from './export';
 import { legacyFileSystemMock, resetFileSystem } from './fileSystem';
 import { imageManipulatorMock } from './imageManipulator';
-import { inAppPurchaseMock, textRecognizerMock } from './localModules';
+import { inAppPurchaseMock } from './inAppPurchase';
+import { textRecognizerMock } from './localModules';
 import { notificationsMock } from './notifications';
 import { zipArchiveMock } from './zipArchive';
 
@@ -20,10 +22,12 @@ jest.doMock('expo-document-picker', () => documentPickerMock);
 jest.doMock('expo-file-system/legacy', () => legacyFileSystemMock);
 jest.doMock('expo-image-manipulator', () => imageManipulatorMock);
 jest.doMock('expo-image-picker', () => imagePickerMock);
+jest.doMock('expo-local-authentication', () => localAuthenticationMock);
 jest.doMock('expo-localization', () => ({ getLocales: () => deviceState.locales }));
 jest.doMock('expo-network', () => ({ getNetworkStateAsync: async () => deviceState.networkState }));
 jest.doMock('expo-notifications', () => notificationsMock);
 jest.doMock('expo-print', () => printMock);
+jest.doMock('expo-screen-capture', () => screenCaptureMock);
 jest.doMock('expo-sharing', () => sharingMock);
 jest.doMock('react-native-document-scanner-plugin', () => documentScannerMock);
 jest.doMock('react-native-zip-archive', () => zipArchiveMock);
