@@ -1,98 +1,79 @@
-import { addMonths, parseISO, setDate, startOfMonth } from 'date-fns';
+import { addDays, isSameMonth, parseISO, startOfMonth, startOfWeek } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import DateTimePicker from 'react-native-ui-datepicker';
 
-import { getCalendarDate } from '@/domain/dates';
-import type { CalendarDate, Language } from '@/domain/records';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useFormat } from '@/hooks/useFormat';
-import { useAppSelector } from '@/hooks/useRedux';
-import { selectLanguage } from '@/redux/selectors/settings';
+import { getCalendarDate, isInDateRange } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/records';
+import { useToday } from '@/hooks/useNow';
 
-import { AppText } from './AppText';
 import { CalendarDay } from './CalendarDay';
+import { CalendarHeader } from './CalendarHeader';
 import { Card } from './Card';
-import { IconButton } from './IconButton';
-import { MAX_BAR_FONT_SCALE, SPACING } from './theme';
+import { MIN_TOUCH_SIZE, SPACING } from './theme';
 
-const PICKER_LOCALES: Record<Language, string> = { en: 'en', ja: 'ja', 'zh-Hans': 'zh' };
+// Every month takes the rows of the longest, so that the header's buttons stay under the finger.
+const WEEK_COUNT = 6;
 
-interface CalendarProps {
+export interface CalendarProps {
   value: CalendarDate | null;
   onChange: (date: CalendarDate) => void;
+  minDate?: CalendarDate | null;
+  maxDate?: CalendarDate | null;
+  /** A day of the month that opens while `value` is null. The default is today. */
+  initialDate?: CalendarDate | null;
 }
 
-export function Calendar({ value, onChange }: CalendarProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const language = useAppSelector(selectLanguage);
-  const [month, setMonth] = useState(() => startOfMonth(value ? parseISO(value) : new Date()));
-  const monthStart = getCalendarDate(month);
-  const monthText = formatDate(monthStart, 'yearMonth');
-  useAnnouncement(monthText);
+function listWeeks(month: Date): Date[][] {
+  const firstDay = startOfWeek(month);
+  return Array.from({ length: WEEK_COUNT }, (_week, weekIndex) =>
+    Array.from({ length: daysInWeek }, (_day, dayIndex) => addDays(firstDay, weekIndex * daysInWeek + dayIndex)),
+  );
+}
 
-  // The picker's own header has English labels and the wrong word order in Japanese and Chinese.
+export function Calendar({ value, onChange, minDate = null, maxDate = null, initialDate }: CalendarProps): ReactNode {
+  const today = useToday();
+
+  /** Returns the start of the month nearest to `date` that has an enabled day. */
+  function clampMonth(date: Date): Date {
+    if (maxDate !== null && date > parseISO(maxDate)) return startOfMonth(parseISO(maxDate));
+    if (minDate !== null && date < parseISO(minDate)) return startOfMonth(parseISO(minDate));
+    return startOfMonth(date);
+  }
+
+  const [month, setMonth] = useState(() => clampMonth(parseISO(value ?? initialDate ?? today)));
+
+  function renderDay(day: Date): ReactNode {
+    const date = getCalendarDate(day);
+    return (
+      <View key={date} style={styles.cell}>
+        {isSameMonth(day, month) && (
+          <CalendarDay
+            date={date}
+            isToday={date === today}
+            isSelected={date === value}
+            isDisabled={!isInDateRange(date, { from: minDate, to: maxDate })}
+            onPress={() => onChange(date)}
+          />
+        )}
+      </View>
+    );
+  }
+
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <IconButton
-          icon="chevron-double-left"
-          label={t('dates.previousYear')}
-          onPress={() => setMonth(addMonths(month, -12))}
-        />
-        <IconButton
-          icon="chevron-left"
-          label={t('dates.previousMonth')}
-          onPress={() => setMonth(addMonths(month, -1))}
-        />
-        <AppText
-          role="heading"
-          variant="rowTitle"
-          isCentered
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.month}
-        >
-          {monthText}
-        </AppText>
-        <IconButton icon="chevron-right" label={t('dates.nextMonth')} onPress={() => setMonth(addMonths(month, 1))} />
-        <IconButton
-          icon="chevron-double-right"
-          label={t('dates.nextYear')}
-          onPress={() => setMonth(addMonths(month, 12))}
-        />
-      </View>
-      {/* `date` only chooses the month that is shown. `CalendarDay` draws the selection. */}
-      <DateTimePicker
-        key={monthStart}
-        mode="single"
-        hideHeader
-        locale={PICKER_LOCALES[language]}
-        date={monthStart}
-        onChange={({ date }) => onChange(getCalendarDate(date as Date))}
-        containerHeight={290}
-        components={{
-          Weekday: ({ name }) => (
-            <AppText variant="tag" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {name.min}
-            </AppText>
-          ),
-          Day: ({ number, isToday }) => (
-            <CalendarDay
-              dayOfMonth={number}
-              isToday={isToday}
-              isSelected={getCalendarDate(setDate(month, number)) === value}
-            />
-          ),
-        }}
-      />
+      <CalendarHeader month={month} clampMonth={clampMonth} onChange={setMonth} />
+      {listWeeks(month).map((days, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {days.map(renderDay)}
+        </View>
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  month: { flex: 1 },
+  week: { flexDirection: 'row' },
+  cell: { flex: 1, height: MIN_TOUCH_SIZE },
 });

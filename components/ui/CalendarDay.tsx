@@ -1,19 +1,32 @@
+import { parseISO } from 'date-fns';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+import type { CalendarDate } from '@/domain/records';
+import { useFormat } from '@/hooks/useFormat';
 
 import { AppText } from './AppText';
-import { MAX_BAR_FONT_SCALE, RADIUS, useColors } from './theme';
+import { HapticPressable } from './HapticPressable';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, useColors } from './theme';
 
 interface CalendarDayProps {
-  dayOfMonth: number;
+  date: CalendarDate;
   isToday: boolean;
   isSelected: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
 }
 
-export function CalendarDay({ dayOfMonth, isToday, isSelected }: CalendarDayProps): ReactNode {
+export function CalendarDay({ date, isToday, isSelected, isDisabled, onPress }: CalendarDayProps): ReactNode {
   const colors = useColors();
+  const { formatDate } = useFormat();
+  const unselectedColor = isDisabled ? 'textSecondary' : 'text';
   return (
-    <View
+    <HapticPressable
+      aria-label={formatDate(date, 'fullDate')}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
       style={[
         styles.day,
         isToday && { backgroundColor: colors.primarySoft },
@@ -22,15 +35,15 @@ export function CalendarDay({ dayOfMonth, isToday, isSelected }: CalendarDayProp
     >
       <AppText
         variant={isToday || isSelected ? 'rowTitle' : 'rowLabel'}
-        color={isSelected ? 'onPrimary' : 'text'}
+        color={isSelected ? 'onPrimary' : unselectedColor}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
-        {dayOfMonth}
+        {parseISO(date).getDate()}
       </AppText>
-    </View>
+    </HapticPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  day: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.input },
+  day: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.input },
 });

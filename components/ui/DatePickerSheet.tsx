@@ -4,19 +4,22 @@ import type { CalendarDate } from '@/domain/records';
 import type { ModalController } from '@/hooks/useModal';
 
 import { Button } from './Button';
-import { Calendar } from './Calendar';
+import { Calendar, type CalendarProps } from './Calendar';
 import { Sheet } from './Sheet';
 
-interface DatePickerSheetProps {
+interface DatePickerSheetProps extends CalendarProps {
   modal: ModalController;
   title: string;
-  value: CalendarDate | null;
   onChange: (date: CalendarDate | null) => void;
   /** The label of the button that removes the date. Without it there is no such button. */
   clearLabel?: string;
+  /** Rendered above the calendar. `chooseDate` also closes the sheet. */
+  renderShortcuts?: (chooseDate: (date: CalendarDate) => void) => ReactNode;
 }
 
-export function DatePickerSheet({ modal, title, value, onChange, clearLabel }: DatePickerSheetProps): ReactNode {
+export function DatePickerSheet(props: DatePickerSheetProps): ReactNode {
+  const { modal, title, onChange, clearLabel, renderShortcuts, ...calendarProps } = props;
+
   function chooseDate(date: CalendarDate | null): void {
     onChange(date);
     modal.close();
@@ -24,7 +27,8 @@ export function DatePickerSheet({ modal, title, value, onChange, clearLabel }: D
 
   return (
     <Sheet modal={modal} title={title}>
-      <Calendar value={value} onChange={chooseDate} />
+      {renderShortcuts?.(chooseDate)}
+      <Calendar {...calendarProps} onChange={chooseDate} />
       {clearLabel !== undefined && <Button variant="link" label={clearLabel} onPress={() => chooseDate(null)} />}
     </Sheet>
   );
