@@ -1,7 +1,7 @@
 import { data as currencyRecords } from 'currency-codes';
 
+import { isMarkOfCurrency, removeMinusSign, splitAmountText, type AmountParts } from './amountText';
 import type { Language } from './records';
-import { normalizeUnicode } from './text';
 
 export const MAX_TOTAL_MINOR = 999_999_999;
 
@@ -11,75 +11,51 @@ export interface Money {
 }
 
 export type AmountError =
-  'amountInvalid' | 'amountNegative' | 'amountHasDecimals' | 'amountTooManyDecimals' | 'amountTooLarge';
+  | 'amountInvalid'
+  | 'amountNegative'
+  | 'amountInCents'
+  | 'amountInOtherCurrency'
+  | 'amountHasDecimalComma'
+  | 'amountHasDecimals'
+  | 'amountTooManyDecimals'
+  | 'amountTooLarge';
 
 const DEFAULT_FRACTION_DIGIT_COUNT = 2;
 const fractionDigitCounts = new Map(currencyRecords.map(({ code, digits }) => [code, digits]));
-
-const CURRENCY_PREFIX_PATTERN = /^(?:[A-Z]{0,2}\p{Sc}|\\|RMB?)/u;
-const CURRENCY_SUFFIX_PATTERN = /(?:\p{Sc}|円|元|YEN|\.?-)$/u;
-const MINUS_SIGN_PATTERN = /^\D*[-−－]\s*\p{Sc}?[\d０-９]/u;
-// Digit groups are separated by one repeated character, and the decimal mark is a different one.
-const GROUPED_NUMBER_PATTERN = /^(?<whole>[1-9]\d{0,2}([, '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](?<fraction>\d*))?$/;
-// A single point before three digits is a decimal mark, so points group only when repeated or before a comma.
-const POINT_GROUPED_NUMBER_PATTERN = /^(?<whole>[1-9]\d{0,2}\.\d{3}(?=[.,])(?:\.\d{3})*)(?:,(?<fraction>\d*))?$/;
-const INDIAN_GROUPED_NUMBER_PATTERN = /^(?<whole>[1-9]\d?(?:,\d\d)+,\d{3})(?:\.(?<fraction>\d*))?$/;
-const PLAIN_NUMBER_PATTERN = /^(?=.?\d)(?<whole>\d*)(?:[.,](?<fraction>\d*))?$/;
-const NUMBER_PATTERNS = [
-  GROUPED_NUMBER_PATTERN,
-  POINT_GROUPED_NUMBER_PATTERN,
-  INDIAN_GROUPED_NUMBER_PATTERN,
-  PLAIN_NUMBER_PATTERN,
-];
-
-function isCurrencyCode(code: string): boolean {
-  return fractionDigitCounts.has(code);
-}
 
 /** Returns the ISO 4217 number of digits after the decimal mark. */
 export function getFractionDigitCount(currency: string): number {
   return fractionDigitCounts.get(currency) ?? DEFAULT_FRACTION_DIGIT_COUNT;
 }
 
-/** Returns the digits before and after the decimal mark, or null when `text` is not a number. */
-function splitNumber(text: string): { whole: string; fraction: string } | null {
-  const numberText = normalizeUnicode(text)
-    .toUpperCase()
-    // Pasted text can contain zero-width spaces and direction marks.
-    .replace(/\p{Cf}/gu, '')
-    // A Japanese keyboard types these two characters on the comma and point keys.
-    .replaceAll('、', ',')
-    .replaceAll('。', '.')
-    .replace(/[A-Z]{3}/, (letters) => (isCurrencyCode(letters) ? '¤' : letters))
-    .trim()
-    .replace(CURRENCY_PREFIX_PATTERN, '')
-    .replace(CURRENCY_SUFFIX_PATTERN, '')
-    .trim();
-  const groups = NUMBER_PATTERNS.map((pattern) => pattern.exec(numberText)?.groups).find(Boolean);
-  if (!groups) return null;
-
-  const { whole = '', fraction = '' } = groups;
-  return { whole: whole.replace(/\D/g, ''), fraction };
+export function isNumericText(text: string): boolean {
+  return splitAmountText(text)?.isNegative === false;
 }
 
-export function isNumericText(text: string): boolean {
-  return splitNumber(text) !== null;
+function findNotationError(parts: AmountParts, currency: string): AmountError | null {
+  const { decimalMark, fraction, isNegative, currencyMarks } = parts;
+  const fractionDigitCount = getFractionDigitCount(currency);
+  if (isNegative) return 'amountNegative';
+  if (fractionDigitCount > 0 && currencyMarks.includes('¢')) return 'amountInCents';
+  if (!currencyMarks.every((mark) => isMarkOfCurrency(mark, currency))) return 'amountInOtherCurrency';
+  // "12,00" is what remains of "12,000" after a backspace.
+  if (fractionDigitCount === 0 && decimalMark === ',') return 'amountHasDecimalComma';
+
+  // "1280.00" is 1,280 yen, but "1.000" may mean 1 or 1,000.
+  const hasOnlyPaddingZeros = fraction.length <= DEFAULT_FRACTION_DIGIT_COUNT && Number(fraction) === 0;
+  if (fraction.length <= fractionDigitCount || hasOnlyPaddingZeros) return null;
+  return fractionDigitCount === 0 ? 'amountHasDecimals' : 'amountTooManyDecimals';
 }
 
 /** Converts typed major units to minor units, or names the rule that `text` breaks. */
 export function validateAmount(text: string, currency: string): { totalMinor: number } | { error: AmountError } {
-  const number = splitNumber(text);
-  if (!number) return { error: MINUS_SIGN_PATTERN.test(text) ? 'amountNegative' : 'amountInvalid' };
+  const parts = splitAmountText(text);
+  if (!parts) return { error: 'amountInvalid' };
+  const error = findNotationError(parts, currency);
+  if (error) return { error };
 
   const fractionDigitCount = getFractionDigitCount(currency);
-  const { whole, fraction } = number;
-  // "1280.00" is 1,280 yen, but "1.000" may mean 1 or 1,000.
-  const hasOnlyPaddingZeros = fraction.length <= DEFAULT_FRACTION_DIGIT_COUNT && Number(fraction) === 0;
-  if (fraction.length > fractionDigitCount && !hasOnlyPaddingZeros) {
-    return { error: fractionDigitCount === 0 ? 'amountHasDecimals' : 'amountTooManyDecimals' };
-  }
-
-  const totalMinor = Number(whole + fraction.slice(0, fractionDigitCount).padEnd(fractionDigitCount, '0'));
+  const totalMinor = Number(parts.whole + parts.fraction.slice(0, fractionDigitCount).padEnd(fractionDigitCount, '0'));
   return totalMinor <= MAX_TOTAL_MINOR ? { totalMinor } : { error: 'amountTooLarge' };
 }
 
@@ -87,6 +63,11 @@ export function validateAmount(text: string, currency: string): { totalMinor: nu
 export function parseAmount(text: string, currency: string): number | null {
   const result = validateAmount(text, currency);
   return 'totalMinor' in result ? result.totalMinor : null;
+}
+
+/** Like `parseAmount`, but ignores the minus sign of a refund. */
+export function parseUnsignedAmount(text: string, currency: string): number | null {
+  return parseAmount(removeMinusSign(text), currency);
 }
 
 function convertToMajorUnits({ totalMinor, currency }: Money): number {
@@ -98,14 +79,20 @@ export function formatPlainAmount(money: Money): string {
   return convertToMajorUnits(money).toFixed(getFractionDigitCount(money.currency));
 }
 
-/** Returns major units with grouping, in a form that `parseAmount` reads back: "1,380", "12.50". */
-export function formatEditableAmount(money: Money): string {
+/** Returns the text of an amount input. It has no grouping, so that it stays valid when a digit is deleted. */
+export function formatAmountText(totalMinor: number | null | undefined, currency: string): string {
+  return typeof totalMinor === 'number' ? formatPlainAmount({ totalMinor, currency }) : '';
+}
+
+/** Returns major units with grouping and without a symbol: "1,380", "12.50". */
+export function formatGroupedAmount(money: Money): string {
   return formatPlainAmount(money).replace(/^\d+/, (whole) => Number(whole).toLocaleString('en-US'));
 }
 
 // Constructing an Intl.NumberFormat is far slower than calling it, and each list row formats an amount.
 const moneyFormats = new Map<string, Intl.NumberFormat>();
 
+/** A negative amount starts with the minus sign U+2212, which is as wide as a digit. */
 export function formatMoney(money: Money, language: Language): string {
   const cacheKey = `${language}/${money.currency}`;
   let format = moneyFormats.get(cacheKey);
@@ -119,6 +106,7 @@ export function formatMoney(money: Money, language: Language): string {
     });
     moneyFormats.set(cacheKey, format);
   }
+  const unsignedText = format.format(Math.abs(convertToMajorUnits(money)));
   // The Japanese locale data uses the full-width yen sign, which misaligns a column of amounts.
-  return format.format(convertToMajorUnits(money)).replace('￥', '¥');
+  return (money.totalMinor < 0 ? '−' : '') + unsignedText.replace('￥', '¥');
 }

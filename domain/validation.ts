@@ -1,9 +1,10 @@
 import { addDays, parseISO } from 'date-fns';
 import { z } from 'zod';
 
+import { hasMinusSign, removeMinusSign } from './amountText';
 import { getCalendarDate } from './dates';
 import type { AmountRange } from './filter';
-import { parseAmount, validateAmount, type AmountError } from './money';
+import { parseAmount, parseUnsignedAmount, validateAmount, type AmountError } from './money';
 import {
   MAX_MEMO_LENGTH,
   MAX_STORE_NAME_LENGTH,
@@ -12,12 +13,15 @@ import {
   type Receipt,
   type ReceiptFormValues,
 } from './records';
+import { parseRegistrationNumber } from './registrationNumber';
 import { countCharacters } from './text';
 
 /** The `message` of each schema issue. It has a user-facing text under `validation` in locales/. */
 export type ValidationError =
   | AmountError
   | 'amountRangeReversed'
+  | 'taxExceedsTotal'
+  | 'registrationNumberInvalid'
   | 'storeNameTooLong'
   | 'memoTooLong'
   | 'dateInFuture'
@@ -40,6 +44,13 @@ export interface AmountRangeFormValues {
   maxText: string;
 }
 
+// The Hangul fillers count as letters and the blank Braille pattern as a symbol, but they draw nothing.
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}\p{M}\u115F\u1160\u3164\uFFA0\u2800]/u;
+
+function isBlank(text: string): boolean {
+  return !VISIBLE_CHARACTER_PATTERN.test(text);
+}
+
 function createTextSchema(maxCharacterCount: number, error: ValidationError): z.ZodString {
   return z
     .string()
@@ -47,22 +58,25 @@ function createTextSchema(maxCharacterCount: number, error: ValidationError): z.
     .refine((text) => countCharacters(text) <= maxCharacterCount, error);
 }
 
-const storeNameSchema = createTextSchema(MAX_STORE_NAME_LENGTH, 'storeNameTooLong');
+// The input wraps a long name, and so accepts pasted line breaks.
+const storeNameSchema = createTextSchema(MAX_STORE_NAME_LENGTH, 'storeNameTooLong').overwrite((name) =>
+  name.replace(/[\r\n]+/g, ' '),
+);
 const memoSchema = createTextSchema(MAX_MEMO_LENGTH, 'memoTooLong');
 export const tagNameSchema = createTextSchema(MAX_TAG_NAME_LENGTH, 'tagNameTooLong')
-  .min(1, 'tagNameEmpty')
+  .refine((name) => !isBlank(name), 'tagNameEmpty')
   // The CSV export separates tags with a semicolon.
   .refine((name) => !name.includes(';'), 'tagNameHasSemicolon');
 
 function checkOptionalAmount(context: z.RefinementCtx, fieldName: string, text: string, currency: string): void {
   const result = validateAmount(text, currency);
-  if (text.trim() !== '' && 'error' in result) {
+  if (!isBlank(text) && 'error' in result) {
     context.addIssue({ code: 'custom', path: [fieldName], message: result.error });
   }
 }
 
 /** Tomorrow is allowed, since a receipt from another time zone can be a day ahead. */
-function getMaxTransactionDate(today: CalendarDate): CalendarDate {
+export function getMaxTransactionDate(today: CalendarDate): CalendarDate {
   return getCalendarDate(addDays(parseISO(today), 1));
 }
 
@@ -77,19 +91,27 @@ export function createReceiptFormSchema(today: CalendarDate): z.ZodType<ReceiptF
       amountText: z.string(),
       currency: z.string(),
       isRefund: z.boolean(),
-      taxText: z.string(),
-      registrationNumber: z.string(),
+      // A refund prints its tax as a negative amount too.
+      taxText: z.string().overwrite(removeMinusSign),
+      registrationNumber: z
+        .string()
+        .refine((text) => isBlank(text) || parseRegistrationNumber(text) !== null, 'registrationNumberInvalid'),
       memo: memoSchema,
       tagNames: z.array(tagNameSchema),
     })
-    .superRefine(({ amountText, currency }, context) =>
-      checkOptionalAmount(context, 'amountText', amountText, currency),
-    )
+    .superRefine(({ amountText, taxText, currency }, context) => {
+      checkOptionalAmount(context, 'amountText', removeMinusSign(amountText), currency);
+      checkOptionalAmount(context, 'taxText', taxText, currency);
+      if ((parseAmount(taxText, currency) ?? 0) > (parseUnsignedAmount(amountText, currency) ?? Infinity)) {
+        context.addIssue({ code: 'custom', path: ['taxText'], message: 'taxExceedsTotal' });
+      }
+    })
     .transform(({ amountText, taxText, ...fields }) => ({
       ...fields,
-      totalMinor: parseAmount(amountText, fields.currency),
+      totalMinor: parseUnsignedAmount(amountText, fields.currency),
+      isRefund: fields.isRefund || hasMinusSign(amountText),
       taxMinor: parseAmount(taxText, fields.currency),
-      registrationNumber: fields.registrationNumber || null,
+      registrationNumber: parseRegistrationNumber(fields.registrationNumber),
     }));
 }
 

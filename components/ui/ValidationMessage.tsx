@@ -3,7 +3,7 @@ import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatEditableAmount, getFractionDigitCount, MAX_TOTAL_MINOR } from '@/domain/money';
+import { formatGroupedAmount, getFractionDigitCount, MAX_TOTAL_MINOR } from '@/domain/money';
 import type { ValidationError } from '@/domain/validation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -23,7 +23,7 @@ export function ValidationMessage({ error, currency = '' }: ValidationMessagePro
     ? t(`validation.${error.message as ValidationError}`, {
         currency,
         digitCount: getFractionDigitCount(currency),
-        maxAmount: formatEditableAmount({ totalMinor: MAX_TOTAL_MINOR, currency }),
+        maxAmount: formatGroupedAmount({ totalMinor: MAX_TOTAL_MINOR, currency }),
       })
     : null;
   useAnnouncement(message);

@@ -37,6 +37,32 @@ describe('receipt form', () => {
     });
   });
 
+  test.each(['-2980', '−¥2,980', '¥-2,980', 'ー２９８０', '▲2,980'])(
+    'reads %s as a refund of 2,980 yen',
+    (amountText) => {
+      expect(formSchema.parse({ ...FORM_VALUES, amountText })).toMatchObject({ totalMinor: 2980, isRefund: true });
+    },
+  );
+
+  test('reads the negative tax of a refund', () => {
+    expect(formSchema.parse({ ...FORM_VALUES, amountText: '-1100', taxText: '-100' }).taxMinor).toBe(100);
+  });
+
+  test.each([
+    'T1234567890123',
+    '1234567890123',
+    't 1234 5678 90123',
+    'T1-2345-6789-0123',
+    'Ｔ１ー２３４５ー６７８９ー０１２３',
+    '登録番号：T1234567890123\u200B',
+  ])('stores the registration number %j as T and 13 digits', (registrationNumber) => {
+    expect(formSchema.parse({ ...FORM_VALUES, registrationNumber }).registrationNumber).toBe('T1234567890123');
+  });
+
+  test('joins the lines of a pasted store name', () => {
+    expect(formSchema.parse({ ...FORM_VALUES, storeName: 'Maple\r\nHardware' }).storeName).toBe('Maple Hardware');
+  });
+
   test('converts a blank amount to null', () => {
     expect(formSchema.parse({ ...FORM_VALUES, amountText: ' ' }).totalMinor).toBeNull();
   });
@@ -45,6 +71,8 @@ describe('receipt form', () => {
     ['a store name of 100 surrogate pairs', { storeName: '𠮷'.repeat(100) }],
     ['a memo of 1,000 characters', { memo: 'a'.repeat(1000) }],
     ['tomorrow', { transactionDate: '2026-01-01' }],
+    ['a tax that equals the total', { amountText: '100', taxText: '100' }],
+    ['a tax without a total', { taxText: '100' }],
     ['zero', { amountText: '0' }],
     ['the largest amount', { amountText: '999,999,999' }],
   ])('accepts %s', (_description, values) => {
@@ -55,7 +83,11 @@ describe('receipt form', () => {
     [{ storeName: 'storeNameTooLong' }, { storeName: 'a'.repeat(101) }],
     [{ memo: 'memoTooLong' }, { memo: 'a'.repeat(1001) }],
     [{ transactionDate: 'dateInFuture' }, { transactionDate: '2026-01-02' }],
-    [{ amountText: 'amountNegative' }, { amountText: '-1' }],
+    [{ amountText: 'amountNegative' }, { amountText: '--1' }],
+    [{ taxText: 'taxExceedsTotal' }, { amountText: '100', taxText: '101' }],
+    [{ taxText: 'amountHasDecimals' }, { taxText: '9.60' }],
+    [{ registrationNumber: 'registrationNumberInvalid' }, { registrationNumber: 'T123456789012' }],
+    [{ registrationNumber: 'registrationNumberInvalid' }, { registrationNumber: 'T12345678901234' }],
     [{ amountText: 'amountTooLarge' }, { amountText: '1000000000' }],
     [{ amountText: 'amountHasDecimals' }, { amountText: '12.50' }],
     [{ 'tagNames.0': 'tagNameHasSemicolon' }, { tagNames: ['a;b'] }],
@@ -77,6 +109,9 @@ describe('tag name', () => {
 
   test.each([
     [' ', 'tagNameEmpty'],
+    ['\u200B \u200D', 'tagNameEmpty'],
+    ['\uFE0F', 'tagNameEmpty'],
+    ['\u3164\u2800', 'tagNameEmpty'],
     ['a'.repeat(31), 'tagNameTooLong'],
     ['food;drink', 'tagNameHasSemicolon'],
   ])('%j is refused with %s', (name, expectedError) => {

@@ -1,0 +1,11 @@
+import { normalizeUnicode } from './text';
+
+// A Japanese keyboard types ー on the hyphen key.
+const SEPARATOR_PATTERN = /[\s\p{Cf}\p{P}−ー]/gu;
+
+/** Returns a typed or pasted Japanese invoice registration number as T and 13 digits, or null when it is not one. */
+export function parseRegistrationNumber(text: string): string | null {
+  const compactText = normalizeUnicode(text).replace(SEPARATOR_PATTERN, '');
+  const digits = /^(?:登録番号)?T?(\d{13})$/i.exec(compactText)?.[1];
+  return digits === undefined ? null : `T${digits}`;
+}
