@@ -2,8 +2,9 @@ import { weakMapMemoize } from 'reselect';
 
 import { getListDate, isInDateRange, isSameDateRange, UNBOUNDED_RANGE, type DateRange } from './dates';
 import type { Receipt, Tag } from './records';
+import { foldText, removeIgnoredCharacters } from './searchPattern';
 import { resolveTags } from './tags';
-import { decomposeText, normalizeSearchText } from './text';
+import { normalizeSearchText } from './text';
 import { getSignedTotalMinor } from './totals';
 
 /** Inclusive at both ends. A null end is unbounded, and a refund is below zero. */
@@ -13,12 +14,15 @@ export interface AmountRange {
   maxMinor: number | null;
 }
 
-export interface ReceiptFilter {
-  dateRange: DateRange;
-  amountRange: AmountRange | null;
+export interface TagCondition {
   /** A receipt needs any one of these, or no tag when `includesUntagged` is true. */
   tagIds: string[];
   includesUntagged: boolean;
+}
+
+export interface ReceiptFilter extends TagCondition {
+  dateRange: DateRange;
+  amountRange: AmountRange | null;
   /** Compared by `getStoreKey`. An empty name selects the receipts without a store name. */
   storeName: string | null;
   currency: string | null;
@@ -35,15 +39,12 @@ export const EMPTY_FILTER: ReceiptFilter = {
   isIncompleteOnly: false,
 };
 
-const STORE_KEY_IGNORED_PATTERN = /[\u0300-\u036F\s\p{Pd}'・·]|(?<=ン)ー/gu;
-
 /** Names that differ only in case, width, kana type, accents, spaces, hyphens or apostrophes have the same key. */
-export const getStoreKey = weakMapMemoize(
-  (storeName: string): string =>
-    decomposeText(normalizeSearchText(storeName)).replace(STORE_KEY_IGNORED_PATTERN, '') || storeName,
+export const getStoreKey = weakMapMemoize((storeName: string): string =>
+  removeIgnoredCharacters(foldText(normalizeSearchText(storeName))),
 );
 
-function hasTagCondition({ tagIds, includesUntagged }: ReceiptFilter): boolean {
+function hasTagCondition({ tagIds, includesUntagged }: TagCondition): boolean {
   return tagIds.length > 0 || includesUntagged;
 }
 
@@ -63,7 +64,7 @@ function isInAmountRange(receipt: Receipt, { currency, minMinor, maxMinor }: Amo
   return totalMinor >= (minMinor ?? -Infinity) && totalMinor <= (maxMinor ?? Infinity);
 }
 
-function matchesTags(receipt: Receipt, { tagIds, includesUntagged }: ReceiptFilter, tags: Tag[]): boolean {
+function matchesTags(receipt: Receipt, { tagIds, includesUntagged }: TagCondition, tags: Tag[]): boolean {
   return (
     receipt.tagIds.some((tagId) => tagIds.includes(tagId)) ||
     (includesUntagged && resolveTags(receipt.tagIds, tags).length === 0)

@@ -1,5 +1,5 @@
 const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
-const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
+export const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
 function convertToKatakana(hiragana: string): string {
   return String.fromCharCode(hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET);

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FilterChip } from '@/components/common/filter/FilterChip';
 import { Sheet } from '@/components/ui/Sheet';
 import type { AmountRange } from '@/domain/filter';
 import { useFormat } from '@/hooks/useFormat';
 import { useModal } from '@/hooks/useModal';
 
 import { AmountRangeForm, type AmountRangeFormProps } from './AmountRangeForm';
-import { FilterChip } from './FilterChip';
 
 export function AmountFilter({ range, onChange }: AmountRangeFormProps): ReactNode {
   const { t } = useTranslation();

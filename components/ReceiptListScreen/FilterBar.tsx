@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { DateFilter } from '@/components/common/filter/DateFilter';
+import { TagFilter } from '@/components/common/filter/TagFilter';
 import { Chip } from '@/components/ui/Chip';
 import { SPACING } from '@/components/ui/theme';
 import { EMPTY_FILTER, isFilterActive, type ReceiptFilter } from '@/domain/filter';
 
 import { AmountFilter } from './AmountFilter';
-import { DateFilter } from './DateFilter';
-import { TagFilter } from './TagFilter';
 
 interface FilterBarProps {
   filter: ReceiptFilter;
@@ -33,7 +33,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
         />
       )}
       <DateFilter range={filter.dateRange} onChange={(dateRange) => onChange({ ...filter, dateRange })} />
-      <TagFilter tagIds={filter.tagIds} onChange={(tagIds) => onChange({ ...filter, tagIds })} />
+      <TagFilter value={filter} onChange={(condition) => onChange({ ...filter, ...condition })} />
       <AmountFilter range={filter.amountRange} onChange={(amountRange) => onChange({ ...filter, amountRange })} />
       <Chip
         role="checkbox"

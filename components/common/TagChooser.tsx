@@ -5,20 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Footnote } from '@/components/ui/Footnote';
 import { FramedInput } from '@/components/ui/FramedInput';
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
-import { normalizeSearchText } from '@/domain/text';
-import { useAppSelector } from '@/hooks/useRedux';
 import { useTagNameForm } from '@/hooks/useTagNameForm';
-import { selectTagUsages } from '@/redux/selectors/tags';
+import { useTagOptions } from '@/hooks/useTagOptions';
 
 /** An input for a new tag, above the existing tags that match it. */
 export function TagChooser({ onChoose }: { onChoose: (tagName: string) => void }): ReactNode {
   const { t } = useTranslation();
-  const tags = useAppSelector(selectTagUsages);
   const { typedName, error, inputProps, submitName } = useTagNameForm('', onChoose);
-  const searchText = normalizeSearchText(typedName).trim();
+  const { tags, omittedTagCount } = useTagOptions(typedName);
 
   return (
     <>
@@ -28,12 +26,11 @@ export function TagChooser({ onChoose }: { onChoose: (tagName: string) => void }
       </View>
       <ValidationMessage error={error} />
       <ChipGroup>
-        {tags
-          .filter((tag) => normalizeSearchText(tag.name).includes(searchText))
-          .map((tag) => (
-            <Chip key={tag.id} label={tag.name} onPress={() => onChoose(tag.name)} />
-          ))}
+        {tags.map((tag) => (
+          <Chip key={tag.id} tone={tag.color} label={tag.name} onPress={() => onChoose(tag.name)} />
+        ))}
       </ChipGroup>
+      {omittedTagCount > 0 && <Footnote text={t('tags.omitted', { count: omittedTagCount })} />}
     </>
   );
 }
