@@ -21,7 +21,12 @@ import type { AppDispatch, RootState, ThunkExtra } from './types';
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 export function createStore(services: Services): AppStore {
-  const extraArgument: ThunkExtra = { ...services, writeLock: new Mutex(), reminderLock: new Mutex() };
+  const extraArgument: ThunkExtra = {
+    ...services,
+    writeLock: new Mutex(),
+    reminderLock: new Mutex(),
+    importLock: new Mutex(),
+  };
   return configureStore({
     reducer: {
       launch: launchSlice.reducer,

@@ -38,6 +38,8 @@ export interface ThunkExtra extends Services {
   writeLock: Mutex;
   /** Serializes reminder syncs, which wait for the notifier without `writeLock`. */
   reminderLock: Mutex;
+  /** Serializes imports, and keeps the cleanup at launch from deleting the temporary files of one. */
+  importLock: Mutex;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

@@ -13,7 +13,8 @@ export const PARAMETER_VALUES = {
   scheduling: ['ok', 'fail'],
   authentication: ['succeed', 'cancel', 'fail', 'noPasscode'],
   storage: ['ok', 'full', 'readFailure', 'corrupt', 'newer'],
-  ocr: ['ok', 'slow', 'fail'],
+  ocr: ['ok', 'slow', 'fail', 'hang'],
+  pdfText: ['embedded', 'none'],
   scanCount: ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10'],
   insets: ['none', 'phone'],
 } as const;

@@ -29,7 +29,7 @@ export const finishLaunch = createAppThunk('launch/finishLaunch', async (_: void
   // The files of an interrupted capture are temporary, so they are imported before the cleanup.
   await dispatch(importInterruptedCapture());
   await Promise.allSettled([
-    extra.system.deleteTemporaryFiles(),
+    extra.importLock.runExclusive(() => extra.system.deleteTemporaryFiles()),
     dispatch(syncReminders({ shouldRescheduleAll: true })),
     dispatch(refreshEntitlement()),
   ]);
