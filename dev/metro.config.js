@@ -14,6 +14,14 @@ for (const filePath of OCR_FILE_PATHS) {
   cpSync(filePath, path.join(__dirname, 'public/ocr', path.basename(filePath)));
 }
 
+// pdfjs-dist uses import.meta, which Metro cannot bundle, and loads its worker, fonts and character maps by URL.
+const PDFJS_DIRECTORY = path.dirname(require.resolve('pdfjs-dist/package.json'));
+const PDFJS_PATHS = ['legacy/build/pdf.min.mjs', 'legacy/build/pdf.worker.min.mjs', 'cmaps', 'standard_fonts', 'wasm'];
+for (const relativePath of PDFJS_PATHS) {
+  const outputPath = path.join(__dirname, 'public/pdfjs', path.basename(relativePath));
+  cpSync(path.join(PDFJS_DIRECTORY, relativePath), outputPath, { recursive: true });
+}
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 

@@ -1,10 +1,17 @@
 export type CaptureSource = 'scanner' | 'camera' | 'photos' | 'files';
 
-/** A temporary copy that the caller deletes with `deleteCapturedFile`. It may not be an image. */
+/** A file that the user chose, of any type. Read it through `loadCapturedFile`. */
 export interface CapturedFile {
   uri: string;
   fileName: string;
   byteCount: number;
+}
+
+export interface LoadedFile {
+  /** A temporary file that the caller may move. */
+  localUri: string;
+  /** At most `FILE_HEADER_BYTE_COUNT` bytes. */
+  headerBytes: Uint8Array;
 }
 
 export type CaptureResult =
@@ -16,7 +23,12 @@ export interface ImageCapture {
    * Rejects with 'scannerUnavailable' when the document scanner fails.
    */
   captureImages(source: CaptureSource, maxImageCount: number): Promise<CaptureResult>;
+  /** Does not prompt. */
+  isPermissionGranted(source: CaptureSource): Promise<boolean>;
   /** Returns the files of a capture that finished after Android destroyed the app's activity. */
   getInterruptedCapture(): Promise<CapturedFile[]>;
+  /** Copies or downloads `uri` if another app holds it. */
+  loadCapturedFile(uri: string): Promise<LoadedFile>;
+  /** Deletes a temporary file. Does nothing for a missing file, or for one that another app holds. */
   deleteCapturedFile(uri: string): Promise<void>;
 }

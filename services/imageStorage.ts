@@ -1,10 +1,11 @@
-import type { ImageSize } from '@/domain/images';
+import type { CropArea, ImageSize, RotationDegrees } from '@/domain/images';
 
 export interface JpegOptions {
-  /** Receives the upright size after rotation, and returns the width to encode. The aspect ratio is kept. */
+  /** Receives the upright size after the rotation and the crop, and returns the width to encode. The aspect ratio is kept. */
   getWidth(size: ImageSize): number;
-  /** Clockwise. */
-  rotationDegrees?: 90;
+  rotationDegrees?: RotationDegrees;
+  /** An area of the rotated image. */
+  crop?: CropArea;
 }
 
 /** Every `path` is relative to the documents directory. */
@@ -14,6 +15,10 @@ export interface ImageStorage {
    * Rejects with 'imageUndecodable' when `sourceUri` is not an image.
    */
   writeJpeg(sourceUri: string, path: string, options: JpegOptions): Promise<void>;
+  /** Encodes the image at `path` as `writeJpeg` does, without storing it. Resolves to null for a missing file. */
+  encodeBase64Jpeg(path: string, options: JpegOptions): Promise<(ImageSize & { base64: string }) | null>;
+  /** Creates or replaces `path` with the temporary file `sourceUri`, unchanged. */
+  moveFile(sourceUri: string, path: string): Promise<void>;
   /** Returns a URI for an image view, `writeJpeg` or the recognizer. The file may be missing. */
   resolveUri(path: string): string;
   /** Returns null for a missing file. */

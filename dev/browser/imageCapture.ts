@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/errors';
-import type { CapturedFile, ImageCapture } from '@/services/imageCapture';
+import { FILE_HEADER_BYTE_COUNT } from '@/domain/import';
+import type { CapturedFile, CaptureSource, ImageCapture } from '@/services/imageCapture';
 
 import { SAMPLE_NAMES, SAMPLES } from '../samples';
 import { chooseFiles } from './chooseFiles';
@@ -15,10 +16,17 @@ async function scanNextSample(): Promise<CapturedFile> {
   return { uri, fileName: `${sampleName}.jpg`, byteCount: (await fetchBlob(uri)).size };
 }
 
+export function buildCapturedFile(file: File): CapturedFile {
+  return { uri: URL.createObjectURL(file), fileName: file.name, byteCount: file.size };
+}
+
+async function isPermissionGranted(source: CaptureSource): Promise<boolean> {
+  return source === 'files' || getParameter(source === 'photos' ? 'photos' : 'camera') !== 'denied';
+}
+
 export const imageCapture: ImageCapture = {
   async captureImages(source) {
-    const isDenied = source !== 'files' && getParameter(source === 'photos' ? 'photos' : 'camera') === 'denied';
-    if (isDenied) return { status: 'denied' };
+    if (!(await isPermissionGranted(source))) return { status: 'denied' };
 
     if (source === 'scanner') {
       if (getParameter('camera') === 'unavailable') {
@@ -30,14 +38,16 @@ export const imageCapture: ImageCapture = {
 
     // `maxImageCount` is ignored, as some phone pickers do, so that the app's own batch limit applies.
     const chosenFiles = await chooseFiles({ accept: source === 'files' ? '' : 'image/*', multiple: true });
-    const files = chosenFiles.map((file) => ({
-      uri: URL.createObjectURL(file),
-      fileName: file.name,
-      byteCount: file.size,
-    }));
+    const files = chosenFiles.map(buildCapturedFile);
     return files.length > 0 ? { status: 'captured', files } : { status: 'cancelled' };
   },
 
+  async loadCapturedFile(uri) {
+    const header = (await fetchBlob(uri)).slice(0, FILE_HEADER_BYTE_COUNT);
+    return { localUri: uri, headerBytes: new Uint8Array(await header.arrayBuffer()) };
+  },
+
+  isPermissionGranted,
   getInterruptedCapture: async () => [],
   deleteCapturedFile: async (uri) => URL.revokeObjectURL(uri),
 };

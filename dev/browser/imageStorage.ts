@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 
 import { AppError } from '@/domain/errors';
-import { JPEG_QUALITY } from '@/domain/images';
+import { getCropPixels, getRotatedSize, JPEG_QUALITY } from '@/domain/images';
 import type { ImageStorage, JpegOptions } from '@/services/imageStorage';
 
 import { findSampleName } from '../samples';
@@ -15,9 +15,11 @@ async function decodeImage(sourceUri: string): Promise<ImageBitmap> {
   }
 }
 
-async function encodeJpeg(sourceUri: string, { getWidth, rotationDegrees }: JpegOptions): Promise<Blob> {
+async function drawImage(sourceUri: string, options: JpegOptions): Promise<OffscreenCanvas> {
+  const { getWidth, rotationDegrees = 0, crop = { x: 0, y: 0, width: 1, height: 1 } } = options;
   const bitmap = await decodeImage(sourceUri);
-  const [width, height] = rotationDegrees ? [bitmap.height, bitmap.width] : [bitmap.width, bitmap.height];
+  const rotatedSize = getRotatedSize(bitmap, rotationDegrees);
+  const { originX, originY, width, height } = getCropPixels(crop, rotatedSize);
   const scale = getWidth({ width, height }) / width;
   const canvas = new OffscreenCanvas(Math.round(width * scale), Math.max(1, Math.round(height * scale)));
   const context = canvas.getContext('2d');
@@ -27,19 +29,37 @@ async function encodeJpeg(sourceUri: string, { getWidth, rotationDegrees }: Jpeg
   context.fillStyle = 'white';
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.imageSmoothingQuality = 'high';
-  context.translate(canvas.width / 2, canvas.height / 2);
-  context.rotate(((rotationDegrees ?? 0) * Math.PI) / 180);
   context.scale(scale, scale);
+  context.translate(rotatedSize.width / 2 - originX, rotatedSize.height / 2 - originY);
+  context.rotate((rotationDegrees * Math.PI) / 180);
   context.drawImage(bitmap, -bitmap.width / 2, -bitmap.height / 2);
   bitmap.close();
+  return canvas;
+}
+
+export function encodeJpeg(canvas: OffscreenCanvas): Promise<Blob> {
   return canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
 }
 
 export function createImageStorage(fileStore: FileStore): ImageStorage {
   return {
     async writeJpeg(sourceUri, path, options) {
-      const sampleName = options.rotationDegrees ? undefined : findSampleName(sourceUri);
-      await fileStore.writeFile(path, sampleName ?? (await encodeJpeg(sourceUri, options)));
+      const sampleName = options.rotationDegrees || options.crop ? undefined : findSampleName(sourceUri);
+      await fileStore.writeFile(path, sampleName ?? (await encodeJpeg(await drawImage(sourceUri, options))));
+    },
+
+    async encodeBase64Jpeg(path, options) {
+      if (!fileStore.getBlob(path)) return null;
+      const canvas = await drawImage(fileStore.getUri(path), options);
+      const bytes = new Uint8Array(await (await encodeJpeg(canvas)).arrayBuffer());
+      return { base64: btoa(strFromU8(bytes, true)), width: canvas.width, height: canvas.height };
+    },
+
+    async moveFile(sourceUri, path) {
+      // A copy in memory, since a chosen file's blob becomes unreadable when the file on disk changes.
+      const blob = await fetchBlob(sourceUri);
+      await fileStore.writeFile(path, new Blob([await blob.arrayBuffer()], { type: blob.type }));
+      URL.revokeObjectURL(sourceUri);
     },
 
     resolveUri: fileStore.getUri,

@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/errors';
-import { getStoredImageWidth, MAX_IMAGE_BYTE_COUNT } from '@/domain/images';
+import { getStoredImageWidth } from '@/domain/images';
+import { MAX_IMPORT_BYTE_COUNT } from '@/domain/import';
 import { getImagePath, getRevisedImagePath } from '@/domain/paths';
 import type { Page } from '@/domain/records';
 import { createAppThunk } from '@/redux/createAppThunk';
@@ -13,8 +14,8 @@ export async function importPages(
   { imageStorage, system }: Services,
   { uri, byteCount }: CapturedFile,
 ): Promise<Page[]> {
-  if (byteCount > MAX_IMAGE_BYTE_COUNT) {
-    throw new AppError('imageTooLarge', `byteCount=${byteCount} exceeds MAX_IMAGE_BYTE_COUNT=${MAX_IMAGE_BYTE_COUNT}`);
+  if (byteCount > MAX_IMPORT_BYTE_COUNT) {
+    throw new AppError('imageTooLarge', `byteCount=${byteCount} exceeds MAX_IMPORT_BYTE_COUNT=${MAX_IMPORT_BYTE_COUNT}`);
   }
   const imageUri = getImagePath(system.generateId());
   await runStorageWrite(system, () => imageStorage.writeJpeg(uri, imageUri, { getWidth: getStoredImageWidth }));

@@ -1,12 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import DocumentScanner, { ScanDocumentResponseStatus } from 'react-native-document-scanner-plugin';
 
 import { AppError } from '@/domain/errors';
+import { FILE_HEADER_BYTE_COUNT } from '@/domain/import';
 import type { CapturedFile, CaptureResult, ImageCapture } from '@/services/imageCapture';
 
 import { deleteIfExists } from './files';
+import { writeTemporaryFile } from './temporaryFiles';
 
 interface Asset {
   uri: string;
@@ -27,16 +30,35 @@ export const imageCapture: ImageCapture = {
     return source === 'scanner' ? scanPages(selectionLimit) : takePhoto();
   },
 
+  async isPermissionGranted(source) {
+    return source === 'photos' || source === 'files' || (await ImagePicker.getCameraPermissionsAsync()).granted;
+  },
+
   async getInterruptedCapture() {
     const result = await ImagePicker.getPendingResultAsync();
     const assets = result && 'assets' in result ? result.assets : null;
     return assets?.map(buildCapturedFile) ?? [];
   },
 
+  async loadCapturedFile(uri) {
+    const file = isProviderUri(uri) ? await writeTemporaryFile((copy) => new File(uri).copy(copy)) : new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      return { localUri: file.uri, headerBytes: handle.readBytes(FILE_HEADER_BYTE_COUNT) };
+    } finally {
+      handle.close();
+    }
+  },
+
   async deleteCapturedFile(uri) {
-    deleteIfExists(new File(uri));
+    if (!isProviderUri(uri)) deleteIfExists(new File(uri));
   },
 };
+
+/** The URI of an Android document provider is the user's original. */
+function isProviderUri(uri: string): boolean {
+  return uri.startsWith('content:');
+}
 
 async function pickPhotos(selectionLimit: number): Promise<CaptureResult> {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
@@ -50,11 +72,14 @@ async function pickPhotos(selectionLimit: number): Promise<CaptureResult> {
 
 async function pickFiles(selectionLimit: number): Promise<CaptureResult> {
   const { assets } = await getDocumentAsync({
-    type: 'image/*',
+    type: ['application/pdf', 'image/*'],
     multiple: selectionLimit > 1,
-    copyToCacheDirectory: true,
+    // Android would copy on the main thread. iOS can delete its own copy in tmp/ before a batch reaches it.
+    copyToCacheDirectory: Platform.OS === 'ios',
   });
-  return buildCaptureResult(assets && assets.map(({ uri, name }) => ({ uri, fileName: name })));
+  if (!assets) return { status: 'cancelled' };
+  const files = assets.map(({ uri, name, size }) => ({ uri, fileName: name, byteCount: size ?? 0 }));
+  return { status: 'captured', files };
 }
 
 async function scanPages(selectionLimit: number): Promise<CaptureResult> {

@@ -1,25 +1,28 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef, type ImageResult } from 'expo-image-manipulator';
 
 import { AppError } from '@/domain/errors';
-import { JPEG_QUALITY } from '@/domain/images';
+import { getCropPixels, JPEG_QUALITY } from '@/domain/images';
 import type { ImageStorage, JpegOptions } from '@/services/imageStorage';
 
 import { deleteIfExists, moveFile } from './files';
 
 export const imageStorage: ImageStorage = {
-  async writeJpeg(sourceUri, path, options) {
-    const encodedUri = await encodeJpeg(sourceUri, options);
-    try {
-      // Android ignores a failed Bitmap.compress, and a truncated file must not replace the only copy of an image.
-      if (!hasEndOfImageMarker(await new File(encodedUri).bytes())) {
-        throw new AppError('storageFull', `The JPEG encoded for path=${path} is truncated`);
-      }
-      await moveFile(new File(encodedUri), getFile(path));
-    } finally {
-      deleteIfExists(new File(encodedUri));
-    }
+  writeJpeg(sourceUri, path, options) {
+    return withEncodedJpeg(sourceUri, options, ({ uri }) => moveFile(new File(uri), getFile(path)));
+  },
+
+  async encodeBase64Jpeg(path, options) {
+    const file = getFile(path);
+    if (!file.exists) return null;
+    return withEncodedJpeg(file.uri, options, async ({ uri, width, height }) => {
+      return { base64: await new File(uri).base64(), width, height };
+    });
+  },
+
+  moveFile(sourceUri, path) {
+    return moveFile(new File(sourceUri), getFile(path));
   },
 
   resolveUri(path) {
@@ -51,8 +54,26 @@ function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
-/** Returns the URI of a new file in the cache. Decoding applies the EXIF orientation, and encoding drops metadata. */
-async function encodeJpeg(sourceUri: string, { getWidth, rotationDegrees }: JpegOptions): Promise<string> {
+/** Passes `consume` a complete JPEG, and deletes it afterwards. */
+async function withEncodedJpeg<T>(
+  sourceUri: string,
+  options: JpegOptions,
+  consume: (jpeg: ImageResult) => Promise<T>,
+): Promise<T> {
+  const jpeg = await encodeJpeg(sourceUri, options);
+  try {
+    // Android ignores a failed Bitmap.compress.
+    if (!hasEndOfImageMarker(await new File(jpeg.uri).bytes())) {
+      throw new AppError('storageFull', `The JPEG encoded from sourceUri=${sourceUri} is truncated`);
+    }
+    return await consume(jpeg);
+  } finally {
+    deleteIfExists(new File(jpeg.uri));
+  }
+}
+
+/** Creates a file in the cache. Decoding applies the EXIF orientation, and encoding drops metadata. */
+async function encodeJpeg(sourceUri: string, { getWidth, rotationDegrees, crop }: JpegOptions): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(sourceUri);
   let uprightImage: ImageRef | undefined;
   let resizedImage: ImageRef | undefined;
@@ -61,10 +82,12 @@ async function encodeJpeg(sourceUri: string, { getWidth, rotationDegrees }: Jpeg
     uprightImage = await context.renderAsync().catch((cause: unknown) => {
       throw new AppError('imageUndecodable', `Cannot decode sourceUri=${sourceUri}`, { cause });
     });
-    context.resize({ width: getWidth({ width: uprightImage.width, height: uprightImage.height }) });
+    const uprightSize = { width: uprightImage.width, height: uprightImage.height };
+    const cropPixels = crop && getCropPixels(crop, uprightSize);
+    if (cropPixels) context.crop(cropPixels);
+    context.resize({ width: getWidth(cropPixels ?? uprightSize) });
     resizedImage = await context.renderAsync();
-    const { uri } = await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    return uri;
+    return await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   } finally {
     // An 8000 x 6000 bitmap is 192 MB, too much to leave to garbage collection during a batch.
     resizedImage?.release();

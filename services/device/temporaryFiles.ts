@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
@@ -16,8 +17,21 @@ const LIBRARY_CACHE_DIRECTORIES = [
 const SCANNED_PAGE_PATTERN = /^DOCUMENT_SCAN_/;
 const PICKER_INBOX_PATTERN = /-Inbox$/;
 
-export function getTemporaryDirectory(name: 'exports' | 'backup' | 'restore'): Directory {
+export function getTemporaryDirectory(name: 'imports' | 'exports' | 'backup' | 'restore'): Directory {
   return new Directory(Paths.cache, APP_CACHE_DIRECTORY, name);
+}
+
+/** Passes `write` a file that does not exist yet, and returns it. Deletes what a failed `write` left. */
+export async function writeTemporaryFile(write: (file: File) => Promise<void>): Promise<File> {
+  const file = new File(getTemporaryDirectory('imports'), randomUUID());
+  createDirectory(file.parentDirectory);
+  try {
+    await write(file);
+    return file;
+  } catch (error) {
+    deleteIfExists(file);
+    throw error;
+  }
 }
 
 /** Creates the exports directory, deletes an earlier export named `fileName`, and returns that file. */

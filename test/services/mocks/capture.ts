@@ -1,4 +1,5 @@
 import type { DocumentPickerOptions } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import type { ImagePickerOptions } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import type { ScanDocumentOptions } from 'react-native-document-scanner-plugin';
@@ -15,8 +16,19 @@ function copyToCache(directoryName: string, { content }: SelectedFile): string {
   return writeContainerFile(`Caches/${directoryName}/${copyCount}`, content);
 }
 
+/** Returns the URI of the user's original in an Android document provider. */
+export function writeProviderFile({ content }: SelectedFile): string {
+  copyCount += 1;
+  const file = new File(`content://provider/document/${copyCount}`);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(content);
+  return file.uri;
+}
+
 export const imagePickerMock = {
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: deviceState.isCameraGranted })),
+
+  getCameraPermissionsAsync: jest.fn(async () => ({ granted: deviceState.isCameraGranted })),
 
   getPendingResultAsync: jest.fn(async (): Promise<object | null> => null),
 
@@ -38,11 +50,14 @@ export const imagePickerMock = {
 };
 
 export const documentPickerMock = {
-  getDocumentAsync: jest.fn(async ({ multiple }: DocumentPickerOptions) => {
+  /** iOS always asks the system for a copy in tmp/. */
+  getDocumentAsync: jest.fn(async ({ multiple, copyToCacheDirectory = true }: DocumentPickerOptions) => {
     if (!deviceState.selectedFiles) return CANCELLED_RESULT;
     const assets = deviceState.selectedFiles.slice(0, multiple ? Infinity : 1).map((file) => {
-      if (Platform.OS === 'ios') writeContainerFile(`tmp/app.hikae.receipts-Inbox/${file.fileName}`, file.content);
-      return { uri: copyToCache('DocumentPicker', file), name: file.fileName };
+      const inboxPath = `tmp/app.hikae.receipts-Inbox/${file.fileName}`;
+      const pickedUri = Platform.OS === 'ios' ? writeContainerFile(inboxPath, file.content) : writeProviderFile(file);
+      const uri = copyToCacheDirectory ? copyToCache('DocumentPicker', file) : pickedUri;
+      return { uri, name: file.fileName, size: new File(uri).size };
     });
     return { canceled: false, assets };
   }),

@@ -37,7 +37,7 @@ function createImageRef(size: ImageSize) {
       }
       const bytes = encodeImage({ ...size, format, quality: compress });
       const writtenBytes = deviceState.isDiskFull ? bytes.slice(0, 10) : bytes;
-      return { uri: writeContainerFile(`Caches/ImageManipulator/${randomUUID()}.jpg`, writtenBytes) };
+      return { ...size, uri: writeContainerFile(`Caches/ImageManipulator/${randomUUID()}.jpg`, writtenBytes) };
     },
   });
 }
@@ -47,6 +47,13 @@ function createContext(sourceUri: string) {
   return createSharedObject({
     rotate(degrees: number) {
       if (degrees % 180 !== 0) transforms.push(swapDimensions);
+    },
+    crop({ originX, originY, width, height }: ImageSize & { originX: number; originY: number }) {
+      transforms.push((size) => {
+        // Android's Bitmap.createBitmap throws for such an area.
+        if (originX + width > size.width || originY + height > size.height) throw new Error('Crop exceeds the bitmap');
+        return { width, height };
+      });
     },
     resize({ width }: { width: number }) {
       transforms.push((size) => ({ width, height: Math.floor((width * size.height) / size.width) }));

@@ -1,0 +1,48 @@
+import { File } from 'expo-file-system';
+import { addEventListener } from 'expo-linking';
+import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import type { CapturedFile } from '@/services/imageCapture';
+import type { ShareInbox } from '@/services/shareInbox';
+
+export const shareInbox: ShareInbox = {
+  async getPendingShare() {
+    const payloads = getSharedPayloads();
+    if (payloads.length === 0) return null;
+
+    const shareKey = getShareKey();
+    const uris = payloads.flatMap(({ shareType, value }) => (shareType === 'url' || shareType === 'text' ? [] : value));
+    return {
+      // Resolving a link makes a network request. An Android share holds either files or a link, never both.
+      files: Platform.OS === 'android' && uris.length > 0 ? await copyProviderFiles() : listAppGroupFiles(uris),
+      clear() {
+        if (getShareKey() === shareKey) clearSharedPayloads();
+      },
+    };
+  },
+
+  addShareListener(listener) {
+    const subscription = addEventListener('url', listener);
+    return () => subscription.remove();
+  },
+};
+
+function getShareKey(): string {
+  return JSON.stringify(getSharedPayloads().map(({ value }) => value));
+}
+
+/** The iOS extension lists only the files that it copied, so a missing one was imported before the app stopped. */
+function listAppGroupFiles(uris: string[]): CapturedFile[] {
+  const files = uris.map((uri) => new File(uri)).filter((file) => file.exists);
+  return files.map((file) => ({ uri: file.uri, fileName: file.name, byteCount: file.size }));
+}
+
+/** A file whose copy failed is listed too, and `loadCapturedFile` rejects for it. */
+async function copyProviderFiles(): Promise<CapturedFile[]> {
+  const payloads = await getResolvedSharedPayloadsAsync();
+  return payloads.flatMap(({ contentUri, originalName, contentSize }) => {
+    if (contentUri === null) return [];
+    return { uri: contentUri.replace(/^file:\/+/, 'file:///'), fileName: originalName ?? '', byteCount: contentSize ?? 0 };
+  });
+}
