@@ -10,6 +10,7 @@ export interface CapturedFile {
 export interface LoadedFile {
   /** A temporary file that the caller may move. */
   localUri: string;
+  byteCount: number;
   /** At most `FILE_HEADER_BYTE_COUNT` bytes. */
   headerBytes: Uint8Array;
 }

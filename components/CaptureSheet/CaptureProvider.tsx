@@ -42,7 +42,7 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
     const result = await dispatch(
       captureDrafts({
         source,
-        onProgress: (completedCount, totalCount) => setProgress({ completedCount, totalCount }),
+        onProgress: ({ fileIndex, fileCount }) => setProgress({ completedCount: fileIndex, totalCount: fileCount }),
       }),
     ).unwrap();
 

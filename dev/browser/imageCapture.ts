@@ -43,8 +43,9 @@ export const imageCapture: ImageCapture = {
   },
 
   async loadCapturedFile(uri) {
-    const header = (await fetchBlob(uri)).slice(0, FILE_HEADER_BYTE_COUNT);
-    return { localUri: uri, headerBytes: new Uint8Array(await header.arrayBuffer()) };
+    const blob = await fetchBlob(uri);
+    const header = blob.slice(0, FILE_HEADER_BYTE_COUNT);
+    return { localUri: uri, byteCount: blob.size, headerBytes: new Uint8Array(await header.arrayBuffer()) };
   },
 
   isPermissionGranted,

@@ -1,56 +1,63 @@
 import { getBatchLimit } from '@/domain/entitlement';
-import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import type { Page } from '@/domain/records';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 import type { ThunkApi } from '@/redux/types';
-import type { CapturedFile, CaptureSource } from '@/services/imageCapture';
+import type { CaptureResult, CaptureSource } from '@/services/imageCapture';
 
-import { createDraft } from './drafts';
-import { importPages } from './pages';
+import { importBatch, importDrafts, type ProgressRequest } from './importBatch';
+import { suspendAppLock } from './suspendAppLock';
 
-export interface ImportResult {
-  status: 'imported';
-  draftIds: string[];
-  failures: { fileName: string; errorCode: ErrorCode }[];
-  /** True when files past the batch limit were left out. */
-  isTruncated: boolean;
-}
-
-interface CaptureRequest {
+interface CaptureRequest extends ProgressRequest {
   source: CaptureSource;
-  onProgress?: (completedCount: number, totalCount: number) => void;
 }
 
-/** Converts one file at a time, since a decoded photo takes up to 200 MB. Deletes all of `files`. */
-async function importFiles(
-  { dispatch, getState, extra }: ThunkApi,
-  source: CaptureSource,
-  files: CapturedFile[],
-  onProgress?: CaptureRequest['onProgress'],
-): Promise<ImportResult> {
-  const acceptedFiles = files.slice(0, getBatchLimit(selectIsPro(getState())));
-  const draftIds: string[] = [];
-  const failures: ImportResult['failures'] = [];
-  for (const [index, file] of acceptedFiles.entries()) {
-    onProgress?.(index, acceptedFiles.length);
-    try {
-      const pages = await importPages(extra, file);
-      draftIds.push(await dispatch(createDraft({ source, pages })).unwrap());
-    } catch (error) {
-      failures.push({ fileName: file.fileName, errorCode: getErrorCode(error) });
-    }
-  }
-  // A copy that cannot be deleted now is deleted at the next launch.
-  await Promise.allSettled(files.map((file) => extra.imageCapture.deleteCapturedFile(file.uri)));
-  return { status: 'imported', draftIds, failures, isTruncated: files.length > acceptedFiles.length };
+function captureFiles(api: ThunkApi, source: CaptureSource, maxFileCount: number): Promise<CaptureResult> {
+  return suspendAppLock(api, () => api.extra.imageCapture.captureImages(source, maxFileCount));
 }
 
-/** Opens the scanner or a picker, and stores each image as a draft. */
+/** Opens the scanner or a picker, and stores each file as a draft. */
 export const captureDrafts = createAppThunk('drafts/capture', async ({ source, onProgress }: CaptureRequest, api) => {
-  const result = await api.extra.imageCapture.captureImages(source, getBatchLimit(selectIsPro(api.getState())));
-  return result.status === 'captured' ? importFiles(api, source, result.files, onProgress) : result;
+  const result = await captureFiles(api, source, getBatchLimit(selectIsPro(api.getState())));
+  if (result.status !== 'captured') return result;
+  return api.extra.importLock.runExclusive(() => importDrafts(api, source, result.files, onProgress));
 });
 
-export const importInterruptedCapture = createAppThunk('drafts/importInterruptedCapture', async (_: void, api) =>
-  importFiles(api, 'photos', await api.extra.imageCapture.getInterruptedCapture()),
+/** Opens the scanner or a picker, and stores up to `maxPageCount` pages. No record refers to them yet. */
+export const capturePages = createAppThunk(
+  'pages/capture',
+  async ({ source, maxPageCount, onProgress }: CaptureRequest & { maxPageCount: number }, api) => {
+    const result = await captureFiles(api, source, maxPageCount);
+    if (result.status !== 'captured') return result;
+
+    const pages: Page[] = [];
+    const report = await api.extra.importLock.runExclusive(() =>
+      importBatch(api.extra, result.files, {
+        getMaxPageCount: () => maxPageCount - pages.length,
+        addPages: (filePages) => pages.push(...filePages),
+        onProgress,
+      }),
+    );
+    return { status: 'imported' as const, pages, ...report };
+  },
+);
+
+/**
+ * Stores the files that another app shared as drafts, also when the free plan is full. Resolves to null when no share
+ * is pending, and to 'unsupported' for a share of only links or text.
+ */
+export const importSharedFiles = createAppThunk('drafts/importShared', ({ onProgress }: ProgressRequest, api) =>
+  api.extra.importLock.runExclusive(async () => {
+    const share = await api.extra.shareInbox.getPendingShare();
+    if (!share) return null;
+    const result = await importDrafts(api, 'share', share.files, onProgress);
+    share.clear();
+    return share.files.length > 0 ? result : { status: 'unsupported' as const };
+  }),
+);
+
+export const importInterruptedCapture = createAppThunk('drafts/importInterruptedCapture', (_: void, api) =>
+  api.extra.importLock.runExclusive(async () =>
+    importDrafts(api, 'photos', await api.extra.imageCapture.getInterruptedCapture()),
+  ),
 );

@@ -17,11 +17,11 @@ interface Asset {
 }
 
 // The caller can report its limit only when the user can exceed it. Every selected image is copied, so a bound remains.
-const SELECTION_LIMIT_FACTOR = 4;
+const MULTIPLE_SELECTION_LIMIT = 20;
 
 export const imageCapture: ImageCapture = {
   async captureImages(source, maxImageCount) {
-    const selectionLimit = maxImageCount === 1 ? 1 : maxImageCount * SELECTION_LIMIT_FACTOR;
+    const selectionLimit = maxImageCount === 1 ? 1 : MULTIPLE_SELECTION_LIMIT;
     if (source === 'photos') return pickPhotos(selectionLimit);
     if (source === 'files') return pickFiles(selectionLimit);
 
@@ -44,7 +44,7 @@ export const imageCapture: ImageCapture = {
     const file = isProviderUri(uri) ? await writeTemporaryFile((copy) => new File(uri).copy(copy)) : new File(uri);
     const handle = file.open(FileMode.ReadOnly);
     try {
-      return { localUri: file.uri, headerBytes: handle.readBytes(FILE_HEADER_BYTE_COUNT) };
+      return { localUri: file.uri, byteCount: file.size, headerBytes: handle.readBytes(FILE_HEADER_BYTE_COUNT) };
     } finally {
       handle.close();
     }

@@ -43,6 +43,10 @@ async function copyProviderFiles(): Promise<CapturedFile[]> {
   const payloads = await getResolvedSharedPayloadsAsync();
   return payloads.flatMap(({ contentUri, originalName, contentSize }) => {
     if (contentUri === null) return [];
-    return { uri: contentUri.replace(/^file:\/+/, 'file:///'), fileName: originalName ?? '', byteCount: contentSize ?? 0 };
+    return {
+      uri: contentUri.replace(/^file:\/+/, 'file:///'),
+      fileName: originalName ?? '',
+      byteCount: contentSize ?? 0,
+    };
   });
 }

@@ -1,5 +1,7 @@
 import type { CapturedFile, CaptureResult, CaptureSource, ImageCapture } from '@/services/imageCapture';
 
+const BYTE_COUNT = 500_000;
+
 export interface FakeImageCapture extends ImageCapture {
   /** The next `captureImages` call returns it, or rejects with it, and resets it. While null, a call returns one file. */
   nextResult: CaptureResult | Error | null;
@@ -16,7 +18,7 @@ export interface FakeImageCapture extends ImageCapture {
 }
 
 export function buildCapturedFile(fileName: string): CapturedFile {
-  return { uri: `file:///cache/${fileName}`, fileName, byteCount: 500_000 };
+  return { uri: `file:///cache/${fileName}`, fileName, byteCount: BYTE_COUNT };
 }
 
 /** Returns a result with the files photo-1.jpg to photo-`fileCount`.jpg in file:///cache/. */
@@ -55,7 +57,7 @@ export function createFakeImageCapture(): FakeImageCapture {
     async loadCapturedFile(uri) {
       if (imageCapture.unreadableUris.has(uri)) throw new Error(`Cannot open uri=${uri}`);
       const header = imageCapture.headersByUri.get(uri) ?? (uri.endsWith('.pdf') ? '%PDF-1.7' : 'JFIF');
-      return { localUri: uri, headerBytes: Buffer.from(header) };
+      return { localUri: uri, byteCount: BYTE_COUNT, headerBytes: Buffer.from(header) };
     },
 
     async deleteCapturedFile(uri) {

@@ -39,7 +39,14 @@ export const pdfRendererMock = {
     return { pageCount: linesByPage.length, pageSizes: linesByPage.slice(0, maxPageCount).map(() => PAGE_SIZE) };
   },
 
-  async renderPage(pdfUri: string, _pageIndex: number, width: number, height: number, quality: number, outputUri: string) {
+  async renderPage(
+    pdfUri: string,
+    _pageIndex: number,
+    width: number,
+    height: number,
+    quality: number,
+    outputUri: string,
+  ) {
     openPdf(pdfUri);
     const bytes = encodeImage({ width, height, quality });
     new File(outputUri).write(deviceState.isDiskFull ? bytes.slice(0, 10) : bytes);

@@ -32,7 +32,12 @@ export const shareInboxMock = {
     sharedItems.map(({ payload, file }) => {
       if (!file) throw new Error(`Resolving value=${payload.value} makes a network request`);
       const { uri, size } = new File(writeCopy(file));
-      return { ...payload, contentUri: uri.replace('file:///', 'file:/'), originalName: file.fileName, contentSize: size };
+      return {
+        ...payload,
+        contentUri: uri.replace('file:///', 'file:/'),
+        originalName: file.fileName,
+        contentSize: size,
+      };
     }),
 
   clearSharedPayloads() {

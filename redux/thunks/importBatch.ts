@@ -1,0 +1,80 @@
+import { getBatchLimit } from '@/domain/entitlement';
+import { getErrorCode } from '@/domain/errors';
+import type { ImportProgress, ImportReport } from '@/domain/import';
+import { MAX_PAGE_COUNT } from '@/domain/pages';
+import type { Draft, Page } from '@/domain/records';
+import { selectIsPro } from '@/redux/selectors/entitlement';
+import type { ThunkApi } from '@/redux/types';
+import type { Services } from '@/services';
+import type { CapturedFile } from '@/services/imageCapture';
+
+import { createDraft } from './drafts';
+import { deleteTemporaryFile, importFile } from './importFile';
+
+export interface ProgressRequest {
+  onProgress?: (progress: ImportProgress) => void;
+}
+
+export interface DraftImport extends ImportReport {
+  status: 'imported';
+  draftIds: string[];
+}
+
+interface BatchOptions extends ProgressRequest {
+  /** Returns how many pages the next file may have. Zero ends the batch. */
+  getMaxPageCount: () => number;
+  addPages: (pages: Page[]) => unknown;
+}
+
+/** Converts one file at a time, since a decoded photo takes up to 200 MB. Deletes the temporary copy of each. */
+export async function importBatch(
+  services: Services,
+  files: CapturedFile[],
+  { getMaxPageCount, addPages, onProgress }: BatchOptions,
+): Promise<ImportReport> {
+  const report: ImportReport = { failures: [], skippedFileNames: [], truncatedPdfs: [] };
+
+  async function importNextFile(file: CapturedFile, fileIndex: number): Promise<void> {
+    const progress = { fileIndex, fileCount: files.length, fileName: file.fileName };
+    onProgress?.({ ...progress, pdf: null });
+    const pages = await importFile(services, file, {
+      maxPageCount: getMaxPageCount(),
+      onPage: (pageIndex, pageCount) => onProgress?.({ ...progress, pdf: { pageIndex, pageCount } }),
+    });
+    await addPages(pages);
+    const pageCount = pages[0]?.pdf?.pageCount ?? 1;
+    if (pages.length < pageCount) {
+      report.truncatedPdfs.push({ fileName: file.fileName, pageCount, renderedPageCount: pages.length });
+    }
+  }
+
+  for (const [fileIndex, file] of files.entries()) {
+    const { fileName, uri } = file;
+    if (getMaxPageCount() <= 0) {
+      report.skippedFileNames.push(fileName);
+    } else {
+      await importNextFile(file, fileIndex).catch((error: unknown) => {
+        report.failures.push({ fileName, errorCode: getErrorCode(error) });
+      });
+    }
+    await deleteTemporaryFile(services, uri);
+  }
+  return report;
+}
+
+/** Stores each of `files` as a draft, up to the batch limit. A file that fails does not count toward it. */
+export async function importDrafts(
+  { dispatch, getState, extra }: ThunkApi,
+  source: Draft['source'],
+  files: CapturedFile[],
+  onProgress?: ProgressRequest['onProgress'],
+): Promise<DraftImport> {
+  const batchLimit = getBatchLimit(selectIsPro(getState()));
+  const draftIds: string[] = [];
+  const report = await importBatch(extra, files, {
+    getMaxPageCount: () => (draftIds.length < batchLimit ? MAX_PAGE_COUNT : 0),
+    addPages: async (pages) => draftIds.push(await dispatch(createDraft({ source, pages })).unwrap()),
+    onProgress,
+  });
+  return { status: 'imported', draftIds, ...report };
+}

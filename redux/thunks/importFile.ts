@@ -1,0 +1,105 @@
+import { AppError, getErrorCode } from '@/domain/errors';
+import { getRenderedPageSize, getStoredImageWidth } from '@/domain/images';
+import { isPdfHeader, MAX_IMPORT_BYTE_COUNT } from '@/domain/import';
+import { getImagePath, getPdfPagePath, getPdfPath } from '@/domain/paths';
+import type { Page } from '@/domain/records';
+import type { Services } from '@/services';
+import type { CapturedFile, LoadedFile } from '@/services/imageCapture';
+
+import { runStorageWrite } from './freeSpace';
+import { withTimeout } from './timeout';
+
+const PDF_CALL_TIMEOUT_MILLISECONDS = 30_000;
+// A file in a cloud drive is downloaded when it is loaded.
+const LOAD_TIMEOUT_MILLISECONDS = 120_000;
+
+interface ImportOptions {
+  maxPageCount: number;
+  /** Called before each page of a PDF. */
+  onPage: (pageIndex: number, pageCount: number) => void;
+}
+
+function assertByteLimit(byteCount: number): void {
+  if (byteCount > MAX_IMPORT_BYTE_COUNT) {
+    throw new AppError(
+      'imageTooLarge',
+      `byteCount=${byteCount} exceeds MAX_IMPORT_BYTE_COUNT=${MAX_IMPORT_BYTE_COUNT}`,
+    );
+  }
+}
+
+/** A file that cannot be deleted now is deleted at the next launch. */
+export function deleteTemporaryFile({ imageCapture }: Services, uri: string): Promise<void> {
+  return imageCapture.deleteCapturedFile(uri).catch(() => undefined);
+}
+
+function loadFile({ imageCapture, system }: Services, uri: string): Promise<LoadedFile> {
+  const load = runStorageWrite(system, () => imageCapture.loadCapturedFile(uri));
+  return withTimeout(load, LOAD_TIMEOUT_MILLISECONDS).catch((cause: unknown) => {
+    if (getErrorCode(cause) === 'storageFull') throw cause;
+    throw new AppError('fileUnreadable', `Cannot load uri=${uri}`, { cause });
+  });
+}
+
+async function importImage({ imageStorage, system }: Services, localUri: string, fileName: string): Promise<Page[]> {
+  const imageUri = getImagePath(system.generateId());
+  await imageStorage.writeJpeg(localUri, imageUri, { getWidth: getStoredImageWidth }).catch((cause: unknown) => {
+    // A failed download is often an empty file or an error page under the name of the PDF.
+    const isDamagedPdf = getErrorCode(cause) === 'imageUndecodable' && /\.pdf$/i.test(fileName);
+    throw isDamagedPdf ? new AppError('pdfDamaged', `fileName=${fileName} has no PDF signature`, { cause }) : cause;
+  });
+  return [{ imageUri, pdf: null }];
+}
+
+/** Stores nothing until every page is rendered, so that a stop during the slow part leaves no partial receipt. */
+async function importPdf(
+  { imageCapture, imageStorage, pdfRenderer, system }: Services,
+  localUri: string,
+  fileName: string,
+  { maxPageCount, onPage }: ImportOptions,
+): Promise<Page[]> {
+  const pdfInfo = pdfRenderer.getPdfInfo(localUri, maxPageCount);
+  const { pageCount, pageSizes } = await withTimeout(pdfInfo, PDF_CALL_TIMEOUT_MILLISECONDS);
+  if (pageCount === 0 || pageSizes.some(({ width, height }) => width < 1 || height < 1)) {
+    throw new AppError('pdfDamaged', `fileName=${fileName} has pageCount=${pageCount}, or a page without an area`);
+  }
+
+  const fileId = system.generateId();
+  const pdfUri = getPdfPath(fileId);
+  const temporaryUrisByPath = new Map([[pdfUri, localUri]]);
+  try {
+    for (const [pageIndex, pageSize] of pageSizes.entries()) {
+      onPage(pageIndex, pageSizes.length);
+      const render = pdfRenderer.renderPage(localUri, pageIndex, getRenderedPageSize(pageSize));
+      const renderedUri = await withTimeout(render, PDF_CALL_TIMEOUT_MILLISECONDS);
+      temporaryUrisByPath.set(getPdfPagePath(fileId, pageIndex), renderedUri);
+    }
+    for (const [path, temporaryUri] of temporaryUrisByPath) await imageStorage.moveFile(temporaryUri, path);
+  } catch (error) {
+    for (const [path, temporaryUri] of temporaryUrisByPath) {
+      await Promise.allSettled([imageStorage.deleteFile(path), imageCapture.deleteCapturedFile(temporaryUri)]);
+    }
+    throw error;
+  }
+  return pageSizes.map((_, pageIndex) => ({
+    imageUri: getPdfPagePath(fileId, pageIndex),
+    pdf: { pdfUri, fileName, pageCount, pageIndex },
+  }));
+}
+
+/** Stores the pages of an image or a PDF. No record refers to them yet. */
+export async function importFile(services: Services, file: CapturedFile, options: ImportOptions): Promise<Page[]> {
+  assertByteLimit(file.byteCount);
+  const { localUri, byteCount, headerBytes } = await loadFile(services, file.uri);
+  try {
+    // A provider need not declare the size of its file.
+    assertByteLimit(byteCount);
+    return await runStorageWrite(services.system, () =>
+      isPdfHeader(headerBytes)
+        ? importPdf(services, localUri, file.fileName, options)
+        : importImage(services, localUri, file.fileName),
+    );
+  } finally {
+    if (localUri !== file.uri) await deleteTemporaryFile(services, localUri);
+  }
+}

@@ -1,0 +1,11 @@
+import { AppError } from '@/domain/errors';
+
+/** Rejects with 'timedOut' when `work` takes too long. A native call cannot be cancelled, so `work` continues. */
+export function withTimeout<T>(work: Promise<T>, timeoutMilliseconds: number): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new AppError('timedOut', `No result within timeoutMilliseconds=${timeoutMilliseconds}`));
+    }, timeoutMilliseconds);
+    void work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
