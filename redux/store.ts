@@ -12,6 +12,7 @@ import { listSlice } from './listSlice';
 import { purchaseSlice } from './purchaseSlice';
 import { receiptsSlice } from './receiptsSlice';
 import { remindersSlice } from './remindersSlice';
+import { reportSlice } from './reportSlice';
 import { selectionSlice } from './selectionSlice';
 import { settingsSlice } from './settingsSlice';
 import { systemSlice } from './systemSlice';
@@ -37,6 +38,7 @@ export function createStore(services: Services): AppStore {
       appLock: appLockSlice.reducer,
       reminders: remindersSlice.reducer,
       purchase: purchaseSlice.reducer,
+      report: reportSlice.reducer,
       tags: tagsSlice.reducer,
       drafts: draftsSlice.reducer,
       settings: settingsSlice.reducer,

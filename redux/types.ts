@@ -12,6 +12,7 @@ import type { LaunchState } from './launchSlice';
 import type { ListState } from './listSlice';
 import type { PurchaseState } from './purchaseSlice';
 import type { ReminderSyncResult } from './remindersSlice';
+import type { ReportState } from './reportSlice';
 import type { SelectionState } from './selectionSlice';
 import type { SystemState } from './systemSlice';
 
@@ -25,6 +26,7 @@ export interface RootState {
   appLock: AppLockState;
   reminders: ReminderSyncResult;
   purchase: PurchaseState;
+  report: ReportState;
   tags: Tag[];
   /** In the order in which they were added. */
   drafts: Draft[];

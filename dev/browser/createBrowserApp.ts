@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 
 import { createApp } from '@/createApp';
 import type { FakeNotifier } from '@/test/fakes/fakeNotifier';
+import { createFakeShareInbox, type FakeShareInbox } from '@/test/fakes/fakeShareInbox';
 
 import type { FakeBilling } from '../fakeBilling';
 import { appLock } from './appLock';
@@ -16,13 +17,14 @@ import { createImageStorage } from './imageStorage';
 import { createKeyValueStorage } from './keyValueStorage';
 import { createNotifier } from './notifier';
 import { watchParameter } from './parameters';
+import { pdfRenderer } from './pdfRenderer';
 import { recognizer } from './recognizer';
 import { system } from './system';
 
 declare global {
   interface Window {
     /** For the panel and for browser tests. */
-    previewFakes?: { billing: FakeBilling; notifier: FakeNotifier };
+    previewFakes?: { billing: FakeBilling; notifier: FakeNotifier; shareInbox: FakeShareInbox };
   }
 }
 
@@ -38,7 +40,7 @@ function simulateInsets(): void {
 
 export async function createBrowserApp(): Promise<ComponentType> {
   const fileStore = await loadFileStore();
-  window.previewFakes = { billing: createBilling(), notifier: createNotifier() };
+  window.previewFakes = { billing: createBilling(), notifier: createNotifier(), shareInbox: createFakeShareInbox() };
   simulateInsets();
   // After a change in the panel, AppState reports 'active', as it does on a return from the system settings.
   addEventListener('storage', () => document.dispatchEvent(new Event('visibilitychange')));
@@ -51,6 +53,7 @@ export async function createBrowserApp(): Promise<ComponentType> {
     imageStorage: createImageStorage(fileStore),
     keyValueStorage: createKeyValueStorage(),
     appLock,
+    pdfRenderer,
     recognizer,
     system,
   });

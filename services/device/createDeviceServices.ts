@@ -8,7 +8,9 @@ import { imageCapture } from './imageCapture';
 import { imageStorage } from './imageStorage';
 import { keyValueStorage } from './keyValueStorage';
 import { enableForegroundNotifications, notifier } from './notifier';
+import { pdfRenderer } from './pdfRenderer';
 import { recognizer } from './recognizer';
+import { shareInbox } from './shareInbox';
 import { system } from './system';
 
 export function createDeviceServices(): Services {
@@ -22,6 +24,8 @@ export function createDeviceServices(): Services {
     keyValueStorage,
     notifier,
     appLock,
+    pdfRenderer,
+    shareInbox,
     recognizer,
     system,
   };

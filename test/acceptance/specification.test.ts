@@ -125,7 +125,7 @@ test('acceptance 8: a 7-day notice for a deadline in 8 days is scheduled for tom
   await pressButton('Return');
 
   await pressControl('switch', 'Return deadline');
-  await pressButton('18');
+  await pressButton('Tuesday, March 18, 2025');
   await pressControl('checkbox', '1 day');
   await pressControl('checkbox', '7 days');
   await pressButton('Save');

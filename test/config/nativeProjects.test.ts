@@ -108,14 +108,13 @@ describe('Android', () => {
     expect(readOutput('android/gradle.properties').split('\n')).toContain('AsyncStorage_db_size_in_MB=1024');
   });
 
-  test.each(['app.hikae.inapppurchase.InAppPurchaseModule', 'app.hikae.textrecognizer.TextRecognizerModule'])(
-    '%s is autolinked',
-    (className) => {
-      expect(androidProjects.flatMap(({ modules }) => modules.map(({ classifier }) => classifier))).toContain(
-        className,
-      );
-    },
-  );
+  test.each([
+    'app.hikae.inapppurchase.InAppPurchaseModule',
+    'app.hikae.pdfrenderer.PdfRendererModule',
+    'app.hikae.textrecognizer.TextRecognizerModule',
+  ])('%s is autolinked', (className) => {
+    expect(androidProjects.flatMap(({ modules }) => modules.map(({ classifier }) => classifier))).toContain(className);
+  });
 });
 
 describe('iOS', () => {
@@ -174,7 +173,7 @@ describe('iOS', () => {
     expect(readPlist('PrivacyInfo.xcprivacy')).toContain(expectedEntry);
   });
 
-  test.each(['InAppPurchaseModule', 'TextRecognizerModule'])('%s is autolinked', (className) => {
+  test.each(['InAppPurchaseModule', 'PdfRendererModule', 'TextRecognizerModule'])('%s is autolinked', (className) => {
     expect(appleModules.flatMap(({ modules }) => modules.map((module) => module.class))).toContain(className);
   });
 });

@@ -8,7 +8,9 @@ import { createFakeImageCapture, type FakeImageCapture } from './fakeImageCaptur
 import { createFakeImageStorage, type FakeImageStorage } from './fakeImageStorage';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from './fakeKeyValueStorage';
 import { createFakeNotifier, type FakeNotifier } from './fakeNotifier';
+import { createFakePdfRenderer, type FakePdfRenderer } from './fakePdfRenderer';
 import { createFakeRecognizer, type FakeRecognizer } from './fakeRecognizer';
+import { createFakeShareInbox, type FakeShareInbox } from './fakeShareInbox';
 import { createFakeSystem, type FakeSystem } from './fakeSystem';
 
 export interface FakeServices extends Services {
@@ -20,6 +22,8 @@ export interface FakeServices extends Services {
   keyValueStorage: FakeKeyValueStorage;
   notifier: FakeNotifier;
   appLock: FakeAppLock;
+  pdfRenderer: FakePdfRenderer;
+  shareInbox: FakeShareInbox;
   recognizer: FakeRecognizer;
   system: FakeSystem;
 }
@@ -37,6 +41,8 @@ export function createFakeServices(): FakeServices {
     keyValueStorage: createFakeKeyValueStorage(),
     notifier: createFakeNotifier(),
     appLock: createFakeAppLock(),
+    pdfRenderer: createFakePdfRenderer(),
+    shareInbox: createFakeShareInbox(),
     recognizer: createFakeRecognizer(),
     system: createFakeSystem(),
   };

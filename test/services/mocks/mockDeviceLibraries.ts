@@ -12,9 +12,12 @@ import { imageManipulatorMock } from './imageManipulator';
 import { inAppPurchaseMock } from './inAppPurchase';
 import { textRecognizerMock } from './localModules';
 import { notificationsMock } from './notifications';
+import { pdfRendererMock } from './pdfRenderer';
+import { shareInboxMock } from './shareInbox';
 import { zipArchiveMock } from './zipArchive';
 
 jest.doMock('@/modules/in-app-purchase', () => ({ InAppPurchase: inAppPurchaseMock }));
+jest.doMock('@/modules/pdf-renderer', () => ({ PdfRendererModule: pdfRendererMock }));
 jest.doMock('@/modules/text-recognizer', () => ({ TextRecognizer: textRecognizerMock }));
 jest.doMock('@react-native-async-storage/async-storage', () => asyncStorageMock);
 jest.doMock('expo-crypto', () => ({ randomUUID }));
@@ -28,7 +31,7 @@ jest.doMock('expo-network', () => ({ getNetworkStateAsync: async () => deviceSta
 jest.doMock('expo-notifications', () => notificationsMock);
 jest.doMock('expo-print', () => printMock);
 jest.doMock('expo-screen-capture', () => screenCaptureMock);
-jest.doMock('expo-sharing', () => sharingMock);
+jest.doMock('expo-sharing', () => ({ ...sharingMock, ...shareInboxMock }));
 jest.doMock('react-native-document-scanner-plugin', () => documentScannerMock);
 jest.doMock('react-native-zip-archive', () => zipArchiveMock);
 
