@@ -4,9 +4,12 @@ import { useRef } from 'react';
 
 /**
  * While `isEnabled`, asks `confirmLeave` before the header button, Android's back or a swipe removes the screen.
- * Returns a function that goes back without asking.
+ * Returns a function that goes back, or calls `navigate`, without asking.
  */
-export function useLeaveGuard(isEnabled: boolean, confirmLeave: () => Promise<boolean>): () => void {
+export function useLeaveGuard(
+  isEnabled: boolean,
+  confirmLeave: () => Promise<boolean>,
+): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const isBypassedRef = useRef(false);
 
@@ -14,8 +17,8 @@ export function useLeaveGuard(isEnabled: boolean, confirmLeave: () => Promise<bo
     if (isBypassedRef.current || (await confirmLeave())) navigation.dispatch(data.action);
   });
 
-  return () => {
+  return (navigate = router.back) => {
     isBypassedRef.current = true;
-    router.back();
+    navigate();
   };
 }

@@ -27,11 +27,11 @@ export function Badge({ label, tone = 'primary', icon }: BadgeProps): ReactNode 
 const styles = StyleSheet.create({
   badge: {
     maxWidth: '100%',
+    minHeight: 20,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: 2,
     borderRadius: RADIUS.tag,
   },
   label: { flexShrink: 1 },

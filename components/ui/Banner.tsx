@@ -9,22 +9,45 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES, useColors, type Tone } from './theme';
 
+interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
+
 export interface BannerProps {
   message: string;
   title?: string;
   tone?: Tone;
   /** A spinner is shown without it. */
   icon?: IconName;
-  /** Makes the whole banner a button. */
-  action?: { label: string; onPress: () => void };
+  /** Makes the whole banner a button. With `secondaryAction`, each is a button of its own. */
+  action?: BannerAction;
+  secondaryAction?: BannerAction;
   /** Adds a close button, whose accessible name is `label`. */
-  dismiss?: { label: string; onPress: () => void };
+  dismiss?: BannerAction;
 }
 
-export function Banner({ message, title, tone = 'primary', icon, action, dismiss }: BannerProps): ReactNode {
+export function Banner(props: BannerProps): ReactNode {
+  const { message, title, tone = 'primary', icon, action, secondaryAction, dismiss } = props;
   const colors = useColors();
   const { foreground, background } = TONES[tone];
   useAnnouncement(tone === 'primary' ? null : `${title ?? ''} ${message}`.trim());
+
+  function renderLabel({ label }: BannerAction): ReactNode {
+    return (
+      <AppText variant="label" color={foreground} style={styles.actionLabel}>
+        {label}
+      </AppText>
+    );
+  }
+
+  function renderButton(buttonAction: BannerAction): ReactNode {
+    return (
+      <HapticPressable onPress={buttonAction.onPress} style={styles.button}>
+        {renderLabel(buttonAction)}
+      </HapticPressable>
+    );
+  }
 
   const content = (
     <>
@@ -40,10 +63,13 @@ export function Banner({ message, title, tone = 'primary', icon, action, dismiss
             {message}
           </AppText>
         </View>
-        {action && (
-          <AppText variant="label" color={foreground} style={styles.actionLabel}>
-            {action.label}
-          </AppText>
+        {secondaryAction ? (
+          <View style={styles.buttons}>
+            {action && renderButton(action)}
+            {renderButton(secondaryAction)}
+          </View>
+        ) : (
+          action && renderLabel(action)
         )}
       </View>
     </>
@@ -51,7 +77,7 @@ export function Banner({ message, title, tone = 'primary', icon, action, dismiss
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      {action ? (
+      {action && !secondaryAction ? (
         <HapticPressable onPress={action.onPress} style={styles.content}>
           {content}
         </HapticPressable>
@@ -84,5 +110,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   texts: { flexShrink: 1 },
+  buttons: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, marginBottom: -SPACING.sm },
+  button: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -10,7 +10,7 @@ export interface SegmentPosition {
 }
 
 interface CardSegmentProps extends SegmentPosition {
-  separatorInset: number;
+  separatorInset?: number;
   children: ReactNode;
 }
 
@@ -26,7 +26,7 @@ export function CardSegment({ isFirst, isLast, separatorInset, children }: CardS
         { backgroundColor: colors.surface, borderColor: colors.border },
       ]}
     >
-      {!isFirst && <Separator inset={separatorInset} />}
+      {!isFirst && separatorInset !== undefined && <Separator inset={separatorInset} />}
       {children}
     </View>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Icon, type IconName } from './Icon';
-import { RADIUS, useColors } from './theme';
+import { RADIUS, SPACING, useColors } from './theme';
 
 interface FramedInputProps extends Omit<AppTextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   icon?: IconName;
@@ -30,6 +30,12 @@ export function FramedInput({ icon, trailing, style, ...inputProps }: FramedInpu
 }
 
 const styles = StyleSheet.create({
-  frame: { flexDirection: 'row', alignItems: 'center', paddingLeft: 10, borderRadius: RADIUS.input, borderWidth: 1 },
-  input: { flex: 1, marginLeft: 6 },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.sm,
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+  },
+  input: { flex: 1, marginLeft: SPACING.sm },
 });

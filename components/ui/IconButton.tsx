@@ -12,15 +12,17 @@ interface IconButtonProps {
   color?: ColorName;
   background?: ColorName;
   iconSize?: number;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton(props: IconButtonProps): ReactNode {
-  const { icon, label, onPress, color, background, iconSize, style } = props;
+  const { icon, label, onPress, color, background, iconSize, isDisabled, style } = props;
   const colors = useColors();
   return (
     <HapticPressable
       aria-label={label}
+      disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >

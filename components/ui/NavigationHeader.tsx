@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { OverlayTitle } from './OverlayTitle';
 import { MAX_BAR_FONT_SCALE, SPACING } from './theme';
 
 export interface NavigationHeaderProps {
@@ -32,9 +33,9 @@ export function NavigationHeader({ title, subtitle, closeLabel, onBack, action }
       </View>
       <View style={styles.titles}>
         {title !== undefined && (
-          <AppText role="heading" variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <OverlayTitle variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
-          </AppText>
+          </OverlayTitle>
         )}
         {subtitle !== undefined && (
           <AppText variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

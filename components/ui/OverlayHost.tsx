@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OverlayActionsContext, type OverlayActions, type OverlayContent } from './overlayContexts';
 import { OverlayLayer } from './OverlayLayer';
+import { ToastHost } from './ToastHost';
 
 interface Layer {
   key: string;
@@ -43,19 +44,21 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 
   return (
     <OverlayActionsContext value={actions}>
-      {/* A flattened view would be created when `aria-hidden` changes, which re-attaches every native screen. */}
-      <View collapsable={false} aria-hidden={topLayer !== undefined} style={styles.screens}>
-        {children}
-      </View>
-      {layers.map((layer) => (
-        <OverlayLayer
-          key={layer.key}
-          {...layer.content}
-          isOpen={layer.ownerId !== null}
-          isTop={layer === topLayer}
-          onExited={() => removeLayer(layer.key)}
-        />
-      ))}
+      <ToastHost isAtTop={topLayer !== undefined && topLayer.content.variant !== 'fullScreen'}>
+        {/* A flattened view would be created when `aria-hidden` changes, which re-attaches every native screen. */}
+        <View collapsable={false} aria-hidden={topLayer !== undefined} style={styles.screens}>
+          {children}
+        </View>
+        {layers.map((layer) => (
+          <OverlayLayer
+            key={layer.key}
+            {...layer.content}
+            isOpen={layer.ownerId !== null}
+            isTop={layer === topLayer}
+            onExited={() => removeLayer(layer.key)}
+          />
+        ))}
+      </ToastHost>
     </OverlayActionsContext>
   );
 }

@@ -4,7 +4,6 @@ import { DialogContext, type DialogChoice, type DialogOptions } from '@/hooks/us
 
 import { DialogOverlay, type DialogRequest } from './DialogOverlay';
 import { OverlayHost } from './OverlayHost';
-import { ToastHost } from './ToastHost';
 
 /** Stacks, from the bottom: `children`, the sheets and dialogs, and the toasts. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
@@ -31,7 +30,6 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
           <DialogOverlay key={request.title} request={request} onClosed={() => removeRequest(request)} />
         ))}
       </OverlayHost>
-      <ToastHost />
     </DialogContext>
   );
 }

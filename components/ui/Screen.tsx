@@ -1,13 +1,22 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFloatingBarClearance } from './layout';
 import { useColors } from './theme';
+import { ToastSpacer } from './ToastSpacer';
 
-export function Screen({ children }: PropsWithChildren): ReactNode {
+interface ScreenProps {
+  children: ReactNode;
+  /** Must include a `ToastSpacer`. Without it, the screen is a tab, whose toast is above the floating bar. */
+  footer?: ReactNode;
+}
+
+export function Screen({ children, footer }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const floatingBarClearance = useFloatingBarClearance();
   return (
     <LinearGradient
       colors={[colors.backgroundTop, colors.backgroundBottom]}
@@ -15,6 +24,7 @@ export function Screen({ children }: PropsWithChildren): ReactNode {
       style={[styles.screen, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       {children}
+      {footer ?? <ToastSpacer extraHeight={floatingBarClearance} />}
     </LinearGradient>
   );
 }

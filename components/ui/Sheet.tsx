@@ -8,6 +8,7 @@ import type { ModalController } from '@/hooks/useModal';
 import { Overlay } from './Overlay';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { SPACING } from './theme';
+import { ToastSpacer } from './ToastSpacer';
 
 interface SheetProps extends Omit<SheetPanelProps, 'onClose'> {
   modal: ModalController;
@@ -19,6 +20,7 @@ export function Sheet({ modal, ...panelProps }: SheetProps): ReactNode {
   return (
     <Overlay variant="sheet" isOpen={modal.isOpen} onClose={modal.close}>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={[styles.container, { paddingTop }]}>
+        <ToastSpacer />
         <SheetPanel {...panelProps} onClose={modal.close} />
       </KeyboardAvoidingView>
     </Overlay>

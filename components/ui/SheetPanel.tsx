@@ -20,20 +20,17 @@ export interface SheetPanelProps {
   subtitle?: string;
   /** False for content that has its own list. */
   isScrollable?: boolean;
+  /** Stays under the scrolling content. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function SheetPanel({
-  title,
-  note,
-  subtitle,
-  isScrollable = true,
-  onClose,
-  children,
-}: SheetPanelProps): ReactNode {
+export function SheetPanel(props: SheetPanelProps): ReactNode {
+  const { title, note, subtitle, isScrollable = true, footer, onClose, children } = props;
   const colors = useColors();
-  const contentStyle = [styles.content, { paddingBottom: useBottomMargin() }];
+  const bottomMargin = useBottomMargin();
+  const contentStyle = [styles.content, { paddingBottom: footer ? 0 : bottomMargin }];
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
 
@@ -69,6 +66,9 @@ export function SheetPanel({
         <SheetScrollView contentStyle={contentStyle}>{children}</SheetScrollView>
       ) : (
         <View style={[contentStyle, styles.shrinkable]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.content, { paddingTop: SPACING.md, paddingBottom: bottomMargin }]}>{footer}</View>
       )}
     </Animated.View>
   );

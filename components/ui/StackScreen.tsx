@@ -1,4 +1,5 @@
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { use, useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -6,6 +7,8 @@ import { useBottomMargin } from './layout';
 import { NavigationHeader, type NavigationHeaderProps } from './NavigationHeader';
 import { Screen } from './Screen';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from './theme';
+import { PositionToastContext } from './toastContexts';
+import { ToastSpacer } from './ToastSpacer';
 import { ScrollToViewContext, useScrollToView } from './useScrollToView';
 
 interface StackScreenProps extends NavigationHeaderProps {
@@ -27,8 +30,23 @@ export function StackScreen({ children, footer, ...headerProps }: StackScreenPro
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const footerColor = isKeyboardVisible ? colors.backgroundTop : undefined;
 
+  const positionToast = use(PositionToastContext);
+  const toastOffset = (isKeyboardVisible ? SPACING.sm : bottomMargin) + (footer ? footerHeight + SPACING.sm : 0);
+  useFocusEffect(useCallback(() => positionToast?.(toastOffset), [positionToast, toastOffset]));
+
+  const stickyFooter = (
+    <KeyboardStickyView offset={{ opened: bottomMargin - SPACING.sm }}>
+      <View style={[styles.footer, { paddingBottom: bottomMargin, backgroundColor: footerColor }]}>
+        <ToastSpacer />
+        <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footerContent}>
+          {footer}
+        </View>
+      </View>
+    </KeyboardStickyView>
+  );
+
   return (
-    <Screen>
+    <Screen footer={footer ? stickyFooter : <ToastSpacer extraHeight={bottomMargin} />}>
       <NavigationHeader {...headerProps} />
       <KeyboardAwareScrollView
         ref={scrollViewRef}
@@ -45,15 +63,6 @@ export function StackScreen({ children, footer, ...headerProps }: StackScreenPro
           <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
         </View>
       </KeyboardAwareScrollView>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: bottomMargin - SPACING.sm }}>
-          <View style={[styles.footer, { paddingBottom: bottomMargin, backgroundColor: footerColor }]}>
-            <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footerContent}>
-              {footer}
-            </View>
-          </View>
-        </KeyboardStickyView>
-      )}
     </Screen>
   );
 }

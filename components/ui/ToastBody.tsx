@@ -2,26 +2,41 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ToastConfigParams } from 'react-native-toast-message';
 
+import type { ToastAction } from '@/utils/toast';
+
 import { AppText } from './AppText';
+import { HapticPressable } from './HapticPressable';
 import { Icon, type IconName } from './Icon';
-import { getFloatingShadow, RADIUS, SPACING, useColors, type ColorName } from './theme';
+import { getFloatingShadow, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 
 interface ToastBodyProps {
-  toast: ToastConfigParams<unknown>;
+  toast: ToastConfigParams<{ action?: ToastAction }>;
   icon: IconName;
-  iconColor: ColorName;
+  onHeightChange: (height: number) => void;
 }
 
-export function ToastBody({ toast, icon, iconColor }: ToastBodyProps): ReactNode {
+export function ToastBody({ toast, icon, onHeightChange }: ToastBodyProps): ReactNode {
   const colors = useColors();
+  const { action } = toast.props;
   const surfaceStyle = {
     backgroundColor: colors.toastBackground,
     borderColor: colors.border,
     boxShadow: getFloatingShadow(colors),
   };
+
+  function runAction(): void {
+    toast.hide();
+    action?.onPress();
+  }
+
   return (
-    <View aria-hidden={!toast.isVisible} style={[styles.toast, surfaceStyle]}>
-      <Icon name={icon} color={iconColor} />
+    <View
+      testID="toast"
+      aria-hidden={!toast.isVisible}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      style={[styles.toast, surfaceStyle, !toast.isVisible && styles.hidden]}
+    >
+      <Icon name={icon} color={toast.type === 'error' ? 'dangerOnDark' : 'successOnDark'} />
       <View style={styles.texts}>
         <AppText color="onDark" style={styles.message}>
           {toast.text1}
@@ -32,6 +47,13 @@ export function ToastBody({ toast, icon, iconColor }: ToastBodyProps): ReactNode
           </AppText>
         )}
       </View>
+      {action && (
+        <HapticPressable onPress={runAction} style={styles.action}>
+          <AppText variant="rowTitle" color="successOnDark">
+            {action.label}
+          </AppText>
+        </HapticPressable>
+      )}
     </View>
   );
 }
@@ -45,10 +67,11 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     marginHorizontal: SPACING.lg,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.button,
     borderWidth: 1,
   },
-  texts: { flex: 1 },
+  hidden: { pointerEvents: 'none' },
+  texts: { flex: 1, paddingVertical: SPACING.sm },
+  action: { maxWidth: '45%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   message: { fontWeight: '500' },
 });

@@ -1,4 +1,4 @@
-import { getImagePath } from '@/domain/images';
+import { getImagePath } from '@/domain/paths';
 import { buildLines } from '@/test/domain/parser/receiptFixtures';
 import { generateSequentialId } from '@/test/fakes/builders';
 import type { FakeServices } from '@/test/fakes/createFakeServices';

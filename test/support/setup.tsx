@@ -14,6 +14,9 @@ jest.mock('react-native/Libraries/AppState/AppState', () => ({
 jest.mock('expo-haptics');
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
+// React captures a stack trace for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 15;
+
 // A throw inside `console.error` could be caught by the caller, so the messages are checked after each test.
 const consoleMessages: string[] = [];
 
