@@ -4,7 +4,7 @@ import 'intl-pluralrules';
 import { createInstance, type ResourceLanguage, type TFunction } from 'i18next';
 
 import { FREE_RECEIPT_LIMIT, PRO_BATCH_LIMIT } from '@/domain/entitlement';
-import { MAX_PDF_RECEIPT_COUNT } from '@/domain/export/buildPdfHtml';
+import { MAX_PDF_PAGE_COUNT, MAX_PDF_RECEIPT_COUNT } from '@/domain/export/pdfLimits';
 import { MAX_PAGE_COUNT } from '@/domain/pages';
 import { LANGUAGES, type Language } from '@/domain/records';
 
@@ -35,6 +35,7 @@ void i18n.init({
       freeLimit: FREE_RECEIPT_LIMIT,
       batchLimit: PRO_BATCH_LIMIT,
       pageLimit: MAX_PAGE_COUNT,
+      pdfPageLimit: MAX_PDF_PAGE_COUNT,
       pdfLimit: MAX_PDF_RECEIPT_COUNT,
     },
   },
