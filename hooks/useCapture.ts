@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import type { CaptureSource } from '@/services/imageCapture';
 
-export type CaptureSheetView = 'allSources' | 'importSources' | 'cameraDenied' | 'photosDenied' | 'scannerError';
+export type CaptureSheetView = 'allSources' | 'importSources';
 
 interface CaptureActions {
   /** Opens Upgrade instead at the free tier's limit. */

@@ -1,29 +1,61 @@
-import { router } from 'expo-router';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { getErrorCode } from '@/domain/errors';
+import { useCaptureFlow } from '@/components/common/capture/useCaptureFlow';
+import { useImportReport } from '@/components/common/capture/useImportReport';
 import { CaptureContext, type CaptureSheetView } from '@/hooks/useCapture';
 import { useModal } from '@/hooks/useModal';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
 import { useUpgradePrompt } from '@/hooks/useUpgradePrompt';
-import { selectCanAddReceipt } from '@/redux/selectors/entitlement';
+import { openReview } from '@/navigation/review';
+import { selectCanAddReceipt, selectIsPro } from '@/redux/selectors/entitlement';
 import { captureDrafts } from '@/redux/thunks/capture';
+import { createDraft } from '@/redux/thunks/drafts';
+import type { DraftImport } from '@/redux/thunks/importBatch';
 import type { CaptureSource } from '@/services/imageCapture';
-import { showErrorToast } from '@/utils/toast';
+import { showErrorToast, showToast } from '@/utils/toast';
 
 import { CaptureSheet } from './CaptureSheet';
-import { ImportProgress, type ImportProgressProps } from './ImportProgress';
-import { useImportReport } from './useImportReport';
+import { useScanMoreOffer, type ScannedBatch } from './useScanMoreOffer';
 
 export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const modal = useModal();
-  const reportImport = useImportReport();
+  const showReport = useImportReport();
+  const isPro = useAppSelector(selectIsPro);
   const canAddReceipt = useAppSelector(selectCanAddReceipt);
   const promptUpgrade = useUpgradePrompt('limit', modal.open);
   const [view, setView] = useState<CaptureSheetView>('allSources');
-  const [progress, setProgress] = useState<ImportProgressProps | null>(null);
+  const [scannedBatch, setScannedBatch] = useState<ScannedBatch | null>(null);
+
+  // A refund can end Pro while the sheet is open.
+  if (modal.isOpen && !canAddReceipt) modal.close();
+
+  function showImport(source: CaptureSource, result: DraftImport): void {
+    const { draftIds, failures, skippedFileNames } = result;
+    if (draftIds.length > 0) openReview(draftIds);
+    if (source === 'scanner' || source === 'camera') setScannedBatch({ source, draftIds });
+    if (skippedFileNames.length > 0) {
+      const counts = { count: draftIds.length, total: draftIds.length + failures.length + skippedFileNames.length };
+      showToast('info', t(isPro ? 'capture.batchLimit' : 'capture.freeBatchLimit'), t('capture.importedCount', counts));
+    }
+    void showReport(result);
+  }
+
+  const { capture, overlay } = useCaptureFlow(async (request) => {
+    modal.close();
+    const result = await dispatch(captureDrafts(request)).unwrap();
+    if (result.status === 'imported') showImport(request.source, result);
+    return result;
+  });
+  useScanMoreOffer(scannedBatch, capture);
+
+  const [startManualEntry] = useTask(async () => {
+    modal.close();
+    openReview([await dispatch(createDraft({ source: 'manual', pages: [] })).unwrap()]);
+  }, showErrorToast);
 
   function openCaptureSheet(nextView: CaptureSheetView): void {
     setView(nextView);
@@ -31,34 +63,11 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
     else promptUpgrade();
   }
 
-  async function handleCaptureError(error: unknown): Promise<void> {
-    if (getErrorCode(error) === 'scannerUnavailable') openCaptureSheet('scannerError');
-    else showErrorToast(error);
-  }
-
-  const [startCapture, isCapturing] = useTask(async (source: CaptureSource) => {
-    setProgress(null);
-    modal.close();
-    const result = await dispatch(
-      captureDrafts({
-        source,
-        onProgress: ({ fileIndex, fileCount }) => setProgress({ completedCount: fileIndex, totalCount: fileCount }),
-      }),
-    ).unwrap();
-
-    if (result.status === 'denied') {
-      openCaptureSheet(source === 'scanner' || source === 'camera' ? 'cameraDenied' : 'photosDenied');
-    } else if (result.status === 'imported') {
-      if (result.draftIds.length > 0) router.push({ pathname: '/review', params: { ids: result.draftIds.join() } });
-      void reportImport(result);
-    }
-  }, handleCaptureError);
-
   return (
-    <CaptureContext value={{ openCaptureSheet, startCapture }}>
+    <CaptureContext value={{ openCaptureSheet, startCapture: capture }}>
       {children}
-      <CaptureSheet modal={modal} view={view} />
-      {isCapturing && progress && <ImportProgress {...progress} />}
+      <CaptureSheet modal={modal} view={view} onCapture={capture} onManualEntry={startManualEntry} />
+      {overlay}
     </CaptureContext>
   );
 }

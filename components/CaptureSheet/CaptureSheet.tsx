@@ -2,59 +2,67 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/components/ui/theme';
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
-import { CaptureContext, useCapture, type CaptureSheetView } from '@/hooks/useCapture';
+import type { CaptureSheetView } from '@/hooks/useCapture';
 import type { ModalController } from '@/hooks/useModal';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 import { selectReceiptCount } from '@/redux/selectors/receipts';
+import type { CaptureSource } from '@/services/imageCapture';
 
-import { CaptureFailure } from './CaptureFailure';
-import { ImportSourceButton } from './ImportSourceButton';
 import { ScanButton } from './ScanButton';
+import { SourceTile } from './SourceTile';
 
-export function CaptureSheet({ modal, view }: { modal: ModalController; view: CaptureSheetView }): ReactNode {
+interface CaptureSheetProps {
+  modal: ModalController;
+  view: CaptureSheetView;
+  onCapture: (source: CaptureSource) => void;
+  onManualEntry: () => void;
+}
+
+export function CaptureSheet({ modal, view, onCapture, onManualEntry }: CaptureSheetProps): ReactNode {
   const { t } = useTranslation();
-  const captureActions = useCapture();
-  const { startCapture } = captureActions;
   const isPro = useAppSelector(selectIsPro);
   const remainingCount = FREE_RECEIPT_LIMIT - useAppSelector(selectReceiptCount);
+  const hasAllSources = view === 'allSources';
 
-  if (view !== 'allSources' && view !== 'importSources') {
-    return (
-      <Sheet modal={modal}>
-        <CaptureContext value={captureActions}>
-          <CaptureFailure failure={view} />
-        </CaptureContext>
-      </Sheet>
-    );
-  }
-
-  const hasCamera = view === 'allSources';
   return (
     <Sheet
       modal={modal}
-      title={t(hasCamera ? 'capture.title' : 'capture.importTitle')}
+      title={t(hasAllSources ? 'capture.title' : 'capture.importTitle')}
       note={isPro ? t('capture.batchLimit') : t('capture.remaining', { count: remainingCount })}
     >
-      {hasCamera && <ScanButton onPress={() => startCapture('scanner')} />}
-      <View style={styles.importSources}>
-        <CaptureContext value={captureActions}>
-          <ImportSourceButton source="photos" icon="image-multiple-outline" />
-          <ImportSourceButton source="files" icon="folder-outline" />
-        </CaptureContext>
+      {hasAllSources && <ScanButton onPress={() => onCapture('scanner')} />}
+      <View style={styles.tiles}>
+        <SourceTile source="photos" onPress={() => onCapture('photos')} />
+        <SourceTile source="files" onPress={() => onCapture('files')} />
+        {hasAllSources && <SourceTile source="manual" onPress={onManualEntry} />}
       </View>
       {/* Android's scanner needs Google Play services, and can report their absence as a cancel. */}
-      {hasCamera && Platform.OS === 'android' && (
-        <Button variant="link" label={t('capture.takePhoto')} onPress={() => startCapture('camera')} />
+      {hasAllSources && Platform.OS === 'android' && (
+        <Button variant="link" label={t('capture.takePhoto')} onPress={() => onCapture('camera')} />
       )}
+      <View style={styles.shareHint}>
+        <Icon
+          name={Platform.OS === 'android' ? 'share-variant-outline' : 'export-variant'}
+          color="textSecondary"
+          size={16}
+        />
+        <AppText variant="caption" color="textSecondary" style={styles.shareHintText}>
+          {t('capture.shareHint')}
+        </AppText>
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  importSources: { flexDirection: 'row', gap: SPACING.md },
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  shareHint: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
+  shareHintText: { flexShrink: 1 },
 });

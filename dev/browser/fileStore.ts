@@ -35,8 +35,19 @@ export async function loadFileStore(): Promise<FileStore> {
   );
   const objectUrls = new Map([...blobs].map(([path, blob]) => [path, URL.createObjectURL(blob)]));
 
+  let pendingLinkWrite: Promise<void> | undefined;
+
+  /** The changes of one task share one write, since a bulk deletion changes thousands of links. */
+  function writeLinks(): Promise<void> {
+    pendingLinkWrite ??= new Promise((resolve) => setTimeout(resolve)).then(() => {
+      pendingLinkWrite = undefined;
+      return set(LINKS_KEY, links);
+    });
+    return pendingLinkWrite;
+  }
+
   async function deleteLink(path: string): Promise<void> {
-    if (links.delete(path)) await set(LINKS_KEY, links);
+    if (links.delete(path)) await writeLinks();
   }
 
   async function deleteBlob(path: string): Promise<void> {
@@ -65,7 +76,8 @@ export async function loadFileStore(): Promise<FileStore> {
         objectUrls.set(path, URL.createObjectURL(contents));
         await deleteLink(path);
       } else {
-        await set(LINKS_KEY, links.set(path, contents));
+        links.set(path, contents);
+        await writeLinks();
         await deleteBlob(path);
       }
     },

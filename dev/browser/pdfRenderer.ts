@@ -4,6 +4,7 @@ import type { ImageSize } from '@/domain/images';
 import type { PdfRenderer } from '@/services/pdfRenderer';
 
 import { encodeJpeg } from './imageStorage';
+import { getParameter } from './parameters';
 import { withDocument } from './pdfjs';
 import { readPdfLines } from './pdfLines';
 
@@ -31,6 +32,7 @@ export const pdfRenderer: PdfRenderer = {
 
   readPageText: (pdfUri, pageIndex) =>
     withDocument(pdfUri, async (pdf) => {
+      if (getParameter('pdfText') === 'none') return null;
       const page = await pdf.getPage(pageIndex + 1);
       const { width, height } = getPageSize(page);
       return { imageWidth: width, imageHeight: height, lines: await readPdfLines(page) };

@@ -11,6 +11,7 @@ export const recognizer: Recognizer = {
   async recognizeText(imageUri, script) {
     const mode = getParameter('ocr');
     if (mode === 'fail') throw new Error('Recognition rejected by ocr=fail');
+    if (mode === 'hang') return new Promise(() => undefined);
     if (mode === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_RECOGNITION_MILLISECONDS));
 
     const sampleName = findSampleName(imageUri);

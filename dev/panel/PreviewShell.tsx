@@ -5,6 +5,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { changeParameter } from './changeParameter';
 import { NotificationList } from './NotificationList';
 import { ParameterSelect } from './ParameterSelect';
+import { ShareButtons } from './ShareButtons';
 import { getPlan } from '../browser/billing';
 import { PARAMETER_VALUES } from '../browser/parameters';
 
@@ -18,7 +19,7 @@ const POLL_INTERVAL_MILLISECONDS = 250;
 export function PreviewShell(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [initialUrl] = useState(location.href);
-  const [{ billing, notifier }, setFakes] = useState<Partial<NonNullable<Window['previewFakes']>>>({});
+  const [{ billing, notifier, shareInbox }, setFakes] = useState<Partial<NonNullable<Window['previewFakes']>>>({});
 
   // The fakes and the frame's URL change without events. Copying the URL lets a reload keep the route.
   useEffect(() => {
@@ -36,7 +37,7 @@ export function PreviewShell(): ReactElement {
       <iframe ref={frameRef} name={APP_FRAME_NAME} title="Hikae" src={initialUrl} />
       <aside aria-label="Preview controls">
         <h1>Hikae preview</h1>
-        <p>Scan returns a sample receipt. Photos and Files read your own images.</p>
+        <p>Scan returns a sample receipt. Photos and Files read your own images and PDFs.</p>
         <section>
           <h2>Replace all receipts</h2>
           <div className="buttons">
@@ -56,9 +57,14 @@ export function PreviewShell(): ReactElement {
           <ParameterSelect name="photos" label="Photos" />
           <ParameterSelect name="scanCount" label="Pages per scan" />
           <ParameterSelect name="ocr" label="Text recognition" />
+          <ParameterSelect name="pdfText" label="PDF text" />
         </section>
         <section>
-          <h2>Store</h2>
+          <h2>Share to Hikae</h2>
+          <ShareButtons onShare={(files) => shareInbox?.receiveShare(files)} />
+        </section>
+        <section>
+          <h2>Billing</h2>
           <ParameterSelect name="plan" label="Plan" value={getPlan()} />
           <ParameterSelect name="billing" label="Response" />
           <div className="buttons">

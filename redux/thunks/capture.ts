@@ -8,7 +8,7 @@ import type { CaptureResult, CaptureSource } from '@/services/imageCapture';
 import { importBatch, importDrafts, type ProgressRequest } from './importBatch';
 import { suspendAppLock } from './suspendAppLock';
 
-interface CaptureRequest extends ProgressRequest {
+export interface CaptureRequest extends ProgressRequest {
   source: CaptureSource;
 }
 
@@ -33,7 +33,7 @@ export const capturePages = createAppThunk(
     const pages: Page[] = [];
     const report = await api.extra.importLock.runExclusive(() =>
       importBatch(api.extra, result.files, {
-        getMaxPageCount: () => maxPageCount - pages.length,
+        getCapacity: () => ({ fileCount: maxPageCount - pages.length, pageCount: maxPageCount - pages.length }),
         addPages: (filePages) => pages.push(...filePages),
         onProgress,
       }),

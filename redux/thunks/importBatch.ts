@@ -21,8 +21,8 @@ export interface DraftImport extends ImportReport {
 }
 
 interface BatchOptions extends ProgressRequest {
-  /** Returns how many pages the next file may have. Zero ends the batch. */
-  getMaxPageCount: () => number;
+  /** Returns how many more files the batch takes, and how many pages the next one may have. */
+  getCapacity: () => { fileCount: number; pageCount: number };
   addPages: (pages: Page[]) => unknown;
 }
 
@@ -30,15 +30,17 @@ interface BatchOptions extends ProgressRequest {
 export async function importBatch(
   services: Services,
   files: CapturedFile[],
-  { getMaxPageCount, addPages, onProgress }: BatchOptions,
+  { getCapacity, addPages, onProgress }: BatchOptions,
 ): Promise<ImportReport> {
   const report: ImportReport = { failures: [], skippedFileNames: [], truncatedPdfs: [] };
 
   async function importNextFile(file: CapturedFile, fileIndex: number): Promise<void> {
-    const progress = { fileIndex, fileCount: files.length, fileName: file.fileName };
+    const capacity = getCapacity();
+    const fileCount = Math.min(files.length, fileIndex + capacity.fileCount);
+    const progress = { fileIndex, fileCount, fileName: file.fileName };
     onProgress?.({ ...progress, pdf: null });
     const pages = await importFile(services, file, {
-      maxPageCount: getMaxPageCount(),
+      maxPageCount: capacity.pageCount,
       onPage: (pageIndex, pageCount) => onProgress?.({ ...progress, pdf: { pageIndex, pageCount } }),
     });
     await addPages(pages);
@@ -50,7 +52,7 @@ export async function importBatch(
 
   for (const [fileIndex, file] of files.entries()) {
     const { fileName, uri } = file;
-    if (getMaxPageCount() <= 0) {
+    if (getCapacity().fileCount <= 0) {
       report.skippedFileNames.push(fileName);
     } else {
       await importNextFile(file, fileIndex).catch((error: unknown) => {
@@ -72,7 +74,7 @@ export async function importDrafts(
   const batchLimit = getBatchLimit(selectIsPro(getState()));
   const draftIds: string[] = [];
   const report = await importBatch(extra, files, {
-    getMaxPageCount: () => (draftIds.length < batchLimit ? MAX_PAGE_COUNT : 0),
+    getCapacity: () => ({ fileCount: batchLimit - draftIds.length, pageCount: MAX_PAGE_COUNT }),
     addPages: async (pages) => draftIds.push(await dispatch(createDraft({ source, pages })).unwrap()),
     onProgress,
   });

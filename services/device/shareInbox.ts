@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { addEventListener } from 'expo-linking';
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { CapturedFile } from '@/services/imageCapture';
 import type { ShareInbox } from '@/services/shareInbox';
@@ -23,8 +23,12 @@ export const shareInbox: ShareInbox = {
   },
 
   addShareListener(listener) {
-    const subscription = addEventListener('url', listener);
-    return () => subscription.remove();
+    const subscriptions = [
+      addEventListener('url', listener),
+      // The iOS extension opens the app by an unofficial call. If that fails, the user opens it.
+      AppState.addEventListener('change', (appState) => appState === 'active' && listener()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };
 

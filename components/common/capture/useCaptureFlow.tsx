@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+
+import { getErrorCode } from '@/domain/errors';
+import type { ImportProgress } from '@/domain/import';
+import { useModal } from '@/hooks/useModal';
+import { useTask } from '@/hooks/useTask';
+import type { CaptureRequest } from '@/redux/thunks/capture';
+import type { CaptureSource } from '@/services/imageCapture';
+import { showErrorToast } from '@/utils/toast';
+
+import { CaptureFailureSheet, type CaptureFailure } from './CaptureFailureSheet';
+import { ImportProgressDialog } from './ImportProgressDialog';
+
+export interface CaptureFlow {
+  capture: (source: CaptureSource) => void;
+  isCapturing: boolean;
+  /** The progress dialog and the failure sheet, for the caller to render. */
+  overlay: ReactNode;
+}
+
+/** Runs `captureFiles`, and shows its progress, a denied permission or its error. */
+export function useCaptureFlow(
+  captureFiles: (request: CaptureRequest) => Promise<{ status: 'imported' | 'cancelled' | 'denied' }>,
+): CaptureFlow {
+  const failureModal = useModal();
+  const [failure, setFailure] = useState<CaptureFailure>('scannerError');
+  const [progress, setProgress] = useState<ImportProgress | null>(null);
+
+  function showFailure(nextFailure: CaptureFailure): void {
+    setFailure(nextFailure);
+    failureModal.open();
+  }
+
+  function handleError(error: unknown): void {
+    if (getErrorCode(error) === 'scannerUnavailable') showFailure('scannerError');
+    else showErrorToast(error);
+  }
+
+  const [capture, isCapturing] = useTask(async (source: CaptureSource) => {
+    failureModal.close();
+    setProgress(null);
+    const { status } = await captureFiles({ source, onProgress: setProgress });
+    if (status === 'denied') showFailure(source === 'scanner' || source === 'camera' ? 'cameraDenied' : 'photosDenied');
+  }, handleError);
+
+  const overlay = (
+    <>
+      <CaptureFailureSheet modal={failureModal} failure={failure} onCapture={capture} />
+      {isCapturing && progress && <ImportProgressDialog {...progress} />}
+    </>
+  );
+  return { capture, isCapturing, overlay };
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ImportReport } from '@/domain/import';
+import { useDialog } from '@/hooks/useDialog';
+
+/**
+ * Returns a function that names each file or page that an import left out, with its cause. It names the skipped
+ * files only when it gets a `skipReason`.
+ */
+export function useImportReport(): (report: ImportReport, skipReason?: string) => Promise<void> {
+  const { t } = useTranslation();
+  const showDialog = useDialog();
+
+  return async ({ failures, skippedFileNames, truncatedPdfs }, skipReason) => {
+    const omittedFiles = [
+      ...failures.map(({ fileName, errorCode }) => ({ fileName, reason: t(`errors.${errorCode}`) })),
+      ...(skipReason ? skippedFileNames.map((fileName) => ({ fileName, reason: skipReason })) : []),
+    ];
+    const reasonParagraphs = [...new Set(omittedFiles.map(({ reason }) => reason))].map((reason) => {
+      const fileNames = omittedFiles.filter((file) => file.reason === reason).map(({ fileName }) => fileName);
+      return t('capture.failure', { fileName: fileNames.join(t('capture.fileNameSeparator')), reason });
+    });
+    const paragraphs = [...reasonParagraphs, ...truncatedPdfs.map((pdf) => t('capture.truncatedPdf', pdf))];
+    if (paragraphs.length === 0) return;
+
+    const count = omittedFiles.length;
+    const title = count > 0 ? t('capture.failureTitle', { count }) : t('capture.truncatedPdfTitle');
+    await showDialog({ title, message: paragraphs.join('\n\n') });
+  };
+}
