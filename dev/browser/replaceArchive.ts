@@ -1,10 +1,11 @@
 import { getCalendarDate } from '@/domain/dates';
 import { resolveSystemLanguage } from '@/domain/locale';
-import { listRecordFiles } from '@/domain/pages';
+import { listPages } from '@/domain/pages';
 import type { Receipt } from '@/domain/records';
 
 import { buildSampleArchive, type SampleArchive } from '../data/buildSampleArchive';
 import { EDGE_CASE_TEMPLATES, FREE_LIMIT_TEMPLATES, SAMPLE_TEMPLATES } from '../data/receiptTemplates';
+import { buildYearTemplates } from '../data/yearTemplates';
 import { generateArchive } from '../generateArchive';
 import { SAMPLE_NAMES, type SampleName } from '../samples';
 import { writeRecords } from '../writeRecords';
@@ -13,7 +14,13 @@ import { clearValues, indexedDbStorage } from './keyValueStorage';
 import type { ParameterValue } from './parameters';
 import { system } from './system';
 
-const TEMPLATES = { empty: [], 7: SAMPLE_TEMPLATES, 10: FREE_LIMIT_TEMPLATES, awkward: EDGE_CASE_TEMPLATES };
+const TEMPLATES = {
+  empty: [],
+  7: SAMPLE_TEMPLATES,
+  10: FREE_LIMIT_TEMPLATES,
+  year: buildYearTemplates(),
+  awkward: EDGE_CASE_TEMPLATES,
+};
 const JAPANESE_SAMPLE_NAMES = SAMPLE_NAMES.filter((name) => name.startsWith('ja-'));
 
 function pickSampleName({ currency }: Receipt, index: number): SampleName | null {
@@ -26,7 +33,7 @@ function buildDataSet(dataSetName: ParameterValue<'data'>): SampleArchive {
   if (dataSetName === '10000') {
     const { receipts, tags } = generateArchive({ receiptCount: 10_000, today: getCalendarDate(now), seed: 1 });
     const sampleNamesByReceiptId = new Map(
-      receipts.map((receipt, index) => [receipt.id, pickSampleName(receipt, index)]),
+      receipts.map((receipt, index) => [receipt.id, [pickSampleName(receipt, index)]]),
     );
     return { receipts, tags, sampleNamesByReceiptId };
   }
@@ -42,8 +49,12 @@ export async function replaceArchive(
   const { receipts, tags, sampleNamesByReceiptId } = buildDataSet(dataSetName);
   const sampleNamesByPath = new Map<string, SampleName>();
   for (const receipt of receipts) {
-    const sampleName = sampleNamesByReceiptId.get(receipt.id);
-    if (sampleName) listRecordFiles(receipt).forEach((path) => sampleNamesByPath.set(path, sampleName));
+    const sampleNames = sampleNamesByReceiptId.get(receipt.id) ?? [];
+    for (const [pageIndex, { imageUri }] of listPages(receipt).entries()) {
+      const sampleName = sampleNames[pageIndex];
+      if (sampleName) sampleNamesByPath.set(imageUri, sampleName);
+    }
+    if (receipt.thumbUri && sampleNames[0]) sampleNamesByPath.set(receipt.thumbUri, sampleNames[0]);
   }
   await replaceFiles(sampleNamesByPath);
   await clearValues();

@@ -3,16 +3,20 @@ import { addDays, subDays, subSeconds } from 'date-fns';
 import { getCalendarDate } from '@/domain/dates';
 import { buildReceiptText } from '@/domain/parser/rows';
 import type { DeadlineKind, Language, Receipt } from '@/domain/records';
-import { buildDeadline, buildReceipt, buildTag } from '@/test/fakes/builders';
+import { buildDeadline, buildPage, buildReceipt, buildTag } from '@/test/fakes/builders';
 
 import { SAMPLES, type SampleName } from '../samples';
 import type { ArchiveRecords } from '../writeRecords';
 
 type LocalizedText = string | Record<Language, string>;
 
-export interface ReceiptTemplate extends Partial<Pick<Receipt, 'currency' | 'transactionDate'>> {
-  /** null leaves the receipt without image files. */
-  sampleName: SampleName | null;
+type OptionalFields = Partial<
+  Pick<Receipt, 'currency' | 'transactionDate' | 'isRefund' | 'taxMinor' | 'registrationNumber'>
+>;
+
+export interface ReceiptTemplate extends OptionalFields {
+  /** One for each page. Null is a page whose file is missing. */
+  sampleNames: (SampleName | null)[];
   ageDays: number;
   storeName: LocalizedText;
   totalMinor: number | null;
@@ -22,12 +26,12 @@ export interface ReceiptTemplate extends Partial<Pick<Receipt, 'currency' | 'tra
 }
 
 export interface SampleArchive extends ArchiveRecords {
-  sampleNamesByReceiptId: Map<string, SampleName | null>;
+  sampleNamesByReceiptId: Map<string, ReceiptTemplate['sampleNames']>;
 }
 
 /** The ids are fixed so that a URL can name a receipt. Each is in its own shard. */
 function getReceiptId(index: number): string {
-  return `${String(index + 1).padStart(2, '0')}000000-0000-4000-8000-000000000000`;
+  return `${(index + 1).toString(16).padStart(2, '0')}000000-0000-4000-8000-000000000000`;
 }
 
 export function buildSampleArchive(templates: ReceiptTemplate[], now: Date, language: Language): SampleArchive {
@@ -36,10 +40,13 @@ export function buildSampleArchive(templates: ReceiptTemplate[], now: Date, lang
   const tagsByName = new Map(allTagNames.map((name) => [name, buildTag({ name })]));
 
   const receipts = templates.map((template, index) => {
-    const { sampleName, ageDays, storeName, memo = '', tagNames = [], deadlines = [], ...fields } = template;
+    const { sampleNames, ageDays, storeName, memo = '', tagNames = [], deadlines = [], ...fields } = template;
     const purchaseDate = subDays(now, ageDays);
+    const id = getReceiptId(index);
+    const [sampleName] = sampleNames;
     return buildReceipt({
-      id: getReceiptId(index),
+      id,
+      pages: sampleNames.map((_, pageIndex) => (pageIndex === 0 ? buildPage(id) : buildPage())),
       storeName: localizeText(storeName),
       transactionDate: getCalendarDate(purchaseDate),
       memo: localizeText(memo),
@@ -58,6 +65,6 @@ export function buildSampleArchive(templates: ReceiptTemplate[], now: Date, lang
   return {
     receipts,
     tags: [...tagsByName.values()],
-    sampleNamesByReceiptId: new Map(templates.map(({ sampleName }, index) => [getReceiptId(index), sampleName])),
+    sampleNamesByReceiptId: new Map(templates.map(({ sampleNames }, index) => [getReceiptId(index), sampleNames])),
   };
 }

@@ -22,6 +22,7 @@ import { receipt } from './receipt';
 import { reports } from './reports';
 import { restore } from './restore';
 import { review } from './review';
+import { reviewFields } from './reviewFields';
 import { selection } from './selection';
 import { settings } from './settings';
 import { tabs } from './tabs';
@@ -55,6 +56,7 @@ export const MESSAGE_GROUPS = {
   reports,
   restore,
   review,
+  reviewFields,
   selection,
   settings,
   tabs,
