@@ -1,23 +1,41 @@
 import { compareAsc, parseISO, setHours, subDays } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { getCalendarDate } from './dates';
-import type { Deadline, DeadlineState, Receipt } from './records';
+import type { CalendarDate, Deadline, DeadlineState, Receipt } from './records';
 
 const REMINDER_HOUR = 9;
 
 export interface Reminder {
-  /** Stays the same across time zones and languages, and changes with the deadline's date. */
-  notificationId: string;
-  fireAt: Date;
+  /** The day on which it fires. Thousands are compared at each sync, so only those that are used get a `Date`. */
+  epochDay: number;
   leadDayCount: number;
   deadline: Deadline;
   receipt: Receipt;
 }
 
-/** The part of a deadline that the user enters. */
-export type DeadlineFields = Pick<Deadline, 'kind' | 'date' | 'leadDays'>;
+export interface ReminderCutoff {
+  today: CalendarDate;
+  /** The first day whose reminders are still ahead. */
+  firstEpochDay: number;
+}
 
-function getReminderTime(date: string, leadDayCount: number): Date {
+/** Returns the number of days from 1970-01-01 to `date`. */
+function getEpochDay(date: CalendarDate): number {
+  return Date.parse(date) / millisecondsInDay;
+}
+
+export function getReminderCutoff(now: Date): ReminderCutoff {
+  const today = getCalendarDate(now);
+  return { today, firstEpochDay: getEpochDay(today) + (now.getHours() < REMINDER_HOUR ? 0 : 1) };
+}
+
+/** Stays the same across time zones and languages, and changes with the deadline's date. */
+export function getNotificationId({ id, date }: Deadline, leadDayCount: number): string {
+  return `${id}_${date}_${leadDayCount}`;
+}
+
+export function getReminderTime(date: CalendarDate, leadDayCount: number): Date {
   return setHours(subDays(parseISO(date), leadDayCount), REMINDER_HOUR);
 }
 
@@ -27,44 +45,29 @@ export function getReminderTimes({ date, leadDays }: Pick<Deadline, 'date' | 'le
   return reminderTimes.filter((reminderTime) => reminderTime > now).sort(compareAsc);
 }
 
-/** Returns every reminder of `receipts`, past ones included, earliest first. */
-export function listReminders(receipts: Receipt[]): Reminder[] {
-  const reminders = receipts.flatMap((receipt) =>
-    receipt.deadlines.flatMap((deadline) =>
-      deadline.leadDays.map((leadDayCount) => ({
-        notificationId: `${deadline.id}_${deadline.date}_${leadDayCount}`,
-        fireAt: getReminderTime(deadline.date, leadDayCount),
-        leadDayCount,
-        deadline,
-        receipt,
-      })),
-    ),
-  );
-  return reminders.sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime());
-}
-
-/** Returns the receipts that have a deadline on or after the local date of `earliestTime`. */
-export function filterByDeadlineDate(receipts: Receipt[], earliestTime: Date): Receipt[] {
-  const earliestDate = getCalendarDate(earliestTime);
-  return receipts.filter(({ deadlines }) => deadlines.some((deadline) => deadline.date >= earliestDate));
-}
-
+/** Returns the reminders of `receipts` that are later than `now`, earliest first. */
 export function listUpcomingReminders(receipts: Receipt[], now: Date): Reminder[] {
-  return listReminders(filterByDeadlineDate(receipts, now)).filter((reminder) => reminder.fireAt > now);
+  const { today, firstEpochDay } = getReminderCutoff(now);
+  const reminders: Reminder[] = [];
+  for (const receipt of receipts) {
+    for (const deadline of receipt.deadlines) {
+      if (deadline.date < today) continue;
+      const deadlineEpochDay = getEpochDay(deadline.date);
+      for (const leadDayCount of deadline.leadDays) {
+        const epochDay = deadlineEpochDay - leadDayCount;
+        if (epochDay >= firstEpochDay) reminders.push({ epochDay, leadDayCount, deadline, receipt });
+      }
+    }
+  }
+  return reminders.sort(
+    (first, second) => first.epochDay - second.epochDay || first.leadDayCount - second.leadDayCount,
+  );
 }
 
 /** `canNotify` is false without notification permission, and when the system refused one of the reminders. */
-export function getDeadlineState(deadline: Deadline, canNotify: boolean, now: Date): DeadlineState {
-  if (deadline.date < getCalendarDate(now)) return 'past';
-  if (getReminderTimes(deadline, now).length > 0) return canNotify ? 'scheduled' : 'unscheduled';
+export function getDeadlineState(deadline: Deadline, canNotify: boolean, cutoff: ReminderCutoff): DeadlineState {
+  if (deadline.date < cutoff.today) return 'past';
+  const hasReminderAhead = getEpochDay(deadline.date) - Math.min(...deadline.leadDays) >= cutoff.firstEpochDay;
+  if (hasReminderAhead) return canNotify ? 'scheduled' : 'unscheduled';
   return deadline.state === 'fired' || deadline.notificationIds.length > 0 ? 'fired' : 'unscheduled';
-}
-
-export function hasSameFields(first: DeadlineFields, second: DeadlineFields): boolean {
-  return (
-    first.kind === second.kind &&
-    first.date === second.date &&
-    first.leadDays.length === second.leadDays.length &&
-    first.leadDays.every((leadDayCount) => second.leadDays.includes(leadDayCount))
-  );
 }

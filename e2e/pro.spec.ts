@@ -17,11 +17,11 @@ test('a user with ten receipts buys Pro, saves a batch and gets a reminder in Up
   await getRows(page).filter({ hasText: 'Cafe Komorebi' }).first().click();
   await pressButton(page, /^Return/);
   await page.getByRole('switch', { name: 'Return deadline' }).click();
-  await pressButton(page, '23');
+  await pressButton(page, 'Sunday, March 23, 2025');
   await pressButton(page, 'Save');
   await expect(page.getByRole('button', { name: 'Share PDF' })).toBeVisible();
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Upcoming' }).click();
 
-  await expect(page.getByRole('button', { name: /Mar 22 Cafe Komorebi Return by Mar 23/i })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Sat, Mar 22 Cafe Komorebi · return by Mar 23/ })).toBeVisible();
 });

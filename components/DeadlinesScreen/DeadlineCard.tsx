@@ -12,22 +12,25 @@ import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
-import { LEAD_DAY_OPTIONS, type DeadlineKind } from '@/domain/records';
+import { findDeadline } from '@/domain/deadlines';
+import { LEAD_DAY_OPTIONS, type DeadlineKind, type Receipt } from '@/domain/records';
 import { useModal } from '@/hooks/useModal';
 import { toggleItem } from '@/utils/toggleItem';
 
 import { DeadlineDateButton } from './DeadlineDateButton';
 import type { DeadlineEntry } from './deadlinesForm';
+import { DeadlineShortcuts } from './DeadlineShortcuts';
 import { ReminderStatus } from './ReminderStatus';
 
 interface DeadlineCardProps {
+  receipt: Receipt;
   kind: DeadlineKind;
   entry: DeadlineEntry;
   error: FieldError | undefined;
   onChange: (entry: DeadlineEntry) => void;
 }
 
-export function DeadlineCard({ kind, entry, error, onChange }: DeadlineCardProps): ReactNode {
+export function DeadlineCard({ receipt, kind, entry, error, onChange }: DeadlineCardProps): ReactNode {
   const { t } = useTranslation();
   const pickerModal = useModal();
   const { isEnabled, date, leadDays } = entry;
@@ -64,7 +67,9 @@ export function DeadlineCard({ kind, entry, error, onChange }: DeadlineCardProps
                 />
               ))}
             </ChipGroup>
-            {date !== null && <ReminderStatus date={date} leadDays={leadDays} />}
+            {date !== null && (
+              <ReminderStatus fields={{ kind, date, leadDays }} storedDeadline={findDeadline(receipt, kind)} />
+            )}
           </View>
         )}
       </Card>
@@ -73,6 +78,11 @@ export function DeadlineCard({ kind, entry, error, onChange }: DeadlineCardProps
         title={title}
         value={date}
         onChange={(chosenDate) => onChange({ ...entry, date: chosenDate })}
+        renderShortcuts={(chooseDate) =>
+          receipt.transactionDate !== null && (
+            <DeadlineShortcuts kind={kind} purchaseDate={receipt.transactionDate} value={date} onChange={chooseDate} />
+          )
+        }
       />
     </>
   );

@@ -10,11 +10,12 @@ import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
 import type { CalendarDate } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
+import { formatTimeUntil } from '@/utils/deadlineText';
 
 export function DeadlineDateButton({ date, onPress }: { date: CalendarDate | null; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { formatDate, formatTimeUntil } = useFormat();
+  const { formatDate } = useFormat();
   const today = useToday();
   return (
     <HapticPressable onPress={onPress} style={[styles.button, { backgroundColor: colors.surfaceMuted }]}>
@@ -22,7 +23,7 @@ export function DeadlineDateButton({ date, onPress }: { date: CalendarDate | nul
       <AppText variant="value" color={date ? 'text' : 'textSecondary'} style={styles.date}>
         {date ? formatDate(date, 'date') : t('dates.choose')}
       </AppText>
-      {date !== null && <Footnote text={formatTimeUntil(date, today)} />}
+      {date !== null && <Footnote text={formatTimeUntil(t, date, today)} />}
     </HapticPressable>
   );
 }

@@ -4,29 +4,44 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { SPACING } from '@/components/ui/theme';
 import { countDaysUntil, getCalendarDate } from '@/domain/dates';
+import { hasSameFields, type DeadlineFields } from '@/domain/deadlines';
 import type { Deadline } from '@/domain/records';
 import { getReminderTimes } from '@/domain/reminders';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useRedux';
+import { getNextNotificationTime, selectSyncResult } from '@/redux/selectors/reminders';
 
-/** Says when the next reminder comes, or why none will. */
-export function ReminderStatus({ date, leadDays }: Pick<Deadline, 'date' | 'leadDays'>): ReactNode {
+interface ReminderStatusProps {
+  fields: DeadlineFields;
+  storedDeadline: Deadline | undefined;
+}
+
+/** Says when the next reminder comes, or why none will. For unsaved `fields`, it says what Save would schedule. */
+export function ReminderStatus({ fields, storedDeadline }: ReminderStatusProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const now = useNow();
-  const isDenied = useAppSelector((state) => state.system.notificationPermission === 'denied');
-  const [nextTime] = getReminderTimes({ date, leadDays }, now);
-  const willNotify = nextTime !== undefined && !isDenied;
-  const color = willNotify ? 'textSecondary' : 'warning';
+  const syncResult = useAppSelector(selectSyncResult);
+  const [chosenTime] = getReminderTimes(fields, now);
+
+  function findNextTime(): Date | undefined {
+    const isStored = storedDeadline && hasSameFields(storedDeadline, fields);
+    if (isStored) return getNextNotificationTime(syncResult, storedDeadline, now);
+    return syncResult.permission === 'denied' ? undefined : chosenTime;
+  }
+
+  const nextTime = findNextTime();
+  const color = nextTime ? 'textSecondary' : 'warning';
 
   function describeStatus(): string {
     const today = getCalendarDate(now);
-    if (date < today) return t('deadlines.datePassed');
-    if (leadDays.length === 0) return t('deadlines.noReminder');
-    if (!nextTime) return t('deadlines.timesPassed');
-    if (isDenied) return t('deadlines.notScheduled');
+    if (fields.date < today) return t('deadlines.datePassed');
+    if (fields.leadDays.length === 0) return t('deadlines.noReminder');
+    if (!chosenTime) return t('deadlines.timesPassed');
+    if (!nextTime) return t('deadlines.notScheduled');
 
     const nextDate = getCalendarDate(nextTime);
     if (nextDate === today) return t('deadlines.nextToday');
@@ -36,7 +51,7 @@ export function ReminderStatus({ date, leadDays }: Pick<Deadline, 'date' | 'lead
 
   return (
     <View style={styles.line}>
-      <Icon name={willNotify ? 'bell-outline' : 'bell-off-outline'} color={color} size={16} />
+      <Icon name={nextTime ? 'bell-outline' : 'bell-off-outline'} color={color} size={16} />
       <AppText variant="caption" color={color} style={styles.text}>
         {describeStatus()}
       </AppText>
@@ -45,6 +60,6 @@ export function ReminderStatus({ date, leadDays }: Pick<Deadline, 'date' | 'lead
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { flex: 1 },
 });

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
-import { DEADLINE_KINDS, type Deadline, type DeadlineKind } from '@/domain/records';
-import type { DeadlineFields } from '@/domain/reminders';
-
-const DEFAULT_LEAD_DAYS = [1];
+import { DEFAULT_LEAD_DAYS, findDeadline, type DeadlineFields } from '@/domain/deadlines';
+import { DEADLINE_KINDS, type DeadlineKind, type Receipt } from '@/domain/records';
 
 const entrySchema = z
   .object({ isEnabled: z.boolean(), date: z.string().nullable(), leadDays: z.array(z.number()) })
@@ -19,8 +17,8 @@ export const deadlinesFormSchema = z.object({ return: entrySchema, warranty: ent
 export type DeadlineEntry = z.infer<typeof entrySchema>;
 
 /** A new entry has no date, because the app never suggests one. */
-export function getInitialEntry(deadlines: Deadline[], kind: DeadlineKind): DeadlineEntry {
-  const deadline = deadlines.find((candidate) => candidate.kind === kind);
-  if (!deadline) return { isEnabled: false, date: null, leadDays: DEFAULT_LEAD_DAYS };
+export function getInitialEntry(receipt: Receipt, kind: DeadlineKind): DeadlineEntry {
+  const deadline = findDeadline(receipt, kind);
+  if (!deadline) return { isEnabled: false, date: null, leadDays: DEFAULT_LEAD_DAYS[kind] };
   return { isEnabled: true, date: deadline.date, leadDays: deadline.leadDays };
 }

@@ -21,7 +21,7 @@ export const notifications = defineMessages({
   },
   'zh-Hans': {
     channelName: '期限提醒',
-    unnamedStore: '小票',
+    unnamedStore: '票据',
     returnToday: '{{store}}：退货期限今天截止',
     returnInDays_other: '{{store}}：距退货期限还有 {{count}} 天',
     warrantyToday: '{{store}}：保修期限今天截止',

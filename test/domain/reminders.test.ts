@@ -1,5 +1,5 @@
 import type { Deadline } from '@/domain/records';
-import { getDeadlineState, getReminderTimes, hasSameFields, listUpcomingReminders } from '@/domain/reminders';
+import { getDeadlineState, getReminderCutoff, getReminderTimes, listUpcomingReminders } from '@/domain/reminders';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
 
 import { setTimeZone } from './timeZone';
@@ -53,6 +53,18 @@ test('listUpcomingReminders orders the future reminders of all receipts by time'
   ]);
 });
 
+test.each([
+  ['Pacific/Kiritimati', '08:59:59', 1],
+  ['Pacific/Kiritimati', '09:00:00', 0],
+  ['Pacific/Pago_Pago', '08:59:59', 1],
+  ['Pacific/Pago_Pago', '09:00:00', 0],
+])("in %s at %s, listUpcomingReminders has %i of today's reminders", (timeZone, time, expectedCount) => {
+  setTimeZone(timeZone);
+  const receipt = buildReceipt({ deadlines: [buildDeadline({ date: '2025-03-11', leadDays: [7] })] });
+
+  expect(listUpcomingReminders([receipt], new Date(`2025-03-04T${time}`))).toHaveLength(expectedCount);
+});
+
 test.each<[Partial<Deadline>, boolean, string]>([
   [{ date: '2025-03-03', state: 'fired' }, true, 'past'],
   [{ date: '2025-03-06' }, true, 'scheduled'],
@@ -62,16 +74,7 @@ test.each<[Partial<Deadline>, boolean, string]>([
   [{ date: '2025-03-04', notificationIds: ['due'] }, true, 'fired'],
   [{ date: '2025-03-04', state: 'fired' }, false, 'fired'],
 ])('at noon on 2025-03-04, the deadline %j with canNotify=%s is %s', (fields, canNotify, expectedState) => {
-  expect(getDeadlineState(buildDeadline(fields), canNotify, new Date(2025, 2, 4, 12))).toBe(expectedState);
-});
-
-test.each([
-  [{ leadDays: [7, 1] }, true],
-  [{ leadDays: [1] }, false],
-  [{ leadDays: [1, 30] }, false],
-  [{ date: '2025-03-19' }, false],
-])('hasSameFields after the change %j is %s', (changes, expectedResult) => {
-  const deadline = buildDeadline({ date: '2025-03-18', leadDays: [1, 7] });
-
-  expect(hasSameFields(deadline, { ...deadline, ...changes })).toBe(expectedResult);
+  expect(getDeadlineState(buildDeadline(fields), canNotify, getReminderCutoff(new Date(2025, 2, 4, 12)))).toBe(
+    expectedState,
+  );
 });

@@ -11,6 +11,8 @@ export interface FakeNotifier extends Notifier {
   promptResult: NotificationPermission;
   promptCount: number;
   channelName: string | null;
+  /** While set, `scheduleNotification` and `cancelNotification` reject with it. */
+  schedulingError: Error | null;
   /** Removes the requests with `fireAt` at or before `now`. */
   deliverDueNotifications(now: Date): void;
   /** Without a listener, the press goes to the first one added, as after a cold start. */
@@ -27,6 +29,7 @@ export function createFakeNotifier(): FakeNotifier {
     promptResult: 'granted',
     promptCount: 0,
     channelName: null,
+    schedulingError: null,
 
     async setChannelName(name) {
       notifier.channelName = name;
@@ -44,6 +47,7 @@ export function createFakeNotifier(): FakeNotifier {
 
     async scheduleNotification(request) {
       if (notifier.permission !== 'granted') return null;
+      if (notifier.schedulingError) throw notifier.schedulingError;
       notifier.pendingNotifications = [...notifier.pendingNotifications.filter(({ id }) => id !== request.id), request]
         .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime())
         .slice(0, MAX_PENDING_COUNT);
@@ -51,6 +55,7 @@ export function createFakeNotifier(): FakeNotifier {
     },
 
     async cancelNotification(id) {
+      if (notifier.schedulingError) throw notifier.schedulingError;
       notifier.pendingNotifications = notifier.pendingNotifications.filter((request) => request.id !== id);
     },
 

@@ -4,7 +4,7 @@ import type { Deadline } from '@/domain/records';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
 import { enterForeground, pressButton, pressControl } from '@/test/support/events';
-import { getButton, getTexts, queryHeading } from '@/test/support/queries';
+import { getAnnouncements, getButton, getTexts, queryHeading } from '@/test/support/queries';
 import { renderApp } from '@/test/support/renderApp';
 
 const NOTIFICATIONS_OFF_MESSAGE = 'Notifications are off. Your dates are still saved.';
@@ -23,7 +23,7 @@ async function renderDeadlines(deadlines: Deadline[] = []): Promise<FakeServices
 
 async function saveReturnOnMarch18(): Promise<void> {
   await pressControl('switch', 'Return deadline');
-  await pressButton('18');
+  await pressButton('Tuesday, March 18, 2025');
   await pressButton('Save');
 }
 
@@ -110,7 +110,7 @@ test('replaces the notification of an edited deadline', async () => {
 
   await pressButton('Mar 18, 2025');
   await pressButton('Next year');
-  await pressButton('20');
+  await pressButton('Friday, March 20, 2026');
   await pressButton('Save');
 
   expect(notifier.pendingNotifications).toMatchObject([{ fireAt: new Date(2026, 2, 19, 9) }]);
@@ -133,4 +133,53 @@ test('asks before it leaves with changes', async () => {
   await pressButton('Back');
 
   expect(queryHeading('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('date shortcuts', () => {
+  test.each([
+    ['Return deadline', ['7 days', '14 days', '30 days']],
+    ['Warranty deadline', ['1 year', '2 years', '3 years', '5 years']],
+  ])('%s offers %j with none selected', async (switchName, expectedLabels) => {
+    await renderDeadlines();
+
+    await pressControl('switch', switchName);
+
+    expect(screen.getAllByRole('radio', { checked: false }).flatMap(getTexts)).toEqual(expectedLabels);
+  });
+
+  test('a warranty of 3 years from the purchase reminds 30 days before', async () => {
+    const { notifier } = await renderDeadlines();
+    await pressControl('switch', 'Warranty deadline');
+
+    await pressControl('radio', '3 years, Mar 4, 2028');
+    await pressButton('Save');
+
+    expect(getTexts(getButton('Warranty'))).toEqual(['Warranty', 'Mar 4, 2028', 'In 2 years 11 months']);
+    expect(notifier.pendingNotifications).toMatchObject([{ fireAt: new Date(2028, 1, 3, 9) }]);
+  });
+});
+
+describe('when scheduling rejects', () => {
+  const FAILURE_MESSAGE = 'The date is saved, but 1 reminder could not be scheduled.';
+  let services: FakeServices;
+
+  beforeEach(async () => {
+    services = await renderDeadlines();
+    services.notifier.schedulingError = new Error('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
+    await saveReturnOnMarch18();
+  });
+
+  test('says that the date is saved and the reminder is not', () => {
+    expect(getAnnouncements().filter((message) => message.includes('saved'))).toEqual([FAILURE_MESSAGE]);
+    expect(screen.getByText('Not scheduled')).toBeOnTheScreen();
+  });
+
+  test('Retry schedules the reminder', async () => {
+    services.notifier.schedulingError = null;
+
+    await pressButton('Retry');
+
+    expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull();
+    expect(screen.getByText('Next reminder Mar 17, 2025')).toBeOnTheScreen();
+  });
 });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
+import type { FakeServices } from '@/test/fakes/createFakeServices';
 import { enterForeground, pressButton } from '@/test/support/events';
-import { getListItemTexts, queryHeading } from '@/test/support/queries';
+import { getButton, getListItemTexts, getTexts, queryHeading } from '@/test/support/queries';
 import { renderApp } from '@/test/support/renderApp';
 
 const receipts = [
@@ -14,35 +15,59 @@ const receipts = [
   }),
 ];
 
-function getReminderTexts(): string[][] {
-  return getListItemTexts(screen.getAllByRole('button', { name: /^(Electronics|Shoes)$/ }));
+function renderUpcoming(shownReceipts = receipts): Promise<FakeServices> {
+  return renderApp({
+    receipts: shownReceipts,
+    isPro: true,
+    initialUrl: '/upcoming',
+    configureServices: ({ notifier }) => (notifier.permission = 'granted'),
+  });
 }
 
-test('lists the reminders by their date', async () => {
-  await renderApp({ receipts, isPro: true, initialUrl: '/upcoming' });
+function getItemTexts(): string[][] {
+  return getListItemTexts(screen.getAllByTestId('upcoming-item'));
+}
 
-  expect(getReminderTexts()).toEqual([
-    ['Mar', '11', 'Shoes', 'Return by Mar 18'],
-    ['Mar', '14', 'Electronics', 'Warranty ends Mar 15'],
-    ['Mar', '18', 'Shoes', 'Return by that day'],
+test('lists the deadlines by their date, then the reminders by theirs', async () => {
+  await renderUpcoming();
+
+  expect(getItemTexts()).toEqual([
+    ['Due within 30 days', '5', 'days', 'Electronics', 'Warranty ends Sat, Mar 15'],
+    ['8', 'days', 'Shoes', 'Boots', 'Return by Tue, Mar 18'],
+    ['Reminders, at 9:00', 'Tomorrow', 'Shoes · return by Mar 18'],
+    ['Fri, Mar 14', 'Electronics · warranty ends Mar 15'],
+    ['Tue, Mar 18', 'Shoes · return by Mar 18'],
   ]);
 });
 
-test('drops the reminders that fired in the background', async () => {
-  await renderApp({ receipts, isPro: true, initialUrl: '/upcoming' });
+test('shows a return due tomorrow whose reminder has passed, and promises no reminder', async () => {
+  await renderUpcoming([buildReceipt({ deadlines: [buildDeadline({ date: '2025-03-11' })] })]);
 
-  jest.setSystemTime(new Date(2025, 2, 14, 9, 1));
-  await enterForeground();
-
-  expect(getReminderTexts()).toEqual([['Mar', '18', 'Shoes', 'Return by that day']]);
+  expect(getItemTexts()).toEqual([['Due within 30 days', '1', 'day', 'Corner Market', 'Return by tomorrow, Mar 11']]);
 });
 
-test('opens the receipt of a pressed reminder', async () => {
+test('drops what passed in the background', async () => {
+  await renderUpcoming();
+
+  jest.setSystemTime(new Date(2025, 2, 18, 9, 1));
+  await enterForeground();
+
+  expect(getItemTexts()).toEqual([['Due within 30 days', 'Last', 'day', 'Shoes', 'Boots', 'Return by today, Mar 18']]);
+});
+
+test.each(['Return by Tue, Mar 18', 'Tomorrow'])('opens the receipt of the row "%s"', async (rowText) => {
+  await renderUpcoming();
+
+  await pressButton(rowText);
+
+  expect(getTexts(getButton('Return'))).toEqual(['Return', 'Mar 18, 2025', 'In 8 days']);
+});
+
+test('promises no time without permission', async () => {
   await renderApp({ receipts, isPro: true, initialUrl: '/upcoming' });
 
-  await pressButton('Return by Mar 18');
-
-  expect(screen.getByText('Boots')).toBeOnTheScreen();
+  expect(queryHeading('Reminders, not scheduled')).toBeOnTheScreen();
+  expect(screen.queryByText(/9:00/)).toBeNull();
 });
 
 test('asks for permission from the notifications-off banner', async () => {
@@ -56,7 +81,7 @@ test('asks for permission from the notifications-off banner', async () => {
 
 test('leads from the empty state to the list', async () => {
   await renderApp({ isPro: true, initialUrl: '/upcoming' });
-  expect(queryHeading('No reminders ahead')).toBeOnTheScreen();
+  expect(queryHeading('Nothing coming up')).toBeOnTheScreen();
 
   await pressButton('Show receipts');
 

@@ -171,7 +171,7 @@ describe('lost Pro', () => {
 
     await emitSystemEvent(billing.refundPurchase);
     await openTab('Upcoming');
-    await pressButton('Return by Mar 18');
+    await pressButton('Return by Tue, Mar 18');
     await pressButton('Mar 18, 2025');
 
     expect(screen.getByText(/^Reminders are part of Pro/)).toBeOnTheScreen();

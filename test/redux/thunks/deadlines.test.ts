@@ -1,4 +1,4 @@
-import type { DeadlineFields } from '@/domain/reminders';
+import type { DeadlineFields } from '@/domain/deadlines';
 import { saveDeadlines } from '@/redux/thunks/deadlines';
 import { buildReceipt } from '@/test/fakes/builders';
 import { launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
@@ -7,15 +7,14 @@ const RECEIPT = buildReceipt({ createdAt: '2025-03-01T00:00:00.000Z' });
 const ENTRY: DeadlineFields = { kind: 'return', date: '2025-03-12', leadDays: [7] };
 const NOW = new Date(2025, 2, 4, 12);
 
-jest.useFakeTimers({ now: NOW });
-
 let app: TestApp;
 
 beforeEach(async () => {
+  jest.useFakeTimers({ now: NOW });
   app = await launchStore({ receipts: [RECEIPT], isPro: true });
 });
 
-function saveEntries(entries: DeadlineFields[]): Promise<void> {
+function saveEntries(entries: DeadlineFields[]): Promise<{ isChanged: boolean; areRemindersSynced: boolean }> {
   return app.dispatch(saveDeadlines({ receiptId: RECEIPT.id, entries })).unwrap();
 }
 
@@ -39,6 +38,45 @@ test('changes updatedAt', async () => {
   await saveEntries([ENTRY]);
 
   expect(listReceipts(app)).toMatchObject([{ updatedAt: NOW.toISOString() }]);
+});
+
+test('saving the same deadlines again keeps updatedAt', async () => {
+  await saveEntries([ENTRY]);
+  jest.setSystemTime(new Date(2025, 2, 4, 13));
+
+  expect(await saveEntries([ENTRY])).toMatchObject({ isChanged: false });
+  expect(listReceipts(app)).toMatchObject([{ updatedAt: NOW.toISOString() }]);
+});
+
+test('saves the date and reports the reminder when scheduling rejects', async () => {
+  app.notifier.schedulingError = new Error('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
+
+  expect(await saveEntries([ENTRY])).toEqual({ isChanged: true, areRemindersSynced: false });
+  expect(listReceipts(app)).toMatchObject([{ deadlines: [{ date: '2025-03-12', state: 'unscheduled' }] }]);
+});
+
+test('removes the deadline and reports its reminder when cancelling rejects', async () => {
+  await saveEntries([ENTRY]);
+  app.notifier.schedulingError = new Error('ERR_NOTIFICATIONS_FAILED_TO_CANCEL');
+
+  expect(await saveEntries([])).toEqual({ isChanged: true, areRemindersSynced: false });
+  expect(listReceipts(app)).toMatchObject([{ deadlines: [] }]);
+});
+
+test.each([
+  [[7], false],
+  [[], true],
+])('without permission, leadDays=%j gives areRemindersSynced=%s', async (leadDays, areRemindersSynced) => {
+  app.notifier.permission = 'denied';
+
+  expect(await saveEntries([{ ...ENTRY, leadDays }])).toMatchObject({ areRemindersSynced });
+});
+
+test('saves the date when the permission prompt rejects', async () => {
+  app.notifier.permission = 'undetermined';
+  jest.spyOn(app.notifier, 'requestPermission').mockRejectedValue(new Error('No current activity'));
+
+  expect(await saveEntries([ENTRY])).toEqual({ isChanged: true, areRemindersSynced: false });
 });
 
 test.each([

@@ -1,4 +1,6 @@
 import type { Deadline } from '@/domain/records';
+import { getNextNotificationTime } from '@/redux/selectors/reminders';
+import { saveDeadlines } from '@/redux/thunks/deadlines';
 import { resumeApp } from '@/redux/thunks/lifecycle';
 import { deleteReceipts, updateReceipt } from '@/redux/thunks/receipts';
 import { updateSettings } from '@/redux/thunks/settings';
@@ -6,9 +8,11 @@ import { syncReminders } from '@/redux/thunks/syncReminders';
 import { setTimeZone } from '@/test/domain/timeZone';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
 import { buildFields, launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { addDelay } from '@/test/support/faults';
 
 const RECEIPT = buildReceipt({ deadlines: [buildDeadline({ id: 'd1', date: '2025-03-12', leadDays: [0, 7] })] });
 const NOTIFICATION_IDS = ['d1_2025-03-12_7', 'd1_2025-03-12_0'];
+const NEW_ENTRY = { kind: 'return' as const, date: '2025-03-20', leadDays: [1] };
 
 let app: TestApp;
 
@@ -149,13 +153,121 @@ test.each([
   expect(getDeadline()).toMatchObject({ state, notificationIds });
 });
 
-test('a reminder that the system refuses makes the deadline unscheduled', async () => {
-  app.notifier.pendingNotifications = [];
-  jest.spyOn(app.notifier, 'scheduleNotification').mockRejectedValueOnce(new Error('Alarm limit reached'));
+describe('when the system refuses one of two reminders', () => {
+  beforeEach(async () => {
+    app.notifier.pendingNotifications = [];
+    jest.spyOn(app.notifier, 'scheduleNotification').mockRejectedValueOnce(new Error('Alarm limit reached'));
+    await app.dispatch(syncReminders());
+  });
 
+  test('schedules the other', () => {
+    expect(listPendingIds()).toEqual(['d1_2025-03-12_0']);
+  });
+
+  test('stores the deadline as unscheduled', () => {
+    expect(getDeadline()).toMatchObject({ state: 'unscheduled', notificationIds: ['d1_2025-03-12_0'] });
+  });
+
+  test('the next notification is the one that was scheduled', () => {
+    const nextTime = getNextNotificationTime(app.getState().reminders, getDeadline()!, new Date());
+
+    expect(nextTime).toEqual(new Date('2025-03-12T09:00+09:00'));
+  });
+
+  test('a second sync schedules it and reports no failure', async () => {
+    expect(await app.dispatch(syncReminders()).unwrap()).toEqual({
+      permission: 'granted',
+      failedNotificationIds: [],
+      hasFailedCancellation: false,
+    });
+    expect(listPendingIds()).toEqual(NOTIFICATION_IDS);
+  });
+});
+
+describe('when the notifier rejects', () => {
+  beforeEach(() => {
+    app.notifier.schedulingError = new Error('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
+  });
+
+  test.each([
+    [
+      'a renamed store',
+      () =>
+        app.dispatch(updateReceipt({ receiptId: RECEIPT.id, fields: buildFields({ storeName: 'Renamed' }) })).unwrap(),
+    ],
+    ['a new language', () => app.dispatch(updateSettings({ language: 'ja' })).unwrap()],
+    ['a launch', async () => (app = await relaunchStore(app))],
+    [
+      'a return in another time zone',
+      () => {
+        setTimeZone('Asia/Kolkata');
+        return app.dispatch(resumeApp()).unwrap();
+      },
+    ],
+  ])('%s succeeds and reports the failed reminders', async (_description, runAction) => {
+    await runAction();
+
+    expect(app.getState().reminders.failedNotificationIds).toEqual(NOTIFICATION_IDS);
+  });
+
+  test('a deletion succeeds and reports the failed cancellation', async () => {
+    await app.dispatch(deleteReceipts([RECEIPT.id])).unwrap();
+
+    expect(app.getState().reminders.hasFailedCancellation).toBe(true);
+  });
+});
+
+test.each(['cancelNotification', 'getPendingNotifications', 'setChannelName'] as const)(
+  'schedules a new date although %s rejects',
+  async (methodName) => {
+    jest.spyOn(app.notifier, methodName).mockRejectedValue(new Error(`${methodName} failed`));
+
+    await app.dispatch(saveDeadlines({ receiptId: RECEIPT.id, entries: [NEW_ENTRY] }));
+
+    expect(listPendingIds()).toContain('d1_2025-03-20_1');
+  },
+);
+
+test('reports no failure when only the write of the deadline state fails', async () => {
+  app.notifier.permission = 'denied';
   await app.dispatch(syncReminders());
+  app.notifier.permission = 'granted';
+  app.keyValueStorage.writeError = new Error('SQLITE_FULL');
 
-  expect(getDeadline()).toMatchObject({ state: 'unscheduled', notificationIds: ['d1_2025-03-12_0'] });
+  expect(await app.dispatch(syncReminders()).unwrap()).toMatchObject({ failedNotificationIds: [] });
+  expect(listPendingIds()).toEqual(NOTIFICATION_IDS);
+});
+
+describe('while a sync waits for the notifier', () => {
+  beforeEach(async () => {
+    app.notifier.getPendingNotifications = addDelay(app.notifier.getPendingNotifications, 1000);
+    // The first reminder has come due, so this sync has new notification ids to store.
+    jest.setSystemTime(new Date('2025-03-05T12:00+09:00'));
+    void app.dispatch(syncReminders());
+    await jest.advanceTimersByTimeAsync(0);
+  });
+
+  test('a save finishes', async () => {
+    await app.dispatch(updateReceipt({ receiptId: RECEIPT.id, fields: buildFields({ memo: 'edited' }) }));
+
+    expect(listReceipts(app)).toMatchObject([{ memo: 'edited' }]);
+  });
+
+  test('an edited deadline is not undone by it', async () => {
+    void app.dispatch(saveDeadlines({ receiptId: RECEIPT.id, entries: [NEW_ENTRY] }));
+
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(getDeadline()).toMatchObject({ date: '2025-03-20', notificationIds: ['d1_2025-03-20_1'] });
+  });
+
+  test('a deleted receipt is not written back by it', async () => {
+    void app.dispatch(deleteReceipts([RECEIPT.id]));
+
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(listReceipts(app)).toEqual([]);
+  });
 });
 
 test('a sync does not undo a concurrent edit', async () => {

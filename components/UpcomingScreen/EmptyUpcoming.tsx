@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NotificationsOffBanner } from '@/components/common/NotificationsOffBanner';
+import { ReminderBanner } from '@/components/common/ReminderBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabScrollView } from '@/components/ui/TabScrollView';
@@ -10,7 +10,7 @@ import { useAppSelector } from '@/hooks/useRedux';
 import { openUpgrade } from '@/navigation/upgrade';
 import { selectIsPro } from '@/redux/selectors/entitlement';
 
-export function NoReminders(): ReactNode {
+export function EmptyUpcoming(): ReactNode {
   const { t } = useTranslation();
   const isPro = useAppSelector(selectIsPro);
 
@@ -25,9 +25,9 @@ export function NoReminders(): ReactNode {
   }
   return (
     <TabScrollView>
-      <NotificationsOffBanner hasDeadlines={false} />
+      <ReminderBanner hasReminders={false} />
       <EmptyState icon="bell-check-outline" title={t('upcoming.emptyTitle')} message={t('upcoming.emptyMessage')}>
-        <Button variant="secondary" label={t('detail.showList')} onPress={() => router.navigate('/')} />
+        <Button variant="secondary" label={t('upcoming.showReceipts')} onPress={() => router.navigate('/')} />
       </EmptyState>
     </TabScrollView>
   );
