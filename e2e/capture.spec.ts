@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { getInput, getRows, importFiles, pressButton, test } from './support/app';
-import { addExifRotation, createJpegFile } from './support/createImage';
+import { createJpegFile } from './support/createImage';
 
 function getStoredImageSize(page) {
   return page
@@ -48,14 +48,6 @@ for (const { source, expected } of [
     await expect.poll(() => getStoredImageSize(page)).toEqual(expected);
   });
 }
-
-test('an EXIF-rotated photo is stored upright', async ({ page }) => {
-  await page.goto('/?ocr=fail');
-
-  await importFiles(page, addExifRotation(await createJpegFile(page, { width: 900, height: 600 })));
-
-  await expect.poll(() => getStoredImageSize(page)).toEqual({ width: 600, height: 900 });
-});
 
 test('a batch that a restart interrupts is offered as drafts', async ({ page }) => {
   await page.goto('/?plan=pro&scanCount=3');

@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
-
-// An APP1 segment with one big-endian EXIF entry: Orientation (0x0112) = 6, which means "rotate 90° clockwise".
-const ROTATION_SEGMENT = Buffer.from('ffe100224578696600004d4d002a00000008000101120003000000010006000000000000', 'hex');
-const START_OF_IMAGE_BYTE_COUNT = 2;
+import { PDFDocument, PDFHexString } from 'pdf-lib';
 
 export async function createJpegFile(page: Page, size: { width: number; height: number }) {
   const dataUrl = await page.evaluate(({ width, height }) => {
@@ -15,11 +12,15 @@ export async function createJpegFile(page: Page, size: { width: number; height: 
   return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(dataUrl.split(',')[1], 'base64') };
 }
 
-export function addExifRotation({ buffer, ...file }) {
-  const parts = [
-    buffer.subarray(0, START_OF_IMAGE_BYTE_COUNT),
-    ROTATION_SEGMENT,
-    buffer.subarray(START_OF_IMAGE_BYTE_COUNT),
-  ];
-  return { ...file, buffer: Buffer.concat(parts) };
+export async function createPdfFile(name: string, { pageCount = 1, sidePoints = 600, isLocked = false } = {}) {
+  const pdf = await PDFDocument.create();
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    pdf.addPage([sidePoints, sidePoints]).drawText('TOTAL $12.50', { x: 50, y: sidePoints / 2, size: sidePoints / 20 });
+  }
+  if (isLocked) {
+    // An encryption dictionary whose user key does not match the empty password.
+    const key = PDFHexString.of('ab'.repeat(32));
+    pdf.context.trailerInfo.Encrypt = pdf.context.obj({ Filter: 'Standard', V: 1, R: 2, P: -4, O: key, U: key });
+  }
+  return { name, mimeType: 'application/pdf', buffer: Buffer.from(await pdf.save({ useObjectStreams: false })) };
 }

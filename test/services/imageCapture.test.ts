@@ -1,11 +1,12 @@
 import './mocks/mockDeviceLibraries';
 
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { imageCapture } from '@/services/device/imageCapture';
 import type { CapturedFile, CaptureSource } from '@/services/imageCapture';
 
-import { documentScannerMock, imagePickerMock } from './mocks/capture';
+import { documentScannerMock, imagePickerMock, writeProviderFile } from './mocks/capture';
 import { createCodedError, deviceState } from './mocks/deviceState';
 import { listFilePaths, writeContainerFile } from './mocks/fileSystem';
 
@@ -71,6 +72,39 @@ test.each(['photos', 'files'] as const)('%s requests no camera permission', asyn
   await imageCapture.captureImages(source, 1);
 
   expect(imagePickerMock.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['scanner', false],
+  ['photos', true],
+] as const)('without camera access, isPermissionGranted for %s is %s', async (source, expected) => {
+  deviceState.isCameraGranted = false;
+
+  expect(await imageCapture.isPermissionGranted(source)).toBe(expected);
+});
+
+test("files leaves Android's copy, which the picker makes on the main thread, to loadCapturedFile", async () => {
+  selectFiles(1);
+
+  const [file] = await captureFiles('files', 1);
+
+  expect(file.uri).toMatch(Platform.select({ android: /^content:/, default: /^file:/ }));
+});
+
+test("loadCapturedFile copies a provider's file and returns its first 1,024 bytes", async () => {
+  const uri = writeProviderFile({ fileName: 'a.pdf', content: 'x'.repeat(2000) });
+
+  const { localUri, byteCount, headerBytes } = await imageCapture.loadCapturedFile(uri);
+
+  expect([localUri.slice(0, 5), byteCount, headerBytes.length]).toEqual(['file:', 2000, 1024]);
+});
+
+test("deleteCapturedFile keeps a provider's file, which is the user's original", async () => {
+  const uri = writeProviderFile({ fileName: 'a.pdf', content: 'abc' });
+
+  await imageCapture.deleteCapturedFile(uri);
+
+  expect(new File(uri).exists).toBe(true);
 });
 
 test('camera reports the storage permission that Android 9 denied', async () => {

@@ -1,13 +1,13 @@
 import './mocks/mockDeviceLibraries';
 
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { getStoredImageWidth } from '@/domain/images';
 import { imageStorage } from '@/services/device/imageStorage';
 
 import { deviceState } from './mocks/deviceState';
-import { listFilePaths, moveContainer, writeContainerFile } from './mocks/fileSystem';
+import { legacyFileSystemMock, listFilePaths, moveContainer, writeContainerFile } from './mocks/fileSystem';
 import { decodeImage, encodeImage, type ImageProperties } from './mocks/imageFormat';
 
 const IMAGE_PATH = 'images/a.jpg';
@@ -32,6 +32,7 @@ describe('writeJpeg', () => {
     ['an EXIF-rotated photo', { width: 4000, height: 2000, exifOrientation: 6 }, 1600, 3200],
     ['8000 x 6000 pixels', { width: 8000, height: 6000 }, 2133, 1599],
     ['800 x 8000 pixels', { width: 800, height: 8000 }, 800, 8000],
+    ['a 26-megapixel screenshot', { width: 1440, height: 18_300 }, 1254, 15_936],
   ])('stores %s as an upright JPEG of the requested width', async (_description, source, width, height) => {
     await importImage(encodeImage(source));
 
@@ -44,6 +45,15 @@ describe('writeJpeg', () => {
     await rotateStoredImage();
 
     expect(readStoredImage()).toMatchObject({ width: 2000, height: 800 });
+  });
+
+  test('crops the rotated image', async () => {
+    const sourceUri = writeContainerFile('Caches/source', encodeImage({ width: 801, height: 2001 }));
+    const crop = { x: 0.5, y: 0.5, width: 0.5, height: 0.5 };
+
+    await imageStorage.writeJpeg(sourceUri, IMAGE_PATH, { getWidth: getStoredImageWidth, rotationDegrees: 90, crop });
+
+    expect(readStoredImage()).toMatchObject({ width: 1000, height: 400 });
   });
 
   test('leaves only the source and the stored image', async () => {
@@ -80,6 +90,28 @@ describe('writeJpeg', () => {
     expect(listFilePaths()).toEqual(['Documents/images/a.jpg']);
   });
 });
+
+test('encodeBase64Jpeg returns a reduced copy, and leaves no file', async () => {
+  writeContainerFile('Documents/images/a.jpg', encodeImage({ width: 800, height: 2000 }));
+
+  const { base64, ...size } = (await imageStorage.encodeBase64Jpeg(IMAGE_PATH, { getWidth: () => 400 }))!;
+
+  expect(size).toEqual({ width: 400, height: 1000 });
+  expect(decodeImage(Buffer.from(base64, 'base64'))).toMatchObject(size);
+  expect(listFilePaths()).toEqual(['Documents/images/a.jpg']);
+});
+
+test.each(['info', 'list'] as const)(
+  'listFileNames does not block JavaScript with Directory.%s',
+  async (methodName) => {
+    writeContainerFile('Documents/images/a.jpg', 'abc');
+    jest.spyOn(legacyFileSystemMock, 'readDirectoryAsync').mockResolvedValueOnce(['a.jpg']);
+    const blockingMethod = jest.spyOn(Directory.prototype, methodName);
+
+    expect(await imageStorage.listFileNames('images')).toEqual(['a.jpg']);
+    expect(blockingMethod).not.toHaveBeenCalled();
+  },
+);
 
 describe.each([
   ['the same documents directory', () => {}],

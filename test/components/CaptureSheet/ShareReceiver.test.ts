@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildReceipt } from '@/test/fakes/builders';
+import { buildCapturedFile, buildCaptureResult } from '@/test/fakes/fakeImageCapture';
+import { emitSystemEvent, enterText, pressButton } from '@/test/support/events';
+import { getInput, queryHeading } from '@/test/support/queries';
+import { buildReceipts } from '@/test/support/records';
+import { renderApp } from '@/test/support/renderApp';
+
+const SHARED_FILES = [buildCapturedFile('invoice.pdf')];
+
+test('opens Review for a share that launched the app', async () => {
+  await renderApp({ configureServices: ({ shareInbox }) => shareInbox.receiveShare(SHARED_FILES) });
+
+  expect(queryHeading('Review')).toBeOnTheScreen();
+});
+
+test('names the shared files past the batch limit', async () => {
+  const { shareInbox } = await renderApp();
+
+  await emitSystemEvent(() => shareInbox.receiveShare(buildCaptureResult(3).files));
+
+  expect(screen.getByText('photo-2.jpg, photo-3.jpg: One at a time on the free plan')).toBeOnTheScreen();
+});
+
+test('keeps a share as a draft, and an open form as it is', async () => {
+  const receipt = buildReceipt();
+  const { shareInbox } = await renderApp({ receipts: [receipt], initialUrl: `/receipt/${receipt.id}/edit` });
+  await enterText('Store', 'Half typed');
+
+  await emitSystemEvent(() => shareInbox.receiveShare(SHARED_FILES));
+
+  expect(screen.getByText('Shared file kept as a draft')).toBeOnTheScreen();
+  expect(getInput('Store')).toHaveDisplayValue('Half typed');
+});
+
+test('keeps a share as a draft, and offers Pro, when the free plan is full', async () => {
+  const { shareInbox } = await renderApp({ receipts: buildReceipts(10) });
+
+  await emitSystemEvent(() => shareInbox.receiveShare(SHARED_FILES));
+  expect(queryHeading('Shared file kept as a draft')).toBeOnTheScreen();
+  await pressButton('See Pro');
+
+  expect(screen).toHavePathname('/upgrade');
+});
+
+test('explains that a link is not opened', async () => {
+  const { shareInbox } = await renderApp();
+
+  await emitSystemEvent(() => shareInbox.receiveShare([]));
+
+  expect(queryHeading('Share a PDF or an image')).toBeOnTheScreen();
+});

@@ -1,0 +1,52 @@
+import { redirectSystemPath } from '@/app/+native-intent';
+import { importSharedFiles } from '@/redux/thunks/capture';
+import { buildReceipt } from '@/test/fakes/builders';
+import { buildCapturedFile, buildCaptureResult } from '@/test/fakes/fakeImageCapture';
+import { launchStore, relaunchStore } from '@/test/redux/support/launchStore';
+
+test('resolves to null without a share', async () => {
+  const app = await launchStore();
+
+  expect(await app.dispatch(importSharedFiles({})).unwrap()).toBeNull();
+});
+
+test('stores a shared file as a draft although the free plan is full', async () => {
+  const app = await launchStore({ receipts: Array.from({ length: 10 }, () => buildReceipt()) });
+  app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
+
+  await app.dispatch(importSharedFiles({}));
+
+  expect((await relaunchStore(app)).getState().drafts).toMatchObject([{ source: 'share' }]);
+});
+
+test('applies the batch limit', async () => {
+  const app = await launchStore({ isPro: true });
+  app.shareInbox.receiveShare(buildCaptureResult(6).files);
+
+  expect(await app.dispatch(importSharedFiles({})).unwrap()).toMatchObject({ skippedFileNames: ['photo-6.jpg'] });
+});
+
+test('imports a share once when two events announce it', async () => {
+  const app = await launchStore();
+  app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
+
+  await Promise.all([app.dispatch(importSharedFiles({})), app.dispatch(importSharedFiles({}))]);
+
+  expect(app.getState().drafts).toHaveLength(1);
+});
+
+test('reports a share without files once', async () => {
+  const app = await launchStore();
+  app.shareInbox.receiveShare([]);
+
+  expect(await app.dispatch(importSharedFiles({})).unwrap()).toEqual({ status: 'unsupported' });
+  expect(await app.dispatch(importSharedFiles({})).unwrap()).toBeNull();
+});
+
+test.each([
+  ['hikae://expo-sharing', true, '/'],
+  ['hikae://expo-sharing', false, null],
+  ['hikae://settings', false, 'hikae://settings'],
+])('the URL %s with initial=%s opens %s', (path, initial, expectedPath) => {
+  expect(redirectSystemPath({ path, initial })).toBe(expectedPath);
+});
