@@ -1,87 +1,91 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupProgress } from '@/components/common/backup/BackupProgress';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Footnote } from '@/components/ui/Footnote';
-import { InfoCard } from '@/components/ui/InfoCard';
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import { Section } from '@/components/ui/Section';
-import { Sheet } from '@/components/ui/Sheet';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { useFormat } from '@/hooks/useFormat';
+import { formatByteCount } from '@/domain/backup/byteCount';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useModal } from '@/hooks/useModal';
 import { useAppSelector } from '@/hooks/useRedux';
-import { selectReceiptCount } from '@/redux/selectors/receipts';
+import { selectBackupRecords } from '@/redux/selectors/backup';
 import { showToast } from '@/utils/toast';
 
-import { BackupProgress } from './BackupProgress';
+import { BackupOmissions } from './BackupOmissions';
 import { BackupScope } from './BackupScope';
-import { RestorePreview } from './RestorePreview';
-import { useBackupTasks } from './useBackupTasks';
+import { BackupStatus } from './BackupStatus';
+import { PasswordOption } from './PasswordOption';
+import { useBackupActions } from './useBackupActions';
+import { useBackupEstimate } from './useBackupEstimate';
 
 export function BackupScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
-  const lastBackupAt = useAppSelector((state) => state.settings.lastBackupAt);
-  const hasReceipts = useAppSelector(selectReceiptCount) > 0;
   const [year, setYear] = useState<number | null>(null);
-  const previewModal = useModal();
-  const { step, isRunning, percentage, errorCode, preparedRestore, shareBackup, chooseBackup, restoreBackup } =
-    useBackupTasks(previewModal);
+  const [password, setPassword] = useState<string>();
+  const { receipts } = useAppSelector((state) => selectBackupRecords(state, year));
+  const estimate = useBackupEstimate(receipts);
+  const { isSaving, isSharing, percentage, errorCode, saveToDirectory, shareBackup } = useBackupActions(year, password);
+  const isRunning = isSaving || isSharing;
+  const hasReceipts = receipts.length > 0;
 
-  // Leaving would delete the staged files of a running restore.
-  useLeaveGuard(isRunning, async () => {
+  async function refuseToLeave(): Promise<boolean> {
     showToast('info', t('backup.stillRunning'));
     return false;
-  });
+  }
+  useLeaveGuard(isRunning, refuseToLeave);
 
-  const lastBackupText = lastBackupAt ? formatDate(lastBackupAt, 'dateTime') : t('backup.never');
-  const footer = (
+  const countText = t('common.receiptCount', { count: receipts.length });
+  const sizeText = estimate ? ` · ${t('backup.size', { size: formatByteCount(estimate.byteCount) })}` : '';
+  const footer = hasReceipts && (
     <>
-      {isRunning && <BackupProgress label={t(`backup.${step}Running`)} percentage={percentage} />}
-      {errorCode && <ErrorBanner title={t(`backup.${step}Failed`)} errorCode={errorCode} />}
+      {errorCode && <ErrorBanner title={t('backup.failed')} errorCode={errorCode} />}
+      {isRunning && percentage !== null ? (
+        <BackupProgress label={t('backup.running')} percentage={percentage} />
+      ) : (
+        <Footnote isCentered text={countText + sizeText} />
+      )}
       <Button
-        icon="archive-arrow-down-outline"
-        label={t('backup.create')}
-        isDisabled={isRunning || !hasReceipts}
-        isBusy={isRunning && step === 'create'}
-        onPress={() => shareBackup(year)}
+        icon="folder-outline"
+        label={t('backup.save')}
+        isDisabled={isRunning}
+        isBusy={isSaving}
+        onPress={saveToDirectory}
+      />
+      <Button
+        variant="link"
+        label={t('backup.share')}
+        isDisabled={isRunning}
+        isBusy={isSharing}
+        onPress={shareBackup}
       />
     </>
   );
 
   return (
     <StackScreen title={t('backup.title')} footer={footer}>
-      <InfoCard
-        items={[
-          { icon: 'cellphone-lock', title: t('backup.introTitle'), message: t('backup.intro') },
-          { icon: 'history', title: t('backup.lastCreated'), message: lastBackupText },
-        ]}
-      />
-      {hasReceipts && <BackupScope year={year} onChange={setYear} />}
-      <Section title={t('backup.restoreSection')}>
+      <BackupStatus />
+      <BackupOmissions missingImageCount={estimate?.missingImageCount ?? 0} />
+      {hasReceipts && (
+        <Section title={t('backup.scope')}>
+          <BackupScope year={year} onChange={(chosenYear) => !isRunning && setYear(chosenYear)} />
+          {year !== null && <Footnote text={t('backup.yearNote')} />}
+          <PasswordOption hasPassword={password !== undefined} isDisabled={isRunning} onChange={setPassword} />
+        </Section>
+      )}
+      <Section title={t('restore.title')}>
         <Card>
           <NavigationRow
             icon="archive-arrow-up-outline"
-            label={t('backup.chooseFile')}
-            isBusy={isRunning && step !== 'create'}
-            onPress={chooseBackup}
+            label={t('restore.open')}
+            onPress={isRunning ? refuseToLeave : () => router.navigate('/restore')}
           />
         </Card>
-        <Footnote text={t('backup.restoreHint')} />
       </Section>
-      <Sheet modal={previewModal} title={t('backup.previewTitle')}>
-        {preparedRestore && (
-          <RestorePreview
-            summary={preparedRestore.summary}
-            onRestore={() => restoreBackup(preparedRestore)}
-            onCancel={previewModal.close}
-          />
-        )}
-      </Sheet>
     </StackScreen>
   );
 }

@@ -1,11 +1,11 @@
-import { getCalendarDate, getYearRange } from '@/domain/dates';
-import { buildCsv } from '@/domain/export/buildCsv';
-import { sortForExport } from '@/domain/export/sortForExport';
+import { format } from 'date-fns';
+
+import { getYearRange } from '@/domain/dates';
 import { filterByDateRange } from '@/domain/filter';
 
-import { buildManifest, MANIFEST_FILE_NAME, type BackupRecords } from './manifest';
+import type { BackupRecords } from './manifest';
 
-const CSV_FILE_NAME = 'receipts.csv';
+export const CSV_FILE_NAME = 'receipts.csv';
 
 /** Keeps the receipts whose list date is in `year`, and only their tags. A null `year` keeps everything. */
 export function filterRecordsByYear(records: BackupRecords, year: number | null): BackupRecords {
@@ -16,15 +16,7 @@ export function filterRecordsByYear(records: BackupRecords, year: number | null)
   return { receipts, tags: records.tags.filter(({ id }) => usedTagIds.has(id)) };
 }
 
-export function buildBackupTextFiles(records: BackupRecords, now: Date): { fileName: string; text: string }[] {
-  const { tags } = records;
-  const receipts = sortForExport(records.receipts);
-  return [
-    { fileName: MANIFEST_FILE_NAME, text: buildManifest({ tags, receipts }, now) },
-    { fileName: CSV_FILE_NAME, text: buildCsv(receipts, tags) },
-  ];
-}
-
+/** The time keeps a second backup of the same day from colliding with the first. */
 export function buildBackupFileName(year: number | null, now: Date): string {
-  return `Hikae-backup_${year ?? 'all'}_${getCalendarDate(now)}.zip`;
+  return `Hikae-backup_${year ?? 'all'}_${format(now, 'yyyy-MM-dd_HHmmss')}.zip`;
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { AppError } from '@/domain/errors';
+import { pickValidFields } from '@/domain/guards';
 import { parseReceiptRecords, parseTagRecords } from '@/domain/migration';
-import { CURRENT_SCHEMA_VERSION, type Receipt, type Tag } from '@/domain/records';
+import { CURRENT_SCHEMA_VERSION, RECEIPT_FIELDS, type Receipt, type Tag } from '@/domain/records';
 
 export const MANIFEST_FILE_NAME = 'hikae-backup.json';
 
@@ -13,13 +14,26 @@ export interface BackupRecords {
   receipts: Receipt[];
 }
 
+export interface Manifest extends BackupRecords {
+  createdAt: string | null;
+  /** True when it holds every receipt that the phone had. Format 1 does not say. */
+  isFull: boolean;
+  /** Has every other file of the ZIP. It is empty in format 1. */
+  md5ByPath: Record<string, string>;
+}
+
 /** The properties that every format version keeps. */
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int().positive() });
-const recordsSchema = z.object({ tags: z.array(z.unknown()), receipts: z.array(z.unknown()) });
+const contentsSchema = z.object({
+  createdAt: z.iso.datetime({ precision: 3 }).nullable().catch(null),
+  isFull: z.boolean().catch(false),
+  md5ByPath: z.record(z.string(), z.string()).catch({}),
+  tags: z.array(z.unknown()),
+  receipts: z.array(z.unknown()),
+});
 
-export function buildManifest({ tags, receipts }: BackupRecords, now: Date): string {
-  const header = { format: FORMAT_NAME, formatVersion: CURRENT_SCHEMA_VERSION, createdAt: now.toISOString() };
-  return JSON.stringify({ ...header, tags, receipts });
+export function buildManifest(manifest: Manifest): string {
+  return JSON.stringify({ format: FORMAT_NAME, formatVersion: CURRENT_SCHEMA_VERSION, ...manifest });
 }
 
 function parseJson(manifestText: string): unknown {
@@ -31,9 +45,7 @@ function parseJson(manifestText: string): unknown {
   }
 }
 
-/** Throws 'backupForeign', 'backupTooNew' or 'backupDamaged' unless every record is valid. */
-export function parseManifest(manifestText: string): BackupRecords {
-  const manifest = parseJson(manifestText);
+function readFormatVersion(manifest: unknown): number {
   const header = headerSchema.safeParse(manifest);
   if (!header.success) throw new AppError('backupForeign', `${MANIFEST_FILE_NAME} has no valid format header`);
 
@@ -44,14 +56,41 @@ export function parseManifest(manifestText: string): BackupRecords {
       `formatVersion=${formatVersion} is newer than CURRENT_SCHEMA_VERSION=${CURRENT_SCHEMA_VERSION}`,
     );
   }
+  return formatVersion;
+}
 
-  const records = recordsSchema.safeParse(manifest);
-  if (!records.success) {
-    throw new AppError('backupDamaged', `Invalid manifest value at path=${records.error.issues[0]?.path.join('.')}`);
-  }
-  const tags = parseTagRecords(records.data.tags, formatVersion);
-  const receipts = parseReceiptRecords(records.data.receipts, formatVersion);
-  const damagedRecordCount = tags.damagedRecords.length + receipts.damagedRecords.length;
-  if (damagedRecordCount > 0) throw new AppError('backupDamaged', `damagedRecordCount=${damagedRecordCount}`);
-  return { tags: tags.validRecords, receipts: receipts.validRecords };
+/** Keeps the first of the records that share one of `listIds`. */
+function excludeDuplicates<T>(records: T[], listIds: (record: T) => string[]): T[] {
+  const seenIds = new Set<string>();
+  return records.filter((record) => {
+    const ids = listIds(record);
+    const isDuplicate = ids.some((id) => seenIds.has(id));
+    for (const id of ids) seenIds.add(id);
+    return !isDuplicate;
+  });
+}
+
+/** Drops unknown properties, and the notification ids, which belong to the phone that made the backup. */
+function sanitizeReceipt(receipt: Receipt): Receipt {
+  const deadlines = receipt.deadlines.map((deadline) => ({ ...deadline, receiptId: receipt.id, notificationIds: [] }));
+  return { ...(pickValidFields(RECEIPT_FIELDS, receipt) as Receipt), deadlines };
+}
+
+/** Leaves out and counts the damaged records. Throws 'backupForeign', 'backupTooNew' or 'backupDamaged'. */
+export function parseManifest(manifestText: string): Manifest & { damagedRecordCount: number } {
+  const manifest = parseJson(manifestText);
+  const formatVersion = readFormatVersion(manifest);
+  const { data: contents, error } = contentsSchema.safeParse(manifest);
+  if (error) throw new AppError('backupDamaged', `Invalid manifest value at path=${error.issues[0]?.path.join('.')}`);
+
+  const tags = excludeDuplicates(parseTagRecords(contents.tags, formatVersion).validRecords, ({ id }) => [id]);
+  const receipts = excludeDuplicates(parseReceiptRecords(contents.receipts, formatVersion).validRecords, (receipt) =>
+    [receipt, ...receipt.deadlines].map(({ id }) => id),
+  );
+  return {
+    ...contents,
+    tags: tags.map(({ id, name, color }) => ({ id, name, color })),
+    receipts: receipts.map(sanitizeReceipt),
+    damagedRecordCount: contents.tags.length - tags.length + contents.receipts.length - receipts.length,
+  };
 }

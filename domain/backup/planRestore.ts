@@ -1,78 +1,95 @@
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
 import { listRecordFiles } from '@/domain/pages';
 import type { Receipt, Tag } from '@/domain/records';
-import { findTagByName } from '@/domain/tags';
 
+import { keepLocalPages, listDifferentFields, type ReceiptConflict } from './conflicts';
+import { countImages } from './fileChecks';
 import type { BackupRecords } from './manifest';
+import { mapTagIds, mergeTags, type MergedTags } from './mergeTags';
+import type { RestoreSummary } from './summary';
 
 export interface ArchiveContents extends BackupRecords {
-  /** The files that exist, in the form of `imageUri` and `thumbUri`. */
+  /** The files that exist and are not broken. */
   filePaths: Set<string>;
 }
 
-export interface RestoreSummary {
-  addedReceiptCount: number;
-  updatedReceiptCount: number;
-  unchangedReceiptCount: number;
-  addedTagCount: number;
-  /** Local receipts that get a missing image or thumbnail back. */
-  recoveredImageCount: number;
-}
-
 export interface RestorePlan {
+  conflicts: ReceiptConflict[];
+  /** All tags after the restore. */
+  tags: Tag[];
   movedPaths: string[];
-  addedTags: Tag[];
+  /** Receipts whose first page exists on one side, and whose thumbnail on neither. */
+  receiptsWithoutThumbnail: Receipt[];
   savedReceipts: Receipt[];
   isProRequired: boolean;
   summary: RestoreSummary;
 }
 
-/** Matches by name, then by id for a tag that was renamed after the backup. Other tags are added with their ids. */
-function mergeTags(localTags: Tag[], backupTags: Tag[]): { addedTags: Tag[]; mergedTagIds: Map<string, string> } {
-  const tags = [...localTags];
-  const mergedTagIds = new Map<string, string>();
-  for (const backupTag of backupTags) {
-    const matchingTag = findTagByName(tags, backupTag.name) ?? tags.find(({ id }) => id === backupTag.id);
-    if (!matchingTag) tags.push(backupTag);
-    mergedTagIds.set(backupTag.id, (matchingTag ?? backupTag).id);
-  }
-  return { addedTags: tags.slice(localTags.length), mergedTagIds };
-}
-
-/** A later `createdAt` marks a record that was re-created from its draft, so the original takes precedence. */
-function shouldReplaceReceipt(localReceipt: Receipt, backupReceipt: Receipt): boolean {
-  if (backupReceipt.createdAt !== localReceipt.createdAt) return backupReceipt.createdAt < localReceipt.createdAt;
-  return backupReceipt.updatedAt > localReceipt.updatedAt;
-}
-
-/** Returns what merging `backup` into `local` changes. A restore deletes nothing and replaces no file. */
-export function planRestore(local: ArchiveContents, backup: ArchiveContents): RestorePlan {
-  const { addedTags, mergedTagIds } = mergeTags(local.tags, backup.tags);
+function compareReceipts(
+  local: ArchiveContents,
+  backup: ArchiveContents,
+  mergedTags: MergedTags,
+  hasFile: (path: string) => boolean,
+): { addedReceipts: Receipt[]; conflicts: ReceiptConflict[] } {
+  const knownTagIds = new Set(mergedTags.tags.map(({ id }) => id));
+  const mapTags = (receipt: Receipt): Receipt => ({ ...receipt, tagIds: mapTagIds(receipt.tagIds, mergedTags) });
   const localReceiptsById = new Map(local.receipts.map((receipt) => [receipt.id, receipt]));
-  const listMovedPaths = (receipt: Receipt): string[] =>
-    listRecordFiles(receipt).filter((path) => backup.filePaths.has(path) && !local.filePaths.has(path));
+  const addedReceipts: Receipt[] = [];
+  const conflicts: ReceiptConflict[] = [];
+  for (const backupReceipt of backup.receipts.map(mapTags)) {
+    const localReceipt = localReceiptsById.get(backupReceipt.id);
+    if (!localReceipt) {
+      addedReceipts.push(backupReceipt);
+      continue;
+    }
+    const localVersion = mapTags(localReceipt);
+    const backupVersion = keepLocalPages(backupReceipt, localReceipt, hasFile);
+    const fields = listDifferentFields(localVersion, backupVersion, knownTagIds);
+    if (fields.length > 0) conflicts.push({ localVersion, backupVersion, fields });
+  }
+  return { addedReceipts, conflicts };
+}
 
-  const savedReceipts = backup.receipts.flatMap((receipt) => {
-    const localReceipt = localReceiptsById.get(receipt.id);
-    if (localReceipt && !shouldReplaceReceipt(localReceipt, receipt)) return [];
-    return { ...receipt, tagIds: [...new Set(receipt.tagIds.flatMap((tagId) => mergedTagIds.get(tagId) ?? []))] };
-  });
-  const sharedReceipts = backup.receipts.filter(({ id }) => localReceiptsById.has(id));
-  const addedReceiptCount = backup.receipts.length - sharedReceipts.length;
+/** Returns what merging `backup` into `local` changes. Only the conflicts in `chosenIds` get the backup's version. */
+export function planRestore(local: ArchiveContents, backup: ArchiveContents, chosenIds: Set<string>): RestorePlan {
+  const hasFile = (path: string): boolean => local.filePaths.has(path) || backup.filePaths.has(path);
+  const isMoved = (path: string): boolean => !local.filePaths.has(path) && backup.filePaths.has(path);
+  const mergedTags = mergeTags(local.tags, backup.tags);
+  const { addedReceipts, conflicts } = compareReceipts(local, backup, mergedTags, hasFile);
+
+  const chosenVersions = conflicts.map(({ backupVersion }) => backupVersion).filter(({ id }) => chosenIds.has(id));
+  const replacedIds = new Set(chosenVersions.map(({ id }) => id));
+  const keptReceipts = local.receipts.filter(({ id }) => !replacedIds.has(id));
+  const retaggedReceipts = keptReceipts
+    .filter(({ tagIds }) => tagIds.some((tagId) => mergedTags.restoredTagIds.has(tagId)))
+    .map((receipt) => ({ ...receipt, tagIds: mapTagIds(receipt.tagIds, mergedTags) }));
+  const finalReceipts = [...addedReceipts, ...chosenVersions, ...keptReceipts];
+  const sharedReceiptCount = backup.receipts.length - addedReceipts.length;
   // The receipts that an interrupted restore wrote are in the backup, so running it again is not a merge.
-  const isMerge = addedReceiptCount > 0 && local.receipts.length > sharedReceipts.length;
+  const isMerge = addedReceipts.length > 0 && local.receipts.length > sharedReceiptCount;
 
   return {
-    movedPaths: backup.receipts.flatMap(listMovedPaths),
-    addedTags,
-    savedReceipts,
-    isProRequired: isMerge && local.receipts.length + addedReceiptCount > FREE_RECEIPT_LIMIT,
+    conflicts,
+    tags: mergedTags.tags,
+    movedPaths: [...new Set(finalReceipts.flatMap(listRecordFiles).filter(isMoved))],
+    receiptsWithoutThumbnail: finalReceipts.filter((receipt) => lacksThumbnail(receipt, hasFile)),
+    savedReceipts: [...addedReceipts, ...chosenVersions, ...retaggedReceipts],
+    isProRequired: isMerge && finalReceipts.length > FREE_RECEIPT_LIMIT,
     summary: {
-      addedReceiptCount,
-      updatedReceiptCount: savedReceipts.length - addedReceiptCount,
-      unchangedReceiptCount: backup.receipts.length - savedReceipts.length,
-      addedTagCount: addedTags.length,
-      recoveredImageCount: sharedReceipts.filter((receipt) => listMovedPaths(receipt).length > 0).length,
+      addedReceiptCount: addedReceipts.length,
+      identicalReceiptCount: sharedReceiptCount - conflicts.length,
+      replacedReceiptCount: chosenVersions.length,
+      keptReceiptCount: conflicts.length - chosenVersions.length,
+      addedTagCount: mergedTags.tags.length - local.tags.length,
+      retaggedReceiptCount: retaggedReceipts.length,
+      repairedImageCount: countImages(local.receipts.flatMap(listRecordFiles).filter(isMoved)),
+      repairedThumbnailCount: keptReceipts.filter((receipt) =>
+        lacksThumbnail(receipt, (path) => local.filePaths.has(path)),
+      ).length,
     },
   };
+}
+
+function lacksThumbnail({ imageUri, thumbUri }: Receipt, hasFile: (path: string) => boolean): boolean {
+  return imageUri !== null && thumbUri !== null && hasFile(imageUri) && !hasFile(thumbUri);
 }

@@ -1,30 +1,29 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { BEST_SPEED, listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
+import { Platform } from 'react-native';
 
-import { AppError } from '@/domain/errors';
-import type { Archiver, ProgressListener, ZipContents } from '@/services/archiver';
+import type { Archiver, ProgressListener, ZipSource } from '@/services/archiver';
 
+import { copyToDirectory, hashText, inspectFile, pickDirectory } from './backupFiles';
 import { createDirectory, deleteIfExists, moveFile, writeTextFile } from './files';
 import { getTemporaryDirectory, prepareExportFile } from './temporaryFiles';
+import { compressDirectory, extractEntries, listEntries } from './zipArchive';
 
 // Android file providers report any of these for a ZIP.
 const ZIP_MIME_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
-// `unzip` uses ERR_UNZIP both for corrupt data and for a full disk, so only the message tells them apart.
-const WRITE_FAILURE_PATTERN = /ENOSPC|No space left on device|failed to write extracted file/;
 
 export const archiver: Archiver = {
-  async createZip(fileName, contents, onProgress) {
-    // `zip` flattens a list of files to their base names, so the ZIP's layout is first built in a directory.
+  async createZip(fileName, sources, { password, onProgress }) {
+    // The library flattens a list of files to their base names, so the ZIP's layout is first built in a directory.
     const sourceDirectory = getTemporaryDirectory('backup');
     deleteIfExists(sourceDirectory);
     const zipFile = prepareExportFile(fileName);
     try {
-      await copyContents(contents, sourceDirectory, (fraction) => onProgress(fraction / 2));
-      await runWithProgress(
-        () => zip(convertToPath(sourceDirectory.uri), convertToPath(zipFile.uri), BEST_SPEED),
-        (fraction) => onProgress(0.5 + fraction / 2),
-      );
+      await copySources(sources, sourceDirectory, (fraction) => onProgress?.(fraction / 2));
+      await compressDirectory(sourceDirectory.uri, zipFile.uri, {
+        password,
+        onProgress: (fraction) => onProgress?.(0.5 + fraction / 2),
+      });
       return { uri: zipFile.uri, fileName, mimeType: 'application/zip' };
     } catch (error) {
       deleteIfExists(zipFile);
@@ -34,79 +33,63 @@ export const archiver: Archiver = {
     }
   },
 
+  async deleteZip(zipUri) {
+    deleteIfExists(new File(zipUri));
+  },
+
+  pickDirectory,
+  copyToDirectory,
+
   async pickZip() {
-    const { assets } = await getDocumentAsync({ type: ZIP_MIME_TYPES, copyToCacheDirectory: true });
+    // With `copyToCacheDirectory`, Android copies the file on the main thread and iOS copies it twice.
+    const { assets } = await getDocumentAsync({ type: ZIP_MIME_TYPES, copyToCacheDirectory: false });
     const asset = assets?.[0];
     if (!asset) return null;
     const zipFile = new File(getTemporaryDirectory('restore'), 'backup.zip');
-    await moveFile(new File(asset.uri), zipFile);
+    createDirectory(zipFile.parentDirectory);
+    // iOS returns a copy that belongs to the app, and Android the user's original.
+    if (Platform.OS === 'ios') await moveFile(new File(asset.uri), zipFile);
+    else await new File(asset.uri).copy(zipFile, { overwrite: true });
     return zipFile.uri;
   },
 
-  async listEntries(zipUri) {
-    try {
-      const entries = await listContents(convertToPath(zipUri));
-      return entries.map(({ path, size }) => ({ path, byteCount: size }));
-    } catch (cause) {
-      throw new AppError('backupDamaged', `listContents failed for zipUri=${zipUri}`, { cause });
-    }
-  },
-
-  async extractToStaging(zipUri, onProgress) {
-    const stagingDirectory = getStagingDirectory();
-    deleteIfExists(stagingDirectory);
-    try {
-      await runWithProgress(() => unzip(convertToPath(zipUri), convertToPath(stagingDirectory.uri)), onProgress);
-    } catch (cause) {
-      const code = WRITE_FAILURE_PATTERN.test(String(cause)) ? 'storageFull' : 'backupDamaged';
-      throw new AppError(code, `unzip failed for zipUri=${zipUri}`, { cause });
-    }
-  },
-
-  async readStagedText(stagedPath) {
-    return new File(getStagingDirectory(), stagedPath).text();
-  },
-
-  async moveStagedFile(stagedPath, path) {
-    await moveFile(new File(getStagingDirectory(), stagedPath), new File(Paths.document, path));
-  },
+  listEntries,
+  extractToStaging: (zipUri, options) => extractEntries(zipUri, getStagingDirectory().uri, options),
+  readStagedText: async (entryPath) => getStagedFile(entryPath).text(),
+  inspectStagedFile: (entryPath) => inspectFile(getStagedFile(entryPath).uri),
+  inspectStoredFile: (storedPath) => inspectFile(Paths.join(Paths.document, storedPath)),
+  hashText,
+  moveStagedFile: (entryPath, storedPath) => moveFile(getStagedFile(entryPath), new File(Paths.document, storedPath)),
 
   async deleteStaging() {
     deleteIfExists(getTemporaryDirectory('restore'));
   },
 };
 
+/** `new File(directory, entryPath)` leaves "[", "]" and "|" unencoded, and java.net.URI rejects them. */
+function getEntryFile(directory: Directory, entryPath: string): File {
+  return new File([directory.uri, ...entryPath.split('/').map(encodeURIComponent)].join('/'));
+}
+
 function getStagingDirectory(): Directory {
   return new Directory(getTemporaryDirectory('restore'), 'staging');
 }
 
-/** react-native-zip-archive removes "file://" from `fileUri`, but does not decode it. */
-function convertToPath(fileUri: string): string {
-  return decodeURIComponent(new URL(fileUri).pathname);
+/** Android unpacks a backslash as a separator, and iOS as part of the file name. */
+function getStagedFile(entryPath: string): File {
+  return getEntryFile(getStagingDirectory(), Platform.OS === 'ios' ? entryPath : entryPath.replaceAll('\\', '/'));
 }
 
-async function copyContents(
-  { textFiles, imagePaths }: ZipContents,
+async function copySources(
+  sources: ZipSource[],
   outputDirectory: Directory,
   onProgress: ProgressListener,
 ): Promise<void> {
-  for (const { fileName, text } of textFiles) {
-    writeTextFile(new File(outputDirectory, fileName), text);
-  }
-  for (const directoryPath of new Set(imagePaths.map((path) => Paths.dirname(path)))) {
-    createDirectory(new Directory(outputDirectory, directoryPath));
-  }
-  for (const [index, path] of imagePaths.entries()) {
-    await new File(Paths.document, path).copy(new File(outputDirectory, path));
-    onProgress((index + 1) / imagePaths.length);
-  }
-}
-
-async function runWithProgress(operation: () => Promise<string>, onProgress: ProgressListener): Promise<void> {
-  const subscription = subscribe(({ progress }) => onProgress(progress));
-  try {
-    await operation();
-  } finally {
-    subscription.remove();
+  for (const [index, source] of sources.entries()) {
+    const file = getEntryFile(outputDirectory, source.entryPath);
+    createDirectory(file.parentDirectory);
+    if ('text' in source) writeTextFile(file, source.text);
+    else await new File(Paths.document, source.storedPath).copy(file);
+    onProgress((index + 1) / sources.length);
   }
 }

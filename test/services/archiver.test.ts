@@ -1,136 +1,162 @@
 import './mocks/mockDeviceLibraries';
 
 import { File, Paths } from 'expo-file-system';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { Platform } from 'react-native';
 
-import type { ZipContents } from '@/services/archiver';
+import type { ZipSource } from '@/services/archiver';
 import { archiver } from '@/services/device/archiver';
+import { buildZip, corruptZipEntry, readZip } from '@/test/fakes/zipArchive';
 
+import { documentPickerMock } from './mocks/capture';
 import { deviceState } from './mocks/deviceState';
 import { listFilePaths, writeContainerFile } from './mocks/fileSystem';
+import { zipArchiveMock } from './mocks/zipArchive';
 
-const ZIP_BYTES = zipSync({ 'backup.json': strToU8('"経費"'), 'images/a.jpg': strToU8('new') });
+const ZIP_FILES = { 'backup.json': '"経費"', 'images/a.jpg': 'new' };
 
 const onProgress = jest.fn();
 
-function readZip(uri: string): Record<string, string> {
-  const entries = Object.entries(unzipSync(new File(uri).bytesSync()));
-  return Object.fromEntries(entries.map(([path, bytes]) => [path, strFromU8(bytes)]));
+async function readZipTexts(uri: string, password?: string): Promise<Record<string, string>> {
+  const files = Object.entries(await readZip(new File(uri).bytesSync(), password));
+  return Object.fromEntries(files.map(([entryPath, bytes]) => [entryPath, Buffer.from(bytes).toString()]));
 }
 
-async function pickZip(content: string | Uint8Array = ZIP_BYTES): Promise<string> {
-  deviceState.selectedFiles = [{ fileName: '控え #1.zip', content }];
+async function pickZip(zipBytes = buildZip(ZIP_FILES)): Promise<string> {
+  deviceState.selectedFiles = [{ fileName: '控え #1.zip', content: await zipBytes }];
   return (await archiver.pickZip())!;
 }
 
 describe('createZip', () => {
-  const contents: ZipContents = {
-    textFiles: [{ fileName: 'backup.json', text: '"経費"' }],
-    imagePaths: ['images/a.jpg', 'thumbnails/a.jpg'],
-  };
+  const textSource: ZipSource = { entryPath: '一覧 #1.csv', text: '経費' };
+  const sources: ZipSource[] = [textSource, { entryPath: '画像/001_さくら [1].jpg', storedPath: 'images/a.jpg' }];
 
   beforeEach(() => {
     writeContainerFile('Documents/images/a.jpg', 'image a');
     writeContainerFile('Documents/images/b.jpg', 'image b');
-    writeContainerFile('Documents/thumbnails/a.jpg', 'thumbnail a');
   });
 
-  test('stores the text files and the listed images under their paths', async () => {
-    const { uri } = await archiver.createZip('控え #1 100%.zip', contents, onProgress);
+  test('stores each source under its entry path', async () => {
+    const { uri } = await archiver.createZip('控え #1 100%.zip', sources, {});
 
-    expect(readZip(uri)).toEqual({
-      'backup.json': '"経費"',
-      'images/a.jpg': 'image a',
-      'thumbnails/a.jpg': 'thumbnail a',
-    });
+    expect(await readZipTexts(uri)).toEqual({ '一覧 #1.csv': '経費', '画像/001_さくら [1].jpg': 'image a' });
   });
 
-  test('adds only the ZIP to the phone', async () => {
-    await archiver.createZip('a.zip', contents, onProgress);
+  test('encrypts with AES-256', async () => {
+    await archiver.createZip('a.zip', sources, { password: 'かぎ' });
 
-    expect(listFilePaths()).toEqual([
-      'Caches/Hikae/exports/a.zip',
-      'Documents/images/a.jpg',
-      'Documents/images/b.jpg',
-      'Documents/thumbnails/a.jpg',
-    ]);
+    expect(zipArchiveMock.zipWithPassword.mock.lastCall?.slice(2, 4)).toEqual(['かぎ', 'AES-256']);
+  });
+
+  test('leaves nothing in the cache after deleteZip', async () => {
+    await archiver.deleteZip((await archiver.createZip('a.zip', sources, {})).uri);
+
+    expect(listFilePaths()).toEqual(['Documents/images/a.jpg', 'Documents/images/b.jpg']);
   });
 
   test('keeps no entry of an earlier ZIP with the same name', async () => {
-    await archiver.createZip('a.zip', contents, onProgress);
+    await archiver.createZip('a.zip', sources, {});
 
-    const { uri } = await archiver.createZip('a.zip', { ...contents, imagePaths: [] }, onProgress);
+    const { uri } = await archiver.createZip('a.zip', [textSource], {});
 
-    expect(readZip(uri)).toEqual({ 'backup.json': '"経費"' });
+    expect(await readZipTexts(uri)).toEqual({ '一覧 #1.csv': '経費' });
   });
 
   test('reports the progress of copying and compressing, and none of a later call', async () => {
-    await archiver.createZip('a.zip', contents, onProgress);
-    await archiver.createZip('b.zip', contents, jest.fn());
+    await archiver.createZip('a.zip', sources, { onProgress });
+    await archiver.createZip('b.zip', sources, {});
 
     expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.5, 1]);
   });
 
   test.each([
-    ['a full disk', true, contents.imagePaths, 'unable to zip'],
-    ['a missing image', false, ['images/missing.jpg'], 'does not exist'],
-  ])('rejects and leaves no temporary file after %s', async (_description, isDiskFull, imagePaths, message) => {
+    ['a full disk', true, 'images/a.jpg', 'unable to zip'],
+    ['a missing image', false, 'images/missing.jpg', 'does not exist'],
+  ])('rejects and leaves no temporary file after %s', async (_description, isDiskFull, storedPath, message) => {
     deviceState.isDiskFull = isDiskFull;
 
-    await expect(archiver.createZip('a.zip', { ...contents, imagePaths }, onProgress)).rejects.toThrow(message);
+    await expect(archiver.createZip('a.zip', [{ entryPath: 'a.jpg', storedPath }], {})).rejects.toThrow(message);
 
     expect(listFilePaths(Paths.cache)).toEqual([]);
   });
 });
 
-test('pickZip returns null when the user cancels', async () => {
-  deviceState.selectedFiles = null;
+describe('pickZip', () => {
+  test('returns null when the user cancels', async () => {
+    deviceState.selectedFiles = null;
 
-  expect(await archiver.pickZip()).toBeNull();
+    expect(await archiver.pickZip()).toBeNull();
+  });
+
+  test('does not have the picker copy the file on the main thread', async () => {
+    await pickZip();
+
+    expect(documentPickerMock.getDocumentAsync.mock.lastCall).toMatchObject([{ copyToCacheDirectory: false }]);
+  });
+
+  test('leaves the original on Android, and takes over the copy of iOS', async () => {
+    await pickZip();
+
+    const { assets } = await documentPickerMock.getDocumentAsync.mock.results[0]!.value;
+    expect(new File(assets[0].uri).exists).toBe(Platform.OS === 'android');
+  });
 });
 
-test('listEntries returns each path with its uncompressed byte count', async () => {
-  expect(await archiver.listEntries(await pickZip())).toEqual([
-    { path: 'backup.json', byteCount: 8 },
-    { path: 'images/a.jpg', byteCount: 3 },
+test('listEntries reads an encrypted ZIP without its password', async () => {
+  expect(await archiver.listEntries(await pickZip(buildZip(ZIP_FILES, 'secret')))).toEqual([
+    { entryPath: 'backup.json', byteCount: 8, isEncrypted: true },
+    { entryPath: 'images/a.jpg', byteCount: 3, isEncrypted: true },
   ]);
 });
 
-describe.each([
-  ['a truncated ZIP', ZIP_BYTES.slice(0, 60)],
-  ['a text file', 'This text is not a ZIP archive.'],
-])('%s', (_description, content) => {
-  test.each(['listEntries', 'extractToStaging'] as const)('makes %s reject with backupDamaged', async (methodName) => {
-    const zipUri = await pickZip(content);
+test('listEntries rejects a truncated ZIP with backupDamaged', async () => {
+  const zipUri = await pickZip(buildZip(ZIP_FILES).then((bytes) => bytes.slice(0, 60)));
 
-    await expect(archiver[methodName](zipUri, onProgress)).rejects.toMatchObject({ code: 'backupDamaged' });
-  });
+  await expect(archiver.listEntries(zipUri)).rejects.toMatchObject({ code: 'backupDamaged' });
 });
 
-test('extractToStaging rejects with storageFull on a full disk', async () => {
-  const zipUri = await pickZip();
-  deviceState.isDiskFull = true;
+describe('extractToStaging', () => {
+  test.each([undefined, 'かぎ'])('stages UTF-8 text with password=%s', async (password) => {
+    await archiver.extractToStaging(await pickZip(buildZip(ZIP_FILES, password)), { password, onProgress });
 
-  await expect(archiver.extractToStaging(zipUri, onProgress)).rejects.toMatchObject({ code: 'storageFull' });
-});
-
-describe('after extractToStaging', () => {
-  beforeEach(async () => {
-    await archiver.extractToStaging(await pickZip(), onProgress);
-  });
-
-  test('the progress has reached 1', () => {
+    expect(await archiver.readStagedText('backup.json')).toBe('"経費"');
     expect(onProgress.mock.calls.flat()).toEqual([0, 1]);
   });
 
-  test('readStagedText decodes UTF-8', async () => {
-    expect(await archiver.readStagedText('backup.json')).toBe('"経費"');
+  test.each(['控え [1]/backup.json', 'Backup\\backup.json'])('stages the entry %j', async (entryPath) => {
+    await archiver.extractToStaging(await pickZip(buildZip({ [entryPath]: '1' })), {});
+
+    expect(await archiver.readStagedText(entryPath)).toBe('1');
   });
 
-  test('a second extraction removes the files of the first', async () => {
-    await archiver.extractToStaging(await pickZip(zipSync({ 'other.txt': strToU8('1') })), onProgress);
+  test('stages only entryPaths', async () => {
+    await archiver.extractToStaging(await pickZip(), { entryPaths: ['backup.json'] });
 
-    await expect(archiver.readStagedText('backup.json')).rejects.toThrow('does not exist');
+    expect(listFilePaths(Paths.cache)).toEqual(['Hikae/restore/backup.zip', 'Hikae/restore/staging/backup.json']);
+  });
+
+  test('rejects a wrong password with backupWrongPassword', async () => {
+    const extraction = archiver.extractToStaging(await pickZip(buildZip(ZIP_FILES, 'secret')), { password: 'other' });
+
+    await expect(extraction).rejects.toMatchObject({ code: 'backupWrongPassword' });
+  });
+
+  test('rejects a corrupt entry with backupDamaged', async () => {
+    const zipUri = await pickZip(corruptZipEntry(await buildZip(ZIP_FILES), 'images/a.jpg'));
+
+    await expect(archiver.extractToStaging(zipUri, {})).rejects.toMatchObject({ code: 'backupDamaged' });
+  });
+
+  test('rejects with storageFull on a full disk', async () => {
+    const zipUri = await pickZip();
+    deviceState.isDiskFull = true;
+
+    await expect(archiver.extractToStaging(zipUri, {})).rejects.toMatchObject({ code: 'storageFull' });
+  });
+});
+
+describe('with a staged ZIP', () => {
+  beforeEach(async () => {
+    await archiver.extractToStaging(await pickZip(), {});
   });
 
   test('moveStagedFile creates the destination directory', async () => {

@@ -1,86 +1,103 @@
-import { planRestore, type ArchiveContents } from '@/domain/backup/planRestore';
-import type { Receipt, Tag } from '@/domain/records';
-import { buildReceipt } from '@/test/fakes/builders';
-import { buildReceipts } from '@/test/support/records';
+import { planRestore, type ArchiveContents, type RestorePlan } from '@/domain/backup/planRestore';
+import { listPages } from '@/domain/pages';
+import type { Receipt } from '@/domain/records';
+import { buildDeadline, buildPage, buildReceipt, buildTag } from '@/test/fakes/builders';
 
-const RECEIPT = buildReceipt({ id: 'a' });
-const FILE_PATHS = ['images/a.jpg', 'thumbnails/a.jpg'];
+type Contents = Partial<Omit<ArchiveContents, 'filePaths'>> & { paths?: string[] };
 
-function buildContents(receipts: Receipt[], tags: Tag[] = [], filePaths: string[] = []): ArchiveContents {
-  return { receipts, tags, filePaths: new Set(filePaths) };
+const FOOD_TAG = buildTag({ id: 'food', name: 'Food' });
+const WORK_TAG = buildTag({ id: 'work', name: 'Work' });
+const DEADLINE = buildDeadline({ leadDays: [1, 7] });
+const RECEIPT = buildReceipt({ id: 'a', tagIds: ['food', 'work'], deadlines: [DEADLINE] });
+const FILE_PATHS = ['thumbnails/a.jpg', 'images/a.jpg'];
+
+function buildContents({ receipts = [], tags = [], paths = [] }: Contents): ArchiveContents {
+  return { receipts, tags, filePaths: new Set(paths) };
 }
 
-function buildVersion([createdDay, updatedDay]: number[]): Receipt {
-  const createdAt = `2025-03-0${createdDay}T12:00:00.000Z`;
-  return { ...RECEIPT, createdAt, updatedAt: `2025-03-0${updatedDay}T12:00:00.000Z` };
+function buildPlan(local: Contents, backup: Contents, chosenIds: string[] = []): RestorePlan {
+  return planRestore(buildContents(local), buildContents(backup), new Set(chosenIds));
 }
 
-test.each([
-  ['a newer edit in the backup wins', [1, 2], [1, 3], 1],
-  ['a newer local edit wins', [1, 3], [1, 2], 0],
-  ['equal versions change nothing', [1, 2], [1, 2], 0],
-  ['an original in the backup takes precedence over a re-created local record', [5, 9], [1, 1], 1],
-  ['a local original takes precedence over a re-created record in the backup', [1, 1], [5, 9], 0],
-])('%s', (_description, localDays, backupDays, expectedSavedCount) => {
-  const plan = planRestore(buildContents([buildVersion(localDays)]), buildContents([buildVersion(backupDays)]));
+function buildReceipts(count: number): Receipt[] {
+  return Array.from({ length: count }, () => buildReceipt());
+}
 
-  expect(plan.savedReceipts).toHaveLength(expectedSavedCount);
+test.each<[Partial<Receipt>, string[]]>([
+  [{ storeName: 'Taxi', memo: 'Airport' }, ['storeName', 'memo']],
+  [{ transactionDate: null }, ['transactionDate']],
+  [{ totalMinor: 1 }, ['total']],
+  [{ currency: 'USD' }, ['total']],
+  [{ isRefund: true }, ['total']],
+  [{ taxMinor: 80, registrationNumber: 'T1234567890123' }, ['tax', 'registrationNumber']],
+  [{ tagIds: ['food'] }, ['tags']],
+  [{ deadlines: [{ ...DEADLINE, leadDays: [1] }] }, ['return']],
+  [{ deadlines: [DEADLINE, buildDeadline({ kind: 'warranty' })] }, ['warranty']],
+  [{ tagIds: ['work', 'lost', 'food'] }, []],
+  [{ deadlines: [{ ...DEADLINE, leadDays: [7, 1], state: 'fired' }] }, []],
+  [{ createdAt: '2020-01-01T00:00:00.000Z', updatedAt: '2030-01-01T00:00:00.000Z' }, []],
+])('a backup version with %j differs in %j', (changes, expectedFields) => {
+  const tags = [FOOD_TAG, WORK_TAG];
+
+  const { conflicts } = buildPlan({ receipts: [RECEIPT], tags }, { receipts: [{ ...RECEIPT, ...changes }], tags });
+
+  expect(conflicts.flatMap(({ fields }) => fields)).toEqual(expectedFields);
 });
 
-test('counts each backup receipt as added, updated or unchanged', () => {
-  const sharedReceipts = [buildReceipt(), buildReceipt()];
-  const local = buildContents([buildVersion([1, 1]), ...sharedReceipts, buildReceipt()]);
-  const backup = buildContents([
-    buildVersion([1, 2]),
-    ...sharedReceipts,
-    buildReceipt(),
-    buildReceipt(),
-    buildReceipt(),
-  ]);
+test('saves the new receipts and only the chosen conflicts', () => {
+  const buildVersion = (id: string, memo: string): Receipt => buildReceipt({ id, memo });
+  const local = { receipts: ['chosen', 'kept', 'identical', 'local'].map((id) => buildVersion(id, 'phone')) };
+  const differentReceipts = ['chosen', 'kept', 'new'].map((id) => buildVersion(id, 'backup'));
 
-  expect(planRestore(local, backup).summary).toEqual({
-    addedReceiptCount: 3,
-    updatedReceiptCount: 1,
-    unchangedReceiptCount: 2,
-    addedTagCount: 0,
-    recoveredImageCount: 0,
+  const plan = buildPlan(local, { receipts: [...differentReceipts, buildVersion('identical', 'phone')] }, ['chosen']);
+
+  expect(plan).toMatchObject({
+    savedReceipts: [{ id: 'new' }, { id: 'chosen', memo: 'backup' }],
+    summary: { addedReceiptCount: 1, replacedReceiptCount: 1, keptReceiptCount: 1, identicalReceiptCount: 1 },
   });
 });
 
+test.each([
+  ['undoes a crop', ['a_r1'], ['a'], ['a'], ['a']],
+  ['keeps a crop whose original the backup lacks', ['a_r1'], ['a'], [], ['a_r1']],
+  ['keeps a page that was added later', ['a', 'b'], ['a'], ['a'], ['a', 'b']],
+  ['brings a removed page back', ['b'], ['a', 'b'], ['a', 'b'], ['a', 'b']],
+  ['leaves out a removed page whose image the backup lacks', ['b'], ['a', 'b'], ['b'], ['b']],
+])('the backup version %s', (_description, localNames, backupNames, backupFileNames, expectedNames) => {
+  const buildSide = (memo: string, pageNames: string[], fileNames: string[]): Contents => ({
+    receipts: [buildReceipt({ id: 'a', memo, pages: pageNames.map((name) => buildPage(name)) })],
+    paths: fileNames.map((name) => `images/${name}.jpg`),
+  });
+  const local = buildSide('phone', localNames, localNames);
+
+  const { savedReceipts } = buildPlan(local, buildSide('backup', backupNames, backupFileNames), ['a']);
+
+  expect(savedReceipts.flatMap(listPages)).toEqual(expectedNames.map((name) => buildPage(name)));
+});
+
 describe('tags', () => {
-  const backup = buildContents([{ ...RECEIPT, tagIds: ['food'] }], [{ id: 'food', name: 'Food' }]);
+  const backup = { receipts: [{ ...RECEIPT, tagIds: ['food'] }], tags: [FOOD_TAG] };
+  const renamedTag = { ...FOOD_TAG, name: 'Groceries' };
 
   test.each([
     ['adds a new tag with its id', [], 'food', 1],
-    ['merges by name', [{ id: 'local', name: 'ＦＯＯＤ' }], 'local', 0],
-    ['follows a tag that was renamed', [{ id: 'food', name: 'Groceries' }], 'food', 0],
-    [
-      'prefers the name to the id',
-      [
-        { id: 'food', name: 'Groceries' },
-        { id: 'local', name: 'Food' },
-      ],
-      'local',
-      0,
-    ],
+    ['merges by name', [buildTag({ id: 'local', name: 'ＦＯＯＤ' })], 'local', 0],
+    ['follows a tag that was renamed', [renamedTag], 'food', 0],
+    ['follows a renamed tag whose old name is in use again', [buildTag({ name: 'Food' }), renamedTag], 'food', 0],
   ])('%s', (_description, localTags, expectedTagId, addedTagCount) => {
-    const plan = planRestore(buildContents([], localTags), backup);
+    const plan = buildPlan({ tags: localTags }, backup);
 
     expect(plan).toMatchObject({ savedReceipts: [{ tagIds: [expectedTagId] }], summary: { addedTagCount } });
   });
 
   test('merges two backup tags that have one name', () => {
-    const tags = [...backup.tags, { id: 'second', name: 'food' }];
+    const plan = buildPlan({}, { receipts: [RECEIPT], tags: [FOOD_TAG, { ...WORK_TAG, name: 'food' }] });
 
-    const plan = planRestore(buildContents([]), buildContents([{ ...RECEIPT, tagIds: ['food', 'second'] }], tags));
-
-    expect(plan).toMatchObject({ savedReceipts: [{ tagIds: ['food'] }], addedTags: [{ name: 'Food' }] });
+    expect(plan).toMatchObject({ savedReceipts: [{ tagIds: ['food'] }], tags: [FOOD_TAG] });
   });
 
-  test('drops a tag id that the backup does not define', () => {
-    const plan = planRestore(buildContents([]), buildContents(backup.receipts));
-
-    expect(plan.savedReceipts[0]?.tagIds).toEqual([]);
+  test('keeps a tag id that the backup does not define', () => {
+    expect(buildPlan({}, { receipts: backup.receipts }).savedReceipts).toMatchObject([{ tagIds: ['food'] }]);
   });
 });
 
@@ -88,13 +105,14 @@ test.each([
   ['moves the files of a new receipt', [], [], FILE_PATHS, FILE_PATHS, 0],
   ['keeps the image of a draft', [], ['images/a.jpg'], FILE_PATHS, ['thumbnails/a.jpg'], 0],
   ['keeps the files of a local receipt', [RECEIPT], FILE_PATHS, FILE_PATHS, [], 0],
-  ['recovers a missing local image', [RECEIPT], ['thumbnails/a.jpg'], FILE_PATHS, ['images/a.jpg'], 1],
-  ['recovers nothing that the backup also lacks', [RECEIPT], [], [], [], 0],
-  ['leaves a file that belongs to no receipt', [], [], ['images/b.jpg', 'settings'], [], 0],
-])('%s', (_description, localReceipts, localPaths, backupPaths, movedPaths, recoveredImageCount) => {
-  const plan = planRestore(buildContents(localReceipts, [], localPaths), buildContents([RECEIPT], [], backupPaths));
+  ['repairs a missing local image', [RECEIPT], ['thumbnails/a.jpg'], FILE_PATHS, ['images/a.jpg'], 1],
+  ['repairs nothing that the backup also lacks', [RECEIPT], [], [], [], 0],
+  ['leaves a file that belongs to no receipt', [], [], ['images/b.jpg'], [], 0],
+  ['leaves the files of a version that was not chosen', [buildReceipt({ id: 'a', pages: [] })], [], FILE_PATHS, [], 0],
+])('%s', (_description, localReceipts, localPaths, backupPaths, movedPaths, repairedImageCount) => {
+  const plan = buildPlan({ receipts: localReceipts, paths: localPaths }, { receipts: [RECEIPT], paths: backupPaths });
 
-  expect(plan).toMatchObject({ movedPaths, summary: { recoveredImageCount } });
+  expect(plan).toMatchObject({ movedPaths, summary: { repairedImageCount } });
 });
 
 test.each([
@@ -104,13 +122,10 @@ test.each([
   [4, 3, 4, true],
   [1, 0, 50, true],
   [20, 20, 0, false],
-])(
-  '%i other, %i shared and %i new receipts give isProRequired=%s',
-  (otherCount, sharedCount, newCount, isProRequired) => {
-    const sharedReceipts = buildReceipts(sharedCount);
-    const local = buildContents([...sharedReceipts, ...buildReceipts(otherCount)]);
-    const backup = buildContents([...sharedReceipts, ...buildReceipts(newCount)]);
+])('%i other, %i shared and %i new receipts give isProRequired=%s', (otherCount, sharedCount, newCount, expected) => {
+  const sharedReceipts = buildReceipts(sharedCount);
+  const local = { receipts: [...sharedReceipts, ...buildReceipts(otherCount)] };
+  const backup = { receipts: [...sharedReceipts, ...buildReceipts(newCount)] };
 
-    expect(planRestore(local, backup).isProRequired).toBe(isProRequired);
-  },
-);
+  expect(buildPlan(local, backup).isProRequired).toBe(expected);
+});

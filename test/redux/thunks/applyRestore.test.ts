@@ -1,60 +1,42 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
-
-import { getShardKey } from '@/db/keys';
+import { applyRestore } from '@/redux/thunks/applyRestore';
 import { purchasePro } from '@/redux/thunks/purchase';
-import { updateReceipt } from '@/redux/thunks/receipts';
-import { applyRestore } from '@/redux/thunks/restoreBackup';
-import { buildDeadline, buildReceipt, buildTag } from '@/test/fakes/builders';
-import { createBackupBytes, ignoreProgress, prepareZip, restoreZip } from '@/test/redux/support/backups';
-import {
-  buildFields,
-  copyStorage,
-  getReceiptTagNames,
-  launchStore,
-  listReceipts,
-  relaunchStore,
-  submitDraft,
-  type TestApp,
-} from '@/test/redux/support/launchStore';
+import { buildDeadline, buildPage, buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
+import { buildZip, readZip } from '@/test/fakes/zipArchive';
+import { createBackupBytes, prepareZip, restoreZip } from '@/test/redux/support/backups';
+import { copyStorage, launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
 import { runWithFault } from '@/test/redux/support/writeFaults';
-import { buildReceipts } from '@/test/support/records';
 
 jest.useFakeTimers({ now: new Date(2025, 2, 10, 12) });
 
 let sourceApp: TestApp;
 let zipBytes: Uint8Array;
 
-describe('a backup of one receipt', () => {
-  const tag = buildTag({ name: '経費' });
-  const receipt = buildReceipt({ memo: 'original', tagIds: [tag.id] });
+describe('a backup with pages, a PDF and a typed entry', () => {
+  const tag = buildTag({ name: '経費', color: 'pink' });
+  const receipts = [
+    buildReceipt({ tagIds: [tag.id], pages: [buildPage(), buildPage()] }),
+    buildReceipt({ pages: buildPdfPages(2), isRefund: true, taxMinor: 90 }),
+    buildReceipt({ pages: [] }),
+  ];
 
   beforeEach(async () => {
-    sourceApp = await launchStore({ receipts: [receipt], tags: [tag] });
+    sourceApp = await launchStore({ receipts, tags: [tag] });
     zipBytes = await createBackupBytes(sourceApp);
   });
 
   test.each([
-    ['as created', () => zipBytes],
-    [
-      'zipped again on macOS',
-      () =>
-        zipSync({
-          控え: unzipSync(zipBytes),
-          '控え/.DS_Store': strToU8('x'),
-          '__MACOSX/控え/._hikae-backup.json': strToU8('x'),
-        }),
-    ],
-    [
-      'zipped again on Windows',
-      () => zipSync({ 'Backup (1)': { ...unzipSync(zipBytes), 'images/Thumbs.db': strToU8('x') } }),
-    ],
-  ])('restores the records and files %s', async (_description, buildZip) => {
+    ['as created', (path: string) => path, {}],
+    ['zipped again on macOS', (path: string) => `控え/${path}`, { '__MACOSX/控え/._hikae-backup.json': 'x' }],
+    ['with backslash separators', (path: string) => `Backup (1)/${path}`.replaceAll('/', '\\'), {}],
+    ['with an unrelated entry that has a backslash', (path: string) => path, { 'notes\\todo.txt': 'x' }],
+  ])('restores the records and files %s', async (_description, convertPath, otherFiles) => {
     const app = await launchStore();
+    const files = Object.entries(await readZip(zipBytes)).map(([path, bytes]) => [convertPath(path), bytes]);
 
-    await restoreZip(app, buildZip());
+    await restoreZip(app, await buildZip({ ...Object.fromEntries(files), ...otherFiles }));
 
     const relaunchedApp = await relaunchStore(app);
-    expect(listReceipts(relaunchedApp)).toEqual([receipt]);
+    expect(listReceipts(relaunchedApp)).toEqual(receipts);
     expect(relaunchedApp.getState().tags).toEqual([tag]);
     expect(app.imageStorage.files).toEqual(sourceApp.imageStorage.files);
     expect(app.archiver.stagedFiles.size).toBe(0);
@@ -65,109 +47,68 @@ describe('a backup of one receipt', () => {
     await restoreZip(app, zipBytes);
     const storageBefore = copyStorage(app);
 
-    await restoreZip(app, zipBytes);
+    const summary = await restoreZip(app, zipBytes, { takesBackupVersions: true });
 
+    expect(summary.identicalReceiptCount).toBe(3);
     expect(copyStorage(app)).toEqual(storageBefore);
-  });
-
-  test('keeps an edit that was made after the preview', async () => {
-    const app = await launchStore({ receipts: [{ ...receipt, updatedAt: '2025-03-01T00:00:00.000Z' }] });
-    const { backup } = await prepareZip(app, zipBytes);
-    await app.dispatch(updateReceipt({ receiptId: receipt.id, fields: buildFields({ memo: 'edited' }) }));
-
-    await app.dispatch(applyRestore({ backup, onProgress: ignoreProgress })).unwrap();
-
-    expect(listReceipts(app)).toMatchObject([{ memo: 'edited' }]);
-  });
-
-  test.each([
-    ['missing', {}],
-    ['empty', { [receipt.imageUri]: new Uint8Array() }],
-  ])('restores the record when its image is %s in the backup', async (_description, imageEntry) => {
-    const app = await launchStore();
-    const entries = unzipSync(zipBytes, { filter: ({ name }) => name !== receipt.imageUri });
-
-    await restoreZip(app, zipSync({ ...entries, ...imageEntry }));
-
-    expect(listReceipts(app)).toEqual([receipt]);
-    expect([...app.imageStorage.files.keys()]).toEqual([receipt.thumbUri]);
-  });
-
-  test('recovers an image that is missing on the phone', async () => {
-    const storageBefore = copyStorage(sourceApp);
-    sourceApp.imageStorage.files.delete(receipt.imageUri);
-
-    expect(await restoreZip(sourceApp, zipBytes)).toMatchObject({ unchangedReceiptCount: 1, recoveredImageCount: 1 });
-    expect(copyStorage(sourceApp)).toEqual(storageBefore);
-  });
-
-  test('recovers tags whose stored value was corrupt', async () => {
-    sourceApp.keyValueStorage.values.set('tags', '[{');
-    const app = await relaunchStore(sourceApp);
-
-    await restoreZip(app, zipBytes);
-
-    expect(getReceiptTagNames(app, receipt.id)).toEqual(['経費']);
-  });
-
-  test.each([
-    ['is still a draft', false],
-    ['was saved again from its draft', true],
-  ])('restores a lost record whose image %s', async (_description, isSavedAgain) => {
-    sourceApp.keyValueStorage.values.delete(getShardKey(receipt.id));
-    const app = await relaunchStore(sourceApp);
-    if (isSavedAgain) await submitDraft(app, receipt.id);
-
-    await restoreZip(app, zipBytes);
-
-    expect(listReceipts(app)).toEqual([receipt]);
-    expect(app.getState().drafts).toEqual([]);
   });
 });
 
-test('schedules the restored reminders', async () => {
-  const receipts = [buildReceipt({ deadlines: [buildDeadline({ date: '2025-03-18', leadDays: [1] })] })];
-  const app = await launchStore({ isPro: true });
+describe('on a new install', () => {
+  async function restoreDeadline(date: string): Promise<TestApp> {
+    const receipts = [buildReceipt({ deadlines: [buildDeadline({ date, leadDays: [1] })] })];
+    const app = await launchStore();
+    app.notifier.permission = 'undetermined';
+    await restoreZip(app, await createBackupBytes(await launchStore({ receipts, isPro: true })));
+    return app;
+  }
 
-  await restoreZip(app, await createBackupBytes(await launchStore({ receipts, isPro: true })));
+  test('asks for notification permission and schedules the restored reminders', async () => {
+    const { notifier } = await restoreDeadline('2025-03-18');
 
-  expect(app.notifier.pendingNotifications).toMatchObject([{ fireAt: new Date(2025, 2, 17, 9) }]);
+    expect(notifier.pendingNotifications).toMatchObject([{ fireAt: new Date(2025, 2, 17, 9) }]);
+  });
+
+  test('does not ask for a deadline that has passed', async () => {
+    const { notifier } = await restoreDeadline('2025-03-08');
+
+    expect(notifier.permission).toBe('undetermined');
+  });
 });
 
 describe('a backup of 15 receipts on the free tier', () => {
-  beforeEach(async () => {
-    sourceApp = await launchStore({ receipts: buildReceipts(15), isPro: true });
+  beforeAll(async () => {
+    sourceApp = await launchStore({ receipts: Array.from({ length: 15 }, () => buildReceipt()), isPro: true });
     zipBytes = await createBackupBytes(sourceApp);
   });
 
-  test.each([
-    ['while it moved images', 9, 0],
-    ['after it wrote 12 receipts', 42, 12],
-  ])(
-    'completes on a second run when the app was killed %s',
-    async (_description, writeIndex, unchangedReceiptCount) => {
-      const killedApp = await launchStore();
-      await runWithFault(killedApp, { kind: 'stopBefore', writeIndex }, () => restoreZip(killedApp, zipBytes));
-      const app = await relaunchStore(killedApp);
+  test.each([0.2, 0.7, 0.95])('completes on a second run after a kill at %d of its writes', async (fraction) => {
+    const runRestore = (app: TestApp, writeIndex: number) =>
+      runWithFault(app, { kind: 'stopBefore', writeIndex }, () => restoreZip(app, zipBytes));
+    const { writeCount } = await runRestore(await launchStore(), Infinity);
+    const killedApp = await launchStore();
+    await runRestore(killedApp, Math.floor(writeCount * fraction));
+    const app = await relaunchStore(killedApp);
 
-      expect(await restoreZip(app, zipBytes)).toMatchObject({ unchangedReceiptCount });
-      expect(listReceipts(app)).toEqual(listReceipts(sourceApp));
-      expect(app.imageStorage.files).toEqual(sourceApp.imageStorage.files);
-    },
-  );
+    await restoreZip(app, zipBytes);
 
-  test('offers the moved images as drafts after a failure', async () => {
+    expect(listReceipts(app)).toEqual(listReceipts(sourceApp));
+    expect(app.imageStorage.files).toEqual(sourceApp.imageStorage.files);
+    expect(app.getState().drafts).toEqual([]);
+  });
+
+  test('offers the moved images as drafts when the records cannot be written', async () => {
     const app = await launchStore();
+    app.keyValueStorage.writeError = new Error('EIO');
 
-    await runWithFault(app, { kind: 'failOnce', writeIndex: 6 }, () => restoreZip(app, zipBytes));
-
-    expect(app.getState().drafts).toHaveLength(3);
+    await expect(restoreZip(app, zipBytes)).rejects.toMatchObject({ message: 'EIO' });
+    expect(app.getState().drafts).toHaveLength(15);
   });
 
   test('is refused beside another receipt, and applies after the upgrade without picking again', async () => {
     const app = await launchStore({ receipts: [buildReceipt()] });
     const storageBefore = copyStorage(app);
-    const request = { backup: (await prepareZip(app, zipBytes)).backup, onProgress: ignoreProgress };
+    const request = { backup: (await prepareZip(app, zipBytes)).backup, chosenConflicts: [] };
 
     await expect(app.dispatch(applyRestore(request)).unwrap()).rejects.toMatchObject({ code: 'receiptLimitReached' });
     expect(copyStorage(app)).toEqual(storageBefore);

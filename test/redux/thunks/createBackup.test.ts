@@ -1,34 +1,67 @@
-import { strFromU8, unzipSync } from 'fflate';
+import { createHash } from 'node:crypto';
 
 import { FAKE_PURCHASE_TOKEN } from '@/dev/fakeBilling';
+import { createBackup } from '@/redux/thunks/createBackup';
+import { estimateBackup } from '@/redux/thunks/estimateBackup';
 import { setTimeZone } from '@/test/domain/timeZone';
-import { buildReceipt, buildTag } from '@/test/fakes/builders';
-import { createBackupBytes } from '@/test/redux/support/backups';
-import { launchStore, relaunchStore } from '@/test/redux/support/launchStore';
+import { buildDraft, buildPage, buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
+import { readZip } from '@/test/fakes/zipArchive';
+import { createBackupBytes, readManifest } from '@/test/redux/support/backups';
+import { launchStore } from '@/test/redux/support/launchStore';
 
-const RECEIPT = buildReceipt();
+const RECEIPT = buildReceipt({ pages: [buildPage('a')] });
 
 beforeEach(() => {
   setTimeZone('Asia/Tokyo');
   jest.useFakeTimers({ now: new Date('2026-02-01T03:00:00Z') });
 });
 
-test('holds the manifest, the CSV and the files that exist', async () => {
-  const receiptWithoutImage = buildReceipt();
-  const app = await launchStore({ receipts: [RECEIPT, receiptWithoutImage] });
-  app.imageStorage.files.delete(receiptWithoutImage.imageUri);
+test('holds the manifest, the CSV and every page, and no draft', async () => {
+  const receipts = [buildReceipt({ pages: [buildPage('a'), buildPage('b')] })];
 
-  const entries = unzipSync(await createBackupBytes(app));
+  const files = await readZip(await createBackupBytes(await launchStore({ receipts, drafts: [buildDraft()] })));
 
-  expect(new Set(Object.keys(entries))).toEqual(
-    new Set(['hikae-backup.json', 'receipts.csv', RECEIPT.imageUri, RECEIPT.thumbUri, receiptWithoutImage.thumbUri]),
+  expect(Object.keys(files)).toEqual([
+    'hikae-backup.json',
+    'receipts.csv',
+    'thumbnails/a.jpg',
+    'images/a.jpg',
+    'images/b.jpg',
+  ]);
+});
+
+test('has the hash of every other file in its manifest', async () => {
+  const zipBytes = await createBackupBytes(
+    await launchStore({ receipts: [buildReceipt({ pages: buildPdfPages(2) })] }),
   );
+
+  const expectedHashes = Object.entries(await readZip(zipBytes))
+    .filter(([path]) => path !== 'hikae-backup.json')
+    .map(([path, bytes]) => [path, createHash('md5').update(bytes).digest('hex')]);
+
+  expect(expectedHashes).toHaveLength(5);
+  expect((await readManifest(zipBytes)).md5ByPath).toEqual(Object.fromEntries(expectedHashes));
+});
+
+test.each([
+  ['missing', undefined],
+  ['empty', new Uint8Array()],
+  ['not a JPEG', new Uint8Array(100)],
+])('leaves out and counts an image that is %s', async (_description, bytes) => {
+  const app = await launchStore({ receipts: [RECEIPT] });
+  app.imageStorage.files.delete('images/a.jpg');
+  if (bytes) app.imageStorage.files.set('images/a.jpg', bytes);
+
+  const backup = await app.dispatch(createBackup({ year: null })).unwrap();
+
+  expect(backup).toMatchObject({ receiptCount: 1, missingImageCount: 1 });
+  expect(Object.keys(await readZip(app.exporter.createdFiles[0]!.bytes))).not.toContain('images/a.jpg');
 });
 
 test('holds no entitlement', async () => {
-  const entries = unzipSync(await createBackupBytes(await launchStore({ receipts: [RECEIPT], isPro: true })));
+  const manifest = await readManifest(await createBackupBytes(await launchStore({ receipts: [RECEIPT], isPro: true })));
 
-  expect(strFromU8(entries['hikae-backup.json']!)).not.toMatch(new RegExp(`isPro|${FAKE_PURCHASE_TOKEN}`));
+  expect(JSON.stringify(manifest)).not.toMatch(new RegExp(`isPro|${FAKE_PURCHASE_TOKEN}`));
 });
 
 test('a year holds the receipts of its list dates, and only their tags', async () => {
@@ -40,49 +73,52 @@ test('a year holds the receipts of its list dates, and only their tags', async (
   ];
   const app = await launchStore({ receipts, tags: [usedTag, otherTag] });
 
-  const entries = unzipSync(await createBackupBytes(app, 2025));
-
-  expect(JSON.parse(strFromU8(entries['hikae-backup.json']!))).toMatchObject({
+  expect(await readManifest(await createBackupBytes(app, 2025))).toMatchObject({
+    isFull: false,
     tags: [usedTag],
     receipts: [{ memo: 'added on the first day' }, { memo: 'last day' }],
   });
 });
 
-test.each([
-  [null, 'Hikae-backup_all_2026-02-01.zip'],
-  [2025, 'Hikae-backup_2025_2026-02-01.zip'],
-])('with year=%s the file is %s', async (year, fileName) => {
-  const app = await launchStore({ receipts: [RECEIPT] });
+describe('with an image of 1 MB', () => {
+  async function launchWithFreeSpace(freeByteCount: number, purgeableByteCount = 0) {
+    const app = await launchStore({ receipts: [RECEIPT] });
+    const bytes = new Uint8Array(1_000_000);
+    bytes.set([0xff, 0xd8]);
+    bytes.set([0xff, 0xd9], bytes.length - 2);
+    app.imageStorage.files.set('images/a.jpg', bytes);
+    Object.assign(app.system, { freeByteCount, purgeableByteCount });
+    return app;
+  }
 
-  await createBackupBytes(app, year);
+  test.each([
+    ['a year without receipts', 2020, 5_000_000, 'nothingToExport'],
+    ['space for only one copy', null, 1_500_000, 'insufficientSpace'],
+  ])('%s is refused before anything is written', async (_description, year, freeByteCount, code) => {
+    const app = await launchWithFreeSpace(freeByteCount);
 
-  expect(app.exporter.createdFiles).toMatchObject([{ fileName }]);
+    await expect(createBackupBytes(app, year)).rejects.toMatchObject({ code });
+    expect(app.exporter.createdFiles).toEqual([]);
+  });
+
+  test('purgeable space counts as free', async () => {
+    const app = await launchWithFreeSpace(100_000, 2_000_000);
+
+    await createBackupBytes(app);
+
+    expect(app.exporter.createdFiles).toHaveLength(1);
+  });
 });
 
-test('stores lastBackupAt', async () => {
-  const app = await launchStore({ receipts: [RECEIPT] });
+test('estimateBackup extrapolates the size and counts the missing images', async () => {
+  const receipts = Array.from({ length: 300 }, () => buildReceipt());
+  const app = await launchStore({ receipts });
+  const bytes = new Uint8Array(1_000_000);
+  for (const { imageUri } of receipts) app.imageStorage.files.set(imageUri!, bytes);
+  app.imageStorage.files.delete(receipts[1]!.imageUri!);
+  app.imageStorage.files.delete(receipts[2]!.thumbUri!);
 
-  await createBackupBytes(app);
+  const { byteCount, missingImageCount } = await app.dispatch(estimateBackup(receipts)).unwrap();
 
-  expect((await relaunchStore(app)).getState().settings.lastBackupAt).toBe('2026-02-01T03:00:00.000Z');
-});
-
-test('returns the file even when lastBackupAt cannot be stored', async () => {
-  const app = await launchStore({ receipts: [RECEIPT] });
-  app.keyValueStorage.writeError = new Error('EIO');
-
-  expect(Object.keys(unzipSync(await createBackupBytes(app)))).toHaveLength(4);
-});
-
-test.each([
-  ['a year without receipts', 2020, 5_000_000, 'nothingToExport'],
-  ['space for only one copy of the images', null, 1_500_000, 'insufficientSpace'],
-])('%s is refused before anything is written', async (_description, year, freeByteCount, code) => {
-  const app = await launchStore({ receipts: [RECEIPT] });
-  app.imageStorage.files.set(RECEIPT.imageUri, new Uint8Array(1_000_000));
-  app.system.freeByteCount = freeByteCount;
-
-  await expect(createBackupBytes(app, year)).rejects.toMatchObject({ code });
-  expect(app.exporter.createdFiles).toEqual([]);
-  expect(app.getState().settings.lastBackupAt).toBeNull();
+  expect([Math.round(byteCount / 1_000_000), missingImageCount]).toEqual([300, 1]);
 });

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { isRevisedPage, type ComparedField } from '@/domain/backup/conflicts';
+import { listPages } from '@/domain/pages';
+import type { DeadlineKind, Receipt, Tag } from '@/domain/records';
+import { getTagNames } from '@/domain/tags';
+import { useFormat } from '@/hooks/useFormat';
+
+export interface FieldText {
+  label: string;
+  value: string;
+}
+
+/** Returns a function that describes `fields` of one version of a receipt. */
+export function useFieldTexts(tags: Tag[]): (receipt: Receipt, fields: ComparedField[]) => FieldText[] {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney, formatReceiptTotal } = useFormat();
+
+  function formatDeadline({ deadlines }: Receipt, deadlineKind: DeadlineKind): string | null {
+    const deadline = deadlines.find(({ kind }) => kind === deadlineKind);
+    if (!deadline) return null;
+    const notices = deadline.leadDays.map((count) =>
+      count === 0 ? t('restore.onTheDay') : t('restore.daysBefore', { count }),
+    );
+    return [formatDate(deadline.date, 'date'), ...notices].join('\n');
+  }
+
+  function formatPages(receipt: Receipt): string {
+    const pages = listPages(receipt);
+    const countText = t('restore.pageCount', { count: pages.length });
+    return pages.some(isRevisedPage) ? `${countText}\n${t('restore.revisedPages')}` : countText;
+  }
+
+  const formatters: Record<ComparedField, (receipt: Receipt) => string | null> = {
+    storeName: ({ storeName }) => storeName,
+    transactionDate: ({ transactionDate }) => transactionDate && formatDate(transactionDate, 'date'),
+    total: formatReceiptTotal,
+    tax: ({ taxMinor, currency }) => (taxMinor === null ? null : formatMoney({ totalMinor: taxMinor, currency })),
+    registrationNumber: ({ registrationNumber }) => registrationNumber,
+    memo: ({ memo }) => memo,
+    tags: ({ tagIds }) => getTagNames(tagIds, tags).join(' · '),
+    return: (receipt) => formatDeadline(receipt, 'return'),
+    warranty: (receipt) => formatDeadline(receipt, 'warranty'),
+    pages: formatPages,
+  };
+
+  return (receipt, fields) =>
+    fields.map((field) => ({
+      label: t(`restore.${field}`),
+      value: formatters[field](receipt) || t('restore.noValue'),
+    }));
+}
