@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { countDaysUntil, formatDate, type DateStyle } from '@/domain/dates';
 import { formatMoney, type Money } from '@/domain/money';
 import type { CalendarDate, Receipt } from '@/domain/records';
+import { getSignedTotalMinor } from '@/domain/totals';
 import { selectLanguage } from '@/redux/selectors/settings';
 
 import { useAppSelector } from './useRedux';
@@ -36,6 +37,13 @@ export function useFormat(): Formatters {
     return yearCount < 2 ? t('dates.inMonths', { count: monthCount }) : t('dates.inYears', { count: yearCount });
   }
 
+  function formatReceiptTotal(receipt: Receipt): string {
+    const totalMinor = getSignedTotalMinor(receipt);
+    return totalMinor === null
+      ? t('receipt.noAmount')
+      : formatMoney({ totalMinor, currency: receipt.currency }, language);
+  }
+
   return {
     formatDate: (isoText, style) => formatDate(isoText, style, language),
     formatShortDate: (isoText, today) =>
@@ -43,8 +51,7 @@ export function useFormat(): Formatters {
     formatTimeUntil,
     formatMoney: (money) => formatMoney(money, language),
     formatTotals: (totals) => totals.map((total) => formatMoney(total, language)).join(' · '),
-    formatReceiptTotal: ({ totalMinor, currency }) =>
-      totalMinor === null ? t('receipt.noAmount') : formatMoney({ totalMinor, currency }, language),
+    formatReceiptTotal,
     formatStoreName: ({ storeName }) => storeName || t('receipt.noStoreName'),
   };
 }

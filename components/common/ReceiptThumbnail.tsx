@@ -1,45 +1,39 @@
-import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { RADIUS, useColors } from '@/components/ui/theme';
-import { useServices } from '@/hooks/useServices';
+import { AppText } from '@/components/ui/AppText';
+import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
+import { listPages } from '@/domain/pages';
+import type { Receipt } from '@/domain/records';
 
-export const THUMBNAIL_WIDTH = 44;
+import { Thumbnail } from './Thumbnail';
 
-export function ReceiptThumbnail({ path }: { path: string | null }): ReactNode {
+export { THUMBNAIL_WIDTH } from './Thumbnail';
+
+export function ReceiptThumbnail({ receipt, path = null }: { receipt?: Receipt; path?: string | null }): ReactNode {
   const colors = useColors();
-  const { imageStorage } = useServices();
-  // The path rather than a flag, because the list recycles this component for other receipts.
-  const [failedPath, setFailedPath] = useState<string | null>(null);
-
+  const pageCount = receipt ? listPages(receipt).length : 1;
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceMuted, borderColor: colors.border }]}>
-      {path === null || failedPath === path ? (
-        <Icon name="image-off-outline" color="textSecondary" size={20} />
-      ) : (
-        <Image
-          source={imageStorage.resolveUri(path)}
-          recyclingKey={path}
-          cachePolicy="memory"
-          contentPosition="top"
-          onError={() => setFailedPath(path)}
-          style={StyleSheet.absoluteFill}
-        />
+    <Thumbnail path={receipt ? receipt.thumbUri : path}>
+      {pageCount > 1 && (
+        <View style={[styles.badge, { backgroundColor: colors.imageControl }]}>
+          <AppText variant="tag" color="onDark" allowFontScaling={false}>
+            {pageCount}
+          </AppText>
+        </View>
       )}
-    </View>
+    </Thumbnail>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    width: THUMBNAIL_WIDTH,
-    height: 54,
+  badge: {
+    position: 'absolute',
+    right: SPACING.xs / 2,
+    bottom: SPACING.xs / 2,
+    minWidth: SPACING.lg,
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.tag,
-    borderWidth: 1,
-    overflow: 'hidden',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.pill,
   },
 });

@@ -1,18 +1,26 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ModalController } from '@/hooks/useModal';
 
+import { useBottomMargin } from './layout';
 import { Overlay } from './Overlay';
 import { DARK_COLORS, ForcedColorsContext } from './theme';
 
+interface FullScreenOverlayProps {
+  modal: Pick<ModalController, 'isOpen' | 'close'>;
+  children: ReactNode;
+}
+
 /** Covers the screen in the dark scheme. `children` provide the close button. */
-export function FullScreenOverlay({ modal, children }: { modal: ModalController; children: ReactNode }): ReactNode {
+export function FullScreenOverlay({ modal, children }: FullScreenOverlayProps): ReactNode {
+  const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomMargin() };
   return (
     <Overlay variant="fullScreen" isOpen={modal.isOpen} onClose={modal.close}>
       <StatusBar style="light" />
-      <View style={styles.backdrop}>
+      <View style={[styles.backdrop, padding]}>
         <ForcedColorsContext value={DARK_COLORS}>{children}</ForcedColorsContext>
       </View>
     </Overlay>

@@ -25,6 +25,7 @@ export const LIGHT_COLORS = {
   chartBar: '#D9E9C6',
   control: '#C4C9BD',
   imageBackground: '#2B3226',
+  imageControl: 'rgba(16, 22, 12, 0.8)',
   paper: '#FAF9F6',
   imageOutlineFill: 'rgba(106, 159, 53, 0.2)',
   toastBackground: '#17300F',
