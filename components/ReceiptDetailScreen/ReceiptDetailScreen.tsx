@@ -2,34 +2,33 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ImagePanel } from '@/components/common/ImagePanel';
+import { PagePanel } from '@/components/common/pages/PagePanel';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
+import { NAVIGATION_ROW_INSET } from '@/components/ui/NavigationRow';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { listOriginalPdfs, listPages } from '@/domain/pages';
 import type { Receipt } from '@/domain/records';
 import { useDeleteReceipts } from '@/hooks/useDeleteReceipts';
 import { useFormat } from '@/hooks/useFormat';
-import { useAppDispatch } from '@/hooks/useRedux';
-import { useServices } from '@/hooks/useServices';
-import { useTask } from '@/hooks/useTask';
-import { createPdfExport, shareFile } from '@/redux/thunks/exportFiles';
-import { showErrorToast } from '@/utils/toast';
+import { useShare } from '@/hooks/useShare';
+import { createPdfExport } from '@/redux/thunks/exportFiles';
 
 import { DeadlinesCard } from './DeadlinesCard';
 import { FieldsCard } from './FieldsCard';
+import { OriginalPdfRow } from './OriginalPdfRow';
+
+const PANEL_HEIGHT_FRACTION = 0.36;
 
 export function ReceiptDetailScreen({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { formatDate } = useFormat();
-  const { imageStorage } = useServices();
-
-  const [confirmAndDelete, isDeleting] = useDeleteReceipts([receipt], router.back);
-  const [sharePdf, isSharing] = useTask(async () => {
-    const file = await dispatch(createPdfExport({ receipts: [receipt] })).unwrap();
-    await dispatch(shareFile(file)).unwrap();
-  }, showErrorToast);
+  const [confirmAndDelete, isDeleting] = useDeleteReceipts([receipt]);
+  const [share, isSharing] = useShare();
+  const pages = listPages(receipt);
+  const originalPdfs = listOriginalPdfs(pages);
 
   const addedText = t('receipt.added', { date: formatDate(receipt.createdAt, 'dateTime') });
   const editedText = t('receipt.edited', { date: formatDate(receipt.updatedAt, 'dateTime') });
@@ -45,7 +44,7 @@ export function ReceiptDetailScreen({ receipt }: { receipt: Receipt }): ReactNod
           onPress={confirmAndDelete}
         />
       }
-      primary={<Button icon="export-variant" label={t('detail.sharePdf')} isBusy={isSharing} onPress={sharePdf} />}
+      primary={<Button icon="export-variant" label={t('detail.sharePdf')} isBusy={isSharing} onPress={() => share(createPdfExport({ receipts: [receipt] }))} />}
     />
   );
 
@@ -55,8 +54,9 @@ export function ReceiptDetailScreen({ receipt }: { receipt: Receipt }): ReactNod
       action={{ label: t('common.edit'), onPress: () => router.navigate(`/receipt/${receipt.id}/edit`) }}
       footer={footer}
     >
-      {receipt.imageUri && <ImagePanel uri={imageStorage.resolveUri(receipt.imageUri)} />}
+      {pages.length > 0 && <PagePanel pages={pages} heightFraction={PANEL_HEIGHT_FRACTION} />}
       <FieldsCard receipt={receipt} />
+{originalPdfs.length > 0 && <Card separatorInset={NAVIGATION_ROW_INSET}>{originalPdfs.map((pdf) => <OriginalPdfRow key={pdf.pdfUri} pdf={pdf} />)}</Card>}
       <DeadlinesCard receipt={receipt} />
       <Footnote isCentered text={`${addedText}\n${editedText}`} />
     </StackScreen>

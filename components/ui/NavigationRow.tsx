@@ -16,6 +16,7 @@ interface NavigationRowProps {
   description?: string;
   value?: string;
   badge?: ReactNode;
+  trailingIcon?: IconName;
   isBusy?: boolean;
 }
 
@@ -26,6 +27,7 @@ export function NavigationRow({
   description,
   value,
   badge,
+  trailingIcon = 'chevron-right',
   isBusy,
 }: NavigationRowProps): ReactNode {
   const colors = useColors();
@@ -47,7 +49,7 @@ export function NavigationRow({
       {isBusy ? (
         <ActivityIndicator color={colors.primary} />
       ) : (
-        <Icon name="chevron-right" color="textSecondary" size={20} />
+        <Icon name={trailingIcon} color="textSecondary" size={20} />
       )}
     </HapticPressable>
   );

@@ -4,6 +4,9 @@ export const detail = defineMessages({
   en: {
     title: 'Receipt',
     sharePdf: 'Share PDF',
+    shareOriginal: 'Share the original',
+    original_one: '{{fileName}} · {{count, number}} page',
+    original_other: '{{fileName}} · {{count, number}} pages',
     notFoundTitle: 'This receipt was deleted',
     notFoundMessage: 'It is no longer on this phone.',
     showList: 'Show receipts',
@@ -11,15 +14,19 @@ export const detail = defineMessages({
   ja: {
     title: 'レシート',
     sharePdf: 'PDFを共有',
+    shareOriginal: '元のPDFを共有',
+    original_other: '{{fileName}} · {{count, number}}ページ',
     notFoundTitle: '削除済みのレシートです',
     notFoundMessage: 'この端末には残っていません。',
     showList: 'レシート一覧へ',
   },
   'zh-Hans': {
-    title: '小票详情',
+    title: '票据详情',
     sharePdf: '分享 PDF',
-    notFoundTitle: '这张小票已被删除',
-    notFoundMessage: '本机上已没有这张小票。',
-    showList: '查看小票列表',
+    shareOriginal: '分享 PDF 原件',
+    original_other: '{{fileName}} · {{count, number}} 页',
+    notFoundTitle: '这张票据已被删除',
+    notFoundMessage: '本机上已没有这张票据。',
+    showList: '查看票据列表',
   },
 });

@@ -44,7 +44,7 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
   const [runChange, isChanging] = useTask(async (change: () => void | Promise<void>) => change(), showErrorToast);
   const { capture, isCapturing, overlay } = usePageCapture({
     maxPageCount: MAX_PAGE_COUNT - pages.length,
-    onPages: async (addedPages) => onChange([...pages, ...addedPages]),
+    onPages: (addedPages) => onChange([...pages, ...addedPages]),
   });
 
   function changePages(changedPages: Page[]): void {
