@@ -36,7 +36,10 @@ export function useDeleteReceipts(receipts: Receipt[]): [confirmAndDelete: () =>
 
   function reportFailure(error: unknown): void {
     const deletedCount = receipts.filter(({ id }) => !selectReceipt(reduxStore.getState(), id)).length;
-    const message = t(deletedCount > 0 ? 'deletion.partial' : 'deletion.failed', { deletedCount, total: receipts.length });
+    const message = t(deletedCount > 0 ? 'deletion.partial' : 'deletion.failed', {
+      deletedCount,
+      total: receipts.length,
+    });
     showToast('error', message, t(`errors.${getErrorCode(error)}`));
   }
 
@@ -47,7 +50,9 @@ export function useDeleteReceipts(receipts: Receipt[]): [confirmAndDelete: () =>
 
   function describeContents(): string | null {
     const counts = countContents(receipts);
-    const items = CONTENT_KINDS.filter((kind) => counts[kind] > 0).map((kind) => t(`deletion.${kind}`, { count: counts[kind] }));
+    const items = CONTENT_KINDS.filter((kind) => counts[kind] > 0).map((kind) =>
+      t(`deletion.${kind}`, { count: counts[kind] }),
+    );
     if (items.length === 0) return null;
     const lastItems = items.slice(-2).join(t('deletion.lastSeparator'));
     return t('deletion.contents', { items: [...items.slice(0, -2), lastItems].join(t('deletion.separator')) });

@@ -1,6 +1,14 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 
+let areAnnouncementsMuted = false;
+
+/** The app lock mutes the messages of the screens that it covers. */
+export function setAnnouncementsMuted(isMuted: boolean): void {
+  areAnnouncementsMuted = isMuted;
+}
+
 export function announceMessage(message: string): void {
+  if (areAnnouncementsMuted) return;
   // Without `queue`, which only iOS has, a screen change or a second message interrupts VoiceOver.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   else AccessibilityInfo.announceForAccessibility(message);

@@ -40,15 +40,25 @@ export function FieldsCard({ receipt }: { receipt: Receipt }): ReactNode {
       </View>
       {(memo !== '' || isRefund || tags.length > 0) && (
         <View style={styles.row}>
-          {memo !== '' && <AppText selectable style={styles.shrinkable}>{memo}</AppText>}
-          {(isRefund || tags.length > 0) && <View style={styles.badges}>
-            {isRefund && <Badge tone="neutral" icon="cash-refund" label={t('receipt.refund')} />}
-            {tags.map((tag) => (<Badge key={tag.id} label={tag.name} tone={tag.color} />))}
-          </View>}
+          {memo !== '' && (
+            <AppText selectable style={styles.shrinkable}>
+              {memo}
+            </AppText>
+          )}
+          {(isRefund || tags.length > 0) && (
+            <View style={styles.badges}>
+              {isRefund && <Badge tone="neutral" icon="cash-refund" label={t('receipt.refund')} />}
+              {tags.map((tag) => (
+                <Badge key={tag.id} label={tag.name} tone={tag.color} />
+              ))}
+            </View>
+          )}
         </View>
       )}
       {(taxMinor !== null || registrationNumber !== null) && <Separator inset={0} />}
-      {taxMinor !== null && <DetailLine label={t('receipt.tax')} value={formatMoney({ totalMinor: taxMinor, currency })} />}
+      {taxMinor !== null && (
+        <DetailLine label={t('receipt.tax')} value={formatMoney({ totalMinor: taxMinor, currency })} />
+      )}
       {registrationNumber !== null && <DetailLine label={t('receipt.registrationNumber')} value={registrationNumber} />}
     </Card>
   );

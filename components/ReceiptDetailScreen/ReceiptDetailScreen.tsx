@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagePanel } from '@/components/common/pages/PagePanel';
+import { ReminderFailureBanner } from '@/components/common/ReminderFailureBanner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
@@ -44,7 +45,14 @@ export function ReceiptDetailScreen({ receipt }: { receipt: Receipt }): ReactNod
           onPress={confirmAndDelete}
         />
       }
-      primary={<Button icon="export-variant" label={t('detail.sharePdf')} isBusy={isSharing} onPress={() => share(createPdfExport({ receipts: [receipt] }))} />}
+      primary={
+        <Button
+          icon="export-variant"
+          label={t('detail.sharePdf')}
+          isBusy={isSharing}
+          onPress={() => share(createPdfExport({ receipts: [receipt] }))}
+        />
+      }
     />
   );
 
@@ -54,9 +62,16 @@ export function ReceiptDetailScreen({ receipt }: { receipt: Receipt }): ReactNod
       action={{ label: t('common.edit'), onPress: () => router.navigate(`/receipt/${receipt.id}/edit`) }}
       footer={footer}
     >
+      <ReminderFailureBanner deadlines={receipt.deadlines} />
       {pages.length > 0 && <PagePanel pages={pages} heightFraction={PANEL_HEIGHT_FRACTION} />}
       <FieldsCard receipt={receipt} />
-{originalPdfs.length > 0 && <Card separatorInset={NAVIGATION_ROW_INSET}>{originalPdfs.map((pdf) => <OriginalPdfRow key={pdf.pdfUri} pdf={pdf} />)}</Card>}
+      {originalPdfs.length > 0 && (
+        <Card separatorInset={NAVIGATION_ROW_INSET}>
+          {originalPdfs.map((pdf) => (
+            <OriginalPdfRow key={pdf.pdfUri} pdf={pdf} />
+          ))}
+        </Card>
+      )}
       <DeadlinesCard receipt={receipt} />
       <Footnote isCentered text={`${addedText}\n${editedText}`} />
     </StackScreen>
