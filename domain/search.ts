@@ -1,110 +1,103 @@
-import { isNumericText, parseAmount } from './money';
-import type { Receipt, Tag } from './records';
-import { filterSections, type MonthSection } from './sections';
-import { normalizeSearchText, normalizeUnicode } from './text';
+import { lruMemoize, weakMapMemoize } from 'reselect';
 
-interface SearchText {
-  fields: string;
-  printed: string;
-}
+import { splitAmountText } from './amountText';
+import type { Receipt, Tag } from './records';
+import { compileWordPattern, foldText, splitCharacters, splitWords } from './searchPattern';
+import { createTagMatchers, createValueMatchers, type ReceiptPredicate } from './searchValues';
+import { filterSections, type MonthSection } from './sections';
 
 export interface SearchResult {
-  /** Receipts that match in their store name, memo, tags or total. */
+  /** Receipts that match in their store name, memo, tags, total, date or registration number. */
   sections: MonthSection[];
   /** Receipts that match only with the help of `ocrRaw`. */
   printedMatches: Receipt[];
 }
 
-export interface MatchedLine {
-  prefix: string;
-  match: string;
-  suffix: string;
+interface Term {
+  pattern: RegExp;
+  matchesFields: ReceiptPredicate;
 }
 
-type ReceiptPredicate = (receipt: Receipt) => boolean;
-
-// Receipts are immutable, so an entry stays valid until its receipt is replaced.
-const searchTextCache = new WeakMap<Receipt, SearchText>();
-
-/** Normalizes the text of `receipt` on the first call, and returns the cached result afterwards. */
-export function getSearchText(receipt: Receipt): SearchText {
-  let searchText = searchTextCache.get(receipt);
-  if (!searchText) {
-    searchText = {
-      fields: normalizeSearchText(`${receipt.storeName}\n${receipt.memo}`),
-      printed: normalizeSearchText(receipt.ocrRaw),
-    };
-    searchTextCache.set(receipt, searchText);
-  }
-  return searchText;
+interface CompiledQuery {
+  terms: Term[];
+  matchesFields: ReceiptPredicate;
+  matchesAnywhere: ReceiptPredicate;
 }
 
-function splitQuery(query: string): string[] {
-  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+// A shorter number occurs in printed text by chance. A longer one is a barcode or an order number.
+const MIN_PRINTED_NUMBER_DIGIT_COUNT = 6;
+const CACHED_QUERY_COUNT = 32;
+
+const getFieldText = weakMapMemoize(({ storeName, memo }: Receipt) => foldText(`${storeName}\n${memo}`));
+const getPrintedText = weakMapMemoize(({ ocrRaw }: Receipt) => foldText(ocrRaw));
+
+// Both take at least one predicate, and add no call per receipt when there is only one.
+function matchAny(predicates: ReceiptPredicate[]): ReceiptPredicate {
+  return predicates.reduce((first, second) => (receipt) => first(receipt) || second(receipt));
 }
 
-/** Returns null when `text` is not a number. */
-function createTotalMatcher(text: string): ReceiptPredicate | null {
-  if (!isNumericText(text)) return null;
+function matchAll(predicates: ReceiptPredicate[]): ReceiptPredicate {
+  return predicates.reduce((first, second) => (receipt) => first(receipt) && second(receipt));
+}
 
-  const totalsByCurrency = new Map<string, number | null>();
-  return ({ totalMinor, currency }) => {
-    if (!totalsByCurrency.has(currency)) totalsByCurrency.set(currency, parseAmount(text, currency));
-    return totalMinor !== null && totalMinor === totalsByCurrency.get(currency);
+function compileTerm(word: string, tags: Tag[]): Term {
+  const pattern = compileWordPattern(word);
+  const matchesText: ReceiptPredicate = (receipt) => pattern.test(getFieldText(receipt));
+  return {
+    pattern,
+    matchesFields: matchAny([matchesText, ...createTagMatchers(word, tags), ...createValueMatchers(word)]),
   };
 }
 
-/** Returns null when no tag name contains `word`. */
-function createTagMatcher(word: string, tags: Tag[]): ReceiptPredicate | null {
-  const matchingTags = tags.filter((tag) => normalizeSearchText(tag.name).includes(word));
-  return matchingTags.length === 0 ? null : ({ tagIds }) => matchingTags.some((tag) => tagIds.includes(tag.id));
+/** Letters can be a printed word although they spell a currency code, as in "pen 3". */
+function isShortNumber(query: string): boolean {
+  const digitCount = query.replace(/\D/g, '').length;
+  return splitAmountText(query) !== null && !/[a-z]/.test(query) && digitCount < MIN_PRINTED_NUMBER_DIGIT_COUNT;
 }
 
-/** Every word of `query` must match. A numeric query skips `ocrRaw`, where most numbers occur by chance. */
-export function searchSections(sections: MonthSection[], tags: Tag[], query: string): SearchResult {
-  const terms = splitQuery(query).map((word) => ({
-    word,
-    matchesTag: createTagMatcher(word, tags),
-    matchesTotal: createTotalMatcher(word),
-  }));
-  if (terms.length === 0) return { sections, printedMatches: [] };
+/** `query` must have a word. Each word must match, unless together they are one value, such as "¥ 1 280". */
+export const compileQuery = lruMemoize((query: string, tags: Tag[]): CompiledQuery => {
+  const terms = splitWords(query).map((word) => compileTerm(word, tags));
+  const valueMatchers = createValueMatchers(query);
+  const matchesFields = matchAny([matchAll(terms.map((term) => term.matchesFields)), ...valueMatchers]);
+  if (isShortNumber(query)) return { terms, matchesFields, matchesAnywhere: matchesFields };
 
-  // "¥ 1 280" is three words and one amount.
-  const matchesWholeTotal = createTotalMatcher(query);
+  const matchesEachTerm = matchAll(
+    terms.map((term) => (receipt) => term.pattern.test(getPrintedText(receipt)) || term.matchesFields(receipt)),
+  );
+  return { terms, matchesFields, matchesAnywhere: matchAny([matchesEachTerm, ...valueMatchers]) };
+});
+
+/**
+ * A further character can only narrow the matches of a text, so a keystroke searches the memoized matches of the
+ * one before. That does not hold for a number: 128 does not find a total of 1,280.
+ */
+const findMatches = lruMemoize(
+  (sections: MonthSection[], tags: Tag[], query: string): MonthSection[] => {
+    if (query === '') return sections;
+    const canNarrow = query.length <= CACHED_QUERY_COUNT && !/\d/.test(query);
+    const shorterQuery = canNarrow ? splitCharacters(query).slice(0, -1).join('').trimEnd() : '';
+    return filterSections(findMatches(sections, tags, shorterQuery), compileQuery(query, tags).matchesAnywhere);
+  },
+  { maxSize: CACHED_QUERY_COUNT },
+);
+
+export function searchSections(sections: MonthSection[], tags: Tag[], typedQuery: string): SearchResult {
+  const query = splitWords(typedQuery).join(' ');
+  if (query === '') return { sections, printedMatches: [] };
+
+  const matches = findMatches(sections, tags, query);
+  const { matchesFields } = compileQuery(query, tags);
   const printedMatches: Receipt[] = [];
-
-  const matchingSections = filterSections(sections, (receipt) => {
-    const { fields, printed } = getSearchText(receipt);
-    let isPrintedMatch = false;
-    for (const { word, matchesTag, matchesTotal } of terms) {
-      if (fields.includes(word) || matchesTag?.(receipt) || matchesTotal?.(receipt)) continue;
-      if (matchesWholeTotal) return matchesWholeTotal(receipt);
-      if (!printed.includes(word)) return false;
-      isPrintedMatch = true;
-    }
-    if (isPrintedMatch) printedMatches.push(receipt);
-    return !isPrintedMatch;
+  const fieldMatches = filterSections(matches, (receipt) => {
+    if (matchesFields(receipt)) return true;
+    printedMatches.push(receipt);
+    return false;
   });
-  return { sections: matchingSections, printedMatches };
+  return { sections: fieldMatches, printedMatches };
 }
 
-/** Returns the line of `ocrRaw` with the most words of `query`, split around them. */
-export function findMatchedLine(ocrRaw: string, query: string): MatchedLine | null {
-  const words = splitQuery(query);
-  const candidates = normalizeUnicode(ocrRaw)
-    .split('\n')
-    .map((line) => {
-      const searchLine = normalizeSearchText(line);
-      const spans = words
-        .filter((word) => searchLine.includes(word))
-        .map((word) => ({ start: searchLine.indexOf(word), end: searchLine.indexOf(word) + word.length }));
-      return { line, spans };
-    })
-    .filter(({ spans }) => spans.length > 0);
-  const [best] = candidates.sort((first, second) => second.spans.length - first.spans.length);
-  if (!best) return null;
-
-  const start = Math.min(...best.spans.map((span) => span.start));
-  const end = Math.max(...best.spans.map((span) => span.end));
-  return { prefix: best.line.slice(0, start), match: best.line.slice(start, end), suffix: best.line.slice(end) };
+/** In no particular order. */
+export function listResultReceipts({ sections, printedMatches }: SearchResult): Receipt[] {
+  return [...sections.flatMap((section) => section.unsortedReceipts), ...printedMatches];
 }

@@ -1,61 +1,75 @@
 import { getListDate } from './dates';
 import type { Receipt, SortKey } from './records';
+import { compareStrings } from './text';
 import { summarizeReceipts, type ReceiptSummary } from './totals';
 
+/** `receipts` and `summary` are computed at their first read, so a month that is not on screen costs nothing. */
 export interface MonthSection {
   /** YYYY-MM. */
   month: string;
-  receipts: Receipt[];
-  summary: ReceiptSummary;
+  unsortedReceipts: Receipt[];
+  /** Newest first. */
+  readonly receipts: Receipt[];
+  readonly summary: ReceiptSummary;
 }
 
-function buildSection(month: string, receipts: Receipt[]): MonthSection {
-  return { month, receipts, summary: summarizeReceipts(receipts) };
-}
+const MONTH_LENGTH = 'YYYY-MM'.length;
 
-function getSortValue(receipt: Receipt, sortKey: SortKey): string {
-  return sortKey === 'createdAt' ? receipt.createdAt : getListDate(receipt) + receipt.createdAt;
+function buildSection(month: string, unsortedReceipts: Receipt[], getSortedReceipts: () => Receipt[]): MonthSection {
+  let receipts: Receipt[] | undefined;
+  let summary: ReceiptSummary | undefined;
+  return {
+    month,
+    unsortedReceipts,
+    get receipts() {
+      return (receipts ??= getSortedReceipts());
+    },
+    get summary() {
+      return (summary ??= summarizeReceipts(unsortedReceipts));
+    },
+  };
 }
 
 function sortDescending<T>(items: T[], getValue: (item: T) => string): T[] {
-  // The comparison is written out, since a call to `compareStrings` for each pair slows the launch.
   return items
     .map((item) => ({ item, value: getValue(item) }))
-    .sort((first, second) => (first.value < second.value ? 1 : first.value > second.value ? -1 : 0))
+    .sort((first, second) => compareStrings(second.value, first.value))
     .map(({ item }) => item);
 }
 
-export function buildSortedSection(month: string, receipts: Receipt[], sortKey: SortKey): MonthSection {
-  const sortedReceipts = sortDescending(receipts, (receipt) => getSortValue(receipt, sortKey));
-  return buildSection(month, sortedReceipts);
+function getRowSortValue(receipt: Receipt, sortKey: SortKey): string {
+  return sortKey === 'createdAt' ? receipt.createdAt : getListDate(receipt) + receipt.createdAt;
+}
+
+function getSectionSortValue({ month, unsortedReceipts }: MonthSection, sortKey: SortKey): string {
+  if (sortKey === 'transactionDate') return month;
+  return unsortedReceipts.reduce((latest, { createdAt }) => (createdAt > latest ? createdAt : latest), '');
 }
 
 /**
  * Groups by the month of the list date under both sort keys, so that a month total has one meaning.
  * Rows are newest first by `sortKey`, and sections are in the order of their first rows.
- * `getSection` can be a memoized `buildSortedSection`.
  */
-export function groupReceiptsByMonth(
-  receipts: Receipt[],
-  sortKey: SortKey,
-  getSection = buildSortedSection,
-): MonthSection[] {
+export function groupReceiptsByMonth(receipts: Receipt[], sortKey: SortKey): MonthSection[] {
   const receiptsByMonth = new Map<string, Receipt[]>();
   for (const receipt of receipts) {
-    const month = getListDate(receipt).slice(0, 'YYYY-MM'.length);
+    const month = getListDate(receipt).slice(0, MONTH_LENGTH);
     const monthReceipts = receiptsByMonth.get(month);
     if (monthReceipts) monthReceipts.push(receipt);
     else receiptsByMonth.set(month, [receipt]);
   }
-  const sections = [...receiptsByMonth].map(([month, monthReceipts]) => getSection(month, monthReceipts, sortKey));
-  return sortDescending(sections, ({ receipts: [firstReceipt] }) =>
-    firstReceipt ? getSortValue(firstReceipt, sortKey) : '',
+  const sections = [...receiptsByMonth].map(([month, monthReceipts]) =>
+    buildSection(month, monthReceipts, () =>
+      sortDescending(monthReceipts, (receipt) => getRowSortValue(receipt, sortKey)),
+    ),
   );
+  return sortDescending(sections, (section) => getSectionSortValue(section, sortKey));
 }
 
-/** Keeps the order, recomputes the summaries and drops empty sections. */
+/** Calls `predicate` in the list's order. Keeps that order, and drops empty sections. */
 export function filterSections(sections: MonthSection[], predicate: (receipt: Receipt) => boolean): MonthSection[] {
-  return sections
-    .map(({ month, receipts }) => buildSection(month, receipts.filter(predicate)))
-    .filter((section) => section.receipts.length > 0);
+  return sections.flatMap(({ month, receipts }) => {
+    const matchingReceipts = receipts.filter(predicate);
+    return matchingReceipts.length > 0 ? buildSection(month, matchingReceipts, () => matchingReceipts) : [];
+  });
 }

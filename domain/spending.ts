@@ -1,33 +1,33 @@
 import { lightFormat, parseISO, subMonths } from 'date-fns';
 
+import type { Money } from './money';
 import type { MonthSection } from './sections';
-import { summarizeReceipts } from './totals';
+import { compareStrings } from './text';
 
-const CHART_MONTH_COUNT = 12;
+const CHART_MONTH_COUNT = 6;
 
 export interface SpendingChart {
-  currency: string;
-  /** Oldest first. `month` is YYYY-MM. */
+  /** The newest month that has an amount, as YYYY-MM. */
+  month: string;
+  /** The first total of that month's header. */
+  total: Money;
+  /** The totals in the same currency of the months that end at `month`, oldest first. */
   bars: { month: string; totalMinor: number }[];
 }
 
-/** Covers the 12 months that end at the newest section, in their most used currency. Null when they have no amount. */
+/** Returns null when no receipt has an amount. */
 export function buildSpendingChart(sections: MonthSection[]): SpendingChart | null {
-  const sectionsByMonth = new Map(sections.map((section) => [section.month, section]));
-  const newestMonth = [...sectionsByMonth.keys()].sort().at(-1);
-  if (!newestMonth) return null;
+  const newestSection = [...sections]
+    .sort((first, second) => compareStrings(second.month, first.month))
+    .find(({ summary }) => summary.totals.length > 0);
+  const total = newestSection?.summary.totals[0];
+  if (!newestSection || !total) return null;
 
   // date-fns's eachMonthOfInterval omits the last month after a daylight-saving change that skips a midnight.
-  const months = Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
-    lightFormat(subMonths(parseISO(newestMonth), CHART_MONTH_COUNT - 1 - index), 'yyyy-MM'),
-  );
-  const receipts = months.flatMap((month) => sectionsByMonth.get(month)?.receipts ?? []);
-  const currency = summarizeReceipts(receipts).totals[0]?.currency;
-  if (!currency) return null;
-
-  const bars = months.map((month) => {
-    const total = sectionsByMonth.get(month)?.summary.totals.find((candidate) => candidate.currency === currency);
-    return { month, totalMinor: total?.totalMinor ?? 0 };
+  const bars = Array.from({ length: CHART_MONTH_COUNT }, (_, index) => {
+    const month = lightFormat(subMonths(parseISO(newestSection.month), CHART_MONTH_COUNT - 1 - index), 'yyyy-MM');
+    const totals = sections.find((section) => section.month === month)?.summary.totals;
+    return { month, totalMinor: totals?.find(({ currency }) => currency === total.currency)?.totalMinor ?? 0 };
   });
-  return { currency, bars };
+  return { month: newestSection.month, total, bars };
 }

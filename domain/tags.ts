@@ -3,6 +3,8 @@ import { weakMapMemoize } from 'reselect';
 import { TAG_COLORS, type Tag, type TagColor } from './records';
 import { normalizeUnicode } from './text';
 
+export type TagFields = Omit<Tag, 'id'>;
+
 /** Tag names are unique regardless of case and character width. */
 export function getTagNameKey(name: string): string {
   return normalizeUnicode(name).toLowerCase();
@@ -12,8 +14,11 @@ export function isSameTagName(first: string, second: string): boolean {
   return getTagNameKey(first) === getTagNameKey(second);
 }
 
+const indexTagsByName = weakMapMemoize((tags: Tag[]) => new Map(tags.map((tag) => [getTagNameKey(tag.name), tag])));
+
+/** Indexes each `tags` array once, so that array must not be mutated afterwards. */
 export function findTagByName(tags: Tag[], name: string): Tag | undefined {
-  return tags.find((tag) => isSameTagName(tag.name, name));
+  return indexTagsByName(tags).get(getTagNameKey(name));
 }
 
 /** Tags get the colours in turn. */
@@ -30,7 +35,7 @@ export function resolveTagNames(
   const createdTags: Tag[] = [];
   const tagIds = new Set<string>();
   for (const name of names) {
-    let tag = findTagByName(tags, name) ?? findTagByName(createdTags, name);
+    let tag = findTagByName(tags, name) ?? createdTags.find((createdTag) => isSameTagName(createdTag.name, name));
     if (!tag) {
       tag = { id: generateId(), name, color: getTagColor(tags.length + createdTags.length) };
       createdTags.push(tag);

@@ -1,7 +1,12 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
 
-import { downloadFile, getRows, pressButton, selectAllRows, test } from './support/app';
+import { downloadFile, getInput, getRows, pressButton, selectAllRows, test } from './support/app';
+
+async function expectOneScreenOfRows(page: Page) {
+  await expect.poll(() => getRows(page).count()).toBeGreaterThan(3);
+  expect(await getRows(page).count()).toBeLessThan(50);
+}
 
 test('a customer at a returns counter finds "hair dryer" and shows the receipt full screen', async ({ page }) => {
   await page.goto('/?data=7');
@@ -34,7 +39,9 @@ test("a filer exports this year's business expenses for an accountant", async ({
   await page.getByRole('checkbox', { name: 'Business' }).click();
   await pressButton(page, 'Done');
   await selectAllRows(page);
-  const { buffer } = await downloadFile(page, 'CSV');
+  await pressButton(page, 'Export');
+  await expect(page.getByRole('radio', { checked: true })).toContainText('CSV');
+  const { buffer } = await downloadFile(page, 'Export');
 
   expect(parse(buffer, { bom: true, columns: true })).toMatchObject([
     { store: 'Aoba Books', transaction_date: '2025-02-24', total: '4730' },
@@ -42,23 +49,29 @@ test("a filer exports this year's business expenses for an accountant", async ({
   ]);
 });
 
-test('tapping a bar scrolls the list to its month', async ({ page }) => {
-  await page.clock.setSystemTime(new Date(2025, 2, 15, 12));
+test('after Save, the list shows a receipt that belongs far down and that the search would hide', async ({ page }) => {
+  await page.clock.setSystemTime(new Date(2026, 2, 15, 12));
   await page.goto('/?data=10000&plan=pro');
+  await page.getByRole('searchbox').fill('no such store');
+  await pressButton(page, 'Add a receipt');
+  await pressButton(page, /^Scan/);
+  await expect(getInput(page, 'Total')).toHaveValue(/^1,?280$/);
+  await getInput(page, 'Store').fill('Lakeside Grocers');
 
-  await page.getByRole('radio', { name: /October 2024/ }).click();
+  await pressButton(page, 'Save');
 
-  await expect(page.getByRole('heading', { name: /October 2024/ })).toBeInViewport();
+  await expect(getRows(page).filter({ hasText: 'Lakeside Grocers' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a scrolled list of 10,000 receipts mounts under 50 rows', async ({ page }) => {
   await page.goto('/?data=10000&plan=pro');
+  await expect(page.getByText(/^Spent in/)).toBeInViewport();
   await getRows(page).first().hover();
 
   await page.mouse.wheel(0, 20_000);
-  await expect(page.getByText('Last 12 months')).not.toBeInViewport();
+  await expect(page.getByText(/^Spent in/)).not.toBeInViewport();
 
-  expect(await getRows(page).count()).toBeLessThan(50);
+  await expectOneScreenOfRows(page);
 });
 
 test('fast typing in a list of 10,000 receipts drops no character', async ({ page }) => {
@@ -75,5 +88,5 @@ test('a list of 10,000 receipts mounts under 50 rows while a receipt covers it',
   await getRows(page).first().click();
   await expect(page.getByRole('button', { name: 'Share PDF' })).toBeVisible();
 
-  expect(await getRows(page).count()).toBeLessThan(50);
+  await expectOneScreenOfRows(page);
 });

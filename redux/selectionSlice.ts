@@ -1,24 +1,29 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { deleteReceipts } from './thunks/receipts';
+import { resetList } from './listSlice';
+import { attachDraft, deleteReceipts, saveDraft } from './thunks/receipts';
 
-/** The ids of the receipts that are selected in the list. */
-export type SelectionState = string[];
-
-const initialState: SelectionState = [];
+/** The ids that the user has selected in the list, or null outside the selection mode. */
+export type SelectionState = string[] | null;
 
 export const selectionSlice = createSlice({
   name: 'selection',
-  initialState,
+  initialState: null as SelectionState,
   reducers: {
     setSelection: (_state, { payload: receiptIds }: PayloadAction<string[]>) => receiptIds,
-    clearSelection: () => initialState,
+    endSelection: () => null,
     toggleSelection: (state, { payload: receiptId }: PayloadAction<string>) =>
-      state.includes(receiptId) ? state.filter((id) => id !== receiptId) : [...state, receiptId],
+      state?.includes(receiptId) ? state.filter((id) => id !== receiptId) : [...(state ?? []), receiptId],
   },
   extraReducers: (builder) => {
-    builder.addCase(deleteReceipts.fulfilled, () => initialState);
+    builder
+      .addCase(deleteReceipts.fulfilled, (state, { meta }) => {
+        const deletedIds = new Set(meta.arg);
+        const remainingIds = state?.filter((id) => !deletedIds.has(id)) ?? [];
+        return remainingIds.length > 0 ? remainingIds : null;
+      })
+      .addMatcher(isAnyOf(resetList, saveDraft.fulfilled, attachDraft.fulfilled), () => null);
   },
 });
 
-export const { setSelection, clearSelection, toggleSelection } = selectionSlice.actions;
+export const { setSelection, endSelection, toggleSelection } = selectionSlice.actions;

@@ -15,8 +15,11 @@ export function AmountFilter({ range, onChange }: AmountRangeFormProps): ReactNo
   const modal = useModal();
 
   function describeRange({ minMinor, maxMinor, currency }: AmountRange): string {
-    const lowerBound = formatMoney({ totalMinor: minMinor ?? 0, currency });
-    return maxMinor === null ? `${lowerBound}+` : `${lowerBound} – ${formatMoney({ totalMinor: maxMinor, currency })}`;
+    const [min, max] = [minMinor, maxMinor].map((totalMinor) =>
+      totalMinor === null ? '' : formatMoney({ totalMinor, currency }),
+    );
+    if (minMinor === null) return t('filter.upTo', { amount: max });
+    return maxMinor === null ? t('filter.orMore', { amount: min }) : `${min} – ${max}`;
   }
 
   function applyRange(nextRange: AmountRange | null): void {

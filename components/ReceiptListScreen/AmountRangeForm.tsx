@@ -4,7 +4,6 @@ import { Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatAmountText } from '@/components/common/formatAmountText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Chip } from '@/components/ui/Chip';
@@ -14,6 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
 import type { AmountRange } from '@/domain/filter';
+import { formatAmountText } from '@/domain/money';
 import { amountRangeSchema } from '@/domain/validation';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectUsedCurrencies } from '@/redux/selectors/receipts';

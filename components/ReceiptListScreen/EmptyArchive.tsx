@@ -18,7 +18,7 @@ import { ListTitle } from './ListTitle';
 export function EmptyArchive(): ReactNode {
   const { t } = useTranslation();
   const { openCaptureSheet, startCapture } = useCapture();
-  const size = useIsCompactHeight() ? 130 : 220;
+  const size = useIsCompactHeight() ? 88 : 220;
   const illustration = (
     <Image
       source={require('@/assets/empty-receipts.png')}
@@ -29,7 +29,7 @@ export function EmptyArchive(): ReactNode {
 
   return (
     <>
-      <ListTitle />
+      <ListTitle canSelect={false} />
       <TabScrollView>
         <ArchiveNotices />
         <EmptyState illustration={illustration} title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
@@ -53,6 +53,6 @@ export function EmptyArchive(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  privacyNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, marginTop: SPACING.sm },
+  privacyNote: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   privacyText: { flexShrink: 1 },
 });

@@ -1,50 +1,81 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { DateFilter } from '@/components/common/filter/DateFilter';
 import { TagFilter } from '@/components/common/filter/TagFilter';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SPACING } from '@/components/ui/theme';
 import { EMPTY_FILTER, isFilterActive, type ReceiptFilter } from '@/domain/filter';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
+import { changeFilter } from '@/redux/listSlice';
 
 import { AmountFilter } from './AmountFilter';
+import { StoreFilter } from './StoreFilter';
 
-interface FilterBarProps {
-  filter: ReceiptFilter;
-  onChange: (filter: ReceiptFilter) => void;
-}
-
-export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
+/** Shows every condition while `isExpanded`, and otherwise only the active ones. */
+export function FilterBar({ isExpanded }: { isExpanded: boolean }): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const filter = useAppSelector((state) => state.list.filter);
+  const { dateRange, tagIds, includesUntagged, storeName, amountRange, currency, isIncompleteOnly } = filter;
+
+  function applyConditions(conditions: Partial<ReceiptFilter>): void {
+    dispatch(changeFilter(conditions));
+  }
+
+  // A hidden chip stays mounted, so that its sheet stays open when the user clears the condition there.
+  function getChipStyle(conditions: Partial<ReceiptFilter>): ViewStyle {
+    return isExpanded || isFilterActive({ ...EMPTY_FILTER, ...conditions }) ? styles.visibleChip : styles.hiddenChip;
+  }
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.chips}
-    >
-      {isFilterActive(filter) && (
-        <Chip
-          leadingIcon="close"
-          label={t('common.clear')}
-          accessibleName={t('list.clearFilters')}
-          onPress={() => onChange(EMPTY_FILTER)}
-        />
-      )}
-      <DateFilter range={filter.dateRange} onChange={(dateRange) => onChange({ ...filter, dateRange })} />
-      <TagFilter value={filter} onChange={(condition) => onChange({ ...filter, ...condition })} />
-      <AmountFilter range={filter.amountRange} onChange={(amountRange) => onChange({ ...filter, amountRange })} />
-      <Chip
-        role="checkbox"
-        label={t('filter.incomplete')}
-        isSelected={filter.isIncompleteOnly}
-        onPress={() => onChange({ ...filter, isIncompleteOnly: !filter.isIncompleteOnly })}
-      />
-    </ScrollView>
+    <View style={styles.bar}>
+      <ChipGroup>
+        <View style={getChipStyle({ dateRange })}>
+          <DateFilter range={dateRange} onChange={(range) => applyConditions({ dateRange: range })} />
+        </View>
+        <View style={getChipStyle({ tagIds, includesUntagged })}>
+          <TagFilter value={filter} onChange={applyConditions} />
+        </View>
+        <View style={getChipStyle({ storeName })}>
+          <StoreFilter storeName={storeName} onChange={(name) => applyConditions({ storeName: name })} />
+        </View>
+        <View style={getChipStyle({ amountRange })}>
+          <AmountFilter range={amountRange} onChange={(range) => applyConditions({ amountRange: range })} />
+        </View>
+        <View style={getChipStyle({ isIncompleteOnly })}>
+          <Chip
+            role="checkbox"
+            label={t('filter.incomplete')}
+            isSelected={isIncompleteOnly}
+            onPress={() => applyConditions({ isIncompleteOnly: !isIncompleteOnly })}
+          />
+        </View>
+        {currency !== null && (
+          <Chip
+            label={currency}
+            accessibleName={t('filter.removeCurrency', { currency })}
+            isSelected
+            trailingIcon="close"
+            onPress={() => applyConditions({ currency: null })}
+          />
+        )}
+        {isFilterActive(filter) && (
+          <Chip
+            label={t('common.clear')}
+            accessibleName={t('list.clearFilters')}
+            onPress={() => applyConditions(EMPTY_FILTER)}
+          />
+        )}
+      </ChipGroup>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: 6, paddingHorizontal: SPACING.lg },
+  bar: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
+  visibleChip: { maxWidth: '100%' },
+  hiddenChip: { display: 'none' },
 });

@@ -5,30 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { FramedInput } from '@/components/ui/FramedInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/components/ui/theme';
-import { isFilterActive, type ReceiptFilter } from '@/domain/filter';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
+import { setQuery } from '@/redux/listSlice';
 
 import { FilterBar } from './FilterBar';
 import { SortToggle } from './SortToggle';
 
 interface ListControlsProps {
-  query: string;
-  onQueryChange: (query: string) => void;
-  filter: ReceiptFilter;
-  onFilterChange: (filter: ReceiptFilter) => void;
   /** True during a selection, so that no selected receipt can be hidden and then deleted unseen. */
   isDisabled: boolean;
 }
 
-export function ListControls({
-  query,
-  onQueryChange,
-  filter,
-  onFilterChange,
-  isDisabled,
-}: ListControlsProps): ReactNode {
+export function ListControls({ isDisabled }: ListControlsProps): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const query = useAppSelector((state) => state.list.query);
   const [isExpanded, setIsExpanded] = useState(false);
-  const isFilterBarVisible = isExpanded || isFilterActive(filter);
 
   const inputButtons = (
     <>
@@ -38,21 +30,21 @@ export function ListControls({
           iconSize={18}
           color="textSecondary"
           label={t('list.clearSearch')}
-          onPress={() => onQueryChange('')}
+          onPress={() => dispatch(setQuery(''))}
         />
       )}
       <IconButton
         icon="tune-variant"
         iconSize={20}
-        color={isFilterBarVisible ? 'primary' : 'textSecondary'}
-        label={t('filter.title')}
+        color={isExpanded ? 'primary' : 'textSecondary'}
+        label={t(isExpanded ? 'filter.hide' : 'filter.title')}
         onPress={() => setIsExpanded(!isExpanded)}
       />
     </>
   );
 
   return (
-    <View aria-hidden={isDisabled} style={[styles.controls, isDisabled && styles.disabled]}>
+    <View aria-hidden={isDisabled} style={isDisabled && styles.disabled}>
       <View style={styles.searchRow}>
         <FramedInput
           icon="magnify"
@@ -60,7 +52,7 @@ export function ListControls({
           aria-label={t('list.search')}
           placeholder={t('list.search')}
           value={query}
-          onChangeText={onQueryChange}
+          onChangeText={(text) => dispatch(setQuery(text))}
           readOnly={isDisabled}
           autoCorrect={false}
           autoCapitalize="none"
@@ -71,13 +63,12 @@ export function ListControls({
         />
         <SortToggle />
       </View>
-      {isFilterBarVisible && <FilterBar filter={filter} onChange={onFilterChange} />}
+      <FilterBar isExpanded={isExpanded} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.sm, paddingBottom: SPACING.xs },
   disabled: { opacity: 0.4, pointerEvents: 'none' },
   searchRow: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   input: { flex: 1 },

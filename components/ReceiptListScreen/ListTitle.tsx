@@ -5,23 +5,26 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, TONES, useColors } from '@/components/ui/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, TONES, useColors } from '@/components/ui/theme';
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
-import { useAppSelector } from '@/hooks/useRedux';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { openUpgrade } from '@/navigation/upgrade';
+import { setSelection } from '@/redux/selectionSlice';
 import { selectCanAddReceipt, selectIsPro } from '@/redux/selectors/entitlement';
 import { selectReceiptCount } from '@/redux/selectors/receipts';
 
-export function ListTitle(): ReactNode {
+export function ListTitle({ canSelect }: { canSelect: boolean }): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const colors = useColors();
   const isPro = useAppSelector(selectIsPro);
   const receiptCount = useAppSelector(selectReceiptCount);
   const canAddReceipt = useAppSelector(selectCanAddReceipt);
   const { foreground, background } = TONES[canAddReceipt ? 'primary' : 'warning'];
+  const selectAction = { label: t('selection.start'), onPress: () => dispatch(setSelection([])) };
 
   return (
-    <ScreenTitle title={t('tabs.receipts')}>
+    <ScreenTitle title={t('tabs.receipts')} action={canSelect ? selectAction : undefined}>
       {!isPro && (
         <HapticPressable
           aria-label={t('list.usage', { count: receiptCount })}
@@ -29,7 +32,11 @@ export function ListTitle(): ReactNode {
           style={styles.touchTarget}
         >
           <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-            <AppText variant="label" color={foreground}>{`${receiptCount}/${FREE_RECEIPT_LIMIT}`}</AppText>
+            <AppText
+              variant="label"
+              color={foreground}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >{`${receiptCount}/${FREE_RECEIPT_LIMIT}`}</AppText>
           </View>
         </HapticPressable>
       )}
@@ -39,5 +46,5 @@ export function ListTitle(): ReactNode {
 
 const styles = StyleSheet.create({
   touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  badge: { paddingHorizontal: SPACING.md, paddingVertical: 5, borderRadius: RADIUS.pill },
+  badge: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
 });

@@ -6,15 +6,17 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { TabScrollView } from '@/components/ui/TabScrollView';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppDispatch } from '@/hooks/useRedux';
+import { resetList } from '@/redux/listSlice';
 
 interface NoResultsProps {
   query: string;
   hasFilter: boolean;
-  onClear: () => void;
 }
 
-export function NoResults({ query, hasFilter, onClear }: NoResultsProps): ReactNode {
+export function NoResults({ query, hasFilter }: NoResultsProps): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   useAnnouncement(t('list.noResultsTitle'));
   const message = query === '' ? t('list.noResultsForFilter') : t('list.noResultsForQuery', { query });
 
@@ -27,7 +29,7 @@ export function NoResults({ query, hasFilter, onClear }: NoResultsProps): ReactN
     <TabScrollView>
       <View style={styles.aboveKeyboard}>
         <EmptyState icon="text-search" title={t('list.noResultsTitle')} message={message}>
-          <Button variant="link" label={getClearLabel()} onPress={onClear} />
+          <Button variant="link" label={getClearLabel()} onPress={() => dispatch(resetList({}))} />
         </EmptyState>
       </View>
     </TabScrollView>

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING, useColors } from '@/components/ui/theme';
-import { findMatchedLine } from '@/domain/search';
+import type { Receipt } from '@/domain/records';
+import { findMatchedLine } from '@/domain/searchExcerpt';
+import { useAppSelector } from '@/hooks/useRedux';
+import { selectTags } from '@/redux/selectors/tags';
 
 const MAX_PREFIX_LENGTH = 10;
 
@@ -14,9 +17,9 @@ function shortenPrefix(prefix: string): string {
   return characters.length > MAX_PREFIX_LENGTH ? `…${characters.slice(-MAX_PREFIX_LENGTH).join('')}` : prefix;
 }
 
-export function PrintedMatchLine({ ocrRaw, query }: { ocrRaw: string; query: string }): ReactNode {
+export function PrintedMatchLine({ receipt, query }: { receipt: Receipt; query: string }): ReactNode {
   const colors = useColors();
-  const line = findMatchedLine(ocrRaw, query);
+  const line = findMatchedLine(receipt, useAppSelector(selectTags), query);
   if (!line) return null;
 
   return (

@@ -1,54 +1,33 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
-import { EMPTY_FILTER, isFilterActive } from '@/domain/filter';
-import { summarizeReceipts } from '@/domain/totals';
+import { isFilterActive } from '@/domain/filter';
 import { useAppSelector } from '@/hooks/useRedux';
-import { selectIsSelecting, selectSearchResult } from '@/redux/selectors/list';
+import { selectSearchResult } from '@/redux/selectors/list';
+import { selectIsSelecting } from '@/redux/selectors/selection';
 
 import { ListControls } from './ListControls';
 import { ListTitle } from './ListTitle';
 import { NoResults } from './NoResults';
 import { ReceiptList } from './ReceiptList';
 import { SelectionHeader } from './SelectionHeader';
-import { useReceiptFilter } from './useReceiptFilter';
-import { useSearchTextPrefetch } from './useSearchTextPrefetch';
 
 /** The list of a non-empty archive, with its search and filters. */
 export function ReceiptBrowser(): ReactNode {
-  const [typedQuery, setTypedQuery] = useState('');
-  const [filter, setFilter] = useReceiptFilter();
   // The input renders each keystroke first, and the list follows.
-  const query = useDeferredValue(typedQuery).trim();
+  const query = useDeferredValue(useAppSelector((state) => state.list.query)).trim();
+  const filter = useAppSelector((state) => state.list.filter);
   const result = useAppSelector((state) => selectSearchResult(state, query, filter));
   const isSelecting = useAppSelector(selectIsSelecting);
-  const isFiltered = query !== '' || isFilterActive(filter);
-  useSearchTextPrefetch();
-
-  const shownReceipts = useMemo(
-    () => [...result.sections.flatMap((section) => section.receipts), ...result.printedMatches],
-    [result],
-  );
-  const summary = useMemo(() => (isFiltered ? summarizeReceipts(shownReceipts) : null), [isFiltered, shownReceipts]);
-
-  function clearSearchAndFilter(): void {
-    setTypedQuery('');
-    setFilter(EMPTY_FILTER);
-  }
+  const hasRows = result.sections.length > 0 || result.printedMatches.length > 0;
 
   return (
     <>
-      {isSelecting ? <SelectionHeader shownReceipts={shownReceipts} /> : <ListTitle />}
-      <ListControls
-        query={typedQuery}
-        onQueryChange={setTypedQuery}
-        filter={filter}
-        onFilterChange={setFilter}
-        isDisabled={isSelecting}
-      />
-      {shownReceipts.length === 0 ? (
-        <NoResults query={query} hasFilter={isFilterActive(filter)} onClear={clearSearchAndFilter} />
+      {isSelecting ? <SelectionHeader /> : <ListTitle canSelect={hasRows} />}
+      <ListControls isDisabled={isSelecting} />
+      {hasRows ? (
+        <ReceiptList result={result} query={query} filter={filter} />
       ) : (
-        <ReceiptList result={result} summary={summary} query={query} filter={filter} />
+        <NoResults query={query} hasFilter={isFilterActive(filter)} />
       )}
     </>
   );

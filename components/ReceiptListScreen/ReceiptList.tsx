@@ -1,66 +1,71 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFloatingBarClearance } from '@/components/ui/layout';
 import { SPACING } from '@/components/ui/theme';
-import type { ReceiptFilter } from '@/domain/filter';
+import { isFilterActive, type ReceiptFilter } from '@/domain/filter';
 import type { SearchResult } from '@/domain/search';
-import type { ReceiptSummary } from '@/domain/totals';
 import { useToday } from '@/hooks/useNow';
-import { useAppSelector } from '@/hooks/useRedux';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
+import { clearSavedReceipt } from '@/redux/listSlice';
 
 import { ArchiveNotices } from './ArchiveNotices';
-import { buildListItems, type ListItem } from './listItems';
+import { buildListItems, getItemKey, type ListItem } from './listItems';
 import { ReceiptRow } from './ReceiptRow';
 import { ResultSummary } from './ResultSummary';
 import { SectionHeader } from './SectionHeader';
 import { SpendingCard } from './SpendingCard';
+import { useSavedRowIndex } from './useSavedRowIndex';
 
 interface ReceiptListProps {
   result: SearchResult;
-  /** The count and totals of a search or filter result, shown in place of the spending card. */
-  summary: ReceiptSummary | null;
   query: string;
   filter: ReceiptFilter;
 }
 
-export const ReceiptList = memo(function ReceiptList({ result, summary, query, filter }: ReceiptListProps): ReactNode {
+export const ReceiptList = memo(function ReceiptList({ result, query, filter }: ReceiptListProps): ReactNode {
+  const dispatch = useAppDispatch();
   const today = useToday();
   const paddingBottom = useFloatingBarClearance();
   const sortKey = useAppSelector((state) => state.settings.sortKey);
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  const [hasLayout, setHasLayout] = useState(false);
   const items = useMemo(() => buildListItems(result), [result]);
   const headerIndices = useMemo(() => items.flatMap((item, index) => (item.type === 'header' ? index : [])), [items]);
+  const savedRowIndex = useSavedRowIndex(items);
+  const isFiltered = query !== '' || isFilterActive(filter);
 
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, filter, sortKey]);
+  useEffect(() => {
+    if (hasLayout && savedRowIndex >= 0)
+      void listRef.current?.scrollToIndex({ index: savedRowIndex, viewPosition: 0.5 });
+  }, [hasLayout, savedRowIndex]);
 
-  function scrollToMonth(month: string): void {
-    const index = items.findIndex((item) => item.key === month);
-    if (index >= 0) void listRef.current?.scrollToIndex({ index, animated: true });
-  }
+  function renderItem({ item, index, target }: ListRenderItemInfo<ListItem>): ReactElement | null {
+    if (item.type === 'header') return <SectionHeader section={item.section} isSticky={target === 'StickyHeader'} />;
 
-  function renderItem({ item, target }: ListRenderItemInfo<ListItem>): ReactElement {
-    if (item.type === 'header') {
-      return <SectionHeader month={item.month} summary={item.summary} isSticky={target === 'StickyHeader'} />;
-    }
+    const { section, rowIndex } = item;
+    const receipt = section.receipts[rowIndex];
+    if (!receipt) return null;
     return (
       <ReceiptRow
-        receipt={item.receipt}
-        isFirst={item.isFirst}
-        isLast={item.isLast}
+        receipt={receipt}
+        isFirst={rowIndex === 0}
+        isLast={rowIndex === section.receipts.length - 1}
+        isHighlighted={index === savedRowIndex}
         today={today}
-        printedQuery={item.type === 'printedMatch' ? query : null}
+        printedQuery={section.month === null ? query : null}
       />
     );
   }
 
   const header = (
     <View style={styles.header}>
-      <ArchiveNotices />
-      {summary ? <ResultSummary summary={summary} /> : <SpendingCard onMonthPress={scrollToMonth} />}
+      {!isFiltered && <ArchiveNotices />}
+      {isFiltered ? <ResultSummary result={result} /> : <SpendingCard />}
     </View>
   );
 
@@ -69,11 +74,13 @@ export const ReceiptList = memo(function ReceiptList({ result, summary, query, f
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      keyExtractor={(item) => item.key}
+      keyExtractor={getItemKey}
       getItemType={(item) => item.type}
       stickyHeaderIndices={headerIndices}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
+      onLoad={() => setHasLayout(true)}
+      onScrollBeginDrag={() => dispatch(clearSavedReceipt())}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
@@ -82,5 +89,5 @@ export const ReceiptList = memo(function ReceiptList({ result, summary, query, f
 });
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
+  header: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

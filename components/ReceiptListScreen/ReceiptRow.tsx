@@ -14,22 +14,24 @@ import { useFormat } from '@/hooks/useFormat';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { openReceipt } from '@/navigation/receipt';
 import { toggleSelection } from '@/redux/selectionSlice';
-import { selectIsSelecting, selectSelectedIds } from '@/redux/selectors/list';
+import { selectIsSelecting, selectSelectedIds } from '@/redux/selectors/selection';
 
 import { PrintedMatchLine } from './PrintedMatchLine';
 import { RowDetails } from './RowDetails';
+import { RowHighlight } from './RowHighlight';
 
 const CHECKBOX_SIZE = 24;
 
 interface ReceiptRowProps extends SegmentPosition {
   receipt: Receipt;
+  isHighlighted: boolean;
   today: CalendarDate;
   /** The query that matched the printed text, or null outside that section. */
   printedQuery: string | null;
 }
 
 export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps): ReactNode {
-  const { receipt, isFirst, isLast, today, printedQuery } = props;
+  const { receipt, isFirst, isLast, isHighlighted, today, printedQuery } = props;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatStoreName, formatReceiptTotal } = useFormat();
@@ -40,6 +42,8 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps): Reac
   const textInset = THUMBNAIL_WIDTH + 2 * SPACING.md + (isSelecting ? CHECKBOX_SIZE + SPACING.md : 0);
   const textWidth = useWindowDimensions().width - 2 * SPACING.lg - textInset - SPACING.md;
   const hasAmount = receipt.totalMinor !== null;
+  const amountColor = receipt.isRefund ? 'primary' : 'text';
+  const [memoLine] = receipt.memo.trim().split(/[\r\n]/);
 
   function toggleRow(): void {
     dispatch(toggleSelection(receipt.id));
@@ -57,6 +61,7 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps): Reac
         onLongPress={toggleRow}
         style={styles.row}
       >
+        {isHighlighted && <RowHighlight />}
         {isSelecting && (
           <Icon
             name={isSelected ? 'check-circle' : 'circle-outline'}
@@ -75,12 +80,17 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps): Reac
             >
               {formatStoreName(receipt)}
             </AppText>
-            <AppText variant={hasAmount ? 'rowAmount' : 'caption'} color={hasAmount ? 'text' : 'textSecondary'}>
+            <AppText variant={hasAmount ? 'rowAmount' : 'caption'} color={hasAmount ? amountColor : 'textSecondary'}>
               {formatReceiptTotal(receipt)}
             </AppText>
           </View>
+          {memoLine !== '' && (
+            <AppText variant="chip" numberOfLines={1} style={styles.memo}>
+              {memoLine}
+            </AppText>
+          )}
           <RowDetails receipt={receipt} today={today} hasMonthHeader={printedQuery === null} width={textWidth} />
-          {printedQuery !== null && <PrintedMatchLine ocrRaw={receipt.ocrRaw} query={printedQuery} />}
+          {printedQuery !== null && <PrintedMatchLine receipt={receipt} query={printedQuery} />}
         </View>
       </HapticPressable>
     </CardSegment>
@@ -92,10 +102,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
+    padding: SPACING.md,
   },
   texts: { flex: 1, gap: SPACING.xs },
   titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
+  memo: { marginTop: -SPACING.xs, fontWeight: '400' },
   storeName: { flexShrink: 1 },
 });

@@ -1,18 +1,19 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SummaryLine } from '@/components/common/SummaryLine';
 import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
-import type { ReceiptSummary } from '@/domain/totals';
+import { listResultReceipts, type SearchResult } from '@/domain/search';
+import { summarizeReceipts } from '@/domain/totals';
 
-export function ResultSummary({ summary }: { summary: ReceiptSummary }): ReactNode {
+export const ResultSummary = memo(function ResultSummary({ result }: { result: SearchResult }): ReactNode {
   const colors = useColors();
   return (
     <View style={[styles.strip, { backgroundColor: colors.primarySoft }]}>
-      <SummaryLine summary={summary} />
+      <SummaryLine summary={summarizeReceipts(listResultReceipts(result))} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { padding: SPACING.sm, borderRadius: RADIUS.input },

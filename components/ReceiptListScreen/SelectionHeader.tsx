@@ -1,43 +1,43 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
-import type { Receipt } from '@/domain/records';
 import { summarizeReceipts } from '@/domain/totals';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
-import { clearSelection, setSelection } from '@/redux/selectionSlice';
-import { selectSelectedReceipts } from '@/redux/selectors/list';
+import { endSelection, setSelection } from '@/redux/selectionSlice';
+import { selectListedReceipts, selectSelectedReceipts } from '@/redux/selectors/selection';
 
-export function SelectionHeader({ shownReceipts }: { shownReceipts: Receipt[] }): ReactNode {
+export function SelectionHeader(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatTotals } = useFormat();
+  const listedReceipts = useAppSelector(selectListedReceipts);
   const { receiptCount, totals } = summarizeReceipts(useAppSelector(selectSelectedReceipts));
+  useAndroidBack(useIsFocused(), () => dispatch(endSelection()));
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        dispatch(clearSelection());
-        return true;
-      });
-      return () => subscription.remove();
-    }, [dispatch]),
-  );
+  const action =
+    receiptCount < listedReceipts.length
+      ? { label: t('selection.all'), onPress: () => dispatch(setSelection(listedReceipts.map(({ id }) => id))) }
+      : { label: t('selection.none'), onPress: () => dispatch(setSelection([])) };
 
   return (
-    <NavigationHeader
-      title={t('selection.title', { count: receiptCount })}
-      subtitle={formatTotals(totals)}
-      closeLabel={t('selection.end')}
-      onBack={() => dispatch(clearSelection())}
-      action={{
-        label: t('selection.all'),
-        onPress: () => dispatch(setSelection(shownReceipts.map((receipt) => receipt.id))),
-      }}
-    />
+    <View style={styles.frame}>
+      <NavigationHeader
+        title={receiptCount > 0 ? t('selection.title', { count: receiptCount }) : t('selection.emptyTitle')}
+        subtitle={totals.length > 0 ? formatTotals(totals) : undefined}
+        closeLabel={t('selection.end')}
+        onBack={() => dispatch(endSelection())}
+        action={listedReceipts.length > 0 ? action : undefined}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of the title that this replaces, so that no row moves under the finger when the subtitle appears.
+  frame: { height: 56, justifyContent: 'center' },
+});

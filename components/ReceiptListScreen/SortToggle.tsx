@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.input,
   },
 });

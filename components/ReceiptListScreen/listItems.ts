@@ -1,42 +1,35 @@
-import type { SegmentPosition } from '@/components/ui/CardSegment';
 import type { Receipt } from '@/domain/records';
 import type { SearchResult } from '@/domain/search';
-import type { ReceiptSummary } from '@/domain/totals';
+import type { MonthSection } from '@/domain/sections';
 
-interface HeaderItem {
-  type: 'header';
-  key: string;
+export interface ListSection extends Omit<MonthSection, 'month'> {
   /** Null for the section of matches in the printed text. */
   month: string | null;
-  summary: ReceiptSummary;
 }
 
-interface RowItem extends SegmentPosition {
-  type: 'row' | 'printedMatch';
-  key: string;
-  receipt: Receipt;
-}
+/** A row is a position rather than a receipt, so that a section is sorted only when one of its rows is rendered. */
+export type ListItem =
+  { type: 'header'; section: ListSection } | { type: 'row'; section: ListSection; rowIndex: number };
 
-export type ListItem = HeaderItem | RowItem;
-
-function buildSectionItems(month: string | null, receipts: Receipt[], summary: ReceiptSummary): ListItem[] {
-  const rows = receipts.map((receipt, index): RowItem => ({
-    type: month === null ? 'printedMatch' : 'row',
-    key: receipt.id,
-    receipt,
-    isFirst: index === 0,
-    isLast: index === receipts.length - 1,
-  }));
-  return rows.length === 0 ? [] : [{ type: 'header', key: month ?? 'printedMatches', month, summary }, ...rows];
+function buildPrintedSection(receipts: Receipt[]): ListSection {
+  const summary = { receiptCount: receipts.length, missingAmountCount: 0, totals: [] };
+  return { month: null, unsortedReceipts: receipts, receipts, summary };
 }
 
 export function buildListItems({ sections, printedMatches }: SearchResult): ListItem[] {
-  return [
-    ...sections.flatMap(({ month, receipts, summary }) => buildSectionItems(month, receipts, summary)),
-    ...buildSectionItems(null, printedMatches, {
-      receiptCount: printedMatches.length,
-      missingAmountCount: 0,
-      totals: [],
-    }),
-  ];
+  const listSections = printedMatches.length > 0 ? [...sections, buildPrintedSection(printedMatches)] : sections;
+  return listSections.flatMap((section): ListItem[] => [
+    { type: 'header', section },
+    ...section.unsortedReceipts.map((_, rowIndex): ListItem => ({ type: 'row', section, rowIndex })),
+  ]);
+}
+
+export function getItemKey(item: ListItem): string {
+  return String(item.type === 'row' ? item.section.receipts[item.rowIndex]?.id : item.section.month);
+}
+
+/** Returns -1 when `receipt` has no row. */
+export function findRowIndex(items: ListItem[], receipt: Receipt): number {
+  const header = items.find(({ type, section }) => type === 'header' && section.unsortedReceipts.includes(receipt));
+  return header ? items.indexOf(header) + 1 + header.section.receipts.indexOf(receipt) : -1;
 }

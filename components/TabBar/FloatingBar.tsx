@@ -1,9 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FLOATING_BAR_HEIGHT, useBottomMargin } from '@/components/ui/layout';
 import { getFloatingShadow, RADIUS, SPACING, useColors } from '@/components/ui/theme';
+
+const MIN_FULL_MARGIN_WIDTH = 360;
 
 interface FloatingBarProps {
   role: 'tabbar' | 'tablist' | 'toolbar';
@@ -15,13 +17,14 @@ interface FloatingBarProps {
 export function FloatingBar({ role, children, accessory }: FloatingBarProps): ReactNode {
   const colors = useColors();
   const paddingBottom = useBottomMargin();
+  const paddingHorizontal = useWindowDimensions().width < MIN_FULL_MARGIN_WIDTH ? SPACING.sm : SPACING.lg;
   const pillStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,
     boxShadow: getFloatingShadow(colors),
   };
   return (
-    <View style={[styles.container, { paddingBottom }]}>
+    <View style={[styles.container, { paddingBottom, paddingHorizontal }]}>
       <LinearGradient
         colors={[colors.backgroundBottomClear, colors.backgroundBottom]}
         locations={[0, 0.6]}
@@ -42,9 +45,8 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     flexDirection: 'row',
-    gap: 10,
+    gap: SPACING.sm,
     paddingTop: SPACING.xl,
-    paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
   fade: { pointerEvents: 'none' },

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { MAX_BAR_FONT_SCALE, RADIUS, useColors, type ColorName } from '@/components/ui/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, useColors, type ColorName } from '@/components/ui/theme';
 
 interface FloatingBarItemProps {
   icon: IconName;
@@ -14,10 +14,11 @@ interface FloatingBarItemProps {
   color?: ColorName;
   isSelected?: boolean;
   isBusy?: boolean;
+  isDisabled?: boolean;
 }
 
 export function FloatingBarItem(props: FloatingBarItemProps): ReactNode {
-  const { icon, label, onPress, role = 'button', color = 'text', isSelected, isBusy } = props;
+  const { icon, label, onPress, role = 'button', color = 'text', isSelected, isBusy, isDisabled } = props;
   const colors = useColors();
   return (
     <HapticPressable
@@ -25,6 +26,7 @@ export function FloatingBarItem(props: FloatingBarItemProps): ReactNode {
       aria-label={label}
       aria-selected={isSelected}
       aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={onPress}
       style={[styles.item, { backgroundColor: isSelected ? colors.primarySoft : colors.surface }]}
     >
@@ -33,6 +35,7 @@ export function FloatingBarItem(props: FloatingBarItemProps): ReactNode {
         variant="tag"
         color={color}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.label}
       >
@@ -43,6 +46,14 @@ export function FloatingBarItem(props: FloatingBarItemProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  item: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  // A long label gets more of the bar, since a quarter of it is too narrow for one at 320 px.
+  item: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   label: { fontSize: 11 },
 });

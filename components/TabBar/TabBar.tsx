@@ -8,7 +8,7 @@ import { FLOATING_BAR_HEIGHT } from '@/components/ui/layout';
 import { getFloatingShadow, useColors } from '@/components/ui/theme';
 import { useCapture } from '@/hooks/useCapture';
 import { useAppSelector } from '@/hooks/useRedux';
-import { selectIsSelecting } from '@/redux/selectors/list';
+import { selectIsSelecting } from '@/redux/selectors/selection';
 
 import { FloatingBar } from './FloatingBar';
 import { FloatingBarItem } from './FloatingBarItem';

@@ -1,63 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
-import { NAVIGATION_ROW_INSET, NavigationRow } from '@/components/ui/NavigationRow';
+import { useBottomMargin } from '@/components/ui/layout';
+import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
-import { StackScreen } from '@/components/ui/StackScreen';
+import { SPACING } from '@/components/ui/theme';
 import type { Tag } from '@/domain/records';
 import { useModal } from '@/hooks/useModal';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectTagUsages } from '@/redux/selectors/tags';
 
 import { TagEditor } from './TagEditor';
-import { useTagActions } from './useTagActions';
+import { TagRow } from './TagRow';
 
 export function TagsScreen(): ReactNode {
   const { t } = useTranslation();
   const tags = useAppSelector(selectTagUsages);
+  const paddingBottom = useBottomMargin();
   const editorModal = useModal();
   const [editedTag, setEditedTag] = useState<Tag | null>(null);
-  const { renameOrMerge, confirmAndDelete, isBusy } = useTagActions(editorModal);
 
-  function openEditor(tag: Tag): void {
+  function openEditor(tag: Tag | null): void {
     setEditedTag(tag);
     editorModal.open();
   }
 
-  if (tags.length === 0) {
-    return (
-      <StackScreen title={t('tags.title')}>
-        <EmptyState icon="tag-outline" title={t('tags.emptyTitle')} message={t('tags.emptyMessage')} />
-      </StackScreen>
-    );
-  }
   return (
-    <StackScreen title={t('tags.title')}>
-      <Card separatorInset={NAVIGATION_ROW_INSET}>
-        {tags.map((tag) => (
-          <NavigationRow
-            key={tag.id}
-            icon="tag-outline"
-            label={tag.name}
-            value={t('common.receiptCount', { count: tag.receiptCount })}
-            isBusy={isBusy && tag.id === editedTag?.id}
-            onPress={() => openEditor(tag)}
-          />
-        ))}
-      </Card>
-      <Footnote text={t('tags.hint')} />
-      <Sheet modal={editorModal} title={t('tags.edit')}>
-        {editedTag && (
-          <TagEditor
-            initialName={editedTag.name}
-            onRename={(name) => renameOrMerge(editedTag, name)}
-            onDelete={() => confirmAndDelete(editedTag)}
-          />
-        )}
+    <Screen>
+      <NavigationHeader title={t('tags.title')} />
+      {tags.length === 0 ? (
+        <EmptyState icon="tag-outline" title={t('tags.emptyTitle')} message={t('tags.emptyMessage')} />
+      ) : (
+        <FlashList
+          data={tags}
+          keyExtractor={(tag) => tag.id}
+          renderItem={({ item: tag, index }) => (
+            <TagRow
+              tag={tag}
+              isFirst={index === 0}
+              isLast={index === tags.length - 1}
+              onPress={() => openEditor(tag)}
+            />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListFooterComponent={<Footnote text={t('tags.hint')} />}
+          ListFooterComponentStyle={styles.footer}
+        />
+      )}
+      <View style={[styles.footer, { paddingBottom }]}>
+        <Button icon="plus" label={t('tags.new')} onPress={() => openEditor(null)} />
+      </View>
+      <Sheet modal={editorModal} title={t(editedTag ? 'tags.edit' : 'tags.new')}>
+        <TagEditor tag={editedTag} onDone={editorModal.close} />
       </Sheet>
-    </StackScreen>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
+});

@@ -1,35 +1,44 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Tag } from '@/domain/records';
-import { findTagByName } from '@/domain/tags';
+import { findTagByName, type TagFields } from '@/domain/tags';
 import { useDialog } from '@/hooks/useDialog';
-import type { ModalController } from '@/hooks/useModal';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
 import { selectTags } from '@/redux/selectors/tags';
-import { deleteTag, renameTag } from '@/redux/thunks/tags';
+import { createTag, deleteTag, updateTag } from '@/redux/thunks/tags';
 import { showErrorToast, showToast } from '@/utils/toast';
 
 interface TagActions {
-  renameOrMerge: (tag: Tag, name: string) => void;
+  /** Creates a tag when `tag` is null. */
+  saveTag: (tag: Tag | null, fields: TagFields) => void;
+  isSaving: boolean;
   confirmAndDelete: (tag: Tag) => void;
-  isBusy: boolean;
+  isDeleting: boolean;
 }
 
-export function useTagActions(editorModal: ModalController): TagActions {
+export function useTagActions(onDone: () => void): TagActions {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showDialog = useDialog();
   const tags = useAppSelector(selectTags);
 
-  const [renameOrMerge, isRenaming] = useTask(async (tag: Tag, name: string) => {
-    editorModal.close();
-    if (name === tag.name) return;
+  function reportSuccess(message: string): void {
+    onDone();
+    showToast('success', message);
+  }
 
-    const mergeTarget = findTagByName(
-      tags.filter(({ id }) => id !== tag.id),
-      name,
-    );
+  async function saveNewTag(fields: TagFields): Promise<void> {
+    const isCreated = await dispatch(createTag(fields)).unwrap();
+    if (isCreated) reportSuccess(t('tags.created', { name: fields.name }));
+    else showToast('info', t('tags.exists', { name: fields.name }));
+  }
+
+  async function saveChanges(tag: Tag, fields: TagFields): Promise<void> {
+    if (fields.name === tag.name && fields.color === tag.color) return onDone();
+
+    const otherTags = tags.filter(({ id }) => id !== tag.id);
+    const mergeTarget = findTagByName(otherTags, fields.name);
     if (mergeTarget) {
       const choice = await showDialog({
         title: t('tags.mergeTitle', { name: mergeTarget.name }),
@@ -38,12 +47,16 @@ export function useTagActions(editorModal: ModalController): TagActions {
       });
       if (choice !== 'confirm') return;
     }
-    await dispatch(renameTag({ tagId: tag.id, name })).unwrap();
-    showToast('success', mergeTarget ? t('tags.merged', { name: mergeTarget.name }) : t('tags.renamed', { name }));
-  }, showErrorToast);
+    await dispatch(updateTag({ tagId: tag.id, ...fields })).unwrap();
+    reportSuccess(mergeTarget ? t('tags.merged', { name: mergeTarget.name }) : t('tags.saved', { name: fields.name }));
+  }
+
+  const [saveTag, isSaving] = useTask(
+    (tag: Tag | null, fields: TagFields) => (tag ? saveChanges(tag, fields) : saveNewTag(fields)),
+    showErrorToast,
+  );
 
   const [confirmAndDelete, isDeleting] = useTask(async (tag: Tag) => {
-    editorModal.close();
     const choice = await showDialog({
       title: t('tags.deleteTitle', { name: tag.name }),
       message: t('tags.deleteMessage'),
@@ -52,8 +65,8 @@ export function useTagActions(editorModal: ModalController): TagActions {
     });
     if (choice !== 'confirm') return;
     await dispatch(deleteTag(tag.id)).unwrap();
-    showToast('success', t('tags.deleted'));
+    reportSuccess(t('tags.deleted'));
   }, showErrorToast);
 
-  return { renameOrMerge, confirmAndDelete, isBusy: isRenaming || isDeleting };
+  return { saveTag, isSaving, confirmAndDelete, isDeleting };
 }

@@ -7,27 +7,14 @@ import { SPACING } from '@/components/ui/theme';
 import type { ReceiptSummary } from '@/domain/totals';
 import { useFormat } from '@/hooks/useFormat';
 
-interface SummaryLineProps {
-  summary: ReceiptSummary;
-  /** Makes the line a section heading. */
-  title?: string;
-}
-
 /** A count on the left and the totals per currency on the right, which wrap to a second line when they are long. */
-export function SummaryLine({ summary, title }: SummaryLineProps): ReactNode {
+export function SummaryLine({ summary }: { summary: ReceiptSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatTotals } = useFormat();
-  const note =
-    title && summary.missingAmountCount > 0
-      ? t('list.withoutAmount', { count: summary.missingAmountCount })
-      : t('common.receiptCount', { count: summary.receiptCount });
 
   return (
-    <View accessible role={title ? 'heading' : undefined} style={styles.line}>
-      {title !== undefined && <AppText variant="rowTitle">{title}</AppText>}
-      <AppText variant={title ? 'caption' : 'body'} color="textSecondary">
-        {note}
-      </AppText>
+    <View accessible style={styles.line}>
+      <AppText color="textSecondary">{t('common.receiptCount', { count: summary.receiptCount })}</AppText>
       <AppText variant="rowAmount" style={styles.totals}>
         {formatTotals(summary.totals)}
       </AppText>

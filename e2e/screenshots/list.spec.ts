@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { defineScene } from './scene';
 
 async function selectTwoRows({ page }) {
@@ -15,14 +17,26 @@ defineScene('launch-failure', '/?storage=readFailure');
 defineScene('launch-newer-version', '/?data=7&storage=newer');
 
 defineScene('list-scrolled', '/?data=10000&plan=pro', async ({ page }) => {
-  await page.getByRole('radio').nth(8).click();
-  await page.waitForTimeout(2000);
-  await page.mouse.wheel(0, 120);
+  await page.getByTestId('receipt-row').first().hover();
+  await page.mouse.wheel(0, 20_000);
 });
 
 defineScene('list-sorted-by-added', '/?data=7', ({ pressControl }) => pressControl('list.transactionDateSort'));
 defineScene('search-printed-text', '/?data=7', ({ fillInput }) => fillInput('list.search', 'けーぶる'));
 defineScene('search-no-results', '/?data=7', ({ fillInput }) => fillInput('list.search', 'espresso'));
+
+defineScene('list-saved', '/?data=7', async ({ page, t, scanReceipt, pressControl }) => {
+  await scanReceipt();
+  await expect(page.getByRole('textbox', { name: t('receipt.total') })).toHaveValue(/280/);
+  await pressControl('common.save');
+});
+
+defineScene('filter-bar', '/?data=7', ({ pressControl }) => pressControl('filter.title'));
+
+defineScene('filter-store', '/?data=10', async ({ pressControl }) => {
+  await pressControl('filter.title');
+  await pressControl('filter.store');
+});
 
 defineScene('filter-date', '/?data=7', async ({ pressControl }) => {
   await pressControl('filter.title');
@@ -49,6 +63,13 @@ defineScene('filter-result', '/?data=10000&plan=pro', async ({ pressControl }) =
   await pressControl('filter.date');
   await pressControl('dates.lastYear', 'radio');
   await pressControl('common.done');
+});
+
+defineScene('selection-empty', '/?data=7', ({ pressControl }) => pressControl('selection.start'));
+
+defineScene('selection-tags', '/?data=7', async (actions) => {
+  await selectTwoRows(actions);
+  await actions.pressControl('selection.tag');
 });
 
 defineScene('selection-tagged', '/?data=7', async (actions) => {

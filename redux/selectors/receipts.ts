@@ -1,8 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { findReceipt } from '@/db/shards';
+import { getStoreKey } from '@/domain/filter';
 import type { Receipt } from '@/domain/records';
 import { createStoreNameSuggester, listStoreNames } from '@/domain/suggestions';
+import { compareStrings } from '@/domain/text';
 import { summarizeReceipts } from '@/domain/totals';
 import type { RootState } from '@/redux/types';
 
@@ -32,3 +34,16 @@ export const selectStoreNameSuggester = createSelector([selectReceipts], (receip
 export const selectUsedCurrencies = createSelector([selectReceipts], (receipts) =>
   summarizeReceipts(receipts).totals.map((total) => total.currency),
 );
+
+/** One entry for each store key, the most used first. */
+export const selectStores = createSelector([selectReceipts], (receipts) => {
+  const storesByKey = new Map<string, { name: string; receiptCount: number }>();
+  for (const { storeName } of receipts) {
+    const store = storesByKey.get(getStoreKey(storeName));
+    if (store) store.receiptCount += 1;
+    else storesByKey.set(getStoreKey(storeName), { name: storeName, receiptCount: 1 });
+  }
+  return [...storesByKey.values()].sort(
+    (first, second) => second.receiptCount - first.receiptCount || compareStrings(first.name, second.name),
+  );
+});

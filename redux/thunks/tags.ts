@@ -1,5 +1,5 @@
 import type { Receipt } from '@/domain/records';
-import { findTagByName, resolveTagNames } from '@/domain/tags';
+import { findTagByName, getTagNames, resolveTagNames, type TagFields } from '@/domain/tags';
 import { tagNameSchema } from '@/domain/validation';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectReceipts } from '@/redux/selectors/receipts';
@@ -42,26 +42,51 @@ async function replaceTag(
   await writer.writeTags(api.getState().tags.filter((tag) => tag.id !== tagId));
 }
 
+function findReceipts(api: ThunkApi, receiptIds: string[]): Receipt[] {
+  const requestedIds = new Set(receiptIds);
+  return selectReceipts(api.getState()).filter(({ id }) => requestedIds.has(id));
+}
+
+/** Resolves to the stored spelling of `tagName`, and the number of receipts that did not have the tag before. */
 export const tagReceipts = createAppThunk(
   'tags/tagReceipts',
   ({ receiptIds, tagName }: { receiptIds: string[]; tagName: string }, api) =>
     changeArchive(api, async (writer) => {
       const addedTagIds = await writeNewTags(api, writer, [tagNameSchema.parse(tagName)]);
-      const receiptIdSet = new Set(receiptIds);
-      const receipts = selectReceipts(api.getState()).filter((receipt) => receiptIdSet.has(receipt.id));
-      await updateTagIds(writer, receipts, (tagIds) => [...tagIds, ...addedTagIds]);
+      const count = await updateTagIds(writer, findReceipts(api, receiptIds), (tagIds) => [...tagIds, ...addedTagIds]);
+      return { name: getTagNames(addedTagIds, api.getState().tags).join(), count };
     }),
 );
 
-/** Merges the tag into another one when that already has `name`. Resolves to the id of the tag that has it. */
-export const renameTag = createAppThunk('tags/rename', (request: { tagId: string; name: string }, api) =>
+/** Resolves to the number of receipts that had the tag. */
+export const untagReceipts = createAppThunk(
+  'tags/untagReceipts',
+  ({ receiptIds, tagId }: { receiptIds: string[]; tagId: string }, api) =>
+    changeArchive(api, (writer) =>
+      updateTagIds(writer, findReceipts(api, receiptIds), (tagIds) => tagIds.filter((id) => id !== tagId)),
+    ),
+);
+
+/** Resolves to false, and changes nothing, when a tag already has `name`. */
+export const createTag = createAppThunk('tags/create', (fields: TagFields, api) =>
   changeArchive(api, async (writer) => {
-    const { tagId } = request;
+    const name = tagNameSchema.parse(fields.name);
+    const { tags } = api.getState();
+    if (findTagByName(tags, name)) return false;
+    await writer.writeTags([...tags, { id: api.extra.system.generateId(), name, color: fields.color }]);
+    return true;
+  }),
+);
+
+/** Merges the tag into another one when that already has `name`. Resolves to the id of the tag that has it. */
+export const updateTag = createAppThunk('tags/update', (request: TagFields & { tagId: string }, api) =>
+  changeArchive(api, async (writer) => {
+    const { tagId, color } = request;
     const name = tagNameSchema.parse(request.name);
     const { tags } = api.getState();
     const targetTagId = findTagByName(tags, name)?.id ?? tagId;
     if (targetTagId !== tagId) await replaceTag(api, writer, tagId, [targetTagId]);
-    else await writer.writeTags(tags.map((tag) => (tag.id === tagId ? { ...tag, name } : tag)));
+    else await writer.writeTags(tags.map((tag) => (tag.id === tagId ? { ...tag, name, color } : tag)));
     return targetTagId;
   }),
 );

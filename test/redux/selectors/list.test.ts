@@ -1,17 +1,10 @@
 import { EMPTY_FILTER } from '@/domain/filter';
-import { setSelection, toggleSelection } from '@/redux/selectionSlice';
-import { selectMonthSections, selectSearchResult, selectSelectedReceipts } from '@/redux/selectors/list';
+import { selectMonthSections, selectSearchResult } from '@/redux/selectors/list';
 import { updateReceipt } from '@/redux/thunks/receipts';
 import { updateSettings } from '@/redux/thunks/settings';
+import { tagReceipts } from '@/redux/thunks/tags';
 import { buildReceipt } from '@/test/fakes/builders';
-import {
-  addDraft,
-  buildFields,
-  launchStore,
-  relaunchStore,
-  submitDraft,
-  type TestApp,
-} from '@/test/redux/support/launchStore';
+import { buildFields, launchStore, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
 
 const MARCH_CAFE = buildReceipt({ storeName: 'Cafe' });
 const JANUARY_CAFE = buildReceipt({
@@ -25,8 +18,6 @@ let app: TestApp;
 beforeEach(async () => {
   app = await launchStore({ receipts: [MARCH_CAFE, JANUARY_CAFE, buildReceipt()] });
 });
-
-afterEach(() => jest.restoreAllMocks());
 
 test('a search and a filter combine', () => {
   const filter = { ...EMPTY_FILTER, dateRange: { from: '2025-03-01', to: null } };
@@ -42,46 +33,20 @@ test('the sort key is remembered', async () => {
   expect(sections.map(({ month }) => month)).toEqual(['2025-01', '2025-03']);
 });
 
-test('an edit rebuilds its month and reuses the others', async () => {
-  const [, januarySection] = selectMonthSections(app.getState());
+test('a search that was run before an edit reads the edited text', async () => {
+  selectSearchResult(app.getState(), 'cafe', EMPTY_FILTER);
 
-  await app.dispatch(updateReceipt({ receiptId: MARCH_CAFE.id, fields: buildFields({ totalMinor: 1 }) }));
+  await app.dispatch(updateReceipt({ receiptId: MARCH_CAFE.id, fields: buildFields({ storeName: 'Bakery' }) }));
 
-  const sections = selectMonthSections(app.getState());
-  expect(sections[0]?.summary.totals).toMatchObject([{ totalMinor: 1001 }]);
-  expect(sections[1]).toBe(januarySection);
+  expect(selectSearchResult(app.getState(), 'cafe', EMPTY_FILTER).sections).toMatchObject([
+    { receipts: [JANUARY_CAFE] },
+  ]);
 });
 
-test('toggling removes a selected receipt and adds another', () => {
-  app.dispatch(setSelection([MARCH_CAFE.id]));
+test('a search that was run before a tag was added finds that tag', async () => {
+  selectSearchResult(app.getState(), 'food', EMPTY_FILTER);
 
-  app.dispatch(toggleSelection(MARCH_CAFE.id));
-  app.dispatch(toggleSelection(JANUARY_CAFE.id));
+  await app.dispatch(tagReceipts({ receiptIds: [JANUARY_CAFE.id], tagName: 'Food' }));
 
-  expect(selectSelectedReceipts(app.getState())).toEqual([JANUARY_CAFE]);
-});
-
-describe('the text of a receipt', () => {
-  let countNormalizations: () => number;
-
-  beforeEach(async () => {
-    const normalize = jest.spyOn(String.prototype, 'normalize');
-    countNormalizations = () => normalize.mock.contexts.filter((text) => text === 'HAIR DRYER').length;
-    app = await launchStore({ receipts: [buildReceipt({ ocrRaw: 'HAIR DRYER' })] });
-  });
-
-  test('is not normalized for the first paint', () => {
-    selectSearchResult(app.getState(), '', EMPTY_FILTER);
-
-    expect(countNormalizations()).toBe(0);
-  });
-
-  test('is not normalized again after a save', async () => {
-    selectSearchResult(app.getState(), 'dr', EMPTY_FILTER);
-
-    await submitDraft(app, await addDraft(app));
-    selectSearchResult(app.getState(), 'dry', EMPTY_FILTER);
-
-    expect(countNormalizations()).toBe(1);
-  });
+  expect(selectSearchResult(app.getState(), 'food', EMPTY_FILTER).sections).toMatchObject([{ month: '2025-01' }]);
 });
