@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReminderFailureBanner } from '@/components/common/ReminderFailureBanner';
 import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { NAVIGATION_ROW_INSET, NavigationRow } from '@/components/ui/NavigationRow';
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactNode {
         <PlanCard />
         <ArchiveSection />
         <PreferencesSection />
+        <ReminderFailureBanner />
         <Section title={t('settings.aboutSection')}>
           <Card separatorInset={NAVIGATION_ROW_INSET}>
             <NavigationRow icon="lock-outline" label={t('privacy.title')} onPress={() => router.navigate('/privacy')} />

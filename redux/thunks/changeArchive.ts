@@ -1,5 +1,6 @@
-import { buildChangedShards, type ReceiptChanges, type Shards } from '@/db/shards';
+import { buildChangedShards, findReceipt, type ReceiptChanges, type Shards } from '@/db/shards';
 import * as db from '@/db/writeArchive';
+import { trackBackdatedReceipts } from '@/domain/backup/status';
 import { isReceipt, type Draft, type Entitlement, type Settings, type Tag } from '@/domain/records';
 import {
   clearDamageReports,
@@ -35,15 +36,27 @@ function createArchiveWriter(api: ThunkApi): ArchiveWriter {
     return extra.keyValueStorage;
   }
 
+  async function writeSettings(settings: Settings): Promise<void> {
+    await db.writeSettings(await prepareStorage(), settings);
+    dispatch(replaceSettings(settings));
+  }
+
   return {
+    writeSettings,
+
     async writeReceipts(changes) {
-      for (const receipt of changes.savedReceipts ?? []) {
+      const { savedReceipts = [] } = changes;
+      for (const receipt of savedReceipts) {
         const { id } = receipt;
         if (!isReceipt(receipt)) throw new TypeError(`The receipt with id=${id} would fail the check at launch`);
       }
+      const { settings, receipts: shards } = getState();
+      const trackedSettings = trackBackdatedReceipts(settings, savedReceipts, (id) => findReceipt(shards, id));
+      if (trackedSettings !== settings) await writeSettings(trackedSettings);
+
       const writtenShards: Shards = {};
       try {
-        for (const [shardKey, receipts] of Object.entries(buildChangedShards(getState().receipts, changes))) {
+        for (const [shardKey, receipts] of Object.entries(buildChangedShards(shards, changes))) {
           await db.writeShard(await prepareStorage(), shardKey, receipts);
           writtenShards[shardKey] = receipts;
         }
@@ -61,11 +74,6 @@ function createArchiveWriter(api: ThunkApi): ArchiveWriter {
     async writeDrafts(drafts) {
       await db.writeDrafts(await prepareStorage(), drafts);
       dispatch(replaceDrafts(drafts));
-    },
-
-    async writeSettings(settings) {
-      await db.writeSettings(await prepareStorage(), settings);
-      dispatch(replaceSettings(settings));
     },
 
     async writeEntitlement(entitlement) {

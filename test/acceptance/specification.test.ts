@@ -126,8 +126,8 @@ test('acceptance 8: a 7-day notice for a deadline in 8 days is scheduled for tom
 
   await pressControl('switch', 'Return deadline');
   await pressButton('Tuesday, March 18, 2025');
-  await pressControl('checkbox', '1 day');
-  await pressControl('checkbox', '7 days');
+  await pressControl('checkbox', '1 day before');
+  await pressControl('checkbox', '7 days before');
   await pressButton('Save');
 
   expect(notifier.pendingNotifications).toMatchObject([
@@ -137,7 +137,7 @@ test('acceptance 8: a 7-day notice for a deadline in 8 days is scheduled for tom
   await pressButton('Back');
   await openTab('Upcoming');
 
-  expect(getTexts(getButton('Corner Market'))).toEqual(['Mar', '11', 'Corner Market', 'Return by Mar 18']);
+  expect(getTexts(getButton('Tomorrow'))).toEqual(['Tomorrow', 'Corner Market · return by Mar 18']);
 });
 
 test('acceptance 9: Deadlines shows Upgrade on the free tier', async () => {

@@ -1,5 +1,6 @@
 // expo-file-system runs its real JavaScript on the in-memory native module that it ships for jest-expo.
 import { Directory, File, Paths } from 'expo-file-system';
+import { createHash } from 'node:crypto';
 
 import { deviceState } from './deviceState';
 
@@ -13,6 +14,14 @@ let containerName = 'first';
 export const legacyFileSystemMock = {
   getFreeDiskStorageAsync: async () => (deviceState.isDiskFull ? 0 : FREE_BYTE_COUNT + PURGEABLE_BYTE_COUNT),
   readDirectoryAsync: async (uri: string) => new Directory(uri).list().map(({ name }) => name),
+  readAsStringAsync: async (uri: string, { position, length }: { position: number; length: number }) =>
+    Buffer.from(new File(uri).bytesSync().slice(position, position + length)).toString('base64'),
+
+  async getInfoAsync(uri: string) {
+    const file = new File(uri);
+    if (!file.exists) return { exists: false };
+    return { exists: true, size: file.size, md5: createHash('md5').update(file.bytesSync()).digest('hex') };
+  },
 };
 
 function getContainerDirectory(): Directory {

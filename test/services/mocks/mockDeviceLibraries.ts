@@ -1,6 +1,6 @@
 // Import this module before any module that imports services/device. Tests control the mocks through `deviceState`.
 import { Image } from 'expo-image';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { localAuthenticationMock, screenCaptureMock } from './appLock';
 import { asyncStorageMock } from './asyncStorage';
@@ -20,7 +20,12 @@ jest.doMock('@/modules/in-app-purchase', () => ({ InAppPurchase: inAppPurchaseMo
 jest.doMock('@/modules/pdf-renderer', () => ({ PdfRendererModule: pdfRendererMock }));
 jest.doMock('@/modules/text-recognizer', () => ({ TextRecognizer: textRecognizerMock }));
 jest.doMock('@react-native-async-storage/async-storage', () => asyncStorageMock);
-jest.doMock('expo-crypto', () => ({ randomUUID }));
+jest.doMock('expo-crypto', () => ({
+  randomUUID,
+  CryptoDigestAlgorithm: { MD5: 'MD5' },
+  digest: async (algorithm: string, bytes: Uint8Array) =>
+    Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer,
+}));
 jest.doMock('expo-document-picker', () => documentPickerMock);
 jest.doMock('expo-file-system/legacy', () => legacyFileSystemMock);
 jest.doMock('expo-image-manipulator', () => imageManipulatorMock);
