@@ -1,5 +1,3 @@
-import { strFromU8 } from 'fflate';
-
 import { AppError } from '@/domain/errors';
 import { getCropPixels, getRotatedSize, JPEG_QUALITY } from '@/domain/images';
 import type { ImageStorage, JpegOptions } from '@/services/imageStorage';
@@ -52,7 +50,8 @@ export function createImageStorage(fileStore: FileStore): ImageStorage {
       if (!fileStore.getBlob(path)) return null;
       const canvas = await drawImage(fileStore.getUri(path), options);
       const bytes = new Uint8Array(await (await encodeJpeg(canvas)).arrayBuffer());
-      return { base64: btoa(strFromU8(bytes, true)), width: canvas.width, height: canvas.height };
+      const base64 = btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+      return { base64, width: canvas.width, height: canvas.height };
     },
 
     async moveFile(sourceUri, path) {

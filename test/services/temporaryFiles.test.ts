@@ -1,9 +1,9 @@
 import './mocks/mockDeviceLibraries';
 
 import { Image } from 'expo-image';
-import { zipSync } from 'fflate';
 
 import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { buildZip } from '@/test/fakes/zipArchive';
 
 import { deviceState } from './mocks/deviceState';
 import { listFilePaths, moveContainer, writeContainerFile } from './mocks/fileSystem';
@@ -19,19 +19,24 @@ const PERSISTENT_PATHS = [
 const { archiver, exporter, imageCapture, system } = createDeviceServices();
 
 async function stageBackup(): Promise<void> {
-  deviceState.selectedFiles = [{ fileName: 'backup.zip', content: zipSync({ 'images/b.jpg': encodeImage() }) }];
-  await archiver.extractToStaging((await archiver.pickZip())!, jest.fn());
+  deviceState.selectedFiles = [{ fileName: 'backup.zip', content: await buildZip({ 'images/b.jpg': encodeImage() }) }];
+  await archiver.extractToStaging((await archiver.pickZip())!, {});
+}
+
+async function loadPickedFile(): Promise<void> {
+  const result = await imageCapture.captureImages('files', 1);
+  if (result.status === 'captured') await imageCapture.loadCapturedFile(result.files[0].uri);
 }
 
 test.each<[string, () => unknown]>([
   ['a CSV export', () => exporter.createCsvFile('経費 #1.csv', 'id')],
   ['a PDF export', () => exporter.createPdfFile('100%.pdf', '<p>1</p>')],
-  ['a backup', () => archiver.createZip('a.zip', { textFiles: [], imagePaths: ['images/a.jpg'] }, jest.fn())],
+  ['a backup', () => archiver.createZip('a.zip', [{ entryPath: 'a.jpg', storedPath: 'images/a.jpg' }], {})],
   ['a staged backup', stageBackup],
   ['a scanned page', () => imageCapture.captureImages('scanner', 1)],
   ['a camera photo', () => imageCapture.captureImages('camera', 1)],
   ['a picked photo', () => imageCapture.captureImages('photos', 1)],
-  ['a picked file', () => imageCapture.captureImages('files', 1)],
+  ['a picked file', loadPickedFile],
   ['the output of an interrupted print', () => writeContainerFile('Caches/Print/1.pdf', 'pdf')],
   ['the output of an interrupted resize', () => writeContainerFile('Caches/ImageManipulator/1.jpg', 'jpeg')],
 ])('deleteTemporaryFiles deletes %s, and keeps stored images', async (_description, createTemporaryFile) => {
