@@ -15,8 +15,7 @@ export function buildPage(fileId = generateSequentialId()): Page {
   return { imageUri: getImagePath(fileId), pdf: null };
 }
 
-export function buildPdfPages(pageCount: number, fileName = 'invoice.pdf'): Page[] {
-  const fileId = generateSequentialId();
+export function buildPdfPages(pageCount: number, fileName = 'invoice.pdf', fileId = generateSequentialId()): Page[] {
   return Array.from({ length: pageCount }, (_, pageIndex) => ({
     imageUri: getPdfPagePath(fileId, pageIndex),
     pdf: { pdfUri: getPdfPath(fileId), fileName, pageCount, pageIndex },

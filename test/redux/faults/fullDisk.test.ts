@@ -4,7 +4,7 @@ import { updateDraft } from '@/redux/thunks/drafts';
 import { purchasePro } from '@/redux/thunks/purchase';
 import { deleteReceipts, updateReceipt } from '@/redux/thunks/receipts';
 import { updateSettings } from '@/redux/thunks/settings';
-import { deleteTag, renameTag, tagReceipts } from '@/redux/thunks/tags';
+import { deleteTag, updateTag, tagReceipts } from '@/redux/thunks/tags';
 import { buildReceipt, buildTag, generateSequentialId } from '@/test/fakes/builders';
 import { buildImageBytes } from '@/test/fakes/fakeImageStorage';
 import { createBackupBytes, restoreZip } from '@/test/redux/support/backups';
@@ -72,7 +72,7 @@ describe.each<[string, number, (app: TestApp) => Promise<unknown>]>([
   ],
   ['deleteReceipts', 2, (app) => app.dispatch(deleteReceipts(receiptIds)).unwrap()],
   ['tagReceipts', 3, (app) => app.dispatch(tagReceipts({ receiptIds, tagName: 'New' })).unwrap()],
-  ['renameTag', 3, (app) => app.dispatch(renameTag({ tagId, name: 'Travel' })).unwrap()],
+  ['updateTag', 3, (app) => app.dispatch(updateTag({ tagId, name: 'Travel', color: 'green' })).unwrap()],
   ['deleteTag', 3, (app) => app.dispatch(deleteTag(tagId)).unwrap()],
   [
     'saveDeadlines',
