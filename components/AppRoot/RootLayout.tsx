@@ -9,6 +9,7 @@ import { i18n } from '@/locales/i18n';
 import { selectLanguage } from '@/redux/selectors/settings';
 import { launchApp } from '@/redux/thunks/lifecycle';
 
+import { AppLockGate } from './AppLockGate';
 import { AppNavigator } from './AppNavigator';
 import { RetryScreen } from './RetryScreen';
 
@@ -34,7 +35,13 @@ export function RootLayout(): ReactNode {
   }, [isSplashNeeded]);
 
   if (status === 'loading') return null;
-  if (status === 'ready') return <AppNavigator />;
+  if (status === 'ready') {
+    return (
+      <AppLockGate>
+        <AppNavigator />
+      </AppLockGate>
+    );
+  }
   return (
     <RetryScreen
       title={t('failure.launchTitle')}

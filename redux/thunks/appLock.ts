@@ -1,0 +1,31 @@
+import { getTranslator } from '@/locales/i18n';
+import { setAppLocked } from '@/redux/appLockSlice';
+import { createAppThunk } from '@/redux/createAppThunk';
+import { selectLanguage } from '@/redux/selectors/settings';
+import type { ThunkApi } from '@/redux/types';
+import type { AuthenticationResult } from '@/services/appLock';
+
+import { updateSettings } from './settings';
+import { suspendAppLock } from './suspendAppLock';
+
+function authenticateUser(api: ThunkApi, purpose: 'unlock' | 'enable' | 'disable'): Promise<AuthenticationResult> {
+  const promptMessage = getTranslator(selectLanguage(api.getState()))(`appLock.${purpose}Prompt`);
+  return suspendAppLock(api, () => api.extra.appLock.authenticateUser(promptMessage));
+}
+
+/** Also unlocks on a phone whose passcode was removed, where the user could never authenticate. */
+export const unlockApp = createAppThunk('appLock/unlock', async (_: void, api) => {
+  const result = await authenticateUser(api, 'unlock');
+  if (result === 'authenticated' || result === 'noPasscode') api.dispatch(setAppLocked(false));
+  return result;
+});
+
+/** Changes the setting after authentication. Without a passcode, the lock can only be turned off. */
+export const setAppLockEnabled = createAppThunk('appLock/setEnabled', async (isAppLockEnabled: boolean, api) => {
+  const result = await authenticateUser(api, isAppLockEnabled ? 'enable' : 'disable');
+  if (result === 'authenticated' || (result === 'noPasscode' && !isAppLockEnabled)) {
+    api.dispatch(setAppLocked(false));
+    await api.dispatch(updateSettings({ isAppLockEnabled })).unwrap();
+  }
+  return result;
+});
