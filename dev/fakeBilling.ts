@@ -1,13 +1,19 @@
-import { PRO_PRODUCT_ID, type StoreEntitlement } from '@/domain/entitlement';
+import { PRO_PRODUCT_ID, type BillingEntitlement } from '@/domain/entitlement';
 import { AppError } from '@/domain/errors';
 import type { Billing } from '@/services/billing';
 
 export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 const SLOW_RESPONSE_MILLISECONDS = 4000;
-const REFUSAL_MESSAGE = 'Your payment method was declined.';
 
+type BillingPlatform = 'appStore' | 'googlePlay';
 type BillingOutcome = 'succeed' | 'cancelled' | 'refuse' | 'slow' | 'unreachable' | 'pending';
-export type Ownership = StoreEntitlement['status'];
+export type Ownership = 'absent' | 'pending' | 'owned' | 'revoked';
+
+const QUERY_STATUSES = {
+  appStore: { absent: 'unknown', pending: 'unknown', revoked: 'revoked' },
+  googlePlay: { absent: 'absent', pending: 'pending', revoked: 'absent' },
+} as const;
+const REFUSAL_MESSAGES = { appStore: 'Your payment method was declined.', googlePlay: '' };
 
 interface FakeBillingOptions {
   ownership?: Ownership;
@@ -16,22 +22,25 @@ interface FakeBillingOptions {
 }
 
 export interface FakeBilling extends Billing {
-  /** 'unreachable' rejects every call, and 'slow' delays all but `getEntitlement`. The rest affect only a purchase. */
+  /** Selects the native module whose answers the fake gives. */
+  platform: BillingPlatform;
+  /** Applies to the calls that need the network. A query is answered from the phone's cache. */
   outcome: BillingOutcome;
-  /** The store's record of the purchase. Assigning it emits no event. */
+  /** The true state of the purchase, which a query reports only in part. Assigning it emits no event. */
   ownership: Ownership;
   /** Emits 'owned'. Does nothing unless `ownership` is 'pending'. */
   completePendingPurchase(): void;
-  /** Emits 'revoked'. */
+  /** Emits 'revoked' on the App Store. Google Play has no event for a refund. */
   refundPurchase(): void;
 }
 
 export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling {
-  const listeners = new Set<(entitlement: StoreEntitlement) => void>();
+  const listeners = new Set<(entitlement: BillingEntitlement) => void>();
 
-  function buildEntitlement(): StoreEntitlement {
-    const status = billing.ownership;
-    return status === 'owned' ? { status, purchaseToken: FAKE_PURCHASE_TOKEN } : { status };
+  function queryEntitlement(): BillingEntitlement {
+    const { platform, ownership } = billing;
+    if (ownership === 'owned') return { status: 'owned', purchaseToken: FAKE_PURCHASE_TOKEN };
+    return { status: QUERY_STATUSES[platform][ownership] };
   }
 
   function setOwnership(ownership: Ownership): void {
@@ -39,21 +48,17 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
     options.onOwnershipChange?.(ownership);
   }
 
-  function emitOwnership(ownership: Ownership): void {
-    setOwnership(ownership);
-    listeners.forEach((listener) => listener(buildEntitlement()));
-  }
-
-  function assertReachable(): void {
-    if (billing.outcome === 'unreachable') throw new AppError('storeUnreachable', 'Fake billing outcome=unreachable');
+  function emitEntitlement(): void {
+    listeners.forEach((listener) => listener(queryEntitlement()));
   }
 
   async function waitForResponse(): Promise<void> {
-    assertReachable();
+    if (billing.outcome === 'unreachable') throw new AppError('billingUnreachable', 'Fake billing outcome=unreachable');
     if (billing.outcome === 'slow') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MILLISECONDS));
   }
 
   const billing: FakeBilling = {
+    platform: 'appStore',
     outcome: 'succeed',
     ownership: options.ownership ?? 'absent',
 
@@ -64,25 +69,25 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
 
     async purchaseProduct() {
       await waitForResponse();
-      if (billing.outcome === 'refuse') throw new AppError('storeRefused', REFUSAL_MESSAGE);
+      // Google Play answers ITEM_ALREADY_OWNED, which its module follows with a query.
+      if (billing.platform === 'googlePlay' && billing.ownership === 'pending') return queryEntitlement();
+      if (billing.outcome === 'refuse') throw new AppError('billingRefused', REFUSAL_MESSAGES[billing.platform]);
       if (billing.outcome === 'cancelled') return { status: 'cancelled' };
       if (billing.outcome === 'pending') {
         setOwnership('pending');
         return { status: 'pending' };
       }
       setOwnership('owned');
-      return { status: 'purchased', purchaseToken: FAKE_PURCHASE_TOKEN };
+      return queryEntitlement();
     },
 
     async restorePurchases() {
+      if (billing.platform === 'googlePlay') return queryEntitlement();
       await waitForResponse();
-      return buildEntitlement();
+      return billing.outcome === 'cancelled' ? { status: 'cancelled' } : queryEntitlement();
     },
 
-    async getEntitlement() {
-      assertReachable();
-      return buildEntitlement();
-    },
+    getEntitlement: async () => queryEntitlement(),
 
     onEntitlementChange(listener) {
       listeners.add(listener);
@@ -92,11 +97,14 @@ export function createFakeBilling(options: FakeBillingOptions = {}): FakeBilling
     },
 
     completePendingPurchase() {
-      if (billing.ownership === 'pending') emitOwnership('owned');
+      if (billing.ownership !== 'pending') return;
+      setOwnership('owned');
+      emitEntitlement();
     },
 
     refundPurchase() {
-      emitOwnership('revoked');
+      setOwnership('revoked');
+      if (billing.platform === 'appStore') emitEntitlement();
     },
   };
   return billing;

@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction, type SerializedError } from '@reduxjs/toolkit';
 
+import type { EntitlementChange } from '@/domain/entitlement';
+
 export type BillingOperation = 'purchase' | 'restore' | 'activation';
 
 export type PurchaseOutcome =
-  | { type: 'activated' | 'ended' | 'pending' | 'pendingEnded' | 'nothingToRestore' }
-  | { type: `${BillingOperation}Failed`; error: SerializedError };
+  { type: EntitlementChange | 'nothingToRestore' } | { type: `${BillingOperation}Failed`; error: SerializedError };
 
 export interface PurchaseState {
   runningOperation: BillingOperation | null;
@@ -32,6 +33,7 @@ export const purchaseSlice = createSlice({
     },
     setUpgradeOpen(state, { payload }: PayloadAction<boolean>) {
       state.isUpgradeOpen = payload;
+      // Upgrade closes itself when Pro starts, so it has shown every outcome but that one.
       if (!payload && state.outcome?.type !== 'activated') state.outcome = null;
     },
   },

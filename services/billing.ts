@@ -1,24 +1,25 @@
-import type { StoreEntitlement } from '@/domain/entitlement';
+import type { BillingEntitlement } from '@/domain/entitlement';
 
 export interface Product {
   productId: string;
-  /** Formatted by the store: "¥980". */
+  /** Formatted for the user's account: "¥980". */
   localizedPrice: string;
 }
 
-type PurchaseResult = { status: 'purchased'; purchaseToken: string } | { status: 'pending' } | { status: 'cancelled' };
+export type BillingPromptResult = BillingEntitlement | { status: 'cancelled' };
 
 /**
- * The one-time purchase of `PRO_PRODUCT_ID`. A call rejects with 'storeUnreachable', 'storeUnavailable',
- * 'productUnavailable' or 'storeRefused'. The `message` of 'storeRefused' is the store's localized text, or empty.
+ * The one-time purchase of `PRO_PRODUCT_ID`. A call rejects with 'billingUnreachable', 'billingUnavailable',
+ * 'productUnavailable' or 'billingRefused'. The `message` of 'billingRefused' is the App Store's text, or empty.
  */
 export interface Billing {
   getProduct(): Promise<Product>;
-  purchaseProduct(): Promise<PurchaseResult>;
-  /** May show the store's sign-in prompt. */
-  restorePurchases(): Promise<StoreEntitlement>;
-  /** Never prompts. Also finishes or acknowledges a purchase whose earlier attempt failed. */
-  getEntitlement(): Promise<StoreEntitlement>;
+  /** Resolves to 'owned', 'pending' or 'cancelled'. */
+  purchaseProduct(): Promise<BillingPromptResult>;
+  /** May show the App Store's sign-in prompt. */
+  restorePurchases(): Promise<BillingPromptResult>;
+  /** Never prompts, and can answer offline. Also finishes or acknowledges a purchase whose earlier attempt failed. */
+  getEntitlement(): Promise<BillingEntitlement>;
   /** Reports refunds and pending purchases that complete. Returns a function that removes `listener`. */
-  onEntitlementChange(listener: (entitlement: StoreEntitlement) => void): () => void;
+  onEntitlementChange(listener: (entitlement: BillingEntitlement) => void): () => void;
 }

@@ -15,7 +15,6 @@ export interface System {
   getFreeByteCount(): number;
   /** Also counts the space that iOS purges on demand, which a large write can use. */
   getUsableByteCount(): Promise<number>;
-  isOnline(): Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   /** Deletes exports, picker and scanner copies, and staged backups. Import an interrupted capture first. */

@@ -1,6 +1,7 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
+import { ShareReceiver } from '@/components/common/capture/ShareReceiver';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { useColors } from '@/components/ui/theme';
 import { useOnForeground } from '@/hooks/useOnForeground';
@@ -8,9 +9,11 @@ import { useAppDispatch } from '@/hooks/useRedux';
 import { useServices } from '@/hooks/useServices';
 import { openReceipt } from '@/navigation/receipt';
 import { finishLaunch, resumeApp } from '@/redux/thunks/lifecycle';
-import { applyStoreEntitlement } from '@/redux/thunks/purchase';
+import { applyBillingEntitlement } from '@/redux/thunks/purchase';
 
-/** Mounted once the archive is loaded, so the subscriptions here can rely on the records and the router. */
+import { usePurchaseToast } from './usePurchaseToast';
+
+/** Mounted once the archive is loaded and unlocked, so the subscriptions here can rely on the records and the router. */
 export function AppNavigator(): ReactNode {
   const colors = useColors();
   const dispatch = useAppDispatch();
@@ -18,11 +21,12 @@ export function AppNavigator(): ReactNode {
 
   useEffect(() => void dispatch(finishLaunch()), [dispatch]);
   useEffect(
-    () => billing.onEntitlementChange((billingResult) => dispatch(applyStoreEntitlement(billingResult))),
+    () => billing.onEntitlementChange((billingResult) => dispatch(applyBillingEntitlement(billingResult))),
     [billing, dispatch],
   );
   useEffect(() => notifier.onNotificationPress(openReceipt), [notifier]);
   useOnForeground(() => dispatch(resumeApp()));
+  usePurchaseToast();
 
   return (
     <OverlayProvider>
@@ -33,6 +37,7 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen name="upgrade" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
       </ThemeProvider>
+      <ShareReceiver />
     </OverlayProvider>
   );
 }

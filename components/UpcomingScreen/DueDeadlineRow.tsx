@@ -42,7 +42,7 @@ export function DueDeadlineRow({ deadline, receipt, today }: DueDeadline & { tod
           {t(`upcoming.${deadline.kind}Due`, { date: describeDate() })}
         </AppText>
       </View>
-      {!isSingleColumn && <ReceiptThumbnail path={receipt.thumbUri} />}
+      {!isSingleColumn && <ReceiptThumbnail receipt={receipt} />}
     </HapticPressable>
   );
 }

@@ -18,7 +18,7 @@ export function EmptyUpcoming(): ReactNode {
     return (
       <TabScrollView>
         <EmptyState icon="bell-ring-outline" title={t('upcoming.freeTitle')} message={t('upcoming.freeMessage')}>
-          <Button label={t('settings.getPro')} onPress={() => openUpgrade('deadlines')} />
+          <Button label={t('upgrade.getPro')} onPress={() => openUpgrade('deadlines')} />
         </EmptyState>
       </TabScrollView>
     );

@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,10 +9,10 @@ import { InfoCard } from '@/components/ui/InfoCard';
 import { useIsCompactHeight } from '@/components/ui/layout';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/components/ui/theme';
-import { useAppSelector } from '@/hooks/useRedux';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import type { UpgradeReason } from '@/navigation/upgrade';
-import { selectIsPro } from '@/redux/selectors/entitlement';
-import { showToast } from '@/utils/toast';
+import { setUpgradeOpen } from '@/redux/purchaseSlice';
+import { selectHasProEnded, selectIsPro } from '@/redux/selectors/entitlement';
 
 import { PurchaseActions } from './PurchaseActions';
 
@@ -24,15 +24,21 @@ interface UpgradeScreenProps {
 
 export function UpgradeScreen({ reason, onUpgraded }: UpgradeScreenProps): ReactNode {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const isPro = useAppSelector(selectIsPro);
   const isCompactHeight = useIsCompactHeight();
   const isFocused = useIsFocused();
+  // After a refund, the banner above Buy explains the limit.
+  const shownReason = useAppSelector(selectHasProEnded) && reason === 'limit' ? 'settings' : reason;
 
-  const handleUpgrade = useEffectEvent(() => {
-    showToast('success', t('upgrade.active'));
-    onUpgraded();
-  });
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(setUpgradeOpen(true));
+      return () => dispatch(setUpgradeOpen(false));
+    }, [dispatch]),
+  );
 
+  const handleUpgrade = useEffectEvent(onUpgraded);
   useEffect(() => {
     if (isPro && isFocused) handleUpgrade();
   }, [isPro, isFocused]);
@@ -45,13 +51,13 @@ export function UpgradeScreen({ reason, onUpgraded }: UpgradeScreenProps): React
           {t('upgrade.title')}
         </AppText>
         <AppText color="textSecondary" isCentered>
-          {t(`upgrade.${reason}Reason`)}
+          {t(`upgrade.${shownReason}Reason`)}
         </AppText>
       </View>
       <InfoCard
         items={[
           { icon: 'infinity', title: t('upgrade.unlimitedTitle'), message: t('upgrade.unlimitedDetail') },
-          { icon: 'layers-triple-outline', title: t('capture.batchLimit'), message: t('upgrade.batchDetail') },
+          { icon: 'layers-triple-outline', title: t('upgrade.batchTitle'), message: t('upgrade.batchDetail') },
           { icon: 'bell-ring-outline', title: t('upgrade.remindersTitle'), message: t('upgrade.remindersDetail') },
         ]}
       />

@@ -25,7 +25,7 @@ export function getPlan(): Plan {
   return ownership === 'revoked' ? 'lost' : 'free';
 }
 
-/** Writes both the fake store's record and the app's stored entitlement. */
+/** Writes both the fake's `ownership` and the app's stored entitlement. */
 export async function setPlan(plan: Plan): Promise<void> {
   writeOwnership(OWNERSHIP_BY_PLAN[plan]);
   if (plan === 'pro') return writeProEntitlement(indexedDbStorage);
@@ -35,6 +35,9 @@ export async function setPlan(plan: Plan): Promise<void> {
 
 export function createBilling(): FakeBilling {
   const billing = createFakeBilling({ ownership: readOwnership(), onOwnershipChange: writeOwnership });
+  watchParameter('billingPlatform', (platform) => {
+    billing.platform = platform;
+  });
   watchParameter('billing', (value) => {
     if (value === 'refund') {
       billing.outcome = 'succeed';

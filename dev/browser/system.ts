@@ -40,7 +40,6 @@ export const system: System = {
   getAppVersion: () => appConfig.expo.version,
   getFreeByteCount,
   getUsableByteCount: async () => getFreeByteCount(),
-  isOnline: async () => navigator.onLine,
   openSettings: async () =>
     alert('On a phone, this opens the system settings. Here, the preview panel sets permissions.'),
   // The browser releases object URLs when the page unloads.

@@ -1,58 +1,105 @@
-import { createAction } from '@reduxjs/toolkit';
+import { miniSerializeError } from '@reduxjs/toolkit';
 
-import { resolveEntitlement, type StoreEntitlement } from '@/domain/entitlement';
-import type { Entitlement } from '@/domain/records';
+import type { BillingEntitlement } from '@/domain/entitlement';
 import { createAppThunk } from '@/redux/createAppThunk';
-import type { ThunkApi } from '@/redux/types';
+import {
+  finishBillingOperation,
+  setPurchaseOutcome,
+  startBillingOperation,
+  type BillingOperation,
+  type PurchaseOutcome,
+} from '@/redux/purchaseSlice';
+import type { RootState, ThunkApi } from '@/redux/types';
+import type { Billing, BillingPromptResult } from '@/services/billing';
 
-import { changeArchive } from './changeArchive';
+import { persistEntitlement } from './persistEntitlement';
+import { suspendAppLock } from './suspendAppLock';
 
-export const setPurchasePending = createAction<boolean>('entitlement/setPurchasePending');
+const ONLY_WHEN_IDLE = {
+  condition: (_: void, { getState }: Pick<ThunkApi, 'getState'>): boolean =>
+    getState().purchase.runningOperation === null,
+};
 
-async function persistBillingResult(
-  api: ThunkApi,
-  billingResult: StoreEntitlement,
-  entitlementBeforeQuery?: Entitlement,
-): Promise<void> {
-  const { dispatch, getState, extra } = api;
-  const isOnline = billingResult.status === 'absent' && (await extra.system.isOnline().catch(() => false));
-  await changeArchive(api, async (writer) => {
-    const { stored } = getState().entitlement;
-    // Closing Android's purchase sheet also starts a query, whose result is stale once the purchase is stored.
-    if (entitlementBeforeQuery && entitlementBeforeQuery !== stored) return;
-
-    if (billingResult.status !== 'unknown') dispatch(setPurchasePending(billingResult.status === 'pending'));
-    const entitlement = resolveEntitlement(stored, billingResult, { isOnline, now: new Date() });
-    if (entitlement === stored) return;
-    await writer.writeEntitlement(entitlement);
-  });
+/**
+ * Offline, Google Play answers 'absent' from a cache that can lose purchases. An app without the INTERNET permission
+ * cannot read the network state, so a product query stands for it.
+ */
+async function assertBillingReachable(billing: Billing): Promise<void> {
+  await billing.getProduct();
 }
 
-export const applyStoreEntitlement = createAppThunk('entitlement/apply', (billingResult: StoreEntitlement, api) =>
-  persistBillingResult(api, billingResult),
-);
+function getUnchangedOutcome({ entitlement: { stored } }: RootState, { status }: BillingEntitlement): PurchaseOutcome {
+  if (stored.isPro) return { type: 'activated' };
+  return { type: status === 'pending' || stored.pendingSince !== null ? 'pending' : 'nothingToRestore' };
+}
 
-/** Asks the store without prompting. A failed query changes nothing. */
-export const refreshEntitlement = createAppThunk('entitlement/refresh', async (_: void, api) => {
-  const entitlementBeforeQuery = api.getState().entitlement.stored;
-  await persistBillingResult(api, await api.extra.billing.getEntitlement(), entitlementBeforeQuery);
-});
+/** Runs an operation that the user started. Unless the user cancels it, it ends with an outcome in the state. */
+async function runBillingOperation(
+  api: ThunkApi,
+  operation: BillingOperation,
+  requestEntitlement: () => Promise<BillingPromptResult>,
+): Promise<void> {
+  const { dispatch, getState } = api;
+  dispatch(startBillingOperation(operation));
+  try {
+    const billingResult = await suspendAppLock(api, requestEntitlement).catch((error: unknown) => {
+      dispatch(setPurchaseOutcome({ type: `${operation}Failed`, error: miniSerializeError(error) }));
+      throw error;
+    });
+    if (billingResult.status === 'cancelled') return;
 
-export const loadProduct = createAppThunk('entitlement/loadProduct', (_: void, { extra }) =>
-  extra.billing.getProduct(),
-);
-
-export const purchasePro = createAppThunk('entitlement/purchase', async (_: void, { dispatch, extra }) => {
-  const result = await extra.billing.purchaseProduct();
-  if (result.status === 'purchased') {
-    await dispatch(applyStoreEntitlement({ status: 'owned', purchaseToken: result.purchaseToken })).unwrap();
-  } else if (result.status === 'pending') {
-    await dispatch(applyStoreEntitlement(result)).unwrap();
+    const change = await persistEntitlement(api, billingResult);
+    if (!change) dispatch(setPurchaseOutcome(getUnchangedOutcome(getState(), billingResult)));
+  } finally {
+    dispatch(finishBillingOperation());
   }
-});
+}
 
-export const restorePro = createAppThunk('entitlement/restore', async (_: void, { dispatch, extra }) => {
-  const billingResult = await extra.billing.restorePurchases();
-  await dispatch(applyStoreEntitlement(billingResult)).unwrap();
-  return billingResult.status;
-});
+export const loadProduct = createAppThunk('purchase/loadProduct', (_: void, { extra }) => extra.billing.getProduct());
+
+export const purchasePro = createAppThunk(
+  'purchase/purchasePro',
+  (_: void, api) => runBillingOperation(api, 'purchase', () => api.extra.billing.purchaseProduct()),
+  ONLY_WHEN_IDLE,
+);
+
+export const restorePro = createAppThunk(
+  'purchase/restorePro',
+  (_: void, api) =>
+    runBillingOperation(api, 'restore', async () => {
+      const billingResult = await api.extra.billing.restorePurchases();
+      if (billingResult.status === 'absent') await assertBillingReachable(api.extra.billing);
+      return billingResult;
+    }),
+  ONLY_WHEN_IDLE,
+);
+
+/** Writes `unsavedPurchase` again, without asking billing. */
+export const activatePro = createAppThunk(
+  'purchase/activatePro',
+  async (_: void, api) => {
+    const purchaseToken = api.getState().entitlement.unsavedPurchase?.purchaseToken;
+    if (purchaseToken) await runBillingOperation(api, 'activation', async () => ({ status: 'owned', purchaseToken }));
+  },
+  ONLY_WHEN_IDLE,
+);
+
+/** Applies a change that billing reported by itself: a refund, or a pending purchase that completed. */
+export const applyBillingEntitlement = createAppThunk('entitlement/apply', (billingResult: BillingEntitlement, api) =>
+  persistEntitlement(api, billingResult),
+);
+
+/** Asks billing without prompting. A failed query changes nothing. */
+export const refreshEntitlement = createAppThunk(
+  'entitlement/refresh',
+  async (_: void, api) => {
+    const stateBeforeQuery = api.getState().entitlement;
+    const { stored, unsavedPurchase } = stateBeforeQuery;
+    const hasPurchase = stored.isPro || stored.pendingSince !== null || unsavedPurchase !== null;
+    const billingResult = await api.extra.billing.getEntitlement();
+    if (billingResult.status === 'absent' && hasPurchase) await assertBillingReachable(api.extra.billing);
+    await persistEntitlement(api, billingResult, stateBeforeQuery);
+  },
+  // Closing the purchase sheet brings the app to the foreground, and that query would race the purchase.
+  ONLY_WHEN_IDLE,
+);

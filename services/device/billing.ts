@@ -1,6 +1,6 @@
-import { PRO_PRODUCT_ID, type StoreEntitlement } from '@/domain/entitlement';
+import { PRO_PRODUCT_ID } from '@/domain/entitlement';
 import { AppError } from '@/domain/errors';
-import { InAppPurchase, type StoreFailure } from '@/modules/in-app-purchase';
+import { InAppPurchase, type BillingFailure } from '@/modules/in-app-purchase';
 import type { Billing } from '@/services/billing';
 
 export const billing: Billing = {
@@ -12,17 +12,18 @@ export const billing: Billing = {
     const result = await InAppPurchase.purchaseProduct(PRO_PRODUCT_ID);
     if (isCancellation(result)) return { status: 'cancelled' };
     const entitlement = unwrapResult(result);
-    if (entitlement.status === 'owned') return { status: 'purchased', purchaseToken: entitlement.purchaseToken };
-    if (entitlement.status === 'pending') return { status: 'pending' };
-    throw new AppError('storeRefused', '', { cause: entitlement });
+    if (entitlement.status === 'owned' || entitlement.status === 'pending') return entitlement;
+    throw new AppError('billingRefused', '', { cause: entitlement });
   },
 
   async restorePurchases() {
     const result = await InAppPurchase.restorePurchases(PRO_PRODUCT_ID);
-    return isCancellation(result) ? getEntitlement() : unwrapResult(result);
+    return isCancellation(result) ? { status: 'cancelled' } : unwrapResult(result);
   },
 
-  getEntitlement,
+  async getEntitlement() {
+    return unwrapResult(await InAppPurchase.getEntitlement(PRO_PRODUCT_ID));
+  },
 
   onEntitlementChange(listener) {
     const subscription = InAppPurchase.addListener('onPurchasesChange', async () => {
@@ -33,11 +34,7 @@ export const billing: Billing = {
   },
 };
 
-async function getEntitlement(): Promise<StoreEntitlement> {
-  return unwrapResult(await InAppPurchase.getEntitlement(PRO_PRODUCT_ID));
-}
-
-function isFailure(result: object): result is StoreFailure {
+function isFailure(result: object): result is BillingFailure {
   return 'failureCode' in result;
 }
 
@@ -45,8 +42,8 @@ function isCancellation(result: object): boolean {
   return isFailure(result) && result.failureCode === 'cancelled';
 }
 
-function unwrapResult<T extends object>(result: T | StoreFailure): T {
+function unwrapResult<T extends object>(result: T | BillingFailure): T {
   if (!isFailure(result)) return result;
   const { failureCode, localizedMessage = '' } = result;
-  throw new AppError(failureCode === 'cancelled' ? 'storeRefused' : failureCode, localizedMessage);
+  throw new AppError(failureCode === 'cancelled' ? 'billingRefused' : failureCode, localizedMessage);
 }

@@ -4,7 +4,6 @@ import { Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
-import { getNetworkStateAsync } from 'expo-network';
 
 import type { System } from '@/services/system';
 
@@ -30,12 +29,6 @@ export const system: System = {
   },
 
   getUsableByteCount: getFreeDiskStorageAsync,
-
-  async isOnline() {
-    // On Android, `isConnected` is also true behind a captive portal.
-    const { isInternetReachable } = await getNetworkStateAsync();
-    return isInternetReachable === true;
-  },
 
   openSettings,
   deleteTemporaryFiles,

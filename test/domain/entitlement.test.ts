@@ -1,36 +1,45 @@
 import { canAddReceipt, FREE_ENTITLEMENT, resolveEntitlement } from '@/domain/entitlement';
 
-const now = new Date('2025-03-04T12:00:00Z');
+const NOW = new Date('2025-03-04T12:00:00Z');
 const PRO_ENTITLEMENT = { ...FREE_ENTITLEMENT, isPro: true, purchaseToken: 'token' };
 
-test('an owned purchase grants Pro, also offline', () => {
-  const billingResult = { status: 'owned', purchaseToken: 'token' } as const;
+test('an owned purchase grants Pro and ends the pending state', () => {
+  const current = { ...FREE_ENTITLEMENT, pendingSince: '2025-03-04T11:00:00.000Z' };
 
-  expect(resolveEntitlement(FREE_ENTITLEMENT, billingResult, { isOnline: false, now })).toEqual({
+  expect(resolveEntitlement(current, { status: 'owned', purchaseToken: 'token' }, NOW)).toEqual({
     isPro: true,
     productId: 'hikae_pro',
     purchaseToken: 'token',
     verifiedAt: '2025-03-04T12:00:00.000Z',
+    pendingSince: null,
   });
 });
 
 test.each([
-  ['revoked', true, false],
-  ['revoked', false, false],
-  ['absent', true, false],
-  ['absent', false, true],
-  ['unknown', true, true],
-  ['pending', true, true],
-] as const)('the status %s with isOnline=%s leaves a Pro user with isPro=%s', (status, isOnline, isPro) => {
-  expect(resolveEntitlement(PRO_ENTITLEMENT, { status }, { isOnline, now }).isPro).toBe(isPro);
+  ['revoked', false],
+  ['absent', false],
+  ['unknown', true],
+  ['pending', true],
+] as const)('the status %s leaves a Pro user with isPro=%s', (status, isPro) => {
+  expect(resolveEntitlement(PRO_ENTITLEMENT, { status }, NOW).isPro).toBe(isPro);
 });
 
-test.each(['pending', 'absent', 'revoked', 'unknown'] as const)(
-  'the status %s leaves the free tier unchanged',
-  (status) => {
-    expect(resolveEntitlement(FREE_ENTITLEMENT, { status }, { isOnline: true, now })).toBe(FREE_ENTITLEMENT);
-  },
-);
+test.each(['absent', 'revoked', 'unknown'] as const)('the status %s leaves the free tier unchanged', (status) => {
+  expect(resolveEntitlement(FREE_ENTITLEMENT, { status }, NOW)).toBe(FREE_ENTITLEMENT);
+});
+
+test.each([
+  ['unknown', '2025-03-02T13:00:00.000Z', true],
+  ['revoked', '2025-03-02T13:00:00.000Z', true],
+  ['unknown', '2025-03-02T12:00:00.000Z', false],
+  ['unknown', '2026-03-04T12:00:00.000Z', false],
+  ['pending', '2025-02-25T12:00:00.000Z', true],
+  ['absent', '2025-03-04T11:00:00.000Z', false],
+] as const)('the status %s with pendingSince=%s gives isPending=%s', (status, pendingSince, expectedIsPending) => {
+  const entitlement = resolveEntitlement({ ...FREE_ENTITLEMENT, pendingSince }, { status }, NOW);
+
+  expect(entitlement.pendingSince !== null).toBe(expectedIsPending);
+});
 
 test.each([
   [9, false, true],

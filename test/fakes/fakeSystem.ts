@@ -6,8 +6,6 @@ export interface FakeSystem extends System {
   locales: SystemLocale[];
   freeByteCount: number;
   purgeableByteCount: number;
-  /** The result of `isOnline`. */
-  hasConnection: boolean;
   openSettingsCount: number;
   deleteTemporaryFilesCount: number;
 }
@@ -17,7 +15,6 @@ export function createFakeSystem(): FakeSystem {
     locales: [{ languageCode: 'en', regionCode: 'JP', currencyCode: 'JPY' }],
     freeByteCount: 32 * 1024 ** 3,
     purgeableByteCount: 0,
-    hasConnection: true,
     openSettingsCount: 0,
     deleteTemporaryFilesCount: 0,
 
@@ -26,7 +23,6 @@ export function createFakeSystem(): FakeSystem {
     getAppVersion: () => '1.0.0',
     getFreeByteCount: () => system.freeByteCount,
     getUsableByteCount: async () => system.freeByteCount + system.purgeableByteCount,
-    isOnline: async () => system.hasConnection,
 
     async openSettings() {
       system.openSettingsCount += 1;

@@ -2,30 +2,29 @@ import './mocks/mockDeviceLibraries';
 
 import { billing } from '@/services/device/billing';
 
-import { deviceState } from './mocks/deviceState';
-import { changeStoreEntitlement, inAppPurchaseMock } from './mocks/localModules';
+import { billingState, changeBillingEntitlement, inAppPurchaseMock } from './mocks/inAppPurchase';
 
 const METHOD_NAMES = ['getProduct', 'purchaseProduct', 'restorePurchases', 'getEntitlement'] as const;
 const OWNED_ENTITLEMENT = { status: 'owned', purchaseToken: 'token-1' } as const;
 
-test.each(METHOD_NAMES)('%s asks the store about hikae_pro', async (methodName) => {
+test.each(METHOD_NAMES)('%s passes the product id hikae_pro', async (methodName) => {
   await billing[methodName]();
 
   expect(inAppPurchaseMock[methodName]).toHaveBeenCalledWith('hikae_pro');
 });
 
-test.each(METHOD_NAMES)("%s rejects with the store's failure code", async (methodName) => {
-  deviceState.storeFailure = { failureCode: 'storeUnreachable' };
+test.each(METHOD_NAMES)('%s rejects with the failure code of the module', async (methodName) => {
+  billingState.failure = { failureCode: 'billingUnreachable' };
 
-  await expect(billing[methodName]()).rejects.toMatchObject({ name: 'AppError', code: 'storeUnreachable' });
+  await expect(billing[methodName]()).rejects.toMatchObject({ name: 'AppError', code: 'billingUnreachable' });
 });
 
-test("getProduct returns the store's price", async () => {
+test('getProduct returns the localized price', async () => {
   expect(await billing.getProduct()).toEqual({ productId: 'hikae_pro', localizedPrice: '¥980' });
 });
 
 test.each([
-  [OWNED_ENTITLEMENT, { status: 'purchased', purchaseToken: 'token-1' }],
+  [OWNED_ENTITLEMENT, { status: 'owned', purchaseToken: 'token-1' }],
   [{ status: 'pending' }, { status: 'pending' }],
   [{ failureCode: 'cancelled' }, { status: 'cancelled' }],
 ] as const)('purchaseProduct maps %j to %j', async (nativeResult, expected) => {
@@ -35,25 +34,25 @@ test.each([
 });
 
 test.each([
-  [{ failureCode: 'storeRefused', localizedMessage: '購入できません' }, '購入できません'],
-  [{ failureCode: 'storeRefused' }, ''],
+  [{ failureCode: 'billingRefused', localizedMessage: '購入できません' }, '購入できません'],
+  [{ failureCode: 'billingRefused' }, ''],
   [{ status: 'unknown' }, ''],
-] as const)('purchaseProduct rejects %j with storeRefused and the message %j', async (nativeResult, message) => {
+] as const)('purchaseProduct rejects %j with billingRefused and the message %j', async (nativeResult, message) => {
   inAppPurchaseMock.purchaseProduct.mockResolvedValueOnce(nativeResult);
 
-  await expect(billing.purchaseProduct()).rejects.toMatchObject({ code: 'storeRefused', message });
+  await expect(billing.purchaseProduct()).rejects.toMatchObject({ code: 'billingRefused', message });
 });
 
 test.each(['restorePurchases', 'getEntitlement'] as const)('%s returns an owned purchase', async (methodName) => {
-  deviceState.storeEntitlement = OWNED_ENTITLEMENT;
+  billingState.entitlement = OWNED_ENTITLEMENT;
 
   expect(await billing[methodName]()).toEqual({ status: 'owned', purchaseToken: 'token-1' });
 });
 
-test('restorePurchases returns the known entitlement when the user cancels the sign-in', async () => {
+test('restorePurchases reports a cancelled sign-in', async () => {
   inAppPurchaseMock.restorePurchases.mockResolvedValueOnce({ failureCode: 'cancelled' });
 
-  expect(await billing.restorePurchases()).toEqual({ status: 'unknown' });
+  expect(await billing.restorePurchases()).toEqual({ status: 'cancelled' });
 });
 
 describe('onEntitlementChange', () => {
@@ -62,16 +61,16 @@ describe('onEntitlementChange', () => {
   test.each([OWNED_ENTITLEMENT, { status: 'revoked' } as const])('reports %j', async (entitlement) => {
     billing.onEntitlementChange(listener);
 
-    await changeStoreEntitlement(entitlement);
+    await changeBillingEntitlement(entitlement);
 
     expect(listener.mock.calls).toEqual([[entitlement]]);
   });
 
   test('reports nothing when the query fails', async () => {
     billing.onEntitlementChange(listener);
-    deviceState.storeFailure = { failureCode: 'storeUnreachable' };
+    billingState.failure = { failureCode: 'billingUnreachable' };
 
-    await changeStoreEntitlement({ status: 'absent' });
+    await changeBillingEntitlement({ status: 'absent' });
 
     expect(listener).not.toHaveBeenCalled();
   });
@@ -80,7 +79,7 @@ describe('onEntitlementChange', () => {
     const removeListener = billing.onEntitlementChange(listener);
 
     removeListener();
-    await changeStoreEntitlement({ status: 'revoked' });
+    await changeBillingEntitlement({ status: 'revoked' });
 
     expect(listener).not.toHaveBeenCalled();
   });

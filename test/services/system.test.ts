@@ -8,10 +8,6 @@ import { deviceState } from './mocks/deviceState';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 
-test('generateId returns a lower-case version 4 UUID', () => {
-  expect(system.generateId()).toMatch(/^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[0-9a-f]{4}-[0-9a-f]{12}$/);
-});
-
 test("getLocales keeps the user's order", () => {
   deviceState.locales = [
     { languageTag: 'zh-CN', languageCode: 'zh', regionCode: 'CN', currencyCode: 'CNY' },
@@ -35,16 +31,6 @@ test.each([
   deviceState.isDiskFull = isDiskFull;
 
   expect(system.getFreeByteCount()).toBe(expected);
-});
-
-test.each([
-  [{ isConnected: true, isInternetReachable: true }, true],
-  [{ isConnected: true, isInternetReachable: false }, false],
-  [{ isConnected: false, isInternetReachable: false }, false],
-])('isOnline maps %j to %s', async (networkState, expected) => {
-  deviceState.networkState = networkState;
-
-  expect(await system.isOnline()).toBe(expected);
 });
 
 test('openSettings opens the system settings', async () => {

@@ -9,8 +9,8 @@ import { selectIsPro } from '@/redux/selectors/entitlement';
 export default function DeadlinesRoute(): ReactNode {
   const isPro = useAppSelector(selectIsPro);
   // A refund while the form is open leaves it on screen, and `saveDeadlines` refuses the save.
-  const [isUnlocked, setIsUnlocked] = useState(isPro);
+  const [isFormShown, setIsFormShown] = useState(isPro);
 
-  if (isUnlocked) return <ReceiptRoute screen={DeadlinesScreen} />;
-  return <UpgradeScreen reason="deadlines" onUpgraded={() => setIsUnlocked(true)} />;
+  if (isFormShown) return <ReceiptRoute screen={DeadlinesScreen} />;
+  return <UpgradeScreen reason="deadlines" onUpgraded={() => setIsFormShown(true)} />;
 }

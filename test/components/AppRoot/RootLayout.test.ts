@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
-import { getShardKey } from '@/db/keys';
+import { getShardKey, SETTINGS_KEY } from '@/db/keys';
 import { buildReceipt } from '@/test/fakes/builders';
 import {
   advanceTime,
@@ -58,7 +58,9 @@ describe('launch', () => {
   });
 
   test('asks for an update when a newer version stored the records', async () => {
-    await renderApp({ settings: { schemaVersion: 2 } });
+    await renderApp({
+      configureServices: ({ keyValueStorage }) => keyValueStorage.values.set(SETTINGS_KEY, '{"schemaVersion":3}'),
+    });
 
     expect(screen.getByText(/^They were saved by a newer version of Hikae/)).toBeOnTheScreen();
   });

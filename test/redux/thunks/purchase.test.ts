@@ -1,93 +1,199 @@
-import { selectCanAddReceipt, selectIsPro } from '@/redux/selectors/entitlement';
+import type { FakeBilling } from '@/dev/fakeBilling';
+import { selectIsPro, selectPersistentOutcome, selectRemainingReceiptCount } from '@/redux/selectors/entitlement';
 import { resumeApp } from '@/redux/thunks/lifecycle';
-import { applyStoreEntitlement, purchasePro, refreshEntitlement, restorePro } from '@/redux/thunks/purchase';
-import { launchStore, listReceipts, relaunchStore } from '@/test/redux/support/launchStore';
+import {
+  activatePro,
+  applyBillingEntitlement,
+  purchasePro,
+  refreshEntitlement,
+  restorePro,
+} from '@/redux/thunks/purchase';
+import { launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
 import { buildReceipts } from '@/test/support/records';
 
-test('a purchase is still there at an offline launch', async () => {
-  const app = await launchStore();
+let app: TestApp;
 
-  await app.dispatch(purchasePro());
-  app.billing.outcome = 'unreachable';
+async function launchWithBilling(billingState: Partial<FakeBilling>): Promise<void> {
+  app = await launchStore();
+  Object.assign(app.billing, billingState);
+}
 
-  expect(selectIsPro((await relaunchStore(app)).getState())).toBe(true);
+function getOutcomeType(): string | null {
+  return app.getState().purchase.outcome?.type ?? null;
+}
+
+beforeEach(() => void jest.useFakeTimers({ now: new Date(2025, 2, 4, 12) }));
+
+describe.each(['appStore', 'googlePlay'] as const)('on %s', (platform) => {
+  test.each([
+    ['succeed', 'activated', true],
+    ['cancelled', null, false],
+    ['pending', 'pending', false],
+    ['refuse', 'purchaseFailed', false],
+    ['unreachable', 'purchaseFailed', false],
+  ] as const)('a purchase with outcome=%s reports %s and gives isPro=%s', async (outcome, outcomeType, isPro) => {
+    await launchWithBilling({ platform, outcome });
+
+    await app.dispatch(purchasePro());
+
+    expect([getOutcomeType(), selectIsPro(app.getState())]).toEqual([outcomeType, isPro]);
+  });
+
+  test.each([
+    [{ ownership: 'owned' }, 'activated', true],
+    [{ ownership: 'absent' }, 'nothingToRestore', false],
+    [{ ownership: 'revoked' }, 'nothingToRestore', false],
+    [{ outcome: 'unreachable' }, 'restoreFailed', false],
+  ] as const)('a restore with %j reports %s and gives isPro=%s', async (billingState, outcomeType, isPro) => {
+    await launchWithBilling({ platform, ...billingState });
+
+    await app.dispatch(restorePro());
+
+    expect([getOutcomeType(), selectIsPro(app.getState())]).toEqual([outcomeType, isPro]);
+  });
+
+  test('an empty answer at an offline launch keeps Pro', async () => {
+    app = await launchStore({ isPro: true });
+    Object.assign(app.billing, { platform, ownership: 'absent', outcome: 'unreachable' });
+
+    expect(selectIsPro((await relaunchStore(app)).getState())).toBe(true);
+  });
+
+  describe('a refund with 13 receipts', () => {
+    beforeEach(async () => {
+      app = await launchStore({ isPro: true, receipts: buildReceipts(13) });
+      Object.assign(app.billing, { platform, ownership: 'revoked' });
+      app = await relaunchStore(app);
+    });
+
+    test('ends Pro and keeps every receipt', () => {
+      expect([selectIsPro(app.getState()), listReceipts(app).length]).toEqual([false, 13]);
+    });
+
+    test('leaves 0 free receipts', () => {
+      expect(selectRemainingReceiptCount(app.getState())).toBe(0);
+    });
+
+    test('is reported at the first launch only', async () => {
+      expect(getOutcomeType()).toBe('ended');
+
+      app = await relaunchStore(app);
+
+      expect(getOutcomeType()).toBeNull();
+    });
+  });
+
+  describe('a pending purchase, after a restart,', () => {
+    beforeEach(async () => {
+      await launchWithBilling({ platform, outcome: 'pending' });
+      await app.dispatch(purchasePro());
+      app = await relaunchStore(app);
+    });
+
+    test('is still pending', () => {
+      expect(selectPersistentOutcome(app.getState())).toEqual({ type: 'pending' });
+    });
+
+    test('is reported as pending by a restore', async () => {
+      await app.dispatch(restorePro());
+
+      expect(getOutcomeType()).toBe('pending');
+    });
+
+    test('starts Pro once it is paid', async () => {
+      app.billing.ownership = 'owned';
+
+      await app.dispatch(resumeApp());
+
+      expect([getOutcomeType(), selectPersistentOutcome(app.getState())]).toEqual(['activated', null]);
+    });
+
+    test('does not block a new purchase once it is declined', async () => {
+      Object.assign(app.billing, { ownership: 'absent', outcome: 'succeed' });
+
+      await app.dispatch(purchasePro());
+
+      expect(selectIsPro(app.getState())).toBe(true);
+    });
+
+    test('has ended two days after it was declined', async () => {
+      app.billing.ownership = 'absent';
+      jest.setSystemTime(new Date(2025, 2, 6, 12));
+
+      await app.dispatch(resumeApp());
+
+      expect([getOutcomeType(), selectPersistentOutcome(app.getState())]).toEqual(['pendingEnded', null]);
+    });
+  });
 });
 
-test.each([
-  ['cancelled', false],
-  ['pending', true],
-] as const)('a %s purchase grants nothing, with isPurchasePending=%s', async (outcome, isPurchasePending) => {
-  const app = await launchStore();
-  app.billing.outcome = outcome;
+test('a cancelled App Store sign-in reports nothing', async () => {
+  await launchWithBilling({ outcome: 'cancelled' });
 
-  await app.dispatch(purchasePro()).unwrap();
+  await app.dispatch(restorePro());
 
-  expect(app.getState().entitlement).toMatchObject({ stored: { isPro: false }, isPurchasePending });
+  expect(getOutcomeType()).toBeNull();
 });
 
-test.each([
-  ['refuse', { code: 'storeRefused', message: 'Your payment method was declined.' }],
-  ['unreachable', { code: 'storeUnreachable' }],
-] as const)('the outcome %s rejects with the error of the store', async (outcome, expectedError) => {
-  const app = await launchStore();
-  app.billing.outcome = outcome;
+test('a second purchase does not start while the first is running', async () => {
+  await launchWithBilling({});
+  const purchaseProduct = jest.spyOn(app.billing, 'purchaseProduct');
 
-  await expect(app.dispatch(purchasePro()).unwrap()).rejects.toMatchObject(expectedError);
-  expect(selectIsPro(app.getState())).toBe(false);
+  await Promise.all([app.dispatch(purchasePro()), app.dispatch(purchasePro())]);
+
+  expect(purchaseProduct).toHaveBeenCalledTimes(1);
 });
 
-test.each([
-  ['owned', true, false],
-  ['absent', false, false],
-  ['unknown', false, true],
-] as const)('a pending purchase that is later %s gives isPro=%s', async (ownership, isPro, isPurchasePending) => {
-  const app = await launchStore();
-  await app.dispatch(applyStoreEntitlement({ status: 'pending' }));
-  app.billing.ownership = ownership;
+describe('when the entitlement cannot be written', () => {
+  beforeEach(async () => {
+    await launchWithBilling({});
+    app.keyValueStorage.writeError = new Error('SQLITE_IOERR');
+  });
+
+  test.each([
+    ['succeed', 'activationFailed'],
+    ['pending', 'pending'],
+  ] as const)('a purchase with outcome=%s reports %s', async (outcome, outcomeType) => {
+    app.billing.outcome = outcome;
+
+    await app.dispatch(purchasePro());
+
+    expect(getOutcomeType()).toBe(outcomeType);
+  });
+
+  test('activatePro stores the paid purchase later, also offline', async () => {
+    await app.dispatch(purchasePro());
+    app.keyValueStorage.writeError = null;
+    app.billing.outcome = 'unreachable';
+
+    await app.dispatch(activatePro());
+
+    expect([selectIsPro(app.getState()), selectPersistentOutcome(app.getState())]).toEqual([true, null]);
+  });
+
+  test('the purchase is still paid for after a restart', async () => {
+    await app.dispatch(purchasePro());
+
+    app = await relaunchStore(app);
+
+    expect(selectPersistentOutcome(app.getState())).toMatchObject({ type: 'activationFailed' });
+  });
+});
+
+test('a failed write reports nothing to a user who already has Pro', async () => {
+  app = await launchStore({ isPro: true });
+  app.keyValueStorage.writeError = new Error('SQLITE_IOERR');
 
   await app.dispatch(resumeApp());
 
-  expect(app.getState().entitlement).toMatchObject({ stored: { isPro }, isPurchasePending });
-});
-
-test.each([
-  ['owned', true],
-  ['absent', false],
-] as const)('restoring an %s purchase gives isPro=%s', async (ownership, expectedIsPro) => {
-  const app = await launchStore();
-  app.billing.ownership = ownership;
-
-  expect(await app.dispatch(restorePro()).unwrap()).toBe(ownership);
-  expect(selectIsPro(app.getState())).toBe(expectedIsPro);
-});
-
-test.each([
-  ['revoked', false, false],
-  ['absent', true, false],
-  ['absent', false, true],
-  ['unknown', true, true],
-] as const)('at launch, %s with hasConnection=%s leaves isPro=%s', async (ownership, hasConnection, expectedIsPro) => {
-  const app = await launchStore({ isPro: true });
-  app.billing.ownership = ownership;
-  app.system.hasConnection = hasConnection;
-
-  expect(selectIsPro((await relaunchStore(app)).getState())).toBe(expectedIsPro);
-});
-
-test('a refund keeps every receipt and applies the free limit', async () => {
-  const app = await launchStore({ isPro: true, receipts: buildReceipts(12) });
-
-  await app.dispatch(applyStoreEntitlement({ status: 'revoked' }));
-
-  expect(listReceipts(app)).toHaveLength(12);
-  expect(selectCanAddReceipt(app.getState())).toBe(false);
+  expect(getOutcomeType()).toBeNull();
 });
 
 test('an empty query result that arrives while a purchase is being stored does not remove Pro', async () => {
-  const app = await launchStore();
+  await launchWithBilling({ platform: 'googlePlay' });
 
   await Promise.all([
-    app.dispatch(applyStoreEntitlement({ status: 'owned', purchaseToken: 'token' })),
+    app.dispatch(applyBillingEntitlement({ status: 'owned', purchaseToken: 'token' })),
     app.dispatch(refreshEntitlement()),
   ]);
 

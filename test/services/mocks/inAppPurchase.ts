@@ -1,15 +1,15 @@
 import { Platform } from 'react-native';
 
-import type { StoreEntitlement } from '@/domain/entitlement';
-import type { StoreFailure } from '@/modules/in-app-purchase';
+import type { BillingEntitlement } from '@/domain/entitlement';
+import type { BillingFailure } from '@/modules/in-app-purchase';
 
 import { addListener } from './deviceState';
 
 function createBillingState() {
   return {
-    entitlement: { status: Platform.OS === 'ios' ? 'unknown' : 'absent' } as StoreEntitlement,
+    entitlement: { status: Platform.OS === 'ios' ? 'unknown' : 'absent' } as BillingEntitlement,
     /** When set, the result of every call. */
-    failure: null as StoreFailure | null,
+    failure: null as BillingFailure | null,
     listeners: new Set<() => void>(),
   };
 }
@@ -18,7 +18,7 @@ export const billingState = createBillingState();
 
 beforeEach(() => void Object.assign(billingState, createBillingState()));
 
-async function getEntitlement(): Promise<StoreEntitlement | StoreFailure> {
+async function getEntitlement(): Promise<BillingEntitlement | BillingFailure> {
   return billingState.failure ?? billingState.entitlement;
 }
 
@@ -34,7 +34,7 @@ export const inAppPurchaseMock = {
 };
 
 /** Simulates a refund, or a pending purchase that completes. */
-export async function changeBillingEntitlement(entitlement: StoreEntitlement): Promise<void> {
+export async function changeBillingEntitlement(entitlement: BillingEntitlement): Promise<void> {
   billingState.entitlement = entitlement;
   await Promise.all([...billingState.listeners].map((listener) => listener()));
 }

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
+import { setPurchaseOutcome, type PurchaseOutcome } from '@/redux/purchaseSlice';
+import { selectAppLockStatus } from '@/redux/selectors/appLock';
+import type { RootState } from '@/redux/types';
+import { formatPurchaseNotice } from '@/utils/purchaseText';
+import { showToast } from '@/utils/toast';
+
+function selectToastOutcome(state: RootState): PurchaseOutcome | null {
+  const { outcome, isUpgradeOpen } = state.purchase;
+  const isShownByUpgrade = isUpgradeOpen && outcome?.type !== 'activated';
+  return isShownByUpgrade || selectAppLockStatus(state) !== 'open' ? null : outcome;
+}
+
+/** Reports the outcome of a purchase, a restore or a refund on whichever screen is open by then. */
+export function usePurchaseToast(): void {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const outcome = useAppSelector(selectToastOutcome);
+
+  useEffect(() => {
+    if (!outcome) return;
+    const { title, message } = formatPurchaseNotice(t, outcome);
+    if (outcome.type === 'activated') showToast('success', title);
+    else showToast('error' in outcome ? 'error' : 'info', title, message);
+    dispatch(setPurchaseOutcome(null));
+  }, [dispatch, outcome, t]);
+}

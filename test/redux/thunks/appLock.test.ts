@@ -1,0 +1,130 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
+import { enterBackground, enterForeground } from '@/redux/appLockSlice';
+import { selectAppLockStatus } from '@/redux/selectors/appLock';
+import { setAppLockEnabled, unlockApp } from '@/redux/thunks/appLock';
+import { requestNotificationPermission } from '@/redux/thunks/deadlines';
+import { purchasePro, restorePro } from '@/redux/thunks/purchase';
+import { suspendAppLock } from '@/redux/thunks/suspendAppLock';
+import { launchStore, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+
+let app: TestApp;
+
+function getStatus(): string {
+  return selectAppLockStatus(app.getState());
+}
+
+async function stayInBackground(milliseconds: number): Promise<void> {
+  app.dispatch(enterBackground());
+  jest.advanceTimersByTime(milliseconds);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(2025, 2, 4, 12) });
+  app = await launchStore({ settings: { isAppLockEnabled: true } });
+});
+
+test('is off on a fresh install', async () => {
+  app = await launchStore();
+
+  expect(getStatus()).toBe('open');
+});
+
+test.each([
+  ['authenticated', 'open'],
+  ['noPasscode', 'open'],
+  ['cancelled', 'locked'],
+  ['failed', 'locked'],
+] as const)('at launch, promptResult=%s leaves the app %s', async (promptResult, expectedStatus) => {
+  app.appLock.promptResult = promptResult;
+
+  await app.dispatch(unlockApp());
+
+  expect(getStatus()).toBe(expectedStatus);
+});
+
+test.each([
+  [true, 'authenticated', true],
+  [true, 'cancelled', false],
+  [true, 'noPasscode', false],
+  [false, 'authenticated', false],
+  [false, 'failed', true],
+  [false, 'noPasscode', false],
+] as const)('setAppLockEnabled(%s) with promptResult=%s stores %s', async (isEnabled, promptResult, expected) => {
+  app = await launchStore({ settings: { isAppLockEnabled: !isEnabled } });
+  app.appLock.promptResult = promptResult;
+
+  await app.dispatch(setAppLockEnabled(isEnabled));
+
+  expect((await relaunchStore(app)).getState().settings.isAppLockEnabled).toBe(expected);
+});
+
+describe('once unlocked', () => {
+  beforeEach(() => app.dispatch(unlockApp()));
+
+  test('the app is covered in the background', () => {
+    app.dispatch(enterBackground());
+
+    expect(getStatus()).toBe('covered');
+  });
+
+  test.each([
+    [59_000, 'open'],
+    [60_000, 'locked'],
+  ])('after %i ms in the background, the app is %s', async (milliseconds, expectedStatus) => {
+    await stayInBackground(milliseconds);
+
+    app.dispatch(enterForeground());
+
+    expect(getStatus()).toBe(expectedStatus);
+  });
+
+  test.each([
+    ['the phone slept for an hour', 5000, new Date(2025, 2, 4, 13)],
+    ['the clock was set back a day', 5000, new Date(2025, 2, 3, 12)],
+    ['the clock was set back to within the minute', millisecondsInHour, new Date(2025, 2, 4, 12, 0, 30)],
+  ])('the app locks when %s', async (_description, awakeMilliseconds, wallTime) => {
+    await stayInBackground(awakeMilliseconds);
+    jest.setSystemTime(wallTime);
+
+    app.dispatch(enterForeground());
+
+    expect(getStatus()).toBe('locked');
+  });
+
+  test.each([
+    ['billing', 'purchaseProduct', () => app.dispatch(purchasePro())],
+    ['billing', 'restorePurchases', () => app.dispatch(restorePro())],
+    ['notifier', 'requestPermission', () => app.dispatch(requestNotificationPermission())],
+  ] as const)('ten minutes in %s.%s do not lock the app', async (serviceName, methodName, runAction) => {
+    const showSystemUi = jest.fn(async () => {
+      await stayInBackground(10 * millisecondsInMinute);
+      throw new Error(`${methodName} was interrupted`);
+    });
+    Object.assign(app[serviceName], { [methodName]: showSystemUi });
+    app.notifier.permission = 'undetermined';
+
+    await runAction();
+    app.dispatch(enterForeground());
+
+    expect(showSystemUi).toHaveBeenCalledTimes(1);
+    expect(getStatus()).toBe('open');
+  });
+
+  test('a system screen that was left open for an hour locks the app', async () => {
+    await suspendAppLock(app, () => stayInBackground(millisecondsInHour));
+
+    app.dispatch(enterForeground());
+
+    expect(getStatus()).toBe('locked');
+  });
+
+  test('a minute in the background after a system screen has closed locks the app', async () => {
+    await suspendAppLock(app, () => stayInBackground(1000));
+    jest.advanceTimersByTime(millisecondsInMinute);
+
+    app.dispatch(enterForeground());
+
+    expect(getStatus()).toBe('locked');
+  });
+});
