@@ -15,6 +15,8 @@ import { selectLanguage } from '@/redux/selectors/settings';
 import { updateSettings } from '@/redux/thunks/settings';
 import { showErrorToast } from '@/utils/toast';
 
+import { AppLockRow } from './AppLockRow';
+
 // Each language is named in itself, so that it can be found whatever the current one is.
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ja: '日本語', 'zh-Hans': '简体中文' };
 
@@ -50,6 +52,7 @@ export function PreferencesSection(): ReactNode {
           value={settings.defaultCurrency}
           onPress={currencyModal.open}
         />
+        <AppLockRow />
       </Card>
       <Sheet modal={languageModal} title={t('settings.language')}>
         <Card separatorInset={SPACING.lg}>

@@ -2,10 +2,6 @@ import { defineMessages } from '@/locales/defineMessages';
 
 export const settings = defineMessages({
   en: {
-    freePlan: 'Free plan',
-    freeUsage: '{{count, number}} of {{freeLimit}} receipts used',
-    proUsage: 'Unlimited receipts and reminders',
-    getPro: 'Get Pro',
     receiptsSection: 'Your receipts',
     preferencesSection: 'Preferences',
     aboutSection: 'About',
@@ -17,10 +13,6 @@ export const settings = defineMessages({
     version: 'Hikae version {{version}}',
   },
   ja: {
-    freePlan: '無料プラン',
-    freeUsage: '{{freeLimit}}件中{{count, number}}件を使用',
-    proUsage: '保存は無制限、リマインダーも使えます',
-    getPro: 'Pro を見る',
     receiptsSection: 'レシートの管理',
     preferencesSection: '表示と入力',
     aboutSection: 'このアプリについて',
@@ -32,10 +24,6 @@ export const settings = defineMessages({
     version: 'Hikae バージョン {{version}}',
   },
   'zh-Hans': {
-    freePlan: '免费版',
-    freeUsage: '已用 {{count, number}} / {{freeLimit}} 张',
-    proUsage: '票据不限张数，可设期限提醒',
-    getPro: '升级 Pro',
     receiptsSection: '票据管理',
     preferencesSection: '偏好',
     aboutSection: '关于',

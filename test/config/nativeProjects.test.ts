@@ -72,7 +72,6 @@ describe('Android', () => {
   test('a release build has no network, microphone, location or media permission', () => {
     expect(mergePermissions([MAIN_MANIFEST_PATH, RELEASE_MANIFEST_PATH, ...listLibraryManifestPaths()])).toEqual([
       'ACCESS_NETWORK_STATE',
-      'ACCESS_WIFI_STATE',
       'CAMERA',
       'DETECT_SCREEN_CAPTURE',
       'POST_NOTIFICATIONS',

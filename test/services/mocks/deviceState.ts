@@ -21,7 +21,6 @@ export interface NotificationResponse {
 function createDeviceState() {
   return {
     locales: [{ languageTag: 'en-JP', languageCode: 'en', regionCode: 'JP', currencyCode: 'JPY' as string | null }],
-    networkState: { isConnected: true, isInternetReachable: true },
     isDiskFull: false,
     storedValues: new Map<string, string>(),
 

@@ -32,7 +32,6 @@ jest.doMock('expo-image-manipulator', () => imageManipulatorMock);
 jest.doMock('expo-image-picker', () => imagePickerMock);
 jest.doMock('expo-local-authentication', () => localAuthenticationMock);
 jest.doMock('expo-localization', () => ({ getLocales: () => deviceState.locales }));
-jest.doMock('expo-network', () => ({ getNetworkStateAsync: async () => deviceState.networkState }));
 jest.doMock('expo-notifications', () => notificationsMock);
 jest.doMock('expo-print', () => printMock);
 jest.doMock('expo-screen-capture', () => screenCaptureMock);
