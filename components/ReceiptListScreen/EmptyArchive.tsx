@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -39,6 +40,12 @@ export function EmptyArchive(): ReactNode {
             icon="image-outline"
             label={t('list.import')}
             onPress={() => openCaptureSheet('importSources')}
+          />
+          <Button
+            variant="link"
+            icon="archive-arrow-up-outline"
+            label={t('restore.open')}
+            onPress={() => router.navigate('/restore')}
           />
           <View style={styles.privacyNote}>
             <Icon name="lock-outline" color="textSecondary" size={15} />

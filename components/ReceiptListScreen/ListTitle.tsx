@@ -12,6 +12,7 @@ import { openUpgrade } from '@/navigation/upgrade';
 import { setSelection } from '@/redux/selectionSlice';
 import { selectCanAddReceipt, selectIsPro } from '@/redux/selectors/entitlement';
 import { selectReceiptCount } from '@/redux/selectors/receipts';
+import { formatPlanUsage } from '@/utils/purchaseText';
 
 export function ListTitle({ canSelect }: { canSelect: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function ListTitle({ canSelect }: { canSelect: boolean }): ReactNode {
     <ScreenTitle title={t('tabs.receipts')} action={canSelect ? selectAction : undefined}>
       {!isPro && (
         <HapticPressable
-          aria-label={t('list.usage', { count: receiptCount })}
+          aria-label={formatPlanUsage(t, receiptCount)}
           onPress={() => openUpgrade(canAddReceipt ? 'settings' : 'limit')}
           style={styles.touchTarget}
         >

@@ -17,7 +17,7 @@ import { ReceiptRow } from './ReceiptRow';
 import { ResultSummary } from './ResultSummary';
 import { SectionHeader } from './SectionHeader';
 import { SpendingCard } from './SpendingCard';
-import { useSavedRowIndex } from './useSavedRowIndex';
+import { useScrollToSavedRow } from './useScrollToSavedRow';
 
 interface ReceiptListProps {
   result: SearchResult;
@@ -34,15 +34,11 @@ export const ReceiptList = memo(function ReceiptList({ result, query, filter }: 
   const [hasLayout, setHasLayout] = useState(false);
   const items = useMemo(() => buildListItems(result), [result]);
   const headerIndices = useMemo(() => items.flatMap((item, index) => (item.type === 'header' ? index : [])), [items]);
-  const savedRowIndex = useSavedRowIndex(items);
+  const savedRowIndex = useScrollToSavedRow(listRef, items, hasLayout);
   const isFiltered = query !== '' || isFilterActive(filter);
 
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, filter, sortKey]);
-  useEffect(() => {
-    if (hasLayout && savedRowIndex >= 0)
-      void listRef.current?.scrollToIndex({ index: savedRowIndex, viewPosition: 0.5 });
-  }, [hasLayout, savedRowIndex]);
 
   function renderItem({ item, index, target }: ListRenderItemInfo<ListItem>): ReactElement | null {
     if (item.type === 'header') return <SectionHeader section={item.section} isSticky={target === 'StickyHeader'} />;

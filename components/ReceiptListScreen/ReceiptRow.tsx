@@ -2,7 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { ReceiptThumbnail, THUMBNAIL_WIDTH } from '@/components/common/ReceiptThumbnail';
+import { ReceiptThumbnail } from '@/components/common/ReceiptThumbnail';
+import { THUMBNAIL_WIDTH } from '@/components/common/Thumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { CardSegment, type SegmentPosition } from '@/components/ui/CardSegment';
 import { HapticPressable } from '@/components/ui/HapticPressable';
@@ -69,7 +70,7 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps): Reac
             size={CHECKBOX_SIZE}
           />
         )}
-        <ReceiptThumbnail path={receipt.thumbUri} />
+        <ReceiptThumbnail receipt={receipt} />
         <View style={styles.texts}>
           <View style={!isSingleColumn && styles.titleLine}>
             <AppText

@@ -41,7 +41,7 @@ export function RowDetails({ receipt, today, hasMonthHeader, width }: RowDetails
   }
 
   const dateText = describeDates();
-  const refundLabel = '';
+  const refundLabel = receipt.isRefund ? t('receipt.refund') : '';
   const nearDeadline = findNearDeadline(receipt, today);
   const deadlineLabel = nearDeadline ? formatDaysLeft(t, nearDeadline, today) : '';
   const visibleTags = fitTags(tags, { width: width / fontScale, dateText, refundLabel, deadlineLabel });

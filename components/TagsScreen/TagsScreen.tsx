@@ -11,6 +11,7 @@ import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/components/ui/theme';
+import { ToastSpacer } from '@/components/ui/ToastSpacer';
 import type { Tag } from '@/domain/records';
 import { useModal } from '@/hooks/useModal';
 import { useAppSelector } from '@/hooks/useRedux';
@@ -31,8 +32,14 @@ export function TagsScreen(): ReactNode {
     editorModal.open();
   }
 
+  const footer = (
+    <View style={[styles.footer, { paddingBottom }]}>
+      <ToastSpacer />
+      <Button icon="plus" label={t('tags.new')} onPress={() => openEditor(null)} />
+    </View>
+  );
   return (
-    <Screen>
+    <Screen footer={footer}>
       <NavigationHeader title={t('tags.title')} />
       {tags.length === 0 ? (
         <EmptyState icon="tag-outline" title={t('tags.emptyTitle')} message={t('tags.emptyMessage')} />
@@ -53,9 +60,6 @@ export function TagsScreen(): ReactNode {
           ListFooterComponentStyle={styles.footer}
         />
       )}
-      <View style={[styles.footer, { paddingBottom }]}>
-        <Button icon="plus" label={t('tags.new')} onPress={() => openEditor(null)} />
-      </View>
       <Sheet modal={editorModal} title={t(editedTag ? 'tags.edit' : 'tags.new')}>
         <TagEditor tag={editedTag} onDone={editorModal.close} />
       </Sheet>

@@ -9,7 +9,7 @@ async function selectTwoRows({ page }) {
 
 defineScene('list-empty', '/');
 defineScene('list-free', '/?data=7');
-defineScene('list-pro', '/?data=7&plan=pro');
+defineScene('list-pro', '/?data=year&plan=pro');
 defineScene('list-lost-pro', '/?data=10&plan=lost');
 defineScene('list-awkward', '/?data=awkward&plan=pro');
 defineScene('list-corrupt', '/?data=7&storage=corrupt');

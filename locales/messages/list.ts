@@ -2,7 +2,6 @@ import { defineMessages } from '@/locales/defineMessages';
 
 export const list = defineMessages({
   en: {
-    usage: '{{count, number}} of {{freeLimit}} free receipts used',
     emptyTitle: 'No receipts yet',
     emptyMessage: 'Scan a receipt and Hikae fills in the store, date and total for you.',
     import: 'Import',
@@ -27,7 +26,6 @@ export const list = defineMessages({
     reviewDrafts: 'Review now',
   },
   ja: {
-    usage: '無料枠{{freeLimit}}件のうち{{count, number}}件を使用',
     emptyTitle: 'レシートはまだありません',
     emptyMessage: 'レシート・領収書を取り込むと、\n店名・日付・合計を自動入力します。',
     import: '取り込む',
@@ -51,7 +49,6 @@ export const list = defineMessages({
     reviewDrafts: '確認する',
   },
   'zh-Hans': {
-    usage: '免费额度 {{freeLimit}} 张，已用 {{count, number}} 张',
     emptyTitle: '还没有票据',
     emptyMessage: '扫描或导入小票、发票、支付截图，\n商家、日期和金额自动填好。',
     import: '导入',
