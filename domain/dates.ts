@@ -24,6 +24,7 @@ const DATE_PATTERNS = {
   monthDay: { en: 'MMM d', ja: 'M月d日', 'zh-Hans': 'M月d日' },
   monthDayWeekday: { en: 'E, MMM d', ja: 'M月d日(E)', 'zh-Hans': 'M月d日 E' },
   yearMonth: { en: 'MMMM y', ja: 'y年M月', 'zh-Hans': 'y年M月' },
+  shortYearMonth: { en: 'MMM y', ja: 'y年M月', 'zh-Hans': 'y年M月' },
   year: { en: 'y', ja: 'y年', 'zh-Hans': 'y年' },
   month: { en: 'MMMM', ja: 'M月', 'zh-Hans': 'M月' },
   shortMonth: { en: 'MMM', ja: 'M月', 'zh-Hans': 'M月' },

@@ -28,6 +28,12 @@ export function shiftPeriod(period: Period, offset: number): Period {
   return lightFormat(addMonths(parseISO(period), offset), 'yyyy-MM');
 }
 
+/** A year becomes its last month in `receiptMonths`, which is ascending, or January. */
+export function convertPeriod(period: Period, unit: PeriodUnit, receiptMonths: Period[]): Period {
+  if (getPeriodUnit(period) === 'month' || unit === 'year') return getPeriod(period, unit);
+  return receiptMonths.findLast((month) => month.startsWith(period)) ?? `${period}-01`;
+}
+
 export function listYearMonths(year: Period): Period[] {
   return Array.from({ length: 12 }, (_, monthIndex) => `${year}-${String(monthIndex + 1).padStart(2, '0')}`);
 }

@@ -24,9 +24,9 @@ async function countPdfPages(printPage: Page, scale = 1) {
   return (await PDFDocument.load(pdf)).getPageCount();
 }
 
-async function printLongReceipt(page: Page, { storeName = 'Shop', memo = '' }) {
+async function printReceipt(page: Page, { storeName = 'Store', memo = '', imageSize = { width: 800, height: 8000 } }) {
   await page.goto('/?ocr=fail');
-  await importFiles(page, await createJpegFile(page, { width: 800, height: 8000 }));
+  await importFiles(page, await createJpegFile(page, imageSize));
   await getInput(page, 'Store').fill(storeName);
   await getInput(page, 'Total').fill('1280');
   await getInput(page, 'Memo').fill(memo);
@@ -43,14 +43,14 @@ for (const [description, memo, scale] of [
   ['500 lines', '領\n'.repeat(500), 1],
 ] as const) {
   test(`an 800 × 8000 image with a memo of ${description} prints on one page`, async ({ page }) => {
-    const printPage = await printLongReceipt(page, { memo });
+    const printPage = await printReceipt(page, { memo });
 
     expect(await countPdfPages(printPage, scale)).toBe(1);
   });
 }
 
 test('a store name with markup characters prints as typed', async ({ page }) => {
-  const printPage = await printLongReceipt(page, { storeName: '髙島屋 <A&B>' });
+  const printPage = await printReceipt(page, { storeName: '髙島屋 <A&B>' });
 
   await expect(printPage.getByRole('heading')).toHaveText('髙島屋 <A&B>');
 });
@@ -71,4 +71,23 @@ test('a selection of seven receipts prints on seven pages', async ({ page }) => 
   await pressButton(page, 'PDF');
 
   expect(await countPdfPages(await openPrintedHtml(page))).toBe(7);
+});
+
+test('an A4 invoice prints at over 70% of the page width', async ({ page }) => {
+  const printPage = await printReceipt(page, { imageSize: { width: 1240, height: 1754 } });
+
+  const { height } = (await printPage.locator('img').boundingBox())!;
+
+  expect((height * 1240) / 1754).toBeGreaterThan(0.7 * 744);
+});
+
+test('no page of a report overflows at the scale of iOS', async ({ page }) => {
+  await page.goto('/settings?data=year&plan=pro');
+  await pressButton(page, /^Export CSV/);
+  await page.getByRole('radio', { name: 'PDF report' }).click();
+  await pressButton(page, 'Export');
+
+  const printPage = await openPrintedHtml(page);
+
+  expect(await countPdfPages(printPage, WEBKIT_PRINT_SCALE)).toBe(await printPage.locator('section').count());
 });

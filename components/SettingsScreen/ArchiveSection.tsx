@@ -2,43 +2,31 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportSheet } from '@/components/common/export/ExportSheet';
 import { Card } from '@/components/ui/Card';
 import { NAVIGATION_ROW_INSET, NavigationRow } from '@/components/ui/NavigationRow';
 import { Section } from '@/components/ui/Section';
-import { Sheet } from '@/components/ui/Sheet';
-import type { Receipt } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
 import { useModal } from '@/hooks/useModal';
 import { useToday } from '@/hooks/useNow';
-import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
-import { useTask } from '@/hooks/useTask';
-import { createCsvExport, shareFile } from '@/redux/thunks/exportFiles';
-import { showErrorToast } from '@/utils/toast';
-
-import { CsvExportForm } from './CsvExportForm';
+import { useAppSelector } from '@/hooks/useRedux';
+import { selectLastFullBackupAt } from '@/redux/selectors/backup';
 
 export function ArchiveSection(): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const { formatShortDate } = useFormat();
   const today = useToday();
   const exportModal = useModal();
-  const lastBackupAt = useAppSelector((state) => state.settings.lastBackupAt);
+  const lastBackupAt = useAppSelector(selectLastFullBackupAt);
   const tagCount = useAppSelector((state) => state.tags.length);
-
-  const [shareCsv, isSharing] = useTask(async (receipts: Receipt[]) => {
-    exportModal.close();
-    const file = await dispatch(createCsvExport(receipts)).unwrap();
-    await dispatch(shareFile(file)).unwrap();
-  }, showErrorToast);
 
   return (
     <Section title={t('settings.receiptsSection')}>
       <Card separatorInset={NAVIGATION_ROW_INSET}>
         <NavigationRow
           icon="file-delimited-outline"
-          label={t('csv.title')}
-          isBusy={isSharing}
+          label={t('exportSheet.settingsLabel')}
+          description={t('exportSheet.settingsDescription')}
           onPress={exportModal.open}
         />
         <NavigationRow
@@ -54,9 +42,7 @@ export function ArchiveSection(): ReactNode {
           onPress={() => router.navigate('/tags')}
         />
       </Card>
-      <Sheet modal={exportModal} title={t('csv.title')}>
-        <CsvExportForm onExport={shareCsv} />
-      </Sheet>
+      <ExportSheet modal={exportModal} />
     </Section>
   );
 }

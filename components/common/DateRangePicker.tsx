@@ -75,7 +75,12 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps): Reac
         ))}
       </Card>
       {editedBound && (
-        <Calendar key={editedBound} value={range[editedBound]} onChange={(date) => changeBound(editedBound, date)} />
+        <Calendar
+          key={editedBound}
+          value={range[editedBound]}
+          initialDate={range.from ?? range.to}
+          onChange={(date) => changeBound(editedBound, date)}
+        />
       )}
     </>
   );
@@ -83,5 +88,5 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps): Reac
 
 const styles = StyleSheet.create({
   bounds: { flexDirection: 'row' },
-  bound: { flex: 1, paddingVertical: 10, paddingLeft: SPACING.md },
+  bound: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.md },
 });

@@ -41,10 +41,14 @@ export function sumAmountsByTag(receipts: Receipt[], tags: Tag[]): TagAmounts[] 
     .sort((first, second) => Number(!first.tag) - Number(!second.tag) || compareTotalsDescending(first, second));
 }
 
-/** The largest total is first. A store is spelled as on the first of its `receipts`. */
+function findLastUpdated(receipts: Receipt[]): Receipt {
+  return receipts.reduce((last, receipt) => (receipt.updatedAt > last.updatedAt ? receipt : last));
+}
+
+/** The largest total is first. A store is spelled as on its most recently updated receipt. */
 export function sumAmountsByStore(receipts: Receipt[]): StoreAmounts[] {
   return groupReceipts(receipts, ({ storeName }) => [getStoreKey(storeName)])
-    .map(([, group]) => ({ storeName: group[0]?.storeName ?? '', ...sumAmounts(group) }))
+    .map(([, group]) => ({ storeName: findLastUpdated(group).storeName, ...sumAmounts(group) }))
     .sort(compareTotalsDescending);
 }
 

@@ -20,12 +20,12 @@ interface ReportOptions {
   defaultCurrency: string;
 }
 
-/** Only `currencyTotals` and `incompleteCount` include the receipts that are not in `currency`. */
+/** Only `currencyTotals` and `incompleteReceipts` include the receipts that are not in `currency`. */
 export interface Report extends Amounts {
   period: Period;
   currency: string;
   currencyTotals: { currency: string; totalMinor: number | null }[];
-  incompleteCount: number;
+  incompleteReceipts: Receipt[];
   /** From the period before. Null unless both periods have an amount. */
   changeMinor: number | null;
   /** The 12 months of the year of `period`. */
@@ -35,12 +35,20 @@ export interface Report extends Amounts {
   storeAmounts: StoreAmounts[];
 }
 
-function listPeriodReceipts(sections: MonthSection[], period: Period): Receipt[] {
-  return sections.filter(({ month }) => month.startsWith(period)).flatMap(({ receipts }) => receipts);
+function listPeriodSections(sections: MonthSection[], period: Period): MonthSection[] {
+  return sections.filter(({ month }) => month.startsWith(period));
 }
 
-function sumCurrency(receipts: Receipt[], currency: string): number | null {
-  return sumAmounts(filterByCurrency(receipts, currency)).totalMinor;
+function listPeriodReceipts(sections: MonthSection[], period: Period): Receipt[] {
+  return listPeriodSections(sections, period).flatMap(({ unsortedReceipts }) => unsortedReceipts);
+}
+
+/** Adds up the totals of the month headers. Returns null when none is in `currency`. */
+function sumPeriod(sections: MonthSection[], period: Period, currency: string): number | null {
+  const totals = listPeriodSections(sections, period).flatMap(({ summary }) =>
+    summary.totals.filter((total) => total.currency === currency),
+  );
+  return totals.length === 0 ? null : totals.reduce((sum, { totalMinor }) => sum + totalMinor, 0);
 }
 
 export function buildReport(sections: MonthSection[], tags: Tag[], options: ReportOptions): Report {
@@ -56,19 +64,19 @@ export function buildReport(sections: MonthSection[], tags: Tag[], options: Repo
 
   const receipts = filterByCurrency(periodReceipts, currency);
   const amounts = sumAmounts(receipts);
-  const previousTotalMinor = sumCurrency(listPeriodReceipts(sections, shiftPeriod(period, -1)), currency);
+  const previousTotalMinor = sumPeriod(sections, shiftPeriod(period, -1), currency);
 
   return {
     ...amounts,
     period,
     currency,
-    currencyTotals: currencies.map((code) => ({ currency: code, totalMinor: sumCurrency(periodReceipts, code) })),
-    incompleteCount: periodReceipts.filter(isIncomplete).length,
+    currencyTotals: currencies.map((code) => ({ currency: code, totalMinor: sumPeriod(sections, period, code) })),
+    incompleteReceipts: periodReceipts.filter(isIncomplete),
     changeMinor:
       amounts.totalMinor === null || previousTotalMinor === null ? null : amounts.totalMinor - previousTotalMinor,
     monthTotals: listYearMonths(year).map((month) => ({
       month,
-      totalMinor: sumCurrency(listPeriodReceipts(sections, month), currency) ?? 0,
+      totalMinor: sumPeriod(sections, month, currency) ?? 0,
     })),
     tagAmounts: sumAmountsByTag(receipts, tags),
     hasOverlappingTags: hasReceiptWithSeveralTags(receipts, tags),

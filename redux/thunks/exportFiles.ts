@@ -1,40 +1,42 @@
-import { formatDate } from '@/domain/dates';
+import { getCalendarDate } from '@/domain/dates';
 import { AppError } from '@/domain/errors';
 import { buildCsv } from '@/domain/export/buildCsv';
-import { buildPdfHtml, MAX_PDF_RECEIPT_COUNT, type PdfPage } from '@/domain/export/buildPdfHtml';
+import { buildZipContents } from '@/domain/export/buildZipContents';
+import type { ExportContext } from '@/domain/export/context';
 import { buildExportFileName, sanitizePdfFileName } from '@/domain/export/fileName';
+import { buildReceiptHtml } from '@/domain/export/html/buildReceiptHtml';
+import { buildReportHtml } from '@/domain/export/html/buildReportHtml';
+import { assertPdfLimits } from '@/domain/export/pdfLimits';
 import { sortForExport } from '@/domain/export/sortForExport';
-import { formatMoney } from '@/domain/money';
-import type { Language, PdfSource, Receipt, Tag } from '@/domain/records';
-import { getTagNames } from '@/domain/tags';
+import type { ReceiptFilter } from '@/domain/filter';
+import type { PdfSource, Receipt } from '@/domain/records';
 import { getTranslator } from '@/locales/i18n';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectLanguage } from '@/redux/selectors/settings';
+import type { RootState } from '@/redux/types';
+import type { ProgressListener } from '@/services/archiver';
 import type { ExportedFile } from '@/services/exporter';
 
+import { encodePdfImages, type CountListener } from './exportImages';
 import { runStorageWrite } from './freeSpace';
-
-interface PdfRequest {
-  receipts: Receipt[];
-  onProgress?: (completedCount: number, totalCount: number) => void;
-}
+import { suspendAppLock } from './suspendAppLock';
+import { writeZip } from './writeZipArchive';
 
 function assertNotEmpty(receipts: Receipt[]): void {
   if (receipts.length === 0) throw new AppError('nothingToExport', 'receipts is empty');
 }
 
-function formatPdfValues(receipt: Receipt, tags: Tag[], language: Language): Omit<PdfPage, 'imageBase64'> {
+function getExportContext(state: RootState): ExportContext {
+  const language = selectLanguage(state);
   const t = getTranslator(language);
-  const { storeName, transactionDate, totalMinor, currency, memo, tagIds, createdAt } = receipt;
-  return {
-    storeName: storeName || t('receipt.noStoreName'),
-    date: transactionDate === null ? t('receipt.noDate') : formatDate(transactionDate, 'fullDate', language),
-    total: totalMinor === null ? t('receipt.noAmount') : formatMoney({ totalMinor, currency }, language),
-    currency,
-    tags: getTagNames(tagIds, tags).join(' · '),
-    memo,
-    addedAt: formatDate(createdAt, 'dateTime', language),
+  const labels = {
+    ...t('csv', { returnObjects: true }),
+    ...t('pdf', { returnObjects: true }),
+    noStoreName: t('receipt.noStoreName'),
+    noDate: t('receipt.noDate'),
+    noAmount: t('receipt.noAmount'),
   };
+  return { tags: state.tags, language, labels };
 }
 
 export const createCsvExport = createAppThunk('export/createCsv', (receipts: Receipt[], { getState, extra }) => {
@@ -43,28 +45,47 @@ export const createCsvExport = createAppThunk('export/createCsv', (receipts: Rec
   return runStorageWrite(extra.system, () => extra.exporter.createCsvFile(buildExportFileName(receipts, 'csv'), csv));
 });
 
+export const createZipExport = createAppThunk(
+  'export/createZip',
+  async ({ receipts, onProgress }: { receipts: Receipt[]; onProgress?: ProgressListener }, { getState, extra }) => {
+    assertNotEmpty(receipts);
+    const { csvFiles, storedFiles, missingFileCount } = buildZipContents(
+      sortForExport(receipts),
+      getExportContext(getState()),
+      (storedPath) => extra.imageStorage.getByteCount(storedPath),
+    );
+    const file = await writeZip(extra, buildExportFileName(receipts, 'zip'), [...csvFiles, ...storedFiles], {
+      onProgress,
+    });
+    return { ...file, missingFileCount };
+  },
+);
+
+/** `filter` is the one that selected `receipts`. They have the same numbers as in `createZipExport`. */
+export const createReportExport = createAppThunk(
+  'export/createReport',
+  ({ receipts, filter }: { receipts: Receipt[]; filter: ReceiptFilter }, { getState, extra }) => {
+    assertNotEmpty(receipts);
+    const context = getExportContext(getState());
+    const html = buildReportHtml(
+      { receipts: sortForExport(receipts), filter, today: getCalendarDate(new Date()) },
+      context,
+    );
+    const fileName = buildExportFileName(receipts, 'pdf', context.labels.reportTitle);
+    return runStorageWrite(extra.system, () => extra.exporter.createPdfFile(fileName, html));
+  },
+);
+
 export const createPdfExport = createAppThunk(
   'export/createPdf',
-  async ({ receipts, onProgress }: PdfRequest, { getState, extra }) => {
+  ({ receipts, onProgress }: { receipts: Receipt[]; onProgress?: CountListener }, { getState, extra }) => {
     assertNotEmpty(receipts);
-    if (receipts.length > MAX_PDF_RECEIPT_COUNT) {
-      throw new AppError(
-        'pdfLimitExceeded',
-        `receipts.length=${receipts.length} exceeds MAX_PDF_RECEIPT_COUNT=${MAX_PDF_RECEIPT_COUNT}`,
-      );
-    }
-
-    const language = selectLanguage(getState());
-    const pages: PdfPage[] = [];
-    for (const receipt of sortForExport(receipts)) {
-      const imageBase64 = receipt.imageUri && (await extra.imageStorage.readBase64(receipt.imageUri));
-      pages.push({ ...formatPdfValues(receipt, getState().tags, language), imageBase64 });
-      onProgress?.(pages.length, receipts.length);
-    }
-    const html = buildPdfHtml(pages, getTranslator(language)('pdf', { returnObjects: true }), language);
-    return runStorageWrite(extra.system, () =>
-      extra.exporter.createPdfFile(buildExportFileName(receipts, 'pdf'), html),
-    );
+    assertPdfLimits(receipts);
+    return runStorageWrite(extra.system, async () => {
+      const printedReceipts = await encodePdfImages(extra.imageStorage, sortForExport(receipts), onProgress);
+      const html = buildReceiptHtml(printedReceipts, getExportContext(getState()));
+      return extra.exporter.createPdfFile(buildExportFileName(receipts, 'pdf'), html);
+    });
   },
 );
 
@@ -77,6 +98,6 @@ export const createOriginalPdfExport = createAppThunk(
     ),
 );
 
-export const shareFile = createAppThunk('export/shareFile', (file: ExportedFile, { extra }) =>
-  extra.exporter.shareFile(file),
+export const shareFile = createAppThunk('export/shareFile', (file: ExportedFile, api) =>
+  suspendAppLock(api, () => api.extra.exporter.shareFile(file)),
 );

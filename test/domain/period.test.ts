@@ -1,4 +1,4 @@
-import { formatDateRange, getPeriodRange, shiftPeriod } from '@/domain/period';
+import { convertPeriod, formatDateRange, getPeriodRange, shiftPeriod } from '@/domain/period';
 
 test.each([
   ['2024', { from: '2024-01-01', to: '2024-12-31' }],
@@ -24,4 +24,13 @@ test.each([
   [null, null, null],
 ])('formats the range from %s to %s as %p', (from, to, expectedText) => {
   expect(formatDateRange({ from, to }, 'en')).toBe(expectedText);
+});
+
+test.each([
+  ['2024-02', 'year', '2024'],
+  ['2024-02', 'month', '2024-02'],
+  ['2024', 'month', '2024-10'],
+  ['2023', 'month', '2023-01'],
+] as const)('%s as a %s is %s', (period, unit, expectedPeriod) => {
+  expect(convertPeriod(period, unit, ['2024-03', '2024-10', '2025-01'])).toBe(expectedPeriod);
 });

@@ -1,6 +1,13 @@
 import type { ExportedFile, Exporter } from '@/services/exporter';
 
-import { createFakeImageStorage, type FakeImageStorage } from './fakeImageStorage';
+import type { FakeImageStorage } from './fakeImageStorage';
+
+const MAX_DATA_URL_LENGTH = 20 * 1024 * 1024;
+
+/** Android's WebView loads `html` from a base64 URL, and prints a blank document when that URL is too long. */
+export function getPrintedHtml(html: string): string {
+  return (Buffer.byteLength(html) * 4) / 3 > MAX_DATA_URL_LENGTH ? '' : html;
+}
 
 interface FakeExportedFile extends ExportedFile {
   /** The text of a CSV file or the HTML of a PDF file. Empty for a ZIP or a copy. */
@@ -16,7 +23,7 @@ export interface FakeExporter extends Exporter {
   createZipFile(fileName: string, bytes: Uint8Array): ExportedFile;
 }
 
-export function createFakeExporter(imageStorage: FakeImageStorage = createFakeImageStorage()): FakeExporter {
+export function createFakeExporter(imageStorage: FakeImageStorage): FakeExporter {
   function createFile(
     fileName: string,
     mimeType: ExportedFile['mimeType'],
@@ -32,7 +39,7 @@ export function createFakeExporter(imageStorage: FakeImageStorage = createFakeIm
     createdFiles: [],
     sharedFiles: [],
     createCsvFile: async (fileName, text) => createFile(fileName, 'text/csv', text),
-    createPdfFile: async (fileName, html) => createFile(fileName, 'application/pdf', html),
+    createPdfFile: async (fileName, html) => createFile(fileName, 'application/pdf', getPrintedHtml(html)),
     createZipFile: (fileName, bytes) => createFile(fileName, 'application/zip', '', bytes),
 
     async copyPdfFile(fileName, sourceUri) {

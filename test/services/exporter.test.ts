@@ -5,7 +5,7 @@ import { File } from 'expo-file-system';
 import { exporter } from '@/services/device/exporter';
 
 import { printMock, sharingMock } from './mocks/export';
-import { listFilePaths } from './mocks/fileSystem';
+import { listFilePaths, writeContainerFile } from './mocks/fileSystem';
 
 const EXPORT_DIRECTORY_URI = 'file:///phone/app%20data/first/Caches/Hikae/exports';
 
@@ -19,6 +19,15 @@ test('prints a PDF on A4, without the system font scale', async () => {
   await exporter.createPdfFile('a.pdf', '<p>1</p>');
 
   expect(printMock.printToFileAsync).toHaveBeenCalledWith({ html: '<p>1</p>', width: 595, height: 842, textZoom: 100 });
+});
+
+test('copies a stored PDF under another name, and keeps the stored file', async () => {
+  const sourceUri = writeContainerFile('Documents/pdfs/1.pdf', '%PDF-1.7');
+
+  const { uri } = await exporter.copyPdfFile('請求書.pdf', sourceUri);
+
+  expect(await new File(uri).text()).toBe('%PDF-1.7');
+  expect(listFilePaths()).toEqual(['Caches/Hikae/exports/請求書.pdf', 'Documents/pdfs/1.pdf']);
 });
 
 describe.each([

@@ -17,7 +17,7 @@ test('writes a byte-order mark, the header and CRLF-terminated rows', () => {
 
   expect(buildCsv([receipt], tags)).toBe(
     '\uFEFFid,store,transaction_date,total,currency,memo,tags,created_at\r\n' +
-      'r1,髙島屋,2025-03-04,1380,JPY,"a, b",経費;Gift,2025-03-04T12:00:00.000Z\r\n',
+      'r1,髙島屋,2025-03-04,1380,JPY,"a, b","経費;Gift",2025-03-04T12:00:00.000Z\r\n',
   );
 });
 
@@ -28,7 +28,7 @@ test.each(['a, b', 'a "quoted" word', '"', 'one\ntwo', 'one\r\ntwo', 'one\rtwo',
   },
 );
 
-test.each(['=1+1', '@cosme', '+81 3', '-2+3', '＝1+1', '\t=1', '=1+1\nsecond line'])(
+test.each(['=1+1', '@cosme', '+81 3', '-2+3', '-5', '＝1+1', '\t=1', '=1+1\nsecond line'])(
   '%j stays text in a spreadsheet',
   (text) => {
     const row = readRow({ storeName: text, memo: text, tagIds: ['t1'] }, [{ id: 't1', name: text }]);
@@ -44,4 +44,14 @@ test.each([
   [{ transactionDate: null }, { transaction_date: '' }],
 ])('writes %j as %j', (fields, expectedCells) => {
   expect(readRow(fields)).toMatchObject(expectedCells);
+});
+
+test.each(['lunch;=1+1', 'lunch\t=1+1'])('quotes the memo %j, which another delimiter would split', (memo) => {
+  expect(buildCsv([buildReceipt({ memo })], [])).toContain(`,JPY,"${memo}",`);
+});
+
+test('writes a refund as a negative number', () => {
+  const receipt = buildReceipt({ totalMinor: 4212, currency: 'USD', isRefund: true });
+
+  expect(buildCsv([receipt], [])).toContain(',2025-03-04,-42.12,USD,');
 });

@@ -1,4 +1,4 @@
-import { buildExportFileName } from '@/domain/export/fileName';
+import { buildExportFileName, sanitizePdfFileName } from '@/domain/export/fileName';
 import { buildReceipt } from '@/test/fakes/builders';
 
 test.each([
@@ -7,6 +7,7 @@ test.each([
   [{ storeName: '../a/b\\c:d*?"|#%\n' }, '2025-03-04_a-b-c-d_1000JPY.pdf'],
   [{ storeName: 'ｽｰﾊﾟｰ' }, '2025-03-04_スーパー_1000JPY.pdf'],
   [{ storeName: 'Joe’s Cafe', currency: 'USD' }, '2025-03-04_Joes-Cafe_10.00USD.pdf'],
+  [{ isRefund: true }, '2025-03-04_Corner-Market_-1000JPY.pdf'],
   [{ storeName: '🧾', totalMinor: null }, '2025-03-04.pdf'],
 ])('names the receipt %j', (fields, expectedName) => {
   expect(buildExportFileName([buildReceipt(fields)], 'pdf')).toBe(expectedName);
@@ -25,4 +26,15 @@ test.each([
   const receipts = dates.map((transactionDate) => buildReceipt({ transactionDate }));
 
   expect(buildExportFileName(receipts, 'csv')).toBe(expectedName);
+});
+
+test.each([
+  ['請求書 (3月).pdf', '請求書 (3月).pdf'],
+  ['INVOICE.PDF', 'INVOICE.pdf'],
+  ['download', 'download.pdf'],
+  ['../a:b?.pdf', '_a_b_.pdf'],
+  ['.pdf', 'Hikae.pdf'],
+  [`${'領'.repeat(200)}.pdf`, `${'領'.repeat(80)}.pdf`],
+])('shares the imported PDF %j as %j', (fileName, expectedName) => {
+  expect(sanitizePdfFileName(fileName)).toBe(expectedName);
 });

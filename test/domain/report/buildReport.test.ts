@@ -59,7 +59,7 @@ describe('totals', () => {
       { totalMinor: null, transactionDate: '2025-02-01' },
     ]);
 
-    expect(report.incompleteCount).toBe(2);
+    expect(report.incompleteReceipts).toHaveLength(2);
   });
 
   test('gives each month of the year a total in the currency of the report', () => {
@@ -137,7 +137,7 @@ describe('breakdown', () => {
   test('groups the spellings of a store under the newest one', () => {
     const report = getReport([
       { storeName: 'CAFE KOMOREBI' },
-      { storeName: 'Café Komorebi', transactionDate: '2025-03-05' },
+      { storeName: 'Café Komorebi', updatedAt: '2025-03-05T12:00:00.000Z' },
       { storeName: '', totalMinor: 5000 },
     ]);
 
