@@ -6,6 +6,8 @@ import { decomposeText, HIRAGANA_TO_KATAKANA_OFFSET, truncateText } from './text
 
 // Bounds the size of a pattern when a long text is pasted.
 const MAX_QUERY_LENGTH = 200;
+// Keeps the matching time linear on a long run of hyphens.
+const MAX_GAP_LENGTH = 20;
 const ACCENTS = '\\u0300-\\u036F';
 const VOICING_MARKS = '\\u3099\\u309A';
 const DASHES = '\\-\\u2010-\\u2015\\u2212';
@@ -49,7 +51,9 @@ function buildCharacterSource(character: string): string {
 function buildSequenceSource(characters: string[], gapSource: string): string {
   // A gap before ー could match the same hyphens as ー, which would backtrack exponentially on a printed rule.
   return characters
-    .map((character) => (character === 'ー' ? '' : `${gapSource}*`) + buildCharacterSource(character))
+    .map(
+      (character) => (character === 'ー' ? '' : `${gapSource}{0,${MAX_GAP_LENGTH}}`) + buildCharacterSource(character),
+    )
     .join('');
 }
 

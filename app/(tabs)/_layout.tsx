@@ -9,6 +9,7 @@ export default function TabsLayout(): ReactNode {
     <CaptureProvider>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
         <Tabs.Screen name="index" />
+        <Tabs.Screen name="reports" />
         <Tabs.Screen name="upcoming" />
         <Tabs.Screen name="settings" />
       </Tabs>

@@ -60,7 +60,7 @@ export const ReceiptList = memo(function ReceiptList({ result, query, filter }: 
 
   const header = (
     <View style={styles.header}>
-      {!isFiltered && <ArchiveNotices />}
+      <ArchiveNotices />
       {isFiltered ? <ResultSummary result={result} /> : <SpendingCard />}
     </View>
   );

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExportSheet } from '@/components/common/export/ExportSheet';
 import { useDeleteReceipts } from '@/hooks/useDeleteReceipts';
+import { useModal } from '@/hooks/useModal';
 import { useAppSelector } from '@/hooks/useRedux';
 import { useShare } from '@/hooks/useShare';
 import { selectSelectedReceipts } from '@/redux/selectors/selection';
-import { createCsvExport, createPdfExport } from '@/redux/thunks/exportFiles';
+import { createPdfExport } from '@/redux/thunks/exportFiles';
 
 import { FloatingBar } from './FloatingBar';
 import { FloatingBarItem } from './FloatingBarItem';
@@ -13,6 +15,7 @@ import { SelectionTagItem } from './SelectionTagItem';
 
 export function SelectionBar(): ReactNode {
   const { t } = useTranslation();
+  const exportModal = useModal();
   const receipts = useAppSelector(selectSelectedReceipts);
   const [confirmAndDelete, isDeleting] = useDeleteReceipts(receipts);
   const [share, isSharingPdf] = useShare();
@@ -30,9 +33,9 @@ export function SelectionBar(): ReactNode {
         <SelectionTagItem receipts={receipts} />
         <FloatingBarItem
           icon="export-variant"
-          label={t('selection.export')}
+          label={t('exportSheet.title')}
           isDisabled={isEmpty}
-          onPress={() => share(createCsvExport(receipts))}
+          onPress={exportModal.open}
         />
         <FloatingBarItem
           icon="file-image-outline"
@@ -50,6 +53,7 @@ export function SelectionBar(): ReactNode {
           onPress={confirmAndDelete}
         />
       </FloatingBar>
+      <ExportSheet modal={exportModal} receipts={receipts} />
     </>
   );
 }

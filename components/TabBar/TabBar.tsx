@@ -19,6 +19,7 @@ const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const TABS = [
   { routeName: 'index', labelKey: 'tabs.receipts', icon: 'receipt-text-outline', selectedIcon: 'receipt-text' },
+  { routeName: 'reports', labelKey: 'tabs.reports', icon: 'chart-box-outline', selectedIcon: 'chart-box' },
   { routeName: 'upcoming', labelKey: 'tabs.upcoming', icon: 'bell-outline', selectedIcon: 'bell' },
   { routeName: 'settings', labelKey: 'tabs.settings', icon: 'cog-outline', selectedIcon: 'cog' },
 ] as const;

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import type { Receipt } from '@/domain/records';
 import { searchSections } from '@/domain/search';
 import { groupReceiptsByMonth } from '@/domain/sections';
@@ -103,6 +105,16 @@ test.each<SearchCase>([
   ['2026/3/1', { transactionDate: '2026-03-12' }],
 ])('%j does not match %j', (query, fields) => {
   expect(findMatchLocation(query, fields)).toBe('none');
+});
+
+test('every substring of a memo matches it', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'aZé19 .,-’・ーんパは$(\\𠮷'), maxLength: 6 });
+
+  fc.assert(
+    fc.property(text, text, text, (prefix, query, suffix) => {
+      expect(findMatchLocation(query, { memo: prefix + query + suffix })).toBe('fields');
+    }),
+  );
 });
 
 test('a pasted memo of the maximum length matches its receipt', () => {

@@ -76,7 +76,7 @@ test('exports the selected receipts as CSV', async () => {
 
 test('shares the selected receipts as one PDF and counts its pages meanwhile', async () => {
   const { exporter, imageStorage } = await renderApp({ receipts: buildReceipts(3) });
-  imageStorage.readBase64 = addDelay(imageStorage.readBase64, 1000);
+  imageStorage.encodeBase64Jpeg = addDelay(imageStorage.encodeBase64Jpeg, 1000);
   await selectStores1And2();
 
   await pressButton('PDF');
