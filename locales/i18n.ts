@@ -29,7 +29,7 @@ void i18n.init({
   lng: 'en',
   resources: Object.fromEntries(LANGUAGES.map((language) => [language, buildResource(language)])),
   interpolation: {
-    // React and `buildPdfHtml` escape the text that they render.
+    // React and the HTML builders escape the text that they render.
     escapeValue: false,
     defaultVariables: {
       freeLimit: FREE_RECEIPT_LIMIT,

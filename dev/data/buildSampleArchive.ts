@@ -3,6 +3,7 @@ import { addDays, subDays, subSeconds } from 'date-fns';
 import { getCalendarDate } from '@/domain/dates';
 import { buildReceiptText } from '@/domain/parser/rows';
 import type { DeadlineKind, Language, Receipt } from '@/domain/records';
+import { getTagColor } from '@/domain/tags';
 import { buildDeadline, buildPage, buildReceipt, buildTag } from '@/test/fakes/builders';
 
 import { SAMPLES, type SampleName } from '../samples';
@@ -37,7 +38,9 @@ function getReceiptId(index: number): string {
 export function buildSampleArchive(templates: ReceiptTemplate[], now: Date, language: Language): SampleArchive {
   const localizeText = (text: LocalizedText): string => (typeof text === 'string' ? text : text[language]);
   const allTagNames = templates.flatMap(({ tagNames = [] }) => tagNames.map(localizeText));
-  const tagsByName = new Map(allTagNames.map((name) => [name, buildTag({ name })]));
+  const tagsByName = new Map(
+    [...new Set(allTagNames)].map((name, index) => [name, buildTag({ name, color: getTagColor(index) })]),
+  );
 
   const receipts = templates.map((template, index) => {
     const { sampleNames, ageDays, storeName, memo = '', tagNames = [], deadlines = [], ...fields } = template;
