@@ -15,12 +15,14 @@ interface StackScreenProps extends NavigationHeaderProps {
   children: ReactNode;
   /** Stays at the bottom of the screen, or above the keyboard. */
   footer?: ReactNode;
+  /** False for content that has its own list and padding. */
+  isScrollable?: boolean;
 }
 
 // Leaves room under the focused input for its error or its suggestions.
 const FOCUSED_INPUT_MARGIN = MIN_TOUCH_SIZE + SPACING.lg;
 
-export function StackScreen({ children, footer, ...headerProps }: StackScreenProps): ReactNode {
+export function StackScreen({ children, footer, isScrollable = true, ...headerProps }: StackScreenProps): ReactNode {
   const colors = useColors();
   const bottomMargin = useBottomMargin();
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
@@ -48,26 +50,31 @@ export function StackScreen({ children, footer, ...headerProps }: StackScreenPro
   return (
     <Screen footer={footer ? stickyFooter : <ToastSpacer extraHeight={bottomMargin} />}>
       <NavigationHeader {...headerProps} />
-      <KeyboardAwareScrollView
-        ref={scrollViewRef}
-        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-      >
-        <View
-          ref={contentRef}
-          collapsable={false}
-          style={[styles.content, { paddingBottom: footer ? SPACING.md : bottomMargin }]}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          ref={scrollViewRef}
+          bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
         >
-          <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
-        </View>
-      </KeyboardAwareScrollView>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, { paddingBottom: footer ? SPACING.md : bottomMargin }]}
+          >
+            <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.listContent}>{children}</View>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  listContent: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
