@@ -22,8 +22,6 @@ export interface ImageStorage {
   /** Returns a URI for an image view, `writeJpeg` or the recognizer. The file may be missing. */
   resolveUri(path: string): string;
   /** Returns null for a missing file. */
-  readBase64(path: string): Promise<string | null>;
-  /** Returns null for a missing file. */
   getByteCount(path: string): number | null;
   /** Returns an empty array for a missing directory. */
   listFileNames(directoryPath: string): Promise<string[]>;

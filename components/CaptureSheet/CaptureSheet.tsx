@@ -7,12 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/components/ui/theme';
-import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
 import type { CaptureSheetView } from '@/hooks/useCapture';
 import type { ModalController } from '@/hooks/useModal';
 import { useAppSelector } from '@/hooks/useRedux';
-import { selectIsPro } from '@/redux/selectors/entitlement';
-import { selectReceiptCount } from '@/redux/selectors/receipts';
+import { selectIsPro, selectRemainingReceiptCount } from '@/redux/selectors/entitlement';
 import type { CaptureSource } from '@/services/imageCapture';
 
 import { ScanButton } from './ScanButton';
@@ -28,7 +26,7 @@ interface CaptureSheetProps {
 export function CaptureSheet({ modal, view, onCapture, onManualEntry }: CaptureSheetProps): ReactNode {
   const { t } = useTranslation();
   const isPro = useAppSelector(selectIsPro);
-  const remainingCount = FREE_RECEIPT_LIMIT - useAppSelector(selectReceiptCount);
+  const remainingCount = useAppSelector(selectRemainingReceiptCount);
   const hasAllSources = view === 'allSources';
 
   return (

@@ -63,11 +63,6 @@ export function createImageStorage(fileStore: FileStore): ImageStorage {
 
     resolveUri: fileStore.getUri,
 
-    async readBase64(path) {
-      const blob = fileStore.getBlob(path);
-      return blob ? btoa(strFromU8(new Uint8Array(await blob.arrayBuffer()), true)) : null;
-    },
-
     getByteCount: (path) => fileStore.getBlob(path)?.size ?? null,
 
     async listFileNames(directoryPath) {

@@ -29,11 +29,6 @@ export const imageStorage: ImageStorage = {
     return Paths.join(Paths.document, path);
   },
 
-  async readBase64(path) {
-    const file = getFile(path);
-    return file.exists ? file.base64() : null;
-  },
-
   getByteCount(path) {
     const file = getFile(path);
     return file.exists ? file.size : null;

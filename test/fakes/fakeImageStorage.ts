@@ -69,11 +69,6 @@ export function createFakeImageStorage(): FakeImageStorage {
 
     resolveUri: (path) => DOCUMENTS_URI + path,
 
-    async readBase64(path) {
-      const bytes = storage.files.get(path);
-      return bytes ? Buffer.from(bytes).toString('base64') : null;
-    },
-
     getByteCount: (path) => storage.files.get(path)?.length ?? null,
 
     async listFileNames(directoryPath) {

@@ -127,10 +127,6 @@ describe.each([
     expect(await new File(imageStorage.resolveUri(IMAGE_PATH)).text()).toBe('abc');
   });
 
-  test('is read as base64', async () => {
-    expect(await imageStorage.readBase64(IMAGE_PATH)).toBe('YWJj');
-  });
-
   test('has a byte count', () => {
     expect(imageStorage.getByteCount(IMAGE_PATH)).toBe(3);
   });
@@ -147,7 +143,7 @@ describe.each([
 });
 
 test.each([
-  ['readBase64', null],
+  ['encodeBase64Jpeg', null],
   ['getByteCount', null],
   ['listFileNames', []],
   ['deleteFile', undefined],
