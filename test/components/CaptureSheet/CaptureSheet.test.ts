@@ -109,7 +109,7 @@ test('names a bad file among six, and reviews the other five without a limit mes
   };
 
   await captureFrom('Files');
-  expect(screen.getByText(/^bank\.pdf: This PDF needs a password/)).toBeOnTheScreen();
+  expect(screen.getByText(/^bank\.pdf This PDF needs a password/)).toBeOnTheScreen();
   await pressButton('OK');
 
   expect(screen.getByText('1 of 5')).toBeOnTheScreen();
@@ -125,7 +125,7 @@ test('says that none of six images was imported on a full disk', async () => {
 
   expect(getTexts(queryModal()!)).toEqual([
     '6 files were not imported',
-    `photo-1.jpg, photo-2.jpg, photo-3.jpg, photo-4.jpg, photo-5.jpg, photo-6.jpg: ${STORAGE_FULL_MESSAGE}`,
+    `photo-1.jpg, photo-2.jpg, photo-3.jpg, photo-4.jpg, photo-5.jpg, photo-6.jpg\n${STORAGE_FULL_MESSAGE}`,
     'OK',
   ]);
   expect(screen.queryByText('Up to 5 at once')).toBeNull();

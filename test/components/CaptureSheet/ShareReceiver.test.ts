@@ -20,7 +20,7 @@ test('names the shared files past the batch limit', async () => {
 
   await emitSystemEvent(() => shareInbox.receiveShare(buildCaptureResult(3).files));
 
-  expect(screen.getByText('photo-2.jpg, photo-3.jpg: One at a time on the free plan')).toBeOnTheScreen();
+  expect(screen.getByText('photo-2.jpg, photo-3.jpg\nOne at a time on the free plan')).toBeOnTheScreen();
 });
 
 test('keeps a share as a draft, and an open form as it is', async () => {
