@@ -58,15 +58,17 @@ export function PreviewShell(): ReactElement {
           <ParameterSelect name="scanCount" label="Pages per scan" />
           <ParameterSelect name="ocr" label="Text recognition" />
           <ParameterSelect name="pdfText" label="PDF text" />
+          <ParameterSelect name="authentication" label="App lock prompt" />
         </section>
         <section>
           <h2>Share to Hikae</h2>
-          <ShareButtons onShare={(files) => shareInbox?.receiveShare(files)} />
+          {shareInbox && <ShareButtons onShare={shareInbox.receiveShare} />}
         </section>
         <section>
           <h2>Billing</h2>
           <ParameterSelect name="plan" label="Plan" value={getPlan()} />
           <ParameterSelect name="billing" label="Response" />
+          <ParameterSelect name="billingPlatform" label="Platform" />
           <div className="buttons">
             <button disabled={billing?.ownership !== 'pending'} onClick={() => billing?.completePendingPurchase()}>
               Complete pending
@@ -79,6 +81,7 @@ export function PreviewShell(): ReactElement {
         <section>
           <h2>Notifications</h2>
           <ParameterSelect name="notifications" label="Permission" />
+          <ParameterSelect name="scheduling" label="Scheduling" />
           <NotificationList
             requests={notifier?.pendingNotifications ?? []}
             onPress={(receiptId) => notifier?.pressNotification(receiptId)}
