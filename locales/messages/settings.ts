@@ -8,8 +8,6 @@ export const settings = defineMessages({
     language: 'Language',
     systemLanguage: 'Same as the phone',
     defaultCurrency: 'Default currency',
-    searchCurrency: 'Search by name or code',
-    noCurrency: 'No currency matches. Try a code such as USD.',
     version: 'Hikae version {{version}}',
   },
   ja: {
@@ -19,8 +17,6 @@ export const settings = defineMessages({
     language: '言語',
     systemLanguage: '端末の設定に合わせる',
     defaultCurrency: '既定の通貨',
-    searchCurrency: '通貨名やコードで検索',
-    noCurrency: '該当する通貨がありません。USD などのコードでお試しください。',
     version: 'Hikae バージョン {{version}}',
   },
   'zh-Hans': {
@@ -30,8 +26,6 @@ export const settings = defineMessages({
     language: '语言',
     systemLanguage: '跟随系统',
     defaultCurrency: '默认币种',
-    searchCurrency: '搜索名称或代码',
-    noCurrency: '没有相符的币种。试试 USD 等代码。',
     version: 'Hikae 版本 {{version}}',
   },
 });

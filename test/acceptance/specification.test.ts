@@ -32,7 +32,7 @@ test('acceptance 2: a scan prefills Review and is saved under its month', async 
 
   await pressButton('Scan');
 
-  expect(getInput('Total')).toHaveDisplayValue('1,280');
+  expect(getInput('Total')).toHaveDisplayValue('1280');
   expect(getButton('Currency: JPY')).toBeOnTheScreen();
   expect(getButton('Date: Mar 4, 2025')).toBeOnTheScreen();
 

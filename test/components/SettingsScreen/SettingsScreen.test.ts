@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildReceipt } from '@/test/fakes/builders';
 import { pressButton, pressControl } from '@/test/support/events';
 import { captureFrom } from '@/test/support/flows';
-import { getActiveQueries, getButton, queryHeading } from '@/test/support/queries';
-import { buildReceipts, readSharedCsvColumn } from '@/test/support/records';
+import { getButton, queryHeading } from '@/test/support/queries';
+import { buildReceipts } from '@/test/support/records';
 import { renderApp } from '@/test/support/renderApp';
 
 const initialUrl = '/settings';
