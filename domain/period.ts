@@ -34,10 +34,6 @@ export function convertPeriod(period: Period, unit: PeriodUnit, receiptMonths: P
   return receiptMonths.findLast((month) => month.startsWith(period)) ?? `${period}-01`;
 }
 
-export function listYearMonths(year: Period): Period[] {
-  return Array.from({ length: 12 }, (_, monthIndex) => `${year}-${String(monthIndex + 1).padStart(2, '0')}`);
-}
-
 export function formatPeriod(period: Period, language: Language): string {
   return formatDate(period, getPeriodUnit(period) === 'year' ? 'year' : 'yearMonth', language);
 }

@@ -9,7 +9,7 @@ import { useAppDispatch } from './useRedux';
 export function useShowReport(): (period: Period) => void {
   const dispatch = useAppDispatch();
   return (period) => {
-    dispatch(changeReport({ period, currency: null }));
+    dispatch(changeReport({ period, currency: null, chartEndMonth: null }));
     router.navigate('/reports');
   };
 }

@@ -7,9 +7,11 @@ export interface ReportState {
   period: Period | null;
   /** Null follows the most used currency of `period`. */
   currency: string | null;
+  /** Set by a press on a bar, so that the bars stay where they are. */
+  chartEndMonth: Period | null;
 }
 
-const initialState: ReportState = { period: null, currency: null };
+const initialState: ReportState = { period: null, currency: null, chartEndMonth: null };
 
 export const reportSlice = createSlice({
   name: 'report',

@@ -19,6 +19,7 @@ export function MonthChart({ report: { period, currency, monthTotals } }: { repo
   const colors = useColors();
   const dispatch = useAppDispatch();
   const { formatDate, formatMoney } = useFormat();
+  const chartEndMonth = monthTotals.at(-1)?.month ?? null;
   const totals = monthTotals.map(({ totalMinor }) => totalMinor);
   const minTotalMinor = Math.min(0, ...totals);
   const scale = (CHART_HEIGHT - MIN_BAR_HEIGHT) / (Math.max(0, ...totals) - minTotalMinor || 1);
@@ -36,7 +37,7 @@ export function MonthChart({ report: { period, currency, monthTotals } }: { repo
           role="radio"
           aria-label={`${formatDate(month, 'yearMonth')}: ${formatMoney({ totalMinor, currency })}`}
           aria-checked={month === period}
-          onPress={() => dispatch(changeReport({ period: month, currency }))}
+          onPress={() => dispatch(changeReport({ period: month, currency, chartEndMonth }))}
           style={styles.column}
         >
           <View style={styles.track}>

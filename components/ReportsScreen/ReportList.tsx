@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,6 +29,7 @@ export function ReportList({ report }: { report: Report }): ReactNode {
   const listRef = useRef<FlashListRef<BreakdownItem>>(null);
   const [grouping, setGrouping] = useState<Grouping>('tags');
   useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [report.period]);
 
   const { period, currency } = report;
   const dateRange = getPeriodRange(period);

@@ -1,5 +1,5 @@
 import { isIncomplete } from '@/domain/filter';
-import { getPeriod, listYearMonths, shiftPeriod, type Period } from '@/domain/period';
+import { getPeriod, getPeriodUnit, shiftPeriod, type Period } from '@/domain/period';
 import type { Receipt, Tag } from '@/domain/records';
 import type { MonthSection } from '@/domain/sections';
 
@@ -12,11 +12,15 @@ import {
   type TagAmounts,
 } from './breakdown';
 
+const CHART_MONTH_COUNT = 12;
+
 interface ReportOptions {
   period: Period;
   /** Applies when `period` has a receipt in it. */
   preferredCurrency: string | null;
-  /** Applies when the year of `period` has no receipt. */
+  /** The last month of the chart. Applies when `period` is one of the chart's months. */
+  preferredEndMonth: Period | null;
+  /** Applies when the chart has no receipt. */
   defaultCurrency: string;
 }
 
@@ -28,7 +32,7 @@ export interface Report extends Amounts {
   incompleteReceipts: Receipt[];
   /** From the period before. Null unless both periods have an amount. */
   changeMinor: number | null;
-  /** The 12 months of the year of `period`. */
+  /** The chart, oldest first. */
   monthTotals: { month: Period; totalMinor: number }[];
   tagAmounts: TagAmounts[];
   hasOverlappingTags: boolean;
@@ -51,16 +55,31 @@ function sumPeriod(sections: MonthSection[], period: Period, currency: string): 
   return totals.length === 0 ? null : totals.reduce((sum, { totalMinor }) => sum + totalMinor, 0);
 }
 
+function listMonthsUntil(endMonth: Period): Period[] {
+  return Array.from({ length: CHART_MONTH_COUNT }, (_, index) => shiftPeriod(endMonth, index + 1 - CHART_MONTH_COUNT));
+}
+
+/** The chart of a month ends at the newest receipt, so that it is not nearly empty early in a year. */
+function listChartMonths(sections: MonthSection[], { period, preferredEndMonth }: ReportOptions): Period[] {
+  const december = `${getPeriod(period, 'year')}-12`;
+  if (getPeriodUnit(period) === 'year') return listMonthsUntil(december);
+
+  const preferredMonths = preferredEndMonth === null ? [] : listMonthsUntil(preferredEndMonth);
+  if (preferredMonths.includes(period)) return preferredMonths;
+  const newestMonth = sections.reduce((newest, { month }) => (month > newest ? month : newest), period);
+  return listMonthsUntil(newestMonth < december ? newestMonth : december);
+}
+
 export function buildReport(sections: MonthSection[], tags: Tag[], options: ReportOptions): Report {
   const { period, preferredCurrency, defaultCurrency } = options;
-  const year = getPeriod(period, 'year');
+  const chartMonths = listChartMonths(sections, options);
   const periodReceipts = listPeriodReceipts(sections, period);
   const currencies = listCurrencies(periodReceipts);
-  const currency =
-    currencies.find((candidate) => candidate === preferredCurrency) ??
-    currencies[0] ??
-    listCurrencies(listPeriodReceipts(sections, year))[0] ??
-    defaultCurrency;
+  const candidates =
+    currencies.length > 0
+      ? currencies
+      : listCurrencies(chartMonths.flatMap((month) => listPeriodReceipts(sections, month)));
+  const currency = candidates.find((candidate) => candidate === preferredCurrency) ?? candidates[0] ?? defaultCurrency;
 
   const receipts = filterByCurrency(periodReceipts, currency);
   const amounts = sumAmounts(receipts);
@@ -74,7 +93,7 @@ export function buildReport(sections: MonthSection[], tags: Tag[], options: Repo
     incompleteReceipts: periodReceipts.filter(isIncomplete),
     changeMinor:
       amounts.totalMinor === null || previousTotalMinor === null ? null : amounts.totalMinor - previousTotalMinor,
-    monthTotals: listYearMonths(year).map((month) => ({
+    monthTotals: chartMonths.map((month) => ({
       month,
       totalMinor: sumPeriod(sections, month, currency) ?? 0,
     })),

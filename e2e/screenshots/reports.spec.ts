@@ -11,7 +11,7 @@ defineScene('reports-empty', '/reports');
 defineScene('reports-month', SAMPLE_YEAR_URL);
 defineScene('reports-stores', SAMPLE_YEAR_URL, ({ pressControl }) => pressControl('reports.stores', 'radio'));
 defineScene('reports-year', SAMPLE_YEAR_URL, showLastYear);
-defineScene('reports-empty-period', '/reports?data=7', ({ page }) =>
+defineScene('reports-empty-period', '/reports?data=awkward', ({ page }) =>
   page.getByRole('radio', { name: /¥0$/ }).last().click(),
 );
 defineScene('reports-awkward', '/reports?data=awkward');

@@ -28,7 +28,7 @@ export const exportSheet = defineMessages({
     csv: 'CSV',
     csvDescription: '表計算ソフト向け',
     zip: 'CSVとレシート',
-    zipDescription: '連番付きで、税理士への提出に',
+    zipDescription: '連番付き。税理士への提出に',
     report: 'PDFの集計表',
     reportDescription: '合計と明細。印刷や送付に',
     progress: 'ファイルを作成中…',

@@ -24,10 +24,13 @@ export const selectReport = createSelector(
     selectTags,
     selectReportPeriod,
     (state: RootState) => state.report.currency,
+    (state: RootState) => state.report.chartEndMonth,
     (state: RootState) => state.settings.defaultCurrency,
   ],
-  (sections, tags, period, preferredCurrency, defaultCurrency) =>
-    period === null ? null : buildReport(sections, tags, { period, preferredCurrency, defaultCurrency }),
+  (sections, tags, period, preferredCurrency, preferredEndMonth, defaultCurrency) =>
+    period === null
+      ? null
+      : buildReport(sections, tags, { period, preferredCurrency, preferredEndMonth, defaultCurrency }),
   // The default memoizer would keep the report of every `period` that was shown.
   { memoize: lruMemoize },
 );

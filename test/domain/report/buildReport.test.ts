@@ -15,7 +15,7 @@ function getReport(
     receiptFields.map((fields) => buildReceipt(fields)),
     'transactionDate',
   );
-  return buildReport(sections, TAGS, { period, preferredCurrency, defaultCurrency: 'EUR' });
+  return buildReport(sections, TAGS, { period, preferredCurrency, preferredEndMonth: null, defaultCurrency: 'EUR' });
 }
 
 function listTagRows({ tagAmounts }: Report): unknown[] {
@@ -62,14 +62,14 @@ describe('totals', () => {
     expect(report.incompleteReceipts).toHaveLength(2);
   });
 
-  test('gives each month of the year a total in the currency of the report', () => {
+  test('gives each month of the chart a total in the currency of the report', () => {
     const report = getReport([
       {},
       { transactionDate: '2025-01-01', isRefund: true },
       { transactionDate: '2025-02-01', currency: 'USD' },
     ]);
 
-    expect(report.monthTotals.map(({ totalMinor }) => totalMinor)).toEqual([-1000, 0, 1000, 0, 0, 0, 0, 0, 0, 0, 0, 0]);
+    expect(report.monthTotals.map(({ totalMinor }) => totalMinor)).toEqual([0, 0, 0, 0, 0, 0, 0, 0, 0, -1000, 0, 1000]);
   });
 
   test.each([
@@ -81,6 +81,25 @@ describe('totals', () => {
   ])('the change of %s after the receipt %j is %p', (period, earlierFields, expectedChangeMinor) => {
     expect(getReport([{}, earlierFields], period).changeMinor).toBe(expectedChangeMinor);
   });
+});
+
+test.each([
+  ['2025', null, '2025-01'],
+  ['2025-01', null, '2024-04'],
+  ['2024-10', null, '2024-01'],
+  ['2024-10', '2025-03', '2024-04'],
+  ['2024-02', '2025-03', '2024-01'],
+])('the chart of %s with preferredEndMonth=%s starts at %s', (period, preferredEndMonth, expectedMonth) => {
+  const sections = groupReceiptsByMonth([buildReceipt({ transactionDate: '2025-03-04' })], 'transactionDate');
+
+  const report = buildReport(sections, [], {
+    period,
+    preferredEndMonth,
+    preferredCurrency: null,
+    defaultCurrency: 'JPY',
+  });
+
+  expect(report.monthTotals[0]?.month).toBe(expectedMonth);
 });
 
 describe('currencies', () => {
