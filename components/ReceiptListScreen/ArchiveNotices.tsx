@@ -6,7 +6,6 @@ import { ReminderFailureBanner } from '@/components/common/ReminderFailureBanner
 import { Banner } from '@/components/ui/Banner';
 import { useAppSelector } from '@/hooks/useRedux';
 
-import { BackupPrompt } from './BackupPrompt';
 import { DamageNotice } from './DamageNotice';
 
 export function ArchiveNotices(): ReactNode {
@@ -24,7 +23,6 @@ export function ArchiveNotices(): ReactNode {
           action={{ label: t('list.reviewDrafts'), onPress: () => router.navigate('/review') }}
         />
       )}
-      <BackupPrompt />
     </>
   );
 }

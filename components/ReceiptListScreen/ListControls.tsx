@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FramedInput } from '@/components/ui/FramedInput';
 import { IconButton } from '@/components/ui/IconButton';
+import { useIsSingleColumn } from '@/components/ui/layout';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/components/ui/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { setQuery } from '@/redux/listSlice';
@@ -20,6 +21,7 @@ export function ListControls({ isDisabled }: ListControlsProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const query = useAppSelector((state) => state.list.query);
+  const isSingleColumn = useIsSingleColumn();
   const [isExpanded, setIsExpanded] = useState(false);
 
   const inputButtons = (
@@ -61,7 +63,7 @@ export function ListControls({ isDisabled }: ListControlsProps): ReactNode {
           trailing={inputButtons}
           style={styles.input}
         />
-        <SortToggle />
+        <SortToggle hasLabel={query === '' && !isSingleColumn} />
       </View>
       <FilterBar isExpanded={isExpanded} />
     </View>

@@ -12,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { clearSavedReceipt } from '@/redux/listSlice';
 
 import { ArchiveNotices } from './ArchiveNotices';
+import { BackupPrompt } from './BackupPrompt';
 import { buildListItems, getItemKey, type ListItem } from './listItems';
 import { ReceiptRow } from './ReceiptRow';
 import { ResultSummary } from './ResultSummary';
@@ -61,6 +62,7 @@ export const ReceiptList = memo(function ReceiptList({ result, query, filter }: 
   const header = (
     <View style={styles.header}>
       <ArchiveNotices />
+      {!isFiltered && <BackupPrompt />}
       {isFiltered ? <ResultSummary result={result} /> : <SpendingCard />}
     </View>
   );

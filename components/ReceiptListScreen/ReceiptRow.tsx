@@ -81,7 +81,12 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps): Reac
             >
               {formatStoreName(receipt)}
             </AppText>
-            <AppText variant={hasAmount ? 'rowAmount' : 'caption'} color={hasAmount ? amountColor : 'textSecondary'}>
+            <AppText
+              variant={hasAmount ? 'rowAmount' : 'caption'}
+              color={hasAmount ? amountColor : 'textSecondary'}
+              numberOfLines={1}
+              style={styles.amount}
+            >
               {formatReceiptTotal(receipt)}
             </AppText>
           </View>
@@ -108,5 +113,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: SPACING.xs },
   titleLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
   memo: { marginTop: -SPACING.xs, fontWeight: '400' },
+  amount: { flexShrink: 0 },
   storeName: { flexShrink: 1 },
 });

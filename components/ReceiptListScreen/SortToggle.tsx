@@ -6,12 +6,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
-import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/components/ui/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/components/ui/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { updateSettings } from '@/redux/thunks/settings';
 import { showErrorToast } from '@/utils/toast';
 
-export function SortToggle(): ReactNode {
+export function SortToggle({ hasLabel }: { hasLabel: boolean }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const sortKey = useAppSelector((state) => state.settings.sortKey);
@@ -25,10 +25,12 @@ export function SortToggle(): ReactNode {
   return (
     <HapticPressable aria-label={t(`list.${sortKey}Sort`)} onPress={toggleSortKey}>
       <Card style={styles.card}>
-        <Icon name="sort-variant" size={18} />
-        <AppText variant="chip" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {t(`list.${sortKey}`)}
-        </AppText>
+        <Icon name={sortKey === 'createdAt' ? 'sort-clock-descending-outline' : 'sort-variant'} size={18} />
+        {hasLabel && (
+          <AppText variant="chip" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t(`list.${sortKey}`)}
+          </AppText>
+        )}
       </Card>
     </HapticPressable>
   );
@@ -36,11 +38,13 @@ export function SortToggle(): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
+    minWidth: MIN_TOUCH_SIZE,
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.input,
   },
 });

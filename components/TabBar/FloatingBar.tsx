@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_BAR_HEIGHT, useBottomMargin } from '@/components/ui/layout';
 import { getFloatingShadow, RADIUS, SPACING, useColors } from '@/components/ui/theme';
 
-const MIN_FULL_MARGIN_WIDTH = 360;
+import { useIsNarrowBar } from './useIsNarrowBar';
 
 interface FloatingBarProps {
   role: 'tabbar' | 'tablist' | 'toolbar';
@@ -17,7 +17,7 @@ interface FloatingBarProps {
 export function FloatingBar({ role, children, accessory }: FloatingBarProps): ReactNode {
   const colors = useColors();
   const paddingBottom = useBottomMargin();
-  const paddingHorizontal = useWindowDimensions().width < MIN_FULL_MARGIN_WIDTH ? SPACING.sm : SPACING.lg;
+  const paddingHorizontal = useIsNarrowBar() ? SPACING.sm : SPACING.lg;
   const pillStyle = {
     backgroundColor: colors.surface,
     borderColor: colors.border,

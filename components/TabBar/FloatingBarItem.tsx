@@ -6,6 +6,8 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, useColors, type ColorName } from '@/components/ui/theme';
 
+import { useIsNarrowBar } from './useIsNarrowBar';
+
 interface FloatingBarItemProps {
   icon: IconName;
   label: string;
@@ -20,6 +22,7 @@ interface FloatingBarItemProps {
 export function FloatingBarItem(props: FloatingBarItemProps): ReactNode {
   const { icon, label, onPress, role = 'button', color = 'text', isSelected, isBusy, isDisabled } = props;
   const colors = useColors();
+  const isNarrow = useIsNarrowBar();
   return (
     <HapticPressable
       role={role}
@@ -37,7 +40,7 @@ export function FloatingBarItem(props: FloatingBarItemProps): ReactNode {
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.label}
+        style={isNarrow ? styles.narrowLabel : styles.label}
       >
         {label}
       </AppText>
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   label: { fontSize: 11 },
+  narrowLabel: { fontSize: 10 },
 });

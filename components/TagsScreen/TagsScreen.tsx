@@ -1,17 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
-import { useBottomMargin } from '@/components/ui/layout';
-import { NavigationHeader } from '@/components/ui/NavigationHeader';
-import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
+import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/components/ui/theme';
-import { ToastSpacer } from '@/components/ui/ToastSpacer';
 import type { Tag } from '@/domain/records';
 import { useModal } from '@/hooks/useModal';
 import { useAppSelector } from '@/hooks/useRedux';
@@ -23,7 +20,6 @@ import { TagRow } from './TagRow';
 export function TagsScreen(): ReactNode {
   const { t } = useTranslation();
   const tags = useAppSelector(selectTagUsages);
-  const paddingBottom = useBottomMargin();
   const editorModal = useModal();
   const [editedTag, setEditedTag] = useState<Tag | null>(null);
 
@@ -32,15 +28,12 @@ export function TagsScreen(): ReactNode {
     editorModal.open();
   }
 
-  const footer = (
-    <View style={[styles.footer, { paddingBottom }]}>
-      <ToastSpacer />
-      <Button icon="plus" label={t('tags.new')} onPress={() => openEditor(null)} />
-    </View>
-  );
   return (
-    <Screen footer={footer}>
-      <NavigationHeader title={t('tags.title')} />
+    <StackScreen
+      title={t('tags.title')}
+      isScrollable={false}
+      footer={<Button icon="plus" label={t('tags.new')} onPress={() => openEditor(null)} />}
+    >
       {tags.length === 0 ? (
         <EmptyState icon="tag-outline" title={t('tags.emptyTitle')} message={t('tags.emptyMessage')} />
       ) : (
@@ -63,7 +56,7 @@ export function TagsScreen(): ReactNode {
       <Sheet modal={editorModal} title={t(editedTag ? 'tags.edit' : 'tags.new')}>
         <TagEditor tag={editedTag} onDone={editorModal.close} />
       </Sheet>
-    </Screen>
+    </StackScreen>
   );
 }
 

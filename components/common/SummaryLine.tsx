@@ -7,17 +7,25 @@ import { SPACING } from '@/components/ui/theme';
 import type { ReceiptSummary } from '@/domain/totals';
 import { useFormat } from '@/hooks/useFormat';
 
-/** A count on the left and the totals per currency on the right, which wrap to a second line when they are long. */
+/** A count on the left and the main total on the right, above the totals in further currencies. */
 export function SummaryLine({ summary }: { summary: ReceiptSummary }): ReactNode {
   const { t } = useTranslation();
-  const { formatTotals } = useFormat();
+  const { formatMoney, formatTotals } = useFormat();
+  const [mainTotal, ...furtherTotals] = summary.totals;
 
   return (
     <View accessible style={styles.line}>
       <AppText color="textSecondary">{t('common.receiptCount', { count: summary.receiptCount })}</AppText>
-      <AppText variant="rowAmount" style={styles.totals}>
-        {formatTotals(summary.totals)}
-      </AppText>
+      {mainTotal && (
+        <AppText variant="rowAmount" style={styles.mainTotal}>
+          {formatMoney(mainTotal)}
+        </AppText>
+      )}
+      {furtherTotals.length > 0 && (
+        <AppText variant="caption" color="textSecondary" style={styles.furtherTotals}>
+          {formatTotals(furtherTotals)}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -30,5 +38,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
-  totals: { flexGrow: 1, flexShrink: 1, fontSize: 15 },
+  mainTotal: { flexGrow: 1 },
+  furtherTotals: { width: '100%', textAlign: 'right' },
 });

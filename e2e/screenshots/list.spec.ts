@@ -65,6 +65,12 @@ defineScene('filter-result', '/?data=10000&plan=pro', async ({ pressControl }) =
   await pressControl('common.done');
 });
 
+defineScene('filter-from-report', '/?data=year&plan=pro', async ({ page, pressControl }) => {
+  await pressControl('tabs.reports', 'tab');
+  await page.getByRole('radio').nth(1).click();
+  await pressControl('filter.noTag');
+});
+
 defineScene('selection-empty', '/?data=7', ({ pressControl }) => pressControl('selection.start'));
 
 defineScene('selection-tags', '/?data=7', async (actions) => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { Receipt } from '@/domain/records';
 import { searchSections } from '@/domain/search';

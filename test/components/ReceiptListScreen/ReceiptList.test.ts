@@ -21,7 +21,7 @@ describe('sections and rows', () => {
     });
 
     expect(getListItemTexts(screen.getAllByRole('heading', { name: /2025$/ }))).toEqual([
-      ['March 2025', '4 receipts · 1 without amount', '¥1,280', '$12.50'],
+      ['March 2025', '¥1,280', '4 receipts · 1 without amount', '$12.50'],
       ['February 2025', '1 receipt', '¥700'],
     ]);
   });
@@ -65,7 +65,7 @@ describe('sections and rows', () => {
   test('shows the count of free receipts', async () => {
     await renderApp({ receipts: buildReceipts(3) });
 
-    expect(getTexts(getButton('3 of 10 free receipts used'))).toEqual(['3/10']);
+    expect(getTexts(getButton('3 of 10 receipts used'))).toEqual(['3/10']);
   });
 
   test('shows no count on Pro', async () => {
