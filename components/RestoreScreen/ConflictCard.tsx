@@ -34,7 +34,7 @@ export function ConflictCard({ conflict, tags, usesBackup, onChoose }: ConflictC
   return (
     <Card style={styles.card}>
       <View accessible style={styles.header}>
-        <ReceiptThumbnail path={localVersion.thumbUri} />
+        <ReceiptThumbnail receipt={localVersion} />
         <View style={styles.titles}>
           <AppText variant="rowTitle" numberOfLines={1}>
             {storeName}
