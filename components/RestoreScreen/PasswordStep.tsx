@@ -21,15 +21,8 @@ export function PasswordStep({ status, isRunning, isWrong, onSubmit }: PasswordS
     if (password !== '') onSubmit(password);
   }
 
-  const footer = (
-    <>
-      {status}
-      <Button label={t('restore.unlock')} isDisabled={password === ''} isBusy={isRunning} onPress={submitPassword} />
-    </>
-  );
-
   return (
-    <StackScreen title={t('restore.title')} footer={footer}>
+    <StackScreen title={t('restore.title')}>
       <StatusCard
         icon="archive-lock-outline"
         tone="primary"
@@ -44,6 +37,9 @@ export function PasswordStep({ status, isRunning, isWrong, onSubmit }: PasswordS
         onChangeText={setPassword}
         onSubmitEditing={submitPassword}
       />
+      {/* In the footer, the second half of a double tap would press the preview's Restore. */}
+      <Button label={t('restore.unlock')} isDisabled={password === ''} isBusy={isRunning} onPress={submitPassword} />
+      {status}
     </StackScreen>
   );
 }

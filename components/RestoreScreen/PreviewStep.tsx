@@ -6,9 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
-import { useBottomMargin } from '@/components/ui/layout';
-import { NavigationHeader } from '@/components/ui/NavigationHeader';
-import { Screen } from '@/components/ui/Screen';
+import { StackScreen } from '@/components/ui/StackScreen';
 import { SPACING } from '@/components/ui/theme';
 import type { ReceiptConflict } from '@/domain/backup/conflicts';
 import { hasChanges } from '@/domain/backup/summary';
@@ -27,7 +25,6 @@ interface PreviewStepProps {
 
 export function PreviewStep({ preparedRestore, status, isRunning, onRestore }: PreviewStepProps): ReactNode {
   const { t } = useTranslation();
-  const bottomMargin = useBottomMargin();
   const { summary, conflicts, tags } = preparedRestore;
   const [chosenConflicts, setChosenConflicts] = useState(() => new Set<ReceiptConflict>());
 
@@ -55,10 +52,19 @@ export function PreviewStep({ preparedRestore, status, isRunning, onRestore }: P
   );
   const count = chosenConflicts.size;
   const choiceText = count > 0 ? t('restore.chosenCount', { count }) : t('restore.noneChosen');
+  const footer = (
+    <>
+      {status || (conflicts.length > 0 && <Footnote isCentered text={choiceText} />)}
+      {hasChanges(summary) || count > 0 ? (
+        <Button label={t('restore.apply')} isBusy={isRunning} onPress={() => onRestore([...chosenConflicts])} />
+      ) : (
+        <Button label={t('common.done')} onPress={router.back} />
+      )}
+    </>
+  );
 
   return (
-    <Screen>
-      <NavigationHeader title={t('restore.title')} />
+    <StackScreen title={t('restore.title')} footer={footer} isScrollable={false}>
       <FlashList
         data={conflicts}
         keyExtractor={({ localVersion }) => localVersion.id}
@@ -73,20 +79,11 @@ export function PreviewStep({ preparedRestore, status, isRunning, onRestore }: P
         ListHeaderComponent={header}
         contentContainerStyle={styles.list}
       />
-      <View style={[styles.footer, { paddingBottom: bottomMargin }]}>
-        {status || (conflicts.length > 0 && <Footnote isCentered text={choiceText} />)}
-        {hasChanges(summary) || count > 0 ? (
-          <Button label={t('restore.apply')} isBusy={isRunning} onPress={() => onRestore([...chosenConflicts])} />
-        ) : (
-          <Button label={t('common.done')} onPress={router.back} />
-        )}
-      </View>
-    </Screen>
+    </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.lg },
   header: { gap: SPACING.md, paddingBottom: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

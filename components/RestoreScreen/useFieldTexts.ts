@@ -6,6 +6,19 @@ import type { DeadlineKind, Receipt, Tag } from '@/domain/records';
 import { getTagNames } from '@/domain/tags';
 import { useFormat } from '@/hooks/useFormat';
 
+const LABEL_KEYS = {
+  storeName: 'receipt.store',
+  transactionDate: 'receipt.date',
+  total: 'receipt.total',
+  tax: 'receipt.tax',
+  registrationNumber: 'receipt.registrationNumber',
+  memo: 'receipt.memo',
+  tags: 'tags.title',
+  return: 'deadlines.returnTitle',
+  warranty: 'deadlines.warrantyTitle',
+  pages: 'restore.pages',
+} as const;
+
 export interface FieldText {
   label: string;
   value: string;
@@ -20,9 +33,10 @@ export function useFieldTexts(tags: Tag[]): (receipt: Receipt, fields: ComparedF
     const deadline = deadlines.find(({ kind }) => kind === deadlineKind);
     if (!deadline) return null;
     const notices = deadline.leadDays.map((count) =>
-      count === 0 ? t('restore.onTheDay') : t('restore.daysBefore', { count }),
+      count === 0 ? t('deadlines.onTheDay') : t('deadlines.leadDays', { count }),
     );
-    return [formatDate(deadline.date, 'date'), ...notices].join('\n');
+    const dateText = formatDate(deadline.date, 'date');
+    return notices.length > 0 ? `${dateText}\n${t('restore.reminders', { notices: notices.join(' / ') })}` : dateText;
   }
 
   function formatPages(receipt: Receipt): string {
@@ -46,7 +60,7 @@ export function useFieldTexts(tags: Tag[]): (receipt: Receipt, fields: ComparedF
 
   return (receipt, fields) =>
     fields.map((field) => ({
-      label: t(`restore.${field}`),
+      label: t(LABEL_KEYS[field]),
       value: formatters[field](receipt) || t('restore.noValue'),
     }));
 }

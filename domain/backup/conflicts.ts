@@ -47,7 +47,8 @@ export function isRevisedPage({ imageUri }: Page): boolean {
 /** A crop or a rotation gives a page a new file, whose name differs only in the revision. */
 function findRevision(pages: Page[], { imageUri }: Page): Page | undefined {
   const originalUri = imageUri.replace(REVISION_SUFFIX_PATTERN, '');
-  return pages.find((page) => page.imageUri.replace(REVISION_SUFFIX_PATTERN, '') === originalUri);
+  const revisions = pages.filter((page) => page.imageUri.replace(REVISION_SUFFIX_PATTERN, '') === originalUri);
+  return revisions.find((page) => page.imageUri === imageUri) ?? revisions[0];
 }
 
 /** Returns `backupReceipt` with each page of `localReceipt` that the backup has no image of. */
@@ -56,6 +57,8 @@ export function keepLocalPages(
   localReceipt: Receipt,
   hasFile: (path: string) => boolean,
 ): Receipt {
+  if (FIELD_SERIALIZERS.pages(backupReceipt) === FIELD_SERIALIZERS.pages(localReceipt)) return backupReceipt;
+
   const localPages = listPages(localReceipt);
   const backupPages = listPages(backupReceipt).flatMap((page) =>
     hasFile(page.imageUri) ? page : (findRevision(localPages, page) ?? []),

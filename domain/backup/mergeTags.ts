@@ -1,4 +1,4 @@
-import type { Tag } from '@/domain/records';
+import type { Receipt, Tag } from '@/domain/records';
 import { getTagNameKey } from '@/domain/tags';
 
 export interface MergedTags {
@@ -26,7 +26,13 @@ export function mergeTags(localTags: Tag[], backupTags: Tag[]): MergedTags {
   return { tags, restoredTagIds };
 }
 
+export function hasRestoredTag({ tagIds }: Receipt, { restoredTagIds }: MergedTags): boolean {
+  return tagIds.some((tagId) => restoredTagIds.has(tagId));
+}
+
 /** Keeps an id that neither side has a tag for, since another backup can still bring that tag back. */
-export function mapTagIds(tagIds: string[], { restoredTagIds }: MergedTags): string[] {
-  return [...new Set(tagIds.map((tagId) => restoredTagIds.get(tagId) ?? tagId))];
+export function mapTagIds(receipt: Receipt, mergedTags: MergedTags): Receipt {
+  if (!hasRestoredTag(receipt, mergedTags)) return receipt;
+  const tagIds = receipt.tagIds.map((tagId) => mergedTags.restoredTagIds.get(tagId) ?? tagId);
+  return { ...receipt, tagIds: [...new Set(tagIds)] };
 }

@@ -5,7 +5,7 @@ import type { Receipt, Tag } from '@/domain/records';
 import { keepLocalPages, listDifferentFields, type ReceiptConflict } from './conflicts';
 import { countImages } from './fileChecks';
 import type { BackupRecords } from './manifest';
-import { mapTagIds, mergeTags, type MergedTags } from './mergeTags';
+import { hasRestoredTag, mapTagIds, mergeTags, type MergedTags } from './mergeTags';
 import type { RestoreSummary } from './summary';
 
 export interface ArchiveContents extends BackupRecords {
@@ -32,7 +32,7 @@ function compareReceipts(
   hasFile: (path: string) => boolean,
 ): { addedReceipts: Receipt[]; conflicts: ReceiptConflict[] } {
   const knownTagIds = new Set(mergedTags.tags.map(({ id }) => id));
-  const mapTags = (receipt: Receipt): Receipt => ({ ...receipt, tagIds: mapTagIds(receipt.tagIds, mergedTags) });
+  const mapTags = (receipt: Receipt): Receipt => mapTagIds(receipt, mergedTags);
   const localReceiptsById = new Map(local.receipts.map((receipt) => [receipt.id, receipt]));
   const addedReceipts: Receipt[] = [];
   const conflicts: ReceiptConflict[] = [];
@@ -47,7 +47,8 @@ function compareReceipts(
     const fields = listDifferentFields(localVersion, backupVersion, knownTagIds);
     if (fields.length > 0) conflicts.push({ localVersion, backupVersion, fields });
   }
-  return { addedReceipts, conflicts };
+  // A backup lists its receipts oldest first.
+  return { addedReceipts, conflicts: conflicts.reverse() };
 }
 
 /** Returns what merging `backup` into `local` changes. Only the conflicts in `chosenIds` get the backup's version. */
@@ -61,8 +62,8 @@ export function planRestore(local: ArchiveContents, backup: ArchiveContents, cho
   const replacedIds = new Set(chosenVersions.map(({ id }) => id));
   const keptReceipts = local.receipts.filter(({ id }) => !replacedIds.has(id));
   const retaggedReceipts = keptReceipts
-    .filter(({ tagIds }) => tagIds.some((tagId) => mergedTags.restoredTagIds.has(tagId)))
-    .map((receipt) => ({ ...receipt, tagIds: mapTagIds(receipt.tagIds, mergedTags) }));
+    .filter((receipt) => hasRestoredTag(receipt, mergedTags))
+    .map((receipt) => mapTagIds(receipt, mergedTags));
   const finalReceipts = [...addedReceipts, ...chosenVersions, ...keptReceipts];
   const sharedReceiptCount = backup.receipts.length - addedReceipts.length;
   // The receipts that an interrupted restore wrote are in the backup, so running it again is not a merge.

@@ -1,10 +1,11 @@
-import { buildZip, readZip } from '../../test/fakes/zipArchive';
-import { chooseFiles, downloadFile } from '../support/app';
+import { buildManifest, MANIFEST_FILE_NAME } from '@/domain/backup/manifest';
+import { buildReceipt } from '@/test/fakes/builders';
+import { buildZip, readZip } from '@/test/fakes/zipArchive';
+
 import { defineScene } from './scene';
+import { chooseFiles, downloadFile } from '../support/app';
 
 type Actions = Parameters<NonNullable<Parameters<typeof defineScene>[2]>>[0];
-
-const MANIFEST_FILE_NAME = 'hikae-backup.json';
 
 function chooseZip({ page, t }: Actions, zipBytes: Uint8Array) {
   const file = { name: 'backup.zip', mimeType: 'application/zip', buffer: Buffer.from(zipBytes) };
@@ -29,6 +30,7 @@ async function previewChangedBackup(actions: Actions) {
 }
 
 defineScene('backup', '/backup?data=year&plan=pro');
+defineScene('backup-prompt', '/?data=year&plan=pro');
 defineScene('backup-empty', '/backup');
 defineScene('backup-awkward', '/backup?data=awkward', ({ page }) => page.getByRole('radio').last().click());
 
@@ -80,6 +82,22 @@ defineScene('restore-conflicts-chosen', '/backup?data=7&plan=pro', async (action
   const options = actions.page.getByRole('radiogroup').first();
   await options.getByRole('radio').last().click();
   await options.evaluate((element) => element.parentElement?.scrollIntoView());
+});
+
+defineScene('restore-conflicts-3000', '/restore', async (actions) => {
+  const receipts = Array.from({ length: 3000 }, (_, index) => buildReceipt({ totalMinor: index, pages: [] }));
+  async function chooseBackup(memo: string) {
+    const records = { tags: [], receipts: receipts.map((receipt) => ({ ...receipt, memo })) };
+    const manifestText = buildManifest({ ...records, createdAt: null, isFull: true, md5ByPath: {} });
+    await chooseZip(actions, await buildZip({ [MANIFEST_FILE_NAME]: manifestText }));
+  }
+  await chooseBackup('');
+  await actions.waitForText('restore.addedReceiptCount');
+  await actions.pressControl('restore.apply');
+  await actions.waitForText('restore.restored');
+  await actions.page.reload();
+  await chooseBackup('Checked');
+  await actions.pressControl('restore.replaceAll', 'radio');
 });
 
 defineScene('restore-result', '/backup?data=7&plan=pro&notifications=denied', async (actions) => {
