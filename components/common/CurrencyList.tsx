@@ -8,11 +8,10 @@ import { FramedInput } from '@/components/ui/FramedInput';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Separator } from '@/components/ui/Separator';
 import { SPACING } from '@/components/ui/theme';
-import { normalizeSearchText } from '@/domain/text';
+import { listCurrencyOptions, searchCurrencyOptions } from '@/domain/currencyOptions';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectUsedCurrencies } from '@/redux/selectors/receipts';
 import { selectLanguage } from '@/redux/selectors/settings';
-import { listCurrencyOptions } from '@/utils/currencyOptions';
 
 export interface CurrencyListProps {
   value: string;
@@ -25,21 +24,20 @@ export function CurrencyList({ value, onChange }: CurrencyListProps): ReactNode 
   const usedCurrencies = useAppSelector(selectUsedCurrencies);
   const [options] = useState(() => listCurrencyOptions([value, ...usedCurrencies], language));
   const [query, setQuery] = useState('');
-  const searchText = normalizeSearchText(query).trim();
 
   return (
     <>
       <FramedInput
         icon="magnify"
-        aria-label={t('settings.searchCurrency')}
-        placeholder={t('settings.searchCurrency')}
+        aria-label={t('reviewFields.searchCurrency')}
+        placeholder={t('reviewFields.searchCurrency')}
         value={query}
         onChangeText={setQuery}
         autoCorrect={false}
       />
       <Card style={styles.list}>
         <FlatList
-          data={options.filter((option) => option.searchText.includes(searchText))}
+          data={searchCurrencyOptions(options, query)}
           keyExtractor={(option) => option.code}
           keyboardShouldPersistTaps="handled"
           renderItem={({ item: { code, name } }) => (
@@ -48,7 +46,7 @@ export function CurrencyList({ value, onChange }: CurrencyListProps): ReactNode 
           ItemSeparatorComponent={() => <Separator inset={SPACING.lg} />}
           ListEmptyComponent={
             <AppText color="textSecondary" isCentered style={styles.emptyMessage}>
-              {t('settings.noCurrency')}
+              {t('reviewFields.noCurrency')}
             </AppText>
           }
         />
