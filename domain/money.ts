@@ -28,10 +28,6 @@ export function getFractionDigitCount(currency: string): number {
   return fractionDigitCounts.get(currency) ?? DEFAULT_FRACTION_DIGIT_COUNT;
 }
 
-export function isNumericText(text: string): boolean {
-  return splitAmountText(text)?.isNegative === false;
-}
-
 function findNotationError(parts: AmountParts, currency: string): AmountError | null {
   const { decimalMark, fraction, isNegative, currencyMarks } = parts;
   const fractionDigitCount = getFractionDigitCount(currency);

@@ -1,29 +1,10 @@
-import { findShopPhoneNumber } from './parser/phoneNumber';
-import type { Receipt } from './records';
+import type { CalendarDate, Receipt } from './records';
 import { compareStrings, normalizeSearchText } from './text';
 
 const MAX_STORE_SUGGESTION_COUNT = 3;
-const PHONE_SUFFIX_DIGIT_COUNT = 4;
-const FULL_WIDTH_DIGITS = '０１２３４５６７８９';
 
 function sortByLatestEdit(receipts: Receipt[]): Receipt[] {
   return [...receipts].sort((first, second) => compareStrings(second.updatedAt, first.updatedAt));
-}
-
-/** Returns the most recently edited of `receipts` that has a store name and the shop phone number of `ocrRaw`. */
-export function findSameShopReceipt(receipts: Receipt[], ocrRaw: string): Receipt | undefined {
-  const phoneNumber = findShopPhoneNumber(ocrRaw);
-  if (phoneNumber === null) return undefined;
-
-  // A search for the last digits is far cheaper than `findShopPhoneNumber`, but some shops print them in pairs.
-  const suffix = phoneNumber.slice(-PHONE_SUFFIX_DIGIT_COUNT);
-  const fullWidthSuffix = suffix.replace(/\d/g, (digit) => FULL_WIDTH_DIGITS.charAt(Number(digit)));
-  const hasSuffix = (text: string): boolean => text.includes(suffix) || text.includes(fullWidthSuffix);
-  const candidates = hasSuffix(ocrRaw) ? receipts.filter((receipt) => hasSuffix(receipt.ocrRaw)) : receipts;
-
-  return sortByLatestEdit(candidates).find(
-    (receipt) => receipt.storeName !== '' && findShopPhoneNumber(receipt.ocrRaw) === phoneNumber,
-  );
 }
 
 /** Returns each store name once, the most recently edited first. */
@@ -50,17 +31,27 @@ export function createStoreNameSuggester(storeNames: string[]): (typedText: stri
   };
 }
 
-export type DuplicateQuery = Pick<Receipt, 'id' | 'transactionDate' | 'totalMinor' | 'currency'>;
+export type DuplicateQuery = Pick<Receipt, 'id' | 'transactionDate' | 'totalMinor' | 'currency' | 'isRefund'>;
 
-/** Returns another receipt with the same date, total and currency. */
+/** Returns another receipt with the same date, total and currency. A refund is no duplicate of its purchase. */
 export function findDuplicateReceipt(receipts: Receipt[], query: DuplicateQuery): Receipt | undefined {
-  const { id, transactionDate, totalMinor, currency } = query;
+  const { id, transactionDate, totalMinor, currency, isRefund } = query;
   if (transactionDate === null || totalMinor === null) return undefined;
   return receipts.find(
     (receipt) =>
       receipt.totalMinor === totalMinor &&
       receipt.transactionDate === transactionDate &&
       receipt.currency === currency &&
+      receipt.isRefund === isRefund &&
       receipt.id !== id,
   );
+}
+
+/** Returns the date of the most recently added receipt that has one. */
+export function findLastSavedDate(receipts: Receipt[]): CalendarDate | null {
+  let lastReceipt: Receipt | undefined;
+  for (const receipt of receipts) {
+    if (receipt.transactionDate !== null && receipt.createdAt > (lastReceipt?.createdAt ?? '')) lastReceipt = receipt;
+  }
+  return lastReceipt?.transactionDate ?? null;
 }

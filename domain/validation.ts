@@ -130,5 +130,3 @@ export const amountRangeSchema: z.ZodType<AmountRange, AmountRangeFormValues> = 
     path: ['maxText'],
     error: 'amountRangeReversed',
   });
-
-export type { ReceiptFormValues };

@@ -7,7 +7,7 @@ import { CurrencySheet } from '@/components/common/CurrencySheet';
 import { AppText } from '@/components/ui/AppText';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
-import { MIN_TOUCH_SIZE, RADIUS, useColors } from '@/components/ui/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '@/components/ui/theme';
 import { useModal } from '@/hooks/useModal';
 
 export function CurrencyButton({ value, onChange }: CurrencyListProps): ReactNode {
@@ -33,5 +33,13 @@ export function CurrencyButton({ value, onChange }: CurrencyListProps): ReactNod
 
 const styles = StyleSheet.create({
   touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  pill: { flexDirection: 'row', alignItems: 'center', padding: 5, paddingLeft: 10, borderRadius: RADIUS.pill },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,74 +8,80 @@ import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { MIN_TOUCH_SIZE } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
-import type { CalendarDate } from '@/domain/records';
+import { listAlternatives } from '@/domain/receiptFormHints';
+import { findLastSavedDate } from '@/domain/suggestions';
+import { getMaxTransactionDate } from '@/domain/validation';
 import { useFormat } from '@/hooks/useFormat';
 import { useModal } from '@/hooks/useModal';
 import { useToday } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useRedux';
+import { selectReceipts } from '@/redux/selectors/receipts';
 
-import { getFieldStatus } from './fieldStatus';
-import { listAlternatives } from './listAlternatives';
-import { RecognizedField } from './RecognizedField';
+import { FieldRow } from './FieldRow';
+import { getFieldStatus, isHighlighted, type RecognizedFieldProps } from './fieldStatus';
 import { SuggestionChips } from './SuggestionChips';
-import type { DraftScan } from './useDraftScan';
 import { useFormField } from './useReceiptForm';
 
-export function DateField({ scan }: { scan: DraftScan | null }): ReactNode {
+export function DateField({ form, scan }: RecognizedFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const today = useToday();
   const pickerModal = useModal();
-  const { value, error, isEdited, editValue, validateValue } = useFormField('transactionDate');
+  const receipts = useAppSelector(selectReceipts);
+  const lastSavedDate = useMemo(() => findLastSavedDate(receipts), [receipts]);
+  const { value, error, editValue, registerRow } = useFormField(form, 'transactionDate');
+  const recognizedField = scan?.recognition?.transactionDate;
+  const status = getFieldStatus({ form, scan }, 'transactionDate');
+  const isLoading = status === 'recognizing';
 
-  const parsedField = scan?.recognition?.parsed.transactionDate ?? null;
-  const status = getFieldStatus(scan, {
-    isEmpty: value === null,
-    isEdited,
-    isConfident: Boolean(parsedField?.isConfident),
-  });
-  const dateText = value ? formatDate(value, 'date') : t('dates.choose');
-
-  function chooseDate(date: CalendarDate | null): void {
-    editValue(date);
-    validateValue();
+  function formatValue(): string {
+    if (value === null) return t('dates.choose');
+    return value === today
+      ? t('reviewFields.today', { date: formatDate(value, 'monthDay') })
+      : formatDate(value, 'date');
   }
 
   const input = (
-    <HapticPressable aria-label={`${t('receipt.date')}: ${dateText}`} onPress={pickerModal.open} style={styles.button}>
-      {status !== 'recognizing' && (
+    <HapticPressable
+      aria-label={`${t('receipt.date')}: ${formatValue()}`}
+      onPress={pickerModal.open}
+      style={styles.button}
+    >
+      {!isLoading && (
         <AppText variant="value" color={value ? 'text' : 'textSecondary'}>
-          {dateText}
+          {formatValue()}
         </AppText>
       )}
     </HapticPressable>
   );
 
   return (
-    <RecognizedField
-      name="date"
-      status={status}
-      scan={scan}
-      box={value ? parsedField?.boundingBox : undefined}
+    <FieldRow
+      ref={registerRow}
+      label={t('receipt.date')}
+      warning={isHighlighted(status) && t(`reviewFields.${status}Date`)}
+      isLoading={isLoading}
+      region={value ? recognizedField?.region : null}
       input={input}
-      accessory={
-        !value && status !== 'recognizing' && <Chip label={t('dates.today')} onPress={() => chooseDate(today)} />
-      }
+      accessory={!value && !isLoading && <Chip label={t('dates.today')} onPress={() => editValue(today)} />}
     >
       <ValidationMessage error={error} />
       <SuggestionChips
-        title={t('review.alternatives')}
-        values={listAlternatives(parsedField, value)}
+        title={t('reviewFields.alternatives')}
+        values={listAlternatives(recognizedField, value)}
         formatValue={(date) => formatDate(date, 'date')}
-        onChoose={chooseDate}
+        onChoose={editValue}
       />
       <DatePickerSheet
         modal={pickerModal}
         title={t('receipt.date')}
         value={value}
-        onChange={chooseDate}
+        initialDate={lastSavedDate}
+        maxDate={getMaxTransactionDate(today)}
+        onChange={editValue}
         clearLabel={t('dates.remove')}
       />
-    </RecognizedField>
+    </FieldRow>
   );
 }
 

@@ -1,26 +1,29 @@
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { parseAmount } from '@/domain/money';
+import { parseUnsignedAmount } from '@/domain/money';
+import type { Receipt, ReceiptFormValues } from '@/domain/records';
 import { findDuplicateReceipt } from '@/domain/suggestions';
-import type { ReceiptFormValues } from '@/domain/validation';
 import { useAppSelector } from '@/hooks/useRedux';
 import { openReceipt } from '@/navigation/receipt';
 import { selectReceipts } from '@/redux/selectors/receipts';
 
-const WATCHED_FIELDS = ['transactionDate', 'amountText', 'currency'] as const;
+interface DuplicateBannerProps {
+  receiptId: string;
+  values: ReceiptFormValues;
+  onAttach?: (receipt: Receipt) => void;
+}
 
-export function DuplicateBanner({ receiptId }: { receiptId: string }): ReactNode {
+export function DuplicateBanner({ receiptId, values, onAttach }: DuplicateBannerProps): ReactNode {
   const { t } = useTranslation();
   const receipts = useAppSelector(selectReceipts);
-  const [transactionDate, amountText, currency] = useWatch<ReceiptFormValues, typeof WATCHED_FIELDS>({
-    name: WATCHED_FIELDS,
-  });
-
-  const totalMinor = parseAmount(amountText, currency);
-  const duplicate = findDuplicateReceipt(receipts, { id: receiptId, transactionDate, totalMinor, currency });
+  const { transactionDate, amountText, currency, isRefund } = values;
+  const totalMinor = parseUnsignedAmount(amountText, currency);
+  const duplicate = useMemo(
+    () => findDuplicateReceipt(receipts, { id: receiptId, transactionDate, totalMinor, currency, isRefund }),
+    [receipts, receiptId, transactionDate, totalMinor, currency, isRefund],
+  );
   if (!duplicate) return null;
 
   return (
@@ -29,6 +32,7 @@ export function DuplicateBanner({ receiptId }: { receiptId: string }): ReactNode
       icon="content-duplicate"
       message={t('review.duplicate')}
       action={{ label: t('review.openDuplicate'), onPress: () => openReceipt(duplicate.id) }}
+      secondaryAction={onAttach && { label: t('review.attach'), onPress: () => onAttach(duplicate) }}
     />
   );
 }

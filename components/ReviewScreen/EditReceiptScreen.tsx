@@ -1,46 +1,38 @@
 import type { ReactNode } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { formatAmountText } from '@/components/common/formatAmountText';
-import { ImagePanel } from '@/components/common/ImagePanel';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { getReceiptFormValues } from '@/domain/receiptForm';
 import type { Receipt } from '@/domain/records';
-import { getTagNames } from '@/domain/tags';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
-import { useServices } from '@/hooks/useServices';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
 import { selectTags } from '@/redux/selectors/tags';
 import { updateReceipt } from '@/redux/thunks/receipts';
+import { refreshReceiptText } from '@/redux/thunks/recognizePages';
+import { showToast } from '@/utils/toast';
 
-import { ReceiptFormFields } from './ReceiptFormFields';
-import { ReviewBanner } from './ReviewBanner';
+import { ReceiptEditor } from './ReceiptEditor';
+import { useEditedPages } from './useEditedPages';
 import { useReceiptForm } from './useReceiptForm';
 import { useReceiptSubmit } from './useReceiptSubmit';
 
 export function EditReceiptScreen({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { imageStorage } = useServices();
-  const tags = useAppSelector(selectTags);
-  const form = useReceiptForm({
-    storeName: receipt.storeName,
-    transactionDate: receipt.transactionDate,
-    amountText: formatAmountText(receipt.totalMinor, receipt.currency),
-    currency: receipt.currency,
-    isRefund: receipt.isRefund,
-    taxText: formatAmountText(receipt.taxMinor, receipt.currency),
-    registrationNumber: receipt.registrationNumber ?? '',
-    memo: receipt.memo,
-    tagNames: getTagNames(receipt.tagIds, tags),
-  });
-  const leaveScreen = useUnsavedChangesGuard(useFormState({ control: form.control }).isDirty);
+  const form = useReceiptForm(getReceiptFormValues(receipt, useAppSelector(selectTags)));
+  const { pages, hasPageChanges, changePages } = useEditedPages(receipt);
+  const hasChanges = form.formState.isDirty || hasPageChanges;
+  const leaveScreen = useUnsavedChangesGuard(hasChanges);
 
   const { submitForm, isSaving, errorCode } = useReceiptSubmit(form, async (fields) => {
-    await dispatch(updateReceipt({ receiptId: receipt.id, fields })).unwrap();
+    // The pages are read afterwards, so that Save does not wait for the recognizer.
+    const pageChange = hasPageChanges ? { pages, ocrRaw: receipt.ocrRaw } : undefined;
+    const isChanged = await dispatch(updateReceipt({ receiptId: receipt.id, fields, pageChange })).unwrap();
+    if (pageChange) void dispatch(refreshReceiptText(receipt.id));
     leaveScreen();
+    if (isChanged) showToast('success', t('review.saved'));
   });
 
   const footer = (
@@ -51,12 +43,8 @@ export function EditReceiptScreen({ receipt }: { receipt: Receipt }): ReactNode 
   );
 
   return (
-    <FormProvider {...form}>
-      <StackScreen title={t('review.editTitle')} footer={footer}>
-        {receipt.imageUri && <ImagePanel uri={imageStorage.resolveUri(receipt.imageUri)} />}
-        <ReviewBanner scan={null} />
-        <ReceiptFormFields receiptId={receipt.id} scan={null} />
-      </StackScreen>
-    </FormProvider>
+    <StackScreen title={t('review.editTitle')} footer={footer}>
+      <ReceiptEditor receiptId={receipt.id} form={form} scan={null} pages={pages} onPagesChange={changePages} />
+    </StackScreen>
   );
 }

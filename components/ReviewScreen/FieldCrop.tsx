@@ -1,30 +1,36 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, useColors } from '@/components/ui/theme';
-import type { ImageSize } from '@/domain/images';
-import type { BoundingBox } from '@/domain/parser/types';
+import { useIsSingleColumn } from '@/components/ui/layout';
+import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
+import type { PageRegion } from '@/domain/recognition';
+import { useServices } from '@/hooks/useServices';
 
+const FRAME_WIDTH_FRACTION = 0.36;
 const FRAME_HEIGHT = 38;
-const FRAME_PADDING = 4;
+// Print is shown no larger than the value beside it.
+const MAX_PRINT_HEIGHT = 21;
+const SINGLE_COLUMN_ZOOM = 2;
 
-interface FieldCropProps {
-  label: string;
-  imageUri: string;
-  imageSize: ImageSize;
-  box: BoundingBox;
-  width: number;
-}
-
-/** Shows the area of the image that a value was read from. */
-export function FieldCrop({ label, imageUri, imageSize, box, width }: FieldCropProps): ReactNode {
+/** Shows the area of the page that a value was read from, in a frame of the same size in every row. */
+export function FieldCrop({ fieldLabel, region }: { fieldLabel: string; region: PageRegion }): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
-  const scale = Math.min((width - 2 * FRAME_PADDING) / box.width, (FRAME_HEIGHT - 2 * FRAME_PADDING) / box.height);
-  const clipStyle = { width: box.width * scale + 2 * FRAME_PADDING, height: box.height * scale + FRAME_PADDING };
+  const { imageStorage } = useServices();
+  const zoom = useIsSingleColumn() ? SINGLE_COLUMN_ZOOM : 1;
+  const frameSize = {
+    width: Math.round(useWindowDimensions().width * FRAME_WIDTH_FRACTION * zoom),
+    height: FRAME_HEIGHT * zoom,
+  };
+
+  const { imageUri, imageSize, box } = region;
+  const scale = Math.min((frameSize.width - SPACING.md) / box.width, (MAX_PRINT_HEIGHT * zoom) / box.height);
+  const clipSize = { width: box.width * scale + SPACING.sm, height: box.height * scale + SPACING.xs };
   const imageStyle = {
-    left: FRAME_PADDING - box.x * scale,
-    top: FRAME_PADDING / 2 - box.y * scale,
+    left: clipSize.width / 2 - (box.x + box.width / 2) * scale,
+    top: clipSize.height / 2 - (box.y + box.height / 2) * scale,
     width: imageSize.width * scale,
     height: imageSize.height * scale,
   };
@@ -33,25 +39,23 @@ export function FieldCrop({ label, imageUri, imageSize, box, width }: FieldCropP
     <View
       accessible
       role="img"
-      aria-label={label}
-      style={[styles.frame, { width, backgroundColor: colors.paper, borderColor: colors.border }]}
+      aria-label={t('reviewFields.crop', { field: fieldLabel })}
+      style={[styles.frame, frameSize, { backgroundColor: colors.paper, borderColor: colors.border }]}
     >
-      <View style={[styles.clip, clipStyle]}>
-        <Image source={imageUri} cachePolicy="none" style={[styles.image, imageStyle]} />
+      <View style={[styles.clip, clipSize]}>
+        <Image
+          source={imageStorage.resolveUri(imageUri)}
+          cachePolicy="memory"
+          contentFit="fill"
+          style={[styles.image, imageStyle]}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    height: FRAME_HEIGHT,
-    borderRadius: RADIUS.tag,
-    borderWidth: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
-  clip: { overflow: 'hidden', borderRadius: FRAME_PADDING },
+  frame: { borderRadius: RADIUS.tag, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+  clip: { overflow: 'hidden', borderRadius: SPACING.xs },
   image: { position: 'absolute' },
 });

@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useColors } from '@/components/ui/theme';
-import type { ImageSize } from '@/domain/images';
-import type { BoundingBox } from '@/domain/parser/types';
-import type { Recognition } from '@/redux/thunks/recognizeDraft';
+import type { PageRegion, Recognition } from '@/domain/recognition';
 
 const FIELD_NAMES = ['storeName', 'transactionDate', 'totalMinor'] as const;
 
-function getRelativePosition(box: BoundingBox, imageSize: ImageSize): ViewStyle {
+function getRelativePosition({ box, imageSize }: PageRegion): ViewStyle {
   return {
     left: `${(100 * box.x) / imageSize.width}%`,
     top: `${(100 * box.y) / imageSize.height}%`,
@@ -17,18 +15,14 @@ function getRelativePosition(box: BoundingBox, imageSize: ImageSize): ViewStyle 
   };
 }
 
-export function FieldOutlines({ recognition: { parsed, imageSize } }: { recognition: Recognition }): ReactNode {
+export function FieldOutlines({ recognition, pageIndex }: { recognition: Recognition; pageIndex: number }): ReactNode {
   const colors = useColors();
   const colorStyle = { borderColor: colors.brand, backgroundColor: colors.imageOutlineFill };
   return FIELD_NAMES.map((name) => {
-    const box = parsed[name]?.boundingBox;
-    if (!box) return null;
+    const region = recognition[name]?.region;
+    if (region?.pageIndex !== pageIndex) return null;
     return (
-      <View
-        key={name}
-        testID={`${name}-outline`}
-        style={[styles.outline, colorStyle, getRelativePosition(box, imageSize)]}
-      />
+      <View key={name} testID={`${name}-outline`} style={[styles.outline, colorStyle, getRelativePosition(region)]} />
     );
   });
 }

@@ -1,38 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { AppTextInput } from '@/components/ui/AppTextInput';
+import { ScrollTarget } from '@/components/ui/ScrollTarget';
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
 
-import { useFormField } from './useReceiptForm';
+import { useFormField, type ReceiptForm } from './useReceiptForm';
+import { WrappingInput } from './WrappingInput';
 
-export function MemoField(): ReactNode {
+const MAX_VISIBLE_LINE_COUNT = 7;
+
+export function MemoField({ form }: { form: ReceiptForm }): ReactNode {
   const { t } = useTranslation();
-  const { value, error, editValue, validateValue, registerInput } = useFormField('memo');
+  const { value, error, editValue, validateValue, registerRow } = useFormField(form, 'memo');
   return (
-    <View style={styles.field}>
-      <AppText variant="tag" color="textSecondary">
-        {t('receipt.memo')}
-      </AppText>
-      <AppTextInput
-        ref={registerInput}
+    <ScrollTarget ref={registerRow} style={styles.row}>
+      <WrappingInput
         aria-label={t('receipt.memo')}
-        placeholder={t('review.memoPlaceholder')}
-        multiline
+        placeholder={t('reviewFields.memoPlaceholder')}
+        maxLineCount={MAX_VISIBLE_LINE_COUNT}
         value={value}
         onChangeText={editValue}
         onBlur={validateValue}
-        style={styles.input}
       />
       <ValidationMessage error={error} />
-    </View>
+    </ScrollTarget>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 2, paddingHorizontal: 14, paddingTop: SPACING.sm },
-  input: { maxHeight: 160, textAlignVertical: 'top' },
+  row: { paddingHorizontal: SPACING.lg },
 });

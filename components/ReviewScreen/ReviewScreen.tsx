@@ -1,51 +1,38 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useDialog } from '@/hooks/useDialog';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
-import { discardDrafts } from '@/redux/thunks/drafts';
+import { useAppSelector } from '@/hooks/useRedux';
 
-import { ReviewPage } from './ReviewPage';
+import { DraftReview } from './DraftReview';
+import type { DraftOutcome } from './useDraftActions';
 
-/** Reviews the drafts in `requestedIds` one page at a time, or all drafts without it. */
+/** Reviews the drafts in `requestedIds` one at a time, or all drafts without it. */
 export function ReviewScreen({ requestedIds }: { requestedIds?: string[] }): ReactNode {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const showDialog = useDialog();
-  const allDraftIds = useAppSelector((state) => state.drafts).map(({ id }) => id);
-  const [draftIds] = useState(() => requestedIds?.filter((id) => allDraftIds.includes(id)) ?? allDraftIds);
-  const [pageIndex, setPageIndex] = useState(0);
-  const draftId = draftIds[pageIndex];
+  const allDrafts = useAppSelector((state) => state.drafts);
+  const [batchIds] = useState(() => new Set(requestedIds ?? allDrafts.map(({ id }) => id)));
+  const batchDrafts = allDrafts.filter(({ id }) => batchIds.has(id));
+  const [outcomes, setOutcomes] = useState<DraftOutcome[]>([]);
 
-  async function confirmClose(): Promise<boolean> {
-    const unsavedIds = draftIds.slice(pageIndex);
-    const choice = await showDialog({
-      title: t('review.closeTitle', { count: unsavedIds.length }),
-      message: t('review.closeMessage'),
-      confirmLabel: t('review.keepDrafts'),
-      alternativeLabel: t('common.discard'),
-    });
-    if (choice === 'alternative') await dispatch(discardDrafts(unsavedIds));
-    return choice !== 'cancel';
+  // A draft leaves the Redux state as it is saved, but stays on the screen until the next one or the list is shown.
+  const [draft, setDraft] = useState(batchDrafts[0]);
+  const storedDraft = batchDrafts.find(({ id }) => id === draft?.id);
+  if (storedDraft && storedDraft !== draft) setDraft(storedDraft);
+  if (!draft) return <Redirect href="/" />;
+
+  const laterDrafts = batchDrafts.filter(({ id }) => id !== draft.id);
+
+  function showNextDraft(outcome: DraftOutcome): void {
+    setOutcomes([...outcomes, outcome]);
+    setDraft(laterDrafts[0]);
   }
 
-  const leaveScreen = useLeaveGuard(draftId !== undefined, confirmClose);
-
-  function showNextPage(): void {
-    if (pageIndex + 1 < draftIds.length) setPageIndex(pageIndex + 1);
-    else leaveScreen();
-  }
-
-  if (draftId === undefined) return <Redirect href="/" />;
   return (
-    <ReviewPage
-      key={draftId}
-      draftId={draftId}
-      pageIndex={pageIndex}
-      pageCount={draftIds.length}
-      onFinish={showNextPage}
+    <DraftReview
+      key={draft.id}
+      draft={draft}
+      earlierOutcomes={outcomes}
+      laterDrafts={laterDrafts}
+      onNext={showNextDraft}
     />
   );
 }

@@ -1,55 +1,58 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppTextInput } from '@/components/ui/AppTextInput';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
+import { listAlternatives } from '@/domain/receiptFormHints';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectStoreNameSuggester } from '@/redux/selectors/receipts';
 
-import { getFieldStatus } from './fieldStatus';
-import { listAlternatives } from './listAlternatives';
-import { RecognizedField } from './RecognizedField';
+import { FieldRow } from './FieldRow';
+import { getFieldStatus, isHighlighted, type RecognizedFieldProps } from './fieldStatus';
 import { SuggestionChips } from './SuggestionChips';
-import type { DraftScan } from './useDraftScan';
 import { useFormField } from './useReceiptForm';
+import { WrappingInput } from './WrappingInput';
 
-export function StoreField({ scan }: { scan: DraftScan | null }): ReactNode {
+export function StoreField({ form, scan }: RecognizedFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { value, error, isEdited, editValue, validateValue, registerInput } = useFormField('storeName');
+  const { value, error, isTyped, editValue, validateValue, registerRow } = useFormField(form, 'storeName');
   const suggestStoreNames = useAppSelector(selectStoreNameSuggester);
-
-  const parsedField = scan?.recognition?.parsed.storeName ?? null;
-  const isKnownShop = Boolean(scan?.recognition?.knownShop);
-  const isConfident = isKnownShop || Boolean(parsedField?.isConfident);
-  const status = getFieldStatus(scan, { isEmpty: value === '', isEdited, isConfident });
-  const suggestedNames = isEdited ? suggestStoreNames(value) : [];
+  const recognizedField = scan?.recognition?.storeName;
+  const status = getFieldStatus({ form, scan }, 'storeName');
+  const earlierNames = isTyped ? suggestStoreNames(value) : [];
 
   const input = (
-    <AppTextInput
-      ref={registerInput}
+    <WrappingInput
       variant="value"
       aria-label={t('receipt.store')}
-      placeholder={status === 'recognizing' ? '' : t('review.storePlaceholder')}
+      placeholder={status === 'recognizing' ? '' : t('reviewFields.storePlaceholder')}
       value={value}
       onChangeText={editValue}
       onBlur={validateValue}
       autoCapitalize="words"
       returnKeyType="done"
+      blurOnSubmit
     />
   );
 
   return (
-    <RecognizedField name="store" status={status} scan={scan} box={parsedField?.boundingBox} input={input}>
+    <FieldRow
+      ref={registerRow}
+      label={t('receipt.store')}
+      warning={isHighlighted(status) && t(`reviewFields.${status}Store`)}
+      isLoading={status === 'recognizing'}
+      region={recognizedField?.region}
+      input={input}
+    >
       <ValidationMessage error={error} />
-      {suggestedNames.length > 0 || isKnownShop ? (
-        <SuggestionChips title={t('review.earlierStores')} values={suggestedNames} onChoose={editValue} />
+      {earlierNames.length > 0 ? (
+        <SuggestionChips title={t('reviewFields.earlierStores')} values={earlierNames} onChoose={editValue} />
       ) : (
         <SuggestionChips
-          title={t('review.alternatives')}
-          values={listAlternatives(parsedField, value)}
+          title={t('reviewFields.alternatives')}
+          values={listAlternatives(recognizedField, value)}
           onChoose={editValue}
         />
       )}
-    </RecognizedField>
+    </FieldRow>
   );
 }

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
+import { SPACING } from '@/components/ui/theme';
+
+import { ChipScroller } from './ChipScroller';
 
 interface SuggestionChipsProps<Value> {
   title: string;
@@ -15,13 +18,18 @@ export function SuggestionChips<Value extends string | number>(props: Suggestion
   const { title, values, formatValue = String, onChoose } = props;
   if (values.length === 0) return null;
   return (
-    <ChipGroup>
+    <ChipScroller style={styles.row}>
       <AppText variant="caption" color="textSecondary">
         {title}
       </AppText>
       {values.map((value) => (
         <Chip key={value} label={formatValue(value)} onPress={() => onChoose(value)} />
       ))}
-    </ChipGroup>
+    </ChipScroller>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips scroll to the edges of the card.
+  row: { marginHorizontal: -SPACING.lg },
+});

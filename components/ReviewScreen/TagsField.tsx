@@ -1,56 +1,65 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TagChip } from '@/components/common/TagChip';
 import { TagChooser } from '@/components/common/TagChooser';
 import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/components/ui/theme';
+import { listTagChoices } from '@/domain/receiptFormHints';
 import { isSameTagName } from '@/domain/tags';
 import { useModal } from '@/hooks/useModal';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectTagUsages } from '@/redux/selectors/tags';
-import { toggleItem } from '@/utils/toggleItem';
 
-import { useFormField } from './useReceiptForm';
+import { ChipScroller } from './ChipScroller';
+import { useFormField, type ReceiptForm } from './useReceiptForm';
 
-const FREQUENT_TAG_COUNT = 3;
+const FREQUENT_TAG_COUNT = 20;
 
-/** Offers `preferredNames` first, then the most used tags. The rest are in the sheet. */
-export function TagsField({ preferredNames }: { preferredNames: string[] }): ReactNode {
+/** Offers the receipt's own tags, then `preferredNames`, then the most used. The rest are in the sheet. */
+export function TagsField({ form, preferredNames }: { form: ReceiptForm; preferredNames: string[] }): ReactNode {
   const { t } = useTranslation();
   const modal = useModal();
-  const { value: selectedNames, editValue } = useFormField('tagNames');
-  const storedNames = useAppSelector(selectTagUsages).map((tag) => tag.name);
+  const tags = useAppSelector(selectTagUsages);
+  const { value: selectedNames, editValue } = useFormField(form, 'tagNames');
+  // These keep their position when they are turned off.
+  const [leadingNames, setLeadingNames] = useState(selectedNames);
+  const frequentNames = tags.slice(0, FREQUENT_TAG_COUNT).map(({ name }) => name);
+  const choices = listTagChoices(tags, [...leadingNames, ...preferredNames, ...frequentNames], selectedNames);
 
-  const shownNames = [...new Set([...preferredNames, ...storedNames.slice(0, FREQUENT_TAG_COUNT), ...selectedNames])];
+  function setTagSelected(name: string, isSelected: boolean): void {
+    const otherNames = selectedNames.filter((selectedName) => !isSameTagName(selectedName, name));
+    editValue(isSelected ? [...otherNames, name] : otherNames);
+  }
 
-  function addTag(typedName: string): void {
-    const name = [...selectedNames, ...storedNames].find((known) => isSameTagName(known, typedName)) ?? typedName;
-    editValue([...new Set([...selectedNames, name])]);
+  function addTag(name: string): void {
+    setLeadingNames([name, ...leadingNames]);
+    setTagSelected(name, true);
     modal.close();
   }
 
   return (
-    <View style={styles.field}>
-      <ChipGroup>
-        {shownNames.map((name) => (
-          <TagChip
-            key={name}
-            name={name}
-            isSelected={selectedNames.includes(name)}
-            onToggle={() => editValue(toggleItem(selectedNames, name))}
-          />
-        ))}
+    <View style={styles.row}>
+      {/* The key scrolls the row back to its start, where an added tag appears. */}
+      <ChipScroller key={leadingNames.length}>
         <Chip
           leadingIcon="plus"
-          label={t(shownNames.length > 0 ? 'selection.tag' : 'tags.add')}
+          label={t(choices.length > 0 ? 'reviewFields.tag' : 'tags.add')}
           accessibleName={t('tags.add')}
           onPress={modal.open}
         />
-      </ChipGroup>
+        {choices.map(({ name, color, isSelected }) => (
+          <Chip
+            key={name}
+            role="checkbox"
+            label={name}
+            tone={color}
+            isSelected={isSelected}
+            onPress={() => setTagSelected(name, !isSelected)}
+          />
+        ))}
+      </ChipScroller>
       <Sheet modal={modal} title={t('tags.add')}>
         <TagChooser onChoose={addTag} />
       </Sheet>
@@ -59,5 +68,5 @@ export function TagsField({ preferredNames }: { preferredNames: string[] }): Rea
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: 14, paddingVertical: SPACING.xs },
+  row: { paddingVertical: SPACING.xs },
 });

@@ -1,17 +1,25 @@
 import type { DraftScan } from './useDraftScan';
+import type { ReceiptForm } from './useReceiptForm';
+
+export interface RecognizedFieldProps {
+  form: ReceiptForm;
+  /** Nothing is highlighted while it is null. */
+  scan: DraftScan | null;
+}
 
 export type FieldStatus = 'normal' | 'recognizing' | 'missing' | 'uncertain';
 
-interface FieldState {
-  isEmpty: boolean;
-  isEdited: boolean;
-  isConfident: boolean;
+export function getFieldStatus(
+  { form, scan }: RecognizedFieldProps,
+  name: 'storeName' | 'transactionDate' | 'amountText',
+): FieldStatus {
+  if (!scan || name in form.typedValues) return 'normal';
+  const isEmpty = !form.values[name];
+  if (scan.status === 'recognizing') return isEmpty ? 'recognizing' : 'normal';
+  if (isEmpty) return 'missing';
+  return scan.recognition?.[name === 'amountText' ? 'totalMinor' : name]?.isConfident ? 'normal' : 'uncertain';
 }
 
-/** `scan` is null when a saved receipt is edited, where nothing is highlighted. */
-export function getFieldStatus(scan: DraftScan | null, { isEmpty, isEdited, isConfident }: FieldState): FieldStatus {
-  if (!scan || isEdited) return 'normal';
-  if (scan.isRecognizing) return isEmpty ? 'recognizing' : 'normal';
-  if (isEmpty) return 'missing';
-  return isConfident ? 'normal' : 'uncertain';
+export function isHighlighted(status: FieldStatus): status is 'missing' | 'uncertain' {
+  return status === 'missing' || status === 'uncertain';
 }

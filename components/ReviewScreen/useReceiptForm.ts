@@ -1,47 +1,80 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   useController,
   useForm,
-  useFormContext,
+  useWatch,
   type FieldError,
   type FieldPathValue,
   type RefCallBack,
   type UseFormReturn,
 } from 'react-hook-form';
 
-import { createReceiptFormSchema, type ReceiptFields, type ReceiptFormValues } from '@/domain/validation';
+import type { TypedValues } from '@/domain/receiptForm';
+import type { ReceiptFormValues } from '@/domain/records';
+import { createReceiptFormSchema, type ReceiptFields } from '@/domain/validation';
 import { useToday } from '@/hooks/useNow';
 
-export type ReceiptForm = UseFormReturn<ReceiptFormValues, unknown, ReceiptFields>;
+type FieldName = keyof ReceiptFormValues;
+type FieldValue<Name extends FieldName> = FieldPathValue<ReceiptFormValues, Name>;
+
+// From top to bottom.
+const VALIDATED_ROW_NAMES: FieldName[] = [
+  'storeName',
+  'transactionDate',
+  'amountText',
+  'taxText',
+  'registrationNumber',
+  'memo',
+];
+
+export interface ReceiptForm extends UseFormReturn<ReceiptFormValues, unknown, ReceiptFields> {
+  values: ReceiptFormValues;
+  /** The values that the user has set. Recognition never changes them. */
+  typedValues: TypedValues;
+  editValue: <Name extends FieldName>(name: Name, value: FieldValue<Name>) => void;
+}
 
 interface FormField<Value> {
   value: Value;
   error: FieldError | undefined;
-  /** True once the user has set the value. OCR never changes it after that. */
-  isEdited: boolean;
+  isTyped: boolean;
   editValue: (value: Value) => void;
   validateValue: () => void;
-  /** Lets a failed submit focus the input, which scrolls its error into view. */
-  registerInput: RefCallBack;
+  /** A failed submit scrolls to the row of the first invalid field. */
+  registerRow: RefCallBack;
 }
 
-export function useReceiptForm(defaultValues: ReceiptFormValues): ReceiptForm {
-  return useForm({ defaultValues, resolver: zodResolver(createReceiptFormSchema(useToday())) });
+export function useReceiptForm(defaultValues: ReceiptFormValues, storedTypedValues: TypedValues = {}): ReceiptForm {
+  const resolver = zodResolver(createReceiptFormSchema(useToday()));
+  const form = useForm({ defaultValues, resolver, shouldFocusError: false });
+  const values = { ...defaultValues, ...useWatch({ control: form.control }) };
+  const [typedValues, setTypedValues] = useState(storedTypedValues);
+  const { errors, submitCount } = form.formState;
+  const invalidNames = VALIDATED_ROW_NAMES.filter((name) => errors[name]);
+
+  // This runs after the render, because an error under More mounts its row only then.
+  const scrollToFirstError = useEffectEvent(() => invalidNames[0] && form.setFocus(invalidNames[0]));
+  useEffect(() => scrollToFirstError(), [submitCount]);
+
+  function editValue<Name extends FieldName>(name: Name, value: FieldValue<Name>): void {
+    form.setValue(name, value, { shouldDirty: true });
+    setTypedValues((previousValues) => ({ ...previousValues, [name]: value }));
+    // Only invalid fields are validated on change, since a prefix of a valid amount, such as "1,2", can be invalid.
+    if (invalidNames.length > 0) void form.trigger(invalidNames);
+  }
+
+  return { ...form, values, typedValues, editValue };
 }
 
-export function useFormField<Name extends keyof ReceiptFormValues>(
-  name: Name,
-): FormField<FieldPathValue<ReceiptFormValues, Name>> {
-  const { setValue, trigger } = useFormContext<ReceiptFormValues>();
-  const { field, fieldState } = useController<ReceiptFormValues, Name>({ name });
+export function useFormField<Name extends FieldName>(form: ReceiptForm, name: Name): FormField<FieldValue<Name>> {
+  const { field, fieldState } = useController({ control: form.control, name });
   return {
     value: field.value,
     error: fieldState.error,
-    isEdited: fieldState.isTouched,
-    // Only an invalid field is validated on change, since a prefix of a valid amount, such as "1,2", can be invalid.
-    editValue: (value) =>
-      setValue(name, value, { shouldDirty: true, shouldTouch: true, shouldValidate: fieldState.invalid }),
-    validateValue: () => trigger(name),
-    registerInput: field.ref,
+    isTyped: name in form.typedValues,
+    editValue: (value) => form.editValue(name, value),
+    validateValue: () => form.trigger(name),
+    registerRow: field.ref,
   };
 }

@@ -7,7 +7,6 @@ import type { ReceiptFields } from '@/domain/validation';
 import { useDialog } from '@/hooks/useDialog';
 import { useTask } from '@/hooks/useTask';
 import { openUpgrade } from '@/navigation/upgrade';
-import { showToast } from '@/utils/toast';
 
 import type { ReceiptForm } from './useReceiptForm';
 
@@ -48,7 +47,6 @@ export function useReceiptSubmit(
     }
     setErrorCode(null);
     await saveFields(fields);
-    showToast('success', t('review.saved'));
   }
 
   function handleError(error: unknown): void {

@@ -53,7 +53,7 @@ export function CalendarHeader({ month, clampMonth, onChange }: CalendarHeaderPr
       </View>
       {/* The label of each day names its weekday. */}
       <View aria-hidden style={[styles.row, styles.weekdays]}>
-        {t('review.weekdays')
+        {t('reviewFields.weekdays')
           .split(' ')
           .map((weekday) => (
             <AppText key={weekday} variant="tag" color="textSecondary" {...textProps}>

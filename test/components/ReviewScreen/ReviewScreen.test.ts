@@ -1,12 +1,30 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import type * as Reanimated from 'react-native-reanimated';
 
 import { buildReceipt } from '@/test/fakes/builders';
-import { doublePressButton, enterText, pressButton } from '@/test/support/events';
+import { advanceTime, doublePressButton, enterText, flushUpdates, pressButton } from '@/test/support/events';
 import { fillStorage, STORAGE_FULL_MESSAGE } from '@/test/support/faults';
-import { getAnnouncements, getButton, getInput, getListedStoreNames, queryHeading } from '@/test/support/queries';
+import {
+  getAnnouncements,
+  getButton,
+  getInput,
+  getListedStoreNames,
+  getRowTexts,
+  queryHeading,
+} from '@/test/support/queries';
 import { buildReceipts } from '@/test/support/records';
-import { relaunchApp } from '@/test/support/renderApp';
+import { relaunchApp, renderApp } from '@/test/support/renderApp';
 import { renderReview } from '@/test/support/renderReview';
+
+/** Reanimated's mock ends every animation at once. */
+function runAnimationsOnClock(): jest.SpyInstance {
+  return jest
+    .spyOn(jest.requireMock<typeof Reanimated>('react-native-reanimated'), 'withTiming')
+    .mockImplementation((value, config, callback) => {
+      setTimeout(() => callback?.(true), config?.duration);
+      return value;
+    });
+}
 
 describe('saving', () => {
   test('saves once for a double tap', async () => {
@@ -47,17 +65,28 @@ describe('saving', () => {
   test('links to a receipt with the same date and total, and still saves', async () => {
     await renderReview({ receipts: [buildReceipt({ totalMinor: 1280, memo: 'First copy' })] });
 
-    await pressButton('A saved receipt has the same date and total.');
+    await pressButton('View it');
     expect(screen.getByText('First copy')).toBeOnTheScreen();
     await pressButton('Back');
     await pressButton('Save');
 
     expect(getListedStoreNames()).toEqual(['みどり青果店', 'Corner Market']);
   });
+
+  test('adds the image to the receipt with the same date and total', async () => {
+    await renderReview({ receipts: [buildReceipt({ totalMinor: 1280 })] });
+
+    await pressButton('Add as a page');
+    await pressButton('Add');
+
+    expect(getListedStoreNames()).toEqual(['Corner Market']);
+    await pressButton('Corner Market');
+    expect(screen.getByText('1 / 2')).toBeOnTheScreen();
+  });
 });
 
 describe('a batch', () => {
-  test('starts each page with a new form', async () => {
+  test('starts each draft with a new form', async () => {
     await renderReview({ draftCount: 2, isPro: true });
     await enterText('Memo', 'First page');
 
@@ -67,25 +96,80 @@ describe('a batch', () => {
     expect(getInput('Memo')).toHaveDisplayValue('');
   });
 
-  test('deletes a discarded image and shows the next page', async () => {
+  test('deletes a discarded image and shows the next draft', async () => {
     const { imageStorage } = await renderReview({ draftCount: 2, isPro: true });
 
     await pressButton('Discard');
-    expect(queryHeading('Discard this image?')).toBeOnTheScreen();
+    expect(queryHeading('Discard this receipt?')).toBeOnTheScreen();
     await pressButton('Discard');
 
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
     expect(imageStorage.files.size).toBe(1);
   });
 
-  test('offers the unsaved images on the list after the app is killed', async () => {
+  test('saves one receipt for two taps 400 ms apart', async () => {
+    await renderReview({ draftCount: 3, isPro: true });
+    const animationSpy = runAnimationsOnClock();
+
+    fireEvent.press(getButton('Save and next'));
+    await flushUpdates();
+    await advanceTime(150);
+    fireEvent.press(getButton(/^Save/));
+    await advanceTime(1000);
+    animationSpy.mockRestore();
+
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+    expect(getButton('Save and next')).toBeEnabled();
+  });
+
+  test('makes one receipt of two images with "Use the next image"', async () => {
+    await renderReview({ draftCount: 2, isPro: true });
+
+    await pressButton('Add a page');
+    await pressButton('Use the next image');
+    await pressButton('Save');
+
+    expect(getListedStoreNames()).toEqual(['みどり青果店']);
+    expect(screen.queryByText('Review now')).toBeNull();
+  });
+
+  test('resumes with the typed values after the app is killed', async () => {
     const services = await renderReview({ draftCount: 3, isPro: true });
     await pressButton('Save and next');
+    await enterText('Total', '1380');
 
     await relaunchApp(services);
-    await pressButton('2 images are not saved as receipts yet.');
+    await pressButton('Review now');
 
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+    expect(getInput('Total')).toHaveDisplayValue('1380');
+  });
+});
+
+describe('an entry without a receipt', () => {
+  async function openManualEntry(): Promise<void> {
+    await renderApp();
+    await pressButton('Add a receipt');
+    await pressButton('Type it in');
+  }
+
+  test('is dated today', async () => {
+    await openManualEntry();
+
+    await enterText('Store', 'Aozora Railway');
+    await enterText('Total', '490');
+    await pressButton('Save');
+
+    expect(getRowTexts()).toEqual([['Aozora Railway', '¥490', 'Mon, Mar 10']]);
+  });
+
+  test('closes without a question and leaves no draft while it is untouched', async () => {
+    await openManualEntry();
+
+    await pressButton('Close');
+
+    expect(queryHeading('Receipts')).toBeOnTheScreen();
+    expect(screen.queryByText('Review now')).toBeNull();
   });
 });
 
@@ -94,10 +178,10 @@ describe('closing', () => {
     await renderReview({ draftCount: 2 });
 
     await pressButton('Close');
-    expect(queryHeading('Keep 2 images as drafts?')).toBeOnTheScreen();
+    expect(queryHeading('Keep 2 receipts as drafts?')).toBeOnTheScreen();
     await pressButton('Keep for later');
 
-    expect(getButton('2 images are not saved as receipts yet.')).toBeOnTheScreen();
+    expect(getButton('Review now')).toBeOnTheScreen();
   });
 
   test('discards the unsaved images and keeps the saved receipt', async () => {
@@ -110,6 +194,28 @@ describe('closing', () => {
     expect(getListedStoreNames()).toEqual(['みどり青果店']);
     expect(screen.queryByText('Review now')).toBeNull();
     expect(imageStorage.files.size).toBe(2);
+  });
+
+  test('says so when the typed values could not be stored', async () => {
+    fillStorage(await renderReview());
+    await enterText('Memo', 'Party supplies');
+
+    await pressButton('Close');
+
+    expect(screen.getByText(/^What you typed last could not be stored.* Storage full/)).toBeOnTheScreen();
+  });
+
+  test('stores the typed values when there is space again', async () => {
+    const services = await renderReview();
+    fillStorage(services);
+    await enterText('Memo', 'Party supplies');
+    services.keyValueStorage.writeError = null;
+
+    await pressButton('Close');
+    await pressButton('Keep for later');
+    await pressButton('Review now');
+
+    expect(getInput('Memo')).toHaveDisplayValue('Party supplies');
   });
 
   test('keeps the typed values when the question is cancelled', async () => {
