@@ -23,5 +23,3 @@ export const editPage = createAppThunk(
     return { imageUri, pdf: page.pdf && { ...page.pdf, pageIndex: null } };
   },
 );
-
-export const rotatePage = (page: Page): ReturnType<typeof editPage> => editPage({ page, rotationDegrees: 90 });
