@@ -33,19 +33,22 @@ export function ReportList({ report }: { report: Report }): ReactNode {
 
   const { period, currency } = report;
   const dateRange = getPeriodRange(period);
+  const reportConditions = { dateRange, currency: report.currencyTotals.length > 1 ? currency : null };
   const items = listBreakdownItems(report, grouping, t);
   const maxTotalMinor = items.reduce((max, { totalMinor }) => Math.max(max, totalMinor ?? 0), 1);
 
   function renderItem({ item, index }: ListRenderItemInfo<BreakdownItem>): ReactElement {
     return (
-      <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-        <BreakdownRow
-          item={item}
-          currency={currency}
-          fraction={Math.max(0, item.totalMinor ?? 0) / maxTotalMinor}
-          onPress={() => showReceipts({ dateRange, currency, ...item.conditions })}
-        />
-      </CardSegment>
+      <View style={styles.item}>
+        <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+          <BreakdownRow
+            item={item}
+            currency={currency}
+            fraction={Math.max(0, item.totalMinor ?? 0) / maxTotalMinor}
+            onPress={() => showReceipts({ ...reportConditions, ...item.conditions })}
+          />
+        </CardSegment>
+      </View>
     );
   }
 
@@ -83,4 +86,6 @@ export function ReportList({ report }: { report: Report }): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  // FlashList can leave a pixel between two items, which shows as a line across a card without separators.
+  item: { marginBottom: -1 },
 });
