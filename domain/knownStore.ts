@@ -18,8 +18,8 @@ interface KnownStore {
   receipt: Receipt;
   /** False for what may be another branch, or another store behind one toll-free number. */
   isSameStore: boolean;
-  hasSameLocalPhoneNumber: boolean;
-  hasSameRegistrationNumber: boolean;
+  /** A local phone number or a registration number. */
+  hasSameNumber: boolean;
   hasSamePrintedName: boolean;
 }
 
@@ -79,32 +79,28 @@ export function findKnownStore(receipts: Receipt[], ocrRaw: string, printedName?
     const phoneMatch = compareNumbers(phoneNumber, findStorePhoneNumber(receipt.ocrRaw));
     const registrationMatch = compareNumbers(registrationNumber, findStoreRegistrationNumber(receipt.ocrRaw));
     const hasSameLocalPhoneNumber = phoneMatch === 'same' && !isTollFreeNumber(phoneNumber ?? '');
-    const hasSameRegistrationNumber = registrationMatch === 'same';
+    const hasSameNumber = hasSameLocalPhoneNumber || registrationMatch === 'same';
     const hasSamePrintedName = hasPrintedName(receipt.ocrRaw);
-    const isSameBusiness = hasSameRegistrationNumber || hasSamePrintedName;
-    const hasConflict = phoneMatch === 'different' || registrationMatch === 'different';
-    const isSameStore = hasSameLocalPhoneNumber || (isSameBusiness && !hasConflict);
-    const store = { receipt, isSameStore, hasSameLocalPhoneNumber, hasSameRegistrationNumber, hasSamePrintedName };
+    const hasMatch = hasSameNumber || hasSamePrintedName;
+    const isSameStore = hasMatch && phoneMatch !== 'different' && registrationMatch !== 'different';
+    const store = { receipt, isSameStore, hasSameNumber, hasSamePrintedName };
     if (isSameStore) return store;
-    if (isSameBusiness || phoneMatch === 'same') relatedStore ??= store;
+    if (hasMatch || phoneMatch === 'same') relatedStore ??= store;
   }
   return relatedStore;
 }
 
 /** Chooses between the name that was read and the one that the user saved. The other becomes an alternative. */
 export function chooseStoreName(printedName: StoreName | null, knownStore: KnownStore): StoreName {
-  const { receipt, isSameStore, hasSameLocalPhoneNumber, hasSameRegistrationNumber, hasSamePrintedName } = knownStore;
+  const { receipt, isSameStore, hasSameNumber, hasSamePrintedName } = knownStore;
   const names = [receipt.storeName, ...(printedName ? [printedName.value, ...printedName.alternatives] : [])];
   const buildName = (value: string, isConfident: boolean): StoreName => {
     return { value, isConfident, alternatives: [...new Set(names)].filter((name) => name !== value) };
   };
 
-  if (!isSameStore)
-    return printedName?.isConfident ? buildName(printedName.value, true) : buildName(receipt.storeName, false);
-  // One company can run several brands, and an uncertain name can be a row that many stores print.
-  const isConfirmed = printedName?.isConfident ? hasSamePrintedName : hasSameRegistrationNumber;
-  return buildName(
-    receipt.storeName,
-    hasSameLocalPhoneNumber || isConfirmed || printedName?.value === receipt.storeName,
-  );
+  // An uncertain name can be a row that many stores print, so only a number confirms the match.
+  if (!printedName?.isConfident) return buildName(receipt.storeName, isSameStore && hasSameNumber);
+  if (!isSameStore || printedName.value === receipt.storeName) return buildName(printedName.value, true);
+  // One company can run several brands, and the number on an invoice can be the buyer's.
+  return buildName(receipt.storeName, hasSamePrintedName);
 }

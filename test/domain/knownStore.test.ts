@@ -18,7 +18,7 @@ describe('by phone number', () => {
   test.each(['TEL 03-1234-5678', '電話 (03)1234-5678', 'ＴＥＬ ０３－１２３４－５６７８', 'TEL:0312345678'])(
     'recognizes a store that printed it as %j',
     (savedText) => {
-      expect(resolveName(savedText, 'みどリ\nTEL 03-1234-5678')).toEqual({
+      expect(resolveName(savedText, 'みどリ\nTEL 03-1234-5678', false)).toEqual({
         value: 'Saved',
         isConfident: true,
         alternatives: ['みどリ'],
@@ -28,6 +28,12 @@ describe('by phone number', () => {
 
   test('recognizes digits that are printed in pairs', () => {
     expect(resolveName('TEL 01 23 45 67 89', 'Cafe\nTEL 01 23 45 67 89')?.value).toBe('Saved');
+  });
+
+  test("keeps the own name of another seller whose invoice also prints the buyer's number", () => {
+    const savedText = `あおば書店\nTEL 03-1234-5678\n${REGISTRATION_ROW}`;
+
+    expect(resolveName(savedText, 'ことり通販\nTEL 03-1234-5678\n登録番号 T7000000000002')?.value).toBe('ことり通販');
   });
 
   test('keeps the own name of a second store with the same 1-800 number', () => {
