@@ -52,6 +52,7 @@ export function DeadlinesScreen({ receipt }: { receipt: Receipt }): ReactNode {
       subtitle={`${formatStoreName(receipt)} · ${formatDate(getListDate(receipt), 'date')}`}
       footer={
         <>
+          {/* While saving, the permission prompt may still be open. */}
           <ReminderBanner hasReminders={receipt.deadlines.length > 0 && !isSaving} deadlines={receipt.deadlines} />
           <Button label={t('common.save')} isBusy={isSaving} onPress={submitForm} />
         </>

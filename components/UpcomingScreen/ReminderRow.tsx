@@ -7,10 +7,20 @@ import { NavigationRow } from '@/components/ui/NavigationRow';
 import { countDaysUntil, getCalendarDate } from '@/domain/dates';
 import type { CalendarDate } from '@/domain/records';
 import { getReminderTime, type Reminder } from '@/domain/reminders';
+import { truncateText } from '@/domain/text';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppSelector } from '@/hooks/useRedux';
 import { openReceipt } from '@/navigation/receipt';
 import { isReminderScheduled, selectSyncResult } from '@/redux/selectors/reminders';
+
+// The deadline follows the name in one text, where `numberOfLines` would cut off the deadline instead.
+const MAX_SHOWN_NAME_LENGTH = 24;
+
+function shortenStoreName(storeName: string): string {
+  return storeName.length > MAX_SHOWN_NAME_LENGTH
+    ? `${truncateText(storeName, MAX_SHOWN_NAME_LENGTH - 1).trimEnd()}…`
+    : storeName;
+}
 
 export function ReminderRow({ reminder, today }: { reminder: Reminder; today: CalendarDate }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +43,7 @@ export function ReminderRow({ reminder, today }: { reminder: Reminder; today: Ca
       icon={isScheduled ? 'bell-outline' : 'bell-off-outline'}
       label={describeDay()}
       description={t(`upcoming.${deadline.kind}Reminder`, {
-        store: formatStoreName(receipt),
+        store: shortenStoreName(formatStoreName(receipt)),
         date: formatShortDate(deadline.date, today),
       })}
       badge={isFailed && <Badge tone="warning" label={t('deadlines.notScheduled')} />}

@@ -7,7 +7,7 @@ export const appLock = defineMessages({
     androidMethods: 'Fingerprint, face or screen lock. Also blocks screenshots.',
     needsPasscode: 'Needs a passcode on this phone',
     paused: 'Paused until this phone has a passcode',
-    setPasscode: 'Set a passcode in this phone’s settings first.',
+    setPasscode: 'Set a passcode on this phone first.',
     locked: 'Hikae is locked',
     unlock: 'Unlock',
     failed: 'The phone could not confirm that it is you. Try again.',

@@ -3,6 +3,7 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { buildReceipt } from '@/test/fakes/builders';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
+import { buildCaptureResult } from '@/test/fakes/fakeImageCapture';
 import {
   advanceTime,
   emitSystemEvent,
@@ -75,6 +76,17 @@ test('a form keeps its values behind the lock', async () => {
   await unlockApp(services);
 
   expect(getInput('Memo')).toHaveDisplayValue('Party supplies');
+});
+
+test('a shared file opens Review only after the unlock', async () => {
+  const services = await renderWithLock();
+  await lockApp(services);
+
+  await emitSystemEvent(() => services.shareInbox.receiveShare(buildCaptureResult(1).files));
+  expect(screen.queryByText('Review', { includeHiddenElements: true })).toBeNull();
+  await unlockApp(services);
+
+  expect(queryHeading('Review')).toBeOnTheScreen();
 });
 
 test('reports a refund only after the unlock', async () => {

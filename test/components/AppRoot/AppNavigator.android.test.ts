@@ -1,5 +1,15 @@
+import { DeviceEventEmitter } from 'react-native';
+
 import { buildReceipt } from '@/test/fakes/builders';
-import { enterText, longPressButton, pressAndroidBack, pressButton } from '@/test/support/events';
+import {
+  advanceTime,
+  emitSystemEvent,
+  enterForeground,
+  enterText,
+  longPressButton,
+  pressAndroidBack,
+  pressButton,
+} from '@/test/support/events';
 import { getInput, queryHeading } from '@/test/support/queries';
 import { renderApp } from '@/test/support/renderApp';
 import { renderReview } from '@/test/support/renderReview';
@@ -34,4 +44,19 @@ test('back in Review asks whether to keep the draft', async () => {
   await pressAndroidBack();
 
   expect(queryHeading('Keep this image as a draft?')).toBeOnTheScreen();
+});
+
+test('back on the lock screen leaves the covered screen open', async () => {
+  const { appLock } = await renderApp({ receipts: [buildReceipt()], settings: { isAppLockEnabled: true } });
+  await pressButton('Corner Market');
+  appLock.promptResult = 'cancelled';
+  await emitSystemEvent(() => DeviceEventEmitter.emit('appState.change', 'background'));
+  await advanceTime(60_000);
+  await enterForeground();
+
+  await pressAndroidBack();
+  appLock.promptResult = 'authenticated';
+  await pressButton('Unlock');
+
+  expect(queryHeading('Receipt')).toBeOnTheScreen();
 });

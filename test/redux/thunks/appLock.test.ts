@@ -3,7 +3,11 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { enterBackground, enterForeground } from '@/redux/appLockSlice';
 import { selectAppLockStatus } from '@/redux/selectors/appLock';
 import { setAppLockEnabled, unlockApp } from '@/redux/thunks/appLock';
+import { captureDrafts } from '@/redux/thunks/capture';
+import { saveBackup } from '@/redux/thunks/createBackup';
 import { requestNotificationPermission } from '@/redux/thunks/deadlines';
+import { shareFile } from '@/redux/thunks/exportFiles';
+import { pickBackup } from '@/redux/thunks/prepareRestore';
 import { purchasePro, restorePro } from '@/redux/thunks/purchase';
 import { suspendAppLock } from '@/redux/thunks/suspendAppLock';
 import { launchStore, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
@@ -93,6 +97,14 @@ describe('once unlocked', () => {
   });
 
   test.each([
+    ['imageCapture', 'captureImages', () => app.dispatch(captureDrafts({ source: 'scanner', onProgress: jest.fn() }))],
+    ['archiver', 'pickZip', () => app.dispatch(pickBackup())],
+    [
+      'archiver',
+      'pickDirectory',
+      () => app.dispatch(saveBackup({ year: null, password: null, onProgress: jest.fn() })),
+    ],
+    ['exporter', 'shareFile', () => app.dispatch(shareFile({ uri: 'a.csv', fileName: 'a.csv', mimeType: 'text/csv' }))],
     ['billing', 'purchaseProduct', () => app.dispatch(purchasePro())],
     ['billing', 'restorePurchases', () => app.dispatch(restorePro())],
     ['notifier', 'requestPermission', () => app.dispatch(requestNotificationPermission())],
