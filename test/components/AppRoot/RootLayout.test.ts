@@ -65,25 +65,15 @@ describe('launch', () => {
     expect(screen.getByText(/^They were saved by a newer version of Hikae/)).toBeOnTheScreen();
   });
 
-  describe('with a corrupt shard', () => {
-    beforeEach(() =>
-      renderApp({
-        receipts,
-        configureServices: ({ keyValueStorage }) => keyValueStorage.values.set(getShardKey(receipt.id), '[{"id":'),
-      }),
-    );
-
-    test('shows a notice until it is dismissed', async () => {
-      await pressButton(/^Some stored records could not be read/);
-
-      expect(screen.queryByText(/^Some stored records could not be read/)).toBeNull();
+  test('offers the image of a corrupt shard as a draft, also after the notice is dismissed', async () => {
+    await renderApp({
+      receipts,
+      configureServices: ({ keyValueStorage }) => keyValueStorage.values.set(getShardKey(receipt.id), '[{"id":'),
     });
 
-    test('offers the image for review, also after the notice is dismissed', async () => {
-      await pressButton(/^Some stored records could not be read/);
+    await pressButton('OK');
 
-      expect(getButton('1 image is not saved as a receipt yet.')).toBeOnTheScreen();
-    });
+    expect(getButton('1 draft is not saved yet.')).toBeOnTheScreen();
   });
 
   test.each(['/unknown', '/review'])('shows the list for a link to %s', async (initialUrl) => {
@@ -152,7 +142,7 @@ describe('notification press', () => {
     await pressButton('Delete');
     await pressButton('Delete');
 
-    expect(screen.queryAllByRole('tab')).toHaveLength(3);
+    expect(screen.queryAllByRole('tab')).toHaveLength(4);
   });
 
   test('says that the receipt was deleted, and leads to the list', async () => {
