@@ -1,4 +1,5 @@
-import { matchesAny } from './text';
+import { findStorePhoneNumber } from './phoneNumber';
+import { matchesAny, separateWords } from './text';
 
 const US_STATE_CODES =
   'A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ALN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|[O0][HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]';
@@ -26,11 +27,17 @@ const ADDRESS_PATTERNS = Object.values({
   unit: /\b(?:suite|ste|unit|level|lot|floor)\b\W{0,3}[A-Z]{0,2}-?\d/i,
   floor: /\b(?:ground|first|\d\w\w) floor\b/i,
   postOfficeBox: /\bP\.? ?O\.? box\b/i,
-  malaysianStreet: /^(?=.*[\d,]).*\b(?:jalan|jln|lorong|persiaran|lebuh)\b|^(?:jalan|jln|taman|tmn|bandar)\b/i,
-  cjkMunicipality: /(?:東京都|北海道|大阪府|京都府|.[県省]).*[市区郡町村]|^.{2,3}市.{1,3}区(?!.*[店厅市]$)/,
+  numberInList: /\d[A-Z]? ?, ?[A-Z]{3}/i,
+  japaneseMunicipality: /(?:東京都|北海道|大阪府|京都府|.県).*[市区郡町村]/,
+  chineseMunicipality: /(?:省.*市|^.{2,3}市.{1,3}区)(?!.*[店厅市馆行部厂院心)]$)/,
   cjkBlock: /[市区區郡町].*(?<!第)\d ?(?:[-ー一番号]|$)|\d ?(?:丁目(?!店)|番地)|〒|[路街道]\d+号|ビル ?\d/,
 });
 
 export function isAddress(text: string): boolean {
-  return matchesAny(text, ADDRESS_PATTERNS);
+  return [...new Set([text, separateWords(text)])].some((spelling) => matchesAny(spelling, ADDRESS_PATTERNS));
+}
+
+/** Returns whether `text` holds an address, a phone number or a Japanese registration number. */
+export function isContact(text: string): boolean {
+  return isAddress(text) || findStorePhoneNumber(text) !== null || /T\d{13}/.test(text);
 }

@@ -1,7 +1,5 @@
-import { getFractionDigitCount } from '@/domain/money';
-
-import { detectCurrency } from './currency';
 import { parseTransactionDate } from './date';
+import { detectOrigin } from './origin';
 import { isRefund } from './refund';
 import { parseRegistrationNumber } from './registrationNumber';
 import { buildRows } from './rows';
@@ -15,16 +13,16 @@ import type { OcrLine, ParseContext, ParsedReceipt } from './types';
 /** Reads the fields of a receipt. The order of `lines` does not affect the result. */
 export function parseReceipt(lines: OcrLine[], context: ParseContext): ParsedReceipt {
   const rows = buildRows(lines);
-  const detectedCurrency = detectCurrency(rows, context.defaultCurrency);
-  const entries = correctEntries(buildAmountEntries(rows, getFractionDigitCount(detectedCurrency.currency)));
-  const totalMinor = parseTotal(entries);
+  const origin = detectOrigin(rows, context.defaultCurrency);
+  const entries = correctEntries(buildAmountEntries(rows, origin.currency), origin);
+  const totalMinor = parseTotal(entries, origin);
   return {
-    storeName: parseStoreName(rows),
-    transactionDate: parseTransactionDate(rows, detectedCurrency, context),
+    storeName: parseStoreName(rows, origin),
+    transactionDate: parseTransactionDate(rows, origin, context),
     totalMinor,
-    currency: detectedCurrency.currency,
+    currency: origin.currency,
     isRefund: isRefund(rows, entries, totalMinor?.value),
-    taxMinor: totalMinor && parseTax(entries, totalMinor.value),
+    taxMinor: totalMinor && parseTax(entries, totalMinor.value, origin),
     registrationNumber: parseRegistrationNumber(rows),
   };
 }

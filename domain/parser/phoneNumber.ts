@@ -8,9 +8,8 @@ const DASH_PATTERN = / ?[-‐-―−ー][-‐-―−ー ]*/g;
 const PHONE_FORMATS = [
   /\(?0\d{1,4}(?:-|\) ?-?| ?\()\d{1,4}[-)] ?\d{3,4}/, // Japan: 03-1234-5678, (03)1234-5678, 03(1234)5678
   /(?:\+?1[-. ]?)?(?:\([2-9]\d\d\)[- ]?|[2-9]\d\d[-.) ])[2-9]\d\d[-. ]\d{4}/, // North America: (503) 555-0150
-  /\(?0\d{1,4}(?:\) ?|[- ])\d{3,4} ?\d{3,4}/, // UK, Australia, Malaysia, China: 020 7946 0150, 021-12345678
+  /\(?0\d{1,4}(?:\) ?|[- ])\d{3,4} ?\d{3,4}/, // UK, Australia, China: 020 7946 0150, 021-12345678
   /\(?\+\d{1,4}\)?[- ]?(?:\(0\) ?)?\d{1,4}[- ]?\d{3,4}[- ]?\d{0,4}/, // International: +44 20 7946 0150
-  /60\d{1,2}-\d{3,4} ?\d{4}/, // Malaysia with its country code: 603-1234 5678
 ];
 const FORMATTED_NUMBER_PATTERN = new RegExp(
   `(?:^|(?<!\\b\\d{4}) )(?:${PHONE_FORMATS.map(({ source }) => source).join('|')})(?![-.]?\\d| \\d{4}\\b)`,
@@ -40,9 +39,8 @@ function readPhoneNumber(runText: string, label: string): string | null {
   if (match.index === 0 && !hasPhoneLabel && OTHER_LABEL_PATTERN.test(label)) return null;
 
   const digits = match[0].replace(/\D/g, '');
-  const isLengthValid =
-    digits.length <= MAX_DIGIT_COUNT && (hasPhoneLabel || digits.length >= MIN_UNLABELLED_DIGIT_COUNT);
-  return isLengthValid && !digits.startsWith('00') ? digits : null;
+  if (digits.length > MAX_DIGIT_COUNT || digits.startsWith('00')) return null;
+  return hasPhoneLabel || digits.length >= MIN_UNLABELLED_DIGIT_COUNT ? digits : null;
 }
 
 /** `phoneNumber` is digits only. */
@@ -62,5 +60,3 @@ export function findStorePhoneNumber(receiptText: string): string | null {
   }
   return tollFreeNumber;
 }
-
-export const findShopPhoneNumber = findStorePhoneNumber;

@@ -4,16 +4,11 @@ import { buildField } from './field';
 import { getLinesInRange, type Row } from './rows';
 import type { ParsedField } from './types';
 
-interface NumberMatch {
-  value: string;
-  startIndex: number;
-  endIndex: number;
-}
-
-// After its label, the T can be lost or read as 1, 7 or 丁.
+// The T is often read as 1, 7, 丁 or 〒, and after its label it can be lost.
 const JAPANESE_NUMBER_PATTERN =
-  /(?:(?<![A-Z])[T丁][ :-]{0,2}|(?<=(?:[録录錄]|事業者)番号[ :]{0,3})[17I]?)(\d(?:[ -]?[\dO]){12})(?!\d)/g;
-const JAPANESE_LABEL_PATTERN = /登 ?[録录錄]|事業者|インボイス|適格|REGIST/i;
+  /(?:(?<![A-Z])[T丁〒][ :-]{0,2}|(?<=(?:登.?.号|事業者\D{0,4})\W{0,3})[17I]?)(\d(?:[ -]?[\dO]){12})(?!\d)/;
+const JAPANESE_LABEL_PATTERN = /番号|登録|事業者|適格|REG|TAX/;
+const MIN_UNCHECKED_CONFIDENCE = 0.9;
 // A unified social credit code: an authority and a kind, a region, an organization code and a check character.
 const CHINESE_TAX_ID_PATTERN = /(?<![A-Z\d])9[1-3]\d{6}[A-HJ-NPQRTUWXY\d]{10}(?![A-Z\d])/g;
 const CHINESE_LABEL_PATTERN = /识别号|税号|信用代码/;
@@ -24,20 +19,20 @@ function hasValidCheckDigit(digits: string): boolean {
   return Number(digits[0]) === 9 - (sum % 9);
 }
 
-/** A number needs a valid check digit, or else both its label and its T. */
-function findJapaneseNumber(text: string): NumberMatch | undefined {
-  for (const { 0: printedText, 1: digitText = '', index } of text.matchAll(JAPANESE_NUMBER_PATTERN)) {
-    const digits = digitText.replaceAll('O', '0').replace(/\D/g, '');
-    if (hasValidCheckDigit(digits) || (printedText.startsWith('T') && JAPANESE_LABEL_PATTERN.test(text)))
-      return { value: `T${digits}`, startIndex: index, endIndex: index + printedText.length };
-  }
-  return undefined;
+function parseDigits([, digitText = '']: RegExpExecArray): string {
+  return digitText.replaceAll('O', '0').replace(/\D/g, '');
 }
 
+/** A number needs a valid check digit, or else its label, its T and a clear reading. */
 export function parseRegistrationNumber(rows: Row[]): ParsedField<string> | null {
   for (const row of rows) {
-    const match = findJapaneseNumber(row.text);
-    if (match) return buildField({ ...match, lines: getLinesInRange(row, match.startIndex, match.endIndex) }, true, []);
+    const match = JAPANESE_NUMBER_PATTERN.exec(row.text);
+    if (!match) continue;
+    const digits = parseDigits(match);
+    const lines = getLinesInRange(row, match.index, match.index + match[0].length);
+    const isClear = match[0].startsWith('T') && lines.every(({ confidence }) => confidence >= MIN_UNCHECKED_CONFIDENCE);
+    if (hasValidCheckDigit(digits) || (isClear && JAPANESE_LABEL_PATTERN.test(row.foldedText)))
+      return buildField({ value: `T${digits}`, lines }, true);
   }
   return null;
 }
@@ -45,7 +40,9 @@ export function parseRegistrationNumber(rows: Row[]): ParsedField<string> | null
 /** Returns the Japanese registration number in `receiptText`, or else the tax id of a Chinese seller. */
 export function findStoreRegistrationNumber(receiptText: string): string | null {
   const text = normalizeUnicode(receiptText);
-  // A 发票 prints the buyer's id above or to the left of the seller's.
-  const sellerTaxId = CHINESE_LABEL_PATTERN.test(text) ? text.match(CHINESE_TAX_ID_PATTERN)?.at(-1) : undefined;
-  return findJapaneseNumber(text)?.value ?? sellerTaxId ?? null;
+  const match = JAPANESE_NUMBER_PATTERN.exec(text);
+  if (match) return `T${parseDigits(match)}`;
+  const taxIds = CHINESE_LABEL_PATTERN.test(text) ? text.match(CHINESE_TAX_ID_PATTERN) : null;
+  // A 发票 prints the buyer's id first, except in the narrow form that opens with 销售方名称.
+  return taxIds?.at(/销售方名称[^]*购买方名称/.test(text) ? 0 : -1) ?? null;
 }

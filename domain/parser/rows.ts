@@ -1,24 +1,21 @@
-import { areSideBySide, findAlignedPairs } from './alignment';
-import { buildLineBoxes, sliceLine, type LineBox } from './geometry';
-import { normalizeText } from './text';
+import { areSideBySide, findAlignedPairs } from './rows/alignment';
+import { buildLineBoxes, sliceLine, type LineBox } from './rows/geometry';
+import { buildPhrase, MAX_ROW_LENGTH, splitPhrases, type Cell, type Phrase } from './rows/phrases';
+import { foldText, normalizeText } from './text';
 import type { OcrLine } from './types';
-
-export interface Cell extends LineBox {
-  /** The line's text after `normalizeText`. */
-  text: string;
-}
 
 export interface Row {
   index: number;
   /** From left to right. */
   cells: Cell[];
+  phrases: Phrase[];
   /** The text of `cells`, joined by one space. */
   text: string;
+  foldedText: string;
 }
 
-// No printed row exceeds these, and they bound the cost of the grouping and of every pattern in the parser.
+// No printed row has more, and this bounds the cost of the grouping.
 const MAX_ROW_CELL_COUNT = 24;
-const MAX_ROW_LENGTH = 200;
 const FULL_WIDTH_PATTERN = /[、-鿿]/g;
 // In half-width characters. Engines give no character positions, so a position inside a line is an estimate.
 const SLICE_MARGIN = 1;
@@ -38,24 +35,19 @@ function groupLinesIntoRows(lines: OcrLine[]): LineBox[][] {
       groupsByBox.set(box, firstGroup);
     }
   }
-  return [...new Set(groupsByBox.values())].map((group) =>
-    group.sort((first, second) => first.centerX - second.centerX),
-  );
+  return [...new Set(groupsByBox.values())].map((row) => row.sort((first, second) => first.centerX - second.centerX));
 }
 
-export function joinCellTexts(cells: Cell[]): string {
-  return cells
-    .map(({ text }) => text)
-    .join(' ')
-    .slice(0, MAX_ROW_LENGTH);
+export function buildRow(cells: Cell[], index: number): Row {
+  const { text } = buildPhrase(cells, index);
+  return { index, cells, phrases: splitPhrases(cells, index), text, foldedText: foldText(text) };
 }
 
 /** Returns the printed rows from top to bottom. */
 export function buildRows(lines: OcrLine[]): Row[] {
-  return groupLinesIntoRows(lines).map((boxes, index) => {
-    const cells = boxes.map((box) => ({ ...box, text: normalizeText(box.line.text).slice(0, MAX_ROW_LENGTH) }));
-    return { index, cells, text: joinCellTexts(cells) };
-  });
+  return groupLinesIntoRows(lines)
+    .map((boxes) => boxes.map((box) => ({ ...box, text: normalizeText(box.line.text).slice(0, MAX_ROW_LENGTH) })))
+    .map(buildRow);
 }
 
 /** Returns the width of `text` in half-width characters. */
@@ -63,7 +55,7 @@ function measureText(text: string): number {
   return text.length + (text.match(FULL_WIDTH_PATTERN)?.length ?? 0);
 }
 
-/** Returns the parts of the OCR lines that hold the characters of `joinCellTexts(cells)` in the given range. */
+/** Returns the parts of the OCR lines that hold the given range of the joined text of `cells`. */
 export function getLinesInRange({ cells }: Pick<Row, 'cells'>, startIndex: number, endIndex: number): OcrLine[] {
   const lines: OcrLine[] = [];
   let cellStartIndex = 0;

@@ -1,55 +1,53 @@
 import { buildField } from './field';
-import type { Row } from './rows';
-import { rankStoreNameCandidates } from './storeName/candidates';
-import { isStoreNameConfident } from './storeName/confidence';
-import { findHeaderNames } from './storeName/headerNames';
-import { buildLayout, type ReceiptLayout } from './storeName/layout';
-import { findMarkedNames } from './storeName/markedNames';
-import type { PrintedName } from './storeName/printedName';
+import type { Origin } from './origin';
+import { getLinesInRange, type Row } from './rows';
+import { buildLayout, getConfidenceDeficit, type ReceiptLayout } from './storeName/layout';
+import { rankStoreNames, type StoreNameCandidate } from './storeName/rules';
+import { findPrintedNames, type NameSource } from './storeName/sources';
 import { correctSpellings } from './storeName/spelling';
 import { foldText } from './text';
 import type { ParsedField } from './types';
 
-// Each name is searched for in every row, so their number is limited.
-const MAX_NAME_COUNT = 30;
-const MIN_SCORE = -2;
+const MIN_SCORE = -1;
 const MIN_ALTERNATIVE_SCORE = 1.5;
-const MAX_ALTERNATIVE_GAP = 2;
+// Above the score of a name that is merely the first row over an address, as a location is when the logo is a picture.
+const MIN_CONFIDENT_SCORE = 7.5;
+const MIN_CONFIDENT_MARGIN = 2;
+const MAX_CONFIDENT_DEFICIT = 0.04;
+// These sources also yield the names of products and of other businesses.
+const WEAK_SOURCES: NameSource[] = ['website', 'mention', 'footer'];
+const DOUBTFUL_RULES = ['isGeneric', 'isBranch', 'isLocality', 'isSlogan', 'isNoise', 'isInstitution'] as const;
+// A name that matches one of these is confident only when it is printed twice.
+const UNCONFIRMED_RULES = ['isShort', 'hasIrregularSpelling', 'followsDateRow'] as const;
 
-const HONORIFIC_PATTERN = /(?<!客)(?:[様樣殿]|御中)$/;
-const HONORIFIC_ROW_PATTERN = /^(?:[様樣殿]|御中)$/;
-const CUSTOMER_LABEL_PATTERN = /^(?:(?:BILL|SOLD|SHIP|DELIVER)(?:ED)? ?TO|CUSTOMER)\W*$/i;
-
-/** Returns whether `printedName` is the customer to whom the receipt is made out. */
-function isAddressee({ name, rowIndex }: PrintedName, { rows }: ReceiptLayout): boolean {
-  const [previousText = '', text = '', nextText = ''] = [-1, 0, 1].map((offset) => rows[rowIndex + offset]?.text);
-  const isAboveHonorific = HONORIFIC_ROW_PATTERN.test(nextText) && previousText.includes('領');
-  const hasHonorific = HONORIFIC_PATTERN.test(text) || HONORIFIC_PATTERN.test(name);
-  return isAboveHonorific || hasHonorific || CUSTOMER_LABEL_PATTERN.test(previousText);
+/** Excludes `WEAK_SOURCES`, the company of the brand `best`, and a name that contains or is a part of `best.name`. */
+function isCompetitor({ name, source, matchedRules }: StoreNameCandidate, best: StoreNameCandidate): boolean {
+  const isOwner = matchedRules.has('isCompany') && !best.matchedRules.has('isCompany');
+  if (WEAK_SOURCES.includes(source) || (isOwner && best.matchedRules.has('isRepeated'))) return false;
+  return !foldText(name).includes(foldText(best.name)) && !foldText(best.name).includes(foldText(name));
 }
 
-function findPrintedNames(layout: ReceiptLayout): PrintedName[] {
-  const markedNames = findMarkedNames(layout);
-  const markedRowIndexes = new Set(
-    markedNames.filter(({ source }) => source === 'label').map(({ rowIndex }) => rowIndex),
-  );
-  const names = [...findHeaderNames(layout).filter(({ rowIndex }) => !markedRowIndexes.has(rowIndex)), ...markedNames]
-    .filter((name) => !isAddressee(name, layout))
-    .sort((first, second) => first.rowIndex - second.rowIndex)
-    .slice(0, MAX_NAME_COUNT);
-  return correctSpellings(names, layout);
+function isNameConfident(best: StoreNameCandidate, others: StoreNameCandidate[], layout: ReceiptLayout): boolean {
+  const { matchedRules, source, score, spelling } = best;
+  if (WEAK_SOURCES.includes(source) || DOUBTFUL_RULES.some((name) => matchedRules.has(name))) return false;
+  // Japanese and Chinese logos are the most stylized, and OCR misreads them with high confidence.
+  const isStylized = !layout.isLatinScript && matchedRules.has('isLogo') && !matchedRules.has('hasBusinessType');
+  const isIllegible = getConfidenceDeficit(spelling, layout) > MAX_CONFIDENT_DEFICIT;
+  const needsRepetition = isStylized || isIllegible || UNCONFIRMED_RULES.some((name) => matchedRules.has(name));
+  if (needsRepetition && !matchedRules.has('isRepeated')) return false;
+  const competingScore = others.find((other) => isCompetitor(other, best))?.score ?? 0;
+  return score >= MIN_CONFIDENT_SCORE && score - competingScore >= MIN_CONFIDENT_MARGIN;
 }
 
-export function parseStoreName(rows: Row[]): ParsedField<string> | null {
-  const layout = buildLayout(rows);
-  const [best, ...others] = rankStoreNameCandidates(findPrintedNames(layout), layout);
+export function parseStoreName(rows: Row[], origin: Origin): ParsedField<string> | null {
+  const layout = buildLayout(rows, origin);
+  const [best, ...others] = rankStoreNames(correctSpellings(findPrintedNames(layout), layout), layout);
   if (!best || best.score < MIN_SCORE) return null;
+
   const alternatives = others
-    .filter(
-      ({ score, value }) =>
-        score >= Math.min(MIN_ALTERNATIVE_SCORE, best.score - MAX_ALTERNATIVE_GAP) &&
-        foldText(value) !== foldText(best.value),
-    )
-    .map(({ value }) => value);
-  return buildField(best, isStoreNameConfident(best, others, layout), alternatives);
+    .filter(({ score, name }) => score >= MIN_ALTERNATIVE_SCORE && foldText(name) !== foldText(best.name))
+    .map(({ name }) => name);
+  const startIndex = best.spelling.text.indexOf(best.name);
+  const lines = getLinesInRange(best.spelling, startIndex, startIndex < 0 ? Infinity : startIndex + best.name.length);
+  return buildField({ value: best.name, lines }, isNameConfident(best, others, layout), alternatives);
 }

@@ -3,12 +3,14 @@ import { decomposeText, normalizeUnicode } from '@/domain/text';
 // OCR mixes the Japanese, simplified and traditional forms of a character. Each group folds to its first member.
 const CHARACTER_VARIANT_GROUPS = `計计 額额 総总總 税稅 収收 領领嶺 証證证 書书 現现 費费 預预 釣钓 銭钱錢 買买 対对對
   抜拔 様樣样 内內 号號 録錄录禄 電电 話话 区區 応应應 実实實 発发發 員员 時时 価价價 数數 点點 値值 済濟 決决 会會
-  カ力 ト卜 タ夕 ロ口 ー一 エ工 ニ二 ハ八`.split(/\s+/);
+  細细 カ力 ト卜 タ夕 ロ口 ー一 エ工 ニ二 ハ八`.split(/\s+/);
 const foldedCharacters = new Map(
   CHARACTER_VARIANT_GROUPS.flatMap((group) => [...group].map((variant) => [variant, group.charAt(0)] as const)),
 );
 const VARIANT_PATTERN = new RegExp(`[${CHARACTER_VARIANT_GROUPS.join('')}]`, 'g');
 const NON_ALPHANUMERIC_PATTERN = /[^\p{L}\p{N}]/gu;
+const WORD_BOUNDARY_PATTERN = /(?<=[a-z])(?=[A-Z])|(?<=[A-Za-z]{2})(?=\d)|(?<=\d)(?=[A-Z][A-Za-z]{2})/g;
+const SHORT_LATIN_KEYWORD_PATTERN = /^[A-Z]{1,6}$/;
 export const CJK_PATTERN = /[ぁ-ヶ一-鿿]/;
 
 /** Converts full-width characters, dashes and runs of white space to their plain forms. */
@@ -39,7 +41,7 @@ interface KeywordTable {
   approximate?: string;
 }
 
-function splitKeywords(keywords: string): string[] {
+export function splitKeywords(keywords: string): string[] {
   return keywords
     .split(',')
     .map(foldText)
@@ -51,7 +53,7 @@ function buildMisreadForms(keyword: string): string[] {
 }
 
 /** Returns a pattern that finds the table's keywords in the result of `foldText`. */
-export function compileKeywords({ anywhere, prefix, suffix, whole, approximate }: KeywordTable, flags = ''): RegExp {
+export function compileKeywords({ anywhere, prefix, suffix, whole, approximate }: KeywordTable): RegExp {
   const branches = [
     whole && `^(?:${splitKeywords(whole).join('|')})$`,
     prefix && `^(?:${splitKeywords(prefix).join('|')})`,
@@ -59,7 +61,31 @@ export function compileKeywords({ anywhere, prefix, suffix, whole, approximate }
     anywhere && splitKeywords(anywhere).join('|'),
     approximate && splitKeywords(approximate).flatMap(buildMisreadForms).join('|'),
   ];
-  return new RegExp(branches.filter(Boolean).join('|'), flags);
+  return new RegExp(branches.filter(Boolean).join('|'));
+}
+
+export function addGlobalFlag(pattern: RegExp): RegExp {
+  return new RegExp(pattern, 'g');
+}
+
+/** Restores the spaces that OCR lost where the case changes, or between a letter and a digit. */
+export function separateWords(text: string): string {
+  return text.replace(WORD_BOUNDARY_PATTERN, ' ');
+}
+
+/**
+ * Returns a predicate on unfolded text. A short Latin keyword must be made of whole words, unless the text is in
+ * capitals without any space, which leaves its words unknown.
+ */
+export function compileWords(table: KeywordTable): (text: string) => boolean {
+  const pattern = addGlobalFlag(compileKeywords(table));
+  return (text) =>
+    (foldText(text).match(pattern) ?? []).some(
+      (keyword) =>
+        !SHORT_LATIN_KEYWORD_PATTERN.test(keyword) ||
+        !/[a-z ]/.test(text) ||
+        new RegExp(`(?<![A-Z])${[...keyword].join('\\W*')}S?(?![A-Z])`, 'i').test(separateWords(decomposeText(text))),
+    );
 }
 
 export function matchesAny(text: string, patterns: RegExp[]): boolean {

@@ -18,9 +18,7 @@ export interface ParseContext {
   regionCode: string | null;
 }
 
-export interface BoundingBox {
-  x: number;
-  y: number;
+export interface BoundingBox extends Point {
   width: number;
   height: number;
 }

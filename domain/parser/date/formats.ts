@@ -21,51 +21,41 @@ export interface DateMatch {
 
 type DateFields = [string, string, string];
 
-interface DateFormat {
-  pattern: RegExp;
-  parseFields: (fields: DateFields) => DateParts[];
-  isLoose?: boolean;
-}
+type DateFormat = [template: string, parseFields: (fields: DateFields) => DateParts[]];
 
 const CENTURY_YEAR_OFFSET = 2000;
 const REIWA_YEAR_OFFSET = 2018;
 const HEISEI_YEAR_OFFSET = 1988;
 const MONTH_NAMES = ['JAN', 'FEB', 'MAR', 'APR', 'MAY', 'JUN', 'JUL', 'AUG', 'SEP', 'OCT', 'NOV', 'DEC'];
 
-// The placeholders that `compileFormat` expands. A date ends at a non-digit, or at a time that is joined on.
+// The placeholders of a template. A date ends at a non-digit, or at a time that is joined on.
 const FORMAT_PARTS: Record<string, string> = {
   YYYY: '([12]\\d{3})',
-  YEAR: "'?(20\\d\\d|\\d\\d)",
+  YEAR: "['’´]?((?:19|20)\\d\\d|\\d\\d)",
   NN: '(\\d\\d?)',
   MONTH: '(JAN|FEB|MAR|APR|MAY|JUN|JU[L1I]|AUG|SEP|[O0]CT|N[O0]V|DEC)(?:UARY|RUARY|CH|IL|E|Y|UST|T|T?EMBER|OBER)?',
   ORDINAL: '(?:ST|ND|RD|TH)?',
   SEP: ' ?[-/.][ -]?',
-  GAP: '[-/., ]{0,3}',
+  GAP: '[^\\w:]{0,3}',
+  BREAK: "(?:[-/.,' ]{1,3}|(?=20\\d\\d))",
   START: '(?<!\\d[-/.]?)',
   END: '(?=[012]\\d:\\d\\d|\\d:\\d\\d|$|[^\\d:]|:\\D)',
   LAST: '(?![-/.]\\d+(?![\\d:]))',
 };
 
-function compileFormat(template: string): RegExp {
-  return new RegExp(
-    template.replace(/<([A-Z]+)>/g, (_, name: string) => FORMAT_PARTS[name] ?? ''),
-    'gi',
-  );
-}
-
-function parseYear(yearText: string): number {
-  return Number(yearText) + (yearText.length <= 2 ? CENTURY_YEAR_OFFSET : 0);
-}
-
+/** A year of two digits from 80 on is in the 20th century. */
 function parseYearFirst([year, month, day]: DateFields): DateParts[] {
-  return [{ year: parseYear(year), month: Number(month), day: Number(day) }];
+  const yearOffset = year.length > 2 ? 0 : CENTURY_YEAR_OFFSET - (Number(year) >= 80 ? 100 : 0);
+  return [{ year: yearOffset + Number(year), month: Number(month), day: Number(day) }];
 }
 
-function parseEraDate([eraYear, month, day]: DateFields, yearOffset: number): DateParts[] {
-  return parseYearFirst([String(yearOffset + (eraYear === '元' ? 1 : Number(eraYear))), month, day]);
+/** Returns a parser that gives one reading for each era in `yearOffsets`. */
+function createEraParser(...yearOffsets: number[]): DateFormat[1] {
+  return ([year, month, day]) =>
+    yearOffsets.flatMap((offset) => parseYearFirst([String(offset + (year === '元' ? 1 : Number(year))), month, day]));
 }
 
-function parseNamedMonthDate([year, monthName, day]: DateFields): DateParts[] {
+function parseMonthName([year, monthName, day]: DateFields): DateParts[] {
   const correctedName = monthName.toUpperCase().replace('0', 'O').replace(/[1I]/, 'L');
   return parseYearFirst([year, String(MONTH_NAMES.indexOf(correctedName) + 1), day]);
 }
@@ -81,61 +71,33 @@ function parseUnorderedDate([first, second, third]: DateFields): DateParts[] {
     .flatMap(([order, fields]) => parseYearFirst(fields).map((parts) => ({ ...parts, order })));
 }
 
-const DATE_FORMATS: DateFormat[] = [
-  {
-    pattern: compileFormat('([12](?: ?\\d){3}) ?年 ?(\\d ?\\d?) ?月 ?(\\d \\d(?= ?日)|\\d\\d?)'),
-    parseFields: parseYearFirst,
-  },
-  { pattern: compileFormat('(20\\d\\d) ?/ ?<NN> ?/ ?<NN><END>'), parseFields: parseYearFirst },
-  { pattern: compileFormat('<START><YYYY><SEP><NN><SEP><NN><END><LAST>'), parseFields: parseYearFirst },
-  {
-    pattern: compileFormat('(?:令 ?和|(?<![A-Z])R)[ .]?(\\d\\d?|元) ?[-/.年] ?<NN> ?[-/.月] ?<NN><END>'),
-    parseFields: (fields) => parseEraDate(fields, REIWA_YEAR_OFFSET),
-  },
-  {
-    pattern: compileFormat('(?:平 ?成|(?<![A-Z])H)[ .]?(\\d\\d) ?[-/.年] ?<NN> ?[-/.月] ?<NN><END>'),
-    parseFields: (fields) => parseEraDate(fields, HEISEI_YEAR_OFFSET),
-  },
-  {
-    // A year of one or two digits without an era name is Western, Reiwa or Heisei.
-    pattern: compileFormat('(?<!\\d)<NN> ?年 ?<NN> ?月 ?<NN>'),
-    parseFields: (fields) =>
-      [CENTURY_YEAR_OFFSET, REIWA_YEAR_OFFSET, HEISEI_YEAR_OFFSET].flatMap((offset) => parseEraDate(fields, offset)),
-  },
-  {
-    pattern: compileFormat('<START>(20\\d\\d)[-/. ]<MONTH>[-/. ]<NN><END>(?!,? ?20\\d\\d)'),
-    parseFields: parseNamedMonthDate,
-  },
-  {
-    pattern: compileFormat("<MONTH><GAP><NN><ORDINAL>(?:[-/.,' ]{1,3}|(?=20\\d\\d))<YEAR><END>"),
-    parseFields: ([month, day, year]) => parseNamedMonthDate([year, month, day]),
-  },
-  {
-    pattern: compileFormat('<NN><ORDINAL><GAP><MONTH><GAP><YEAR><END>'),
-    parseFields: ([day, month, year]) => parseNamedMonthDate([year, month, day]),
-  },
-  { pattern: compileFormat('<START><NN><SEP><NN><SEP>(20\\d\\d)'), parseFields: parseUnorderedDate },
-  ...['/', '-', '\\.'].map((separator) => ({
-    pattern: compileFormat(`<START><NN> ?${separator} ?<NN> ?${separator} ?<NN><END><LAST>`),
-    parseFields: parseUnorderedDate,
-  })),
-  // Joined to the number before or after it.
-  { pattern: compileFormat('(20\\d\\d)[-/]<NN>[-/](\\d\\d)'), parseFields: parseYearFirst, isLoose: true },
-  { pattern: compileFormat('([0-3]?\\d)/<NN>/<YEAR>'), parseFields: parseUnorderedDate, isLoose: true },
-  // With misread separators.
-  {
-    pattern: compileFormat('(20\\d\\d)(?=.{0,8}[年月日/])\\D{1,2} ?<NN>[^\\d:]{1,3}<NN>'),
-    parseFields: parseYearFirst,
-    isLoose: true,
-  },
-  // Without separators.
-  { pattern: compileFormat('(?<!\\d)(20\\d\\d)(\\d\\d)(\\d\\d)'), parseFields: parseYearFirst, isLoose: true },
-  {
-    pattern: compileFormat('\\b(\\d\\d)[ /]?(\\d\\d)[ /]?(20\\d\\d)<END>'),
-    parseFields: parseUnorderedDate,
-    isLoose: true,
-  },
+const STRICT_FORMATS: DateFormat[] = [
+  ['([12](?: ?\\d){3}) ?年 ?(\\d ?\\d?) ?月 ?(\\d \\d(?= ?日)|\\d\\d?)', parseYearFirst],
+  ['(20\\d\\d) ?/ ?<NN> ?/ ?<NN><END>', parseYearFirst],
+  ['<START><YYYY><SEP><NN><SEP><NN><END><LAST>', parseYearFirst],
+  ['(?:令 ?和|(?<![A-Z])R)[ .]?(\\d\\d?|元) ?[-/.年] ?<NN> ?[-/.月] ?<NN><END>', createEraParser(REIWA_YEAR_OFFSET)],
+  ['(?:平 ?成|(?<![A-Z])H)[ .]?(\\d\\d) ?[-/.年] ?<NN> ?[-/.月] ?<NN><END>', createEraParser(HEISEI_YEAR_OFFSET)],
+  ['(?<!\\d)<NN> ?年 ?<NN> ?月 ?<NN>', createEraParser(CENTURY_YEAR_OFFSET, REIWA_YEAR_OFFSET, HEISEI_YEAR_OFFSET)],
+  ['<START>(20\\d\\d)[-/. ]<MONTH>[-/. ]<NN><END>(?!,? ?20\\d\\d)', parseMonthName],
+  ['<MONTH><GAP><NN><ORDINAL><BREAK><YEAR><END><LAST>', ([month, day, year]) => parseMonthName([year, month, day])],
+  ['<NN><ORDINAL><GAP><MONTH><GAP><YEAR><END>', ([day, month, year]) => parseMonthName([year, month, day])],
+  ['<START><NN><SEP><NN><SEP>(20\\d\\d)', parseUnorderedDate],
+  ['<START><NN> ?/ ?<NN> ?/ ?<NN><END><LAST>', parseUnorderedDate],
+  ['<START><NN> ?- ?<NN> ?- ?<NN><END><LAST>', parseUnorderedDate],
+  ['<START><NN> ?\\. ?<NN> ?\\. ?<NN><END><LAST>', parseUnorderedDate],
 ];
+// Joined to the number before or after it, with misread separators, or without any.
+const LOOSE_FORMATS: DateFormat[] = [
+  ['(20\\d\\d)[-/]<NN>[-/](\\d\\d)', parseYearFirst],
+  ['([0-3]?\\d)/<NN>/<YEAR>', parseUnorderedDate],
+  ['(20\\d\\d)(?=.{0,8}[年月日/])\\D{1,2} ?<NN>[^\\d:]{1,3}<NN>', parseYearFirst],
+  ['(?<!\\d)(20\\d\\d) ?(\\d\\d) ?(\\d\\d)', parseYearFirst],
+  ['\\b(\\d\\d)[ /]?(\\d\\d)[ /]?(20\\d\\d)<END>', parseUnorderedDate],
+];
+const DATE_FORMATS = [...STRICT_FORMATS, ...LOOSE_FORMATS].map(([template, parseFields], index) => {
+  const source = template.replace(/<([A-Z]+)>/g, (_, name: string) => FORMAT_PARTS[name] ?? '');
+  return { pattern: new RegExp(source, 'gi'), parseFields, isLooseFormat: index >= STRICT_FORMATS.length };
+});
 
 const MISREAD_ZERO_PATTERN = /(?<![A-Z])O(?=[\d/])|(?<=\d)O(?![A-Z])/gi;
 // A dot-matrix zero has a slash, and no month or day starts with 8.
@@ -153,7 +115,7 @@ export function findDateMatches(rowText: string): DateMatch[] {
     .replace(MISREAD_ONE_PATTERN, '1')
     .replace(MISREAD_HYPHEN_PATTERN, '-');
   const matches: DateMatch[] = [];
-  DATE_FORMATS.forEach(({ pattern, parseFields, isLoose = false }, formatIndex) => {
+  DATE_FORMATS.forEach(({ pattern, parseFields, isLooseFormat }, formatIndex) => {
     for (const match of text.matchAll(pattern)) {
       const [first = '', second = '', third = ''] = match.slice(1).map((field) => field.replaceAll(' ', ''));
       const startIndex = match.index;
@@ -161,7 +123,7 @@ export function findDateMatches(rowText: string): DateMatch[] {
       if (matches.some((other) => other.startIndex < endIndex && other.endIndex > startIndex)) continue;
       const readings = parseFields([first, second, third]).filter(({ month, day }) => month <= 12 && day <= 31);
       if (readings.length === 0) continue;
-      matches.push({ readings, formatIndex, isLooseFormat: isLoose, startIndex, endIndex });
+      matches.push({ readings, formatIndex, isLooseFormat, startIndex, endIndex });
     }
   });
   return matches;

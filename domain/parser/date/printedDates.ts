@@ -1,40 +1,55 @@
 import { isAddress } from '../address';
 import { getLinesInRange, type Row } from '../rows';
+import { listColumn } from '../rows/phrases';
 import { compileKeywords, foldText } from '../text';
 import type { OcrLine } from '../types';
 import { findDateMatches, type DateMatch } from './formats';
 
+// The first match wins.
+const LABEL_KEYWORDS = {
+  // An expiry date, a deadline or another date that is not the day of the transaction.
+  other: compileKeywords({
+    anywhere: `期限, 期日, 有効, 失効, 期間, 予定, 次回, 締切, 生年月日, 入会, お届け, 有效, 截止, 到期, 保质, 生产日期,
+      预计, expir, exp date, valid, until, return by, return before, returned by, redeem, due date, due on, deadline,
+      use by, best before, on or after, on or before, birth, delivery date, expected, estimated, period, renew,
+      next bill, next payment`,
+    suffix: 'exp, ends, by, before, up to, as of, as at, since, through, due',
+  }),
+  // The start of a stay, which is paid for at its end, and the steps of an order that follow its payment.
+  secondary: compileKeywords({
+    anywhere: `入庫, 入場, 到着, チェックイン, 発送, 出荷, 納品, 配達, 表示日, 再発行, 搭乗, 入住, 发货, 成交, 送达,
+      arriv, check in, entry, ship date, shipped, shipping date, dispatch, delivered, PO date`,
+  }),
+  purchase: compileKeywords({
+    anywhere: `注文日, 購入日, 買上日, 取引日, 取引年月日, 利用日, 支払日, 支払い日, 決済日, 入金日, 領収日, 支付时间,
+      付款时间, 下单时间, 交易时间, 交易日期, 转账时间, order date, order placed, ordered, purchase date,
+      date of purchase, date paid, paid on, payment date, transaction date`,
+  }),
+  general: compileKeywords({
+    anywhere: `日付, 日時, 発行, 請求日, 取引, 取扱日, 買上, 領収, 精算, 出庫, 出発, 日期, 时间, date, issued, closed,
+      paid, departure, check out`,
+  }),
+};
+
+type LabelKind = keyof typeof LABEL_KEYWORDS;
+
 /** A printed date, with the features of its surrounding text. */
 export interface PrintedDate extends DateMatch {
   lines: OcrLine[];
-  /** An expiry date, a deadline or another date that is never the transaction date. */
-  isOtherDate: boolean;
+  labelKind: LabelKind | undefined;
+  /** True for an end of a period, and for the date of one item in a table. */
+  isDetail: boolean;
   hasTime: boolean;
-  hasTimeOnAdjacentRow: boolean;
-  hasTransactionLabel: boolean;
-  /** Labelled as the start of a stay or a rental, which is paid for at its end. */
-  hasStartLabel: boolean;
   /** 0 for Sunday, as in `Date.prototype.getDay`. */
   weekday: number | undefined;
 }
 
-const TRANSACTION_DATE_KEYWORDS = compileKeywords({
-  anywhere: `日付, 日時, 発行, 取引, 取扱日, 利用日, 買上, 購入日, 領収, 精算, 出庫, 出発, 日期, 时间, date, issued,
-    closed, paid`,
-});
-const START_DATE_KEYWORDS = compileKeywords({
-  anywhere: '入庫, 入場, 到着, チェックイン, 入住, arrival, check in, entry',
-});
-const OTHER_DATE_LABEL_KEYWORDS = compileKeywords({
-  anywhere: `期限, 有効, 失効, 期間, 予定, 次回, 締切, 生年月日, 入会, お届け, 有效, 截止, 到期, 保质, 生产日期,
-    expir, exp date, valid, until, return by, return before, returned by, redeem, due date, deadline, use by,
-    best before, on or after, on or before, birth, delivery date`,
-  suffix: 'exp, ends, by, before, up to, as of, as at, since, through, due',
-});
-const DEADLINE_SUFFIX_PATTERN = /^[^\d]{0,6}(?:まで|迄|失効|期限|前有效)/;
+const DEADLINE_SUFFIX_PATTERN = /^[^\d]{0,6}(?:まで|迄|失効|前有效)/;
+const RANGE_PATTERN = /[\d日)](?: - | to | ?[~〜至] ?)\D{0,16}\d+(?![\d:])/;
+const PRICE_END_PATTERN = /\d(?:\.\d\d|,\d{3})\D{0,4}$/;
 const TIME_PATTERN = /\d ?: ?[0-5]\d|\d ?[時时] ?\d/;
 const KANJI_WEEKDAY_PATTERN = /^ ?日? ?(?:[([] ?([日月火水木金土])|([日月火水木金土]) ?[曜)])/;
-const ENGLISH_WEEKDAY_PATTERN = /\b(SUN|MON|TUE|WED|THU|FRI|SAT)(?:S|RS?)?(?:(?:NES|UR)?DAY)?(?![A-Z])/;
+const ENGLISH_WEEKDAY_PATTERN = /\b(SUN|MON|TUE|WED|THU|FRI|SAT)(?:S|RS?)?(?:(?:NES|UR)?DAY)?(?![A-Z])/i;
 const KANJI_WEEKDAYS = '日月火水木金土';
 const ENGLISH_WEEKDAYS = ['SUN', 'MON', 'TUE', 'WED', 'THU', 'FRI', 'SAT'];
 const BLOCK_NUMBER_PATTERN = /^\d\d?(?:[-ー一]\d\d?){2}$/;
@@ -44,45 +59,42 @@ const LABEL_LENGTH = 28;
 function findWeekday(textBefore: string, textAfter: string): number | undefined {
   const kanjiMatch = KANJI_WEEKDAY_PATTERN.exec(textAfter);
   if (kanjiMatch) return KANJI_WEEKDAYS.indexOf(kanjiMatch[1] ?? kanjiMatch[2] ?? '');
-  const englishName = ENGLISH_WEEKDAY_PATTERN.exec(`${textBefore} ${textAfter}`.toUpperCase())?.[1];
-  return englishName ? ENGLISH_WEEKDAYS.indexOf(englishName) : undefined;
+  const englishName = ENGLISH_WEEKDAY_PATTERN.exec(`${textBefore} ${textAfter}`)?.[1];
+  return englishName ? ENGLISH_WEEKDAYS.indexOf(englishName.toUpperCase()) : undefined;
 }
 
-function findRowDates(row: Row, previousRowText = '', nextRowText = ''): PrintedDate[] {
-  return findDateMatches(row.text).flatMap((match) => {
+/** Returns the heading or the start of the sentence above the phrase that begins with `dateText`. */
+function findLabelAbove(dateText: string, row: Row, rows: Row[]): string {
+  const phrase = row.phrases.find(({ text }) => text.replace(ENGLISH_WEEKDAY_PATTERN, '').trim().startsWith(dateText));
+  const textAbove = (phrase && listColumn(phrase, rows, -2)[0]?.text) ?? '';
+  return /\d/.test(textAbove) ? '' : textAbove.slice(-LABEL_LENGTH);
+}
+
+function classifyLabel(text: string): LabelKind | undefined {
+  const label = foldText(text.replace(ENGLISH_WEEKDAY_PATTERN, ''));
+  return (Object.keys(LABEL_KEYWORDS) as LabelKind[]).find((kind) => LABEL_KEYWORDS[kind].test(label));
+}
+
+function findRowDates(row: Row, rows: Row[]): PrintedDate[] {
+  return findDateMatches(row.text).flatMap((match, _, matches) => {
+    const dateText = row.text.slice(match.startIndex, match.endIndex);
     const textBefore = row.text.slice(Math.max(0, match.startIndex - LABEL_LENGTH), match.startIndex);
     const textAfter = row.text.slice(match.endIndex, match.endIndex + LABEL_LENGTH);
     const hasTime = TIME_PATTERN.test(row.text);
-    // A date that begins its row can continue the sentence or the label above it.
-    const continuesPreviousRow = !hasTime && !/\d/.test(previousRowText);
-    const rowLabel = foldText(textBefore.toUpperCase().replace(ENGLISH_WEEKDAY_PATTERN, ''));
-    const label = rowLabel || (continuesPreviousRow ? foldText(previousRowText.slice(-LABEL_LENGTH)) : '');
-    const isOtherDate = OTHER_DATE_LABEL_KEYWORDS.test(label) || DEADLINE_SUFFIX_PATTERN.test(textAfter);
-    const hasTransactionLabel = TRANSACTION_DATE_KEYWORDS.test(label);
-    const isBlockNumber =
-      BLOCK_NUMBER_PATTERN.test(row.text.slice(match.startIndex, match.endIndex)) && isAddress(row.text);
-    if (isBlockNumber && !hasTime && !hasTransactionLabel) return [];
+    const labelKind = DEADLINE_SUFFIX_PATTERN.test(textAfter)
+      ? 'other'
+      : (classifyLabel(textBefore) ?? classifyLabel(hasTime ? '' : findLabelAbove(dateText, row, rows)));
+    if (!hasTime && !labelKind && BLOCK_NUMBER_PATTERN.test(dateText) && isAddress(row.text)) return [];
 
     const lines = getLinesInRange(row, match.startIndex, match.endIndex + Number(textAfter.startsWith('日')));
+    const isItemDate = !labelKind && !hasTime && PRICE_END_PATTERN.test(row.text.slice(match.endIndex));
+    const isDetail = isItemDate || (matches.length > 1 && RANGE_PATTERN.test(textBefore + dateText + textAfter));
     const weekday = findWeekday(textBefore, textAfter);
-    return [
-      {
-        ...match,
-        lines,
-        isOtherDate,
-        hasTime,
-        hasTimeOnAdjacentRow:
-          !hasTime &&
-          [previousRowText, nextRowText].some((text) => TIME_PATTERN.test(text) && findDateMatches(text).length === 0),
-        hasTransactionLabel,
-        hasStartLabel: START_DATE_KEYWORDS.test(label),
-        weekday,
-      },
-    ];
+    return { ...match, lines, labelKind, isDetail, hasTime, weekday };
   });
 }
 
 /** Returns the receipt's dates from top to bottom. */
 export function findPrintedDates(rows: Row[]): PrintedDate[] {
-  return rows.flatMap((row) => findRowDates(row, rows[row.index - 1]?.text, rows[row.index + 1]?.text));
+  return rows.flatMap((row) => findRowDates(row, rows));
 }

@@ -1,77 +1,59 @@
-import { isAddress } from '../address';
+import { isAddress, isContact } from '../address';
 import { findDateMatches } from '../date/formats';
-import { getMedian } from '../geometry';
-import { findStorePhoneNumber } from '../phoneNumber';
-import type { Cell, Row } from '../rows';
-import { CJK_PATTERN, foldText } from '../text';
-import { buildConfidenceScale, type ConfidenceScale } from './ocrConfidence';
+import type { Origin } from '../origin';
+import type { Row } from '../rows';
+import { removeBuyer } from './parties';
+import { getMedian } from '../rows/geometry';
+import type { Cell } from '../rows/phrases';
 
-export interface LayoutRow extends Row {
-  foldedText: string;
-  isAddress: boolean;
-  /** Holds an address or a phone number. */
-  isContact: boolean;
-  hasPrice: boolean;
-}
-
-export interface ReceiptLayout {
-  rows: LayoutRow[];
-  headerRows: LayoutRow[];
-  /** Infinity when there is no such row. */
-  firstContactRowIndex: number;
-  firstDateRowIndex: number;
-  /** The first row below the last price; Infinity when there is no price. */
-  footerRowIndex: number;
+export interface ReceiptLayout extends Origin {
+  rows: Row[];
+  /** The top quarter of `rows`, or all above the address, up to the first price. */
+  headerRows: Row[];
+  /** Each index is Infinity when there is no such row. */
+  contactRowIndex: number;
+  dateRowIndex: number;
   medianHeight: number;
-  /** True when hardly any row has Japanese or Chinese text. */
-  isLatinScript: boolean;
-  confidenceScale: ConfidenceScale;
+  /** Each engine has its own scale, so a confidence is compared only with others on the same receipt. */
+  medianConfidence: number;
 }
 
 const HEADER_ROW_RATIO = 0.25;
 // A quarter of a short receipt can end above its name, and a quarter of a long one reaches far into its items.
 const MIN_HEADER_ROW_COUNT = 8;
 const MAX_HEADER_ROW_COUNT = 24;
-const MIN_CJK_ROW_RATIO = 0.15;
-const PRICE_PATTERN = /[$£€] ?\d+[.,]\d\d\b|[¥\\] ?\d[\d,.]|(?<![\d.])\d+\.\d\d ?[A-Z]{0,2}$|\d[円元]$/;
+// A payment screen names the store just above the amount, and has the app's own controls above that.
+const SCREEN_HEADER_ROW_COUNT = 2;
+const PRICE_PATTERN = /[$£€] ?\d+[.,]\d\d\b|[¥\\] ?\d[\d,.]|(?<![\d.])\d+\.\d\d ?[A-Z]{0,2}$|\d(?:[円元]|,\d{3})$/;
+// Apple Vision reports only these levels and 1, and gives 0.5 to much text that it reads correctly.
+const CONFIDENCES_BY_VISION_LEVEL: Record<string, number> = { '0.3000': 0.72, '0.5000': 0.95 };
 
-export function getTextHeight(cells: Cell[]): number {
-  return getMedian(cells.map(({ height }) => height));
+export function hasPrice({ text }: Row): boolean {
+  return PRICE_PATTERN.test(text);
 }
 
-function describeRow(row: Row): LayoutRow {
-  const isAddressRow = isAddress(row.text);
-  return {
-    ...row,
-    foldedText: foldText(row.text),
-    isAddress: isAddressRow,
-    isContact: isAddressRow || findStorePhoneNumber(row.text) !== null,
-    hasPrice: PRICE_PATTERN.test(row.text),
-  };
+function getConfidence({ line: { confidence } }: Cell): number {
+  return CONFIDENCES_BY_VISION_LEVEL[confidence.toFixed(4)] ?? confidence;
 }
 
-/** Returns the top quarter of `rows`, up to the first price. */
-function findHeaderRows(rows: LayoutRow[]): LayoutRow[] {
-  const rowCount = Math.min(Math.max(rows.length * HEADER_ROW_RATIO, MIN_HEADER_ROW_COUNT), MAX_HEADER_ROW_COUNT);
-  const firstPriceRowIndex = rows.find(({ hasPrice }) => hasPrice)?.index ?? Infinity;
-  return rows.slice(0, Math.min(Math.ceil(rowCount), firstPriceRowIndex));
+/** Returns how far the lowest OCR confidence of `cells` is below the receipt's median. */
+export function getConfidenceDeficit({ cells }: { cells: Cell[] }, { medianConfidence }: ReceiptLayout): number {
+  return Math.max(medianConfidence - Math.min(...cells.map(getConfidence)), 0);
 }
 
-export function buildLayout(receiptRows: Row[]): ReceiptLayout {
-  const rows = receiptRows.map(describeRow);
-  const headerRows = findHeaderRows(rows);
-  const cells = rows.flatMap((row) => row.cells);
-  const dateRow = headerRows.find(
-    ({ text, isContact }) => !isContact && findDateMatches(text).some(({ isLooseFormat }) => !isLooseFormat),
+export function buildLayout(receiptRows: Row[], origin: Origin): ReceiptLayout {
+  const rows = removeBuyer(receiptRows, origin);
+  const contactRowIndex = rows.find((row) => !hasPrice(row) && isContact(row.text))?.index ?? Infinity;
+  const maxRowCount = Math.min(rows.find(hasPrice)?.index ?? Infinity, MAX_HEADER_ROW_COUNT);
+  const minRowCount = Math.max(contactRowIndex < maxRowCount ? contactRowIndex : 0, MIN_HEADER_ROW_COUNT);
+  const topRows = rows.slice(
+    0,
+    Math.min(Math.max(Math.ceil(rows.length * HEADER_ROW_RATIO), minRowCount), maxRowCount),
   );
-  return {
-    rows,
-    headerRows,
-    firstContactRowIndex: rows.find(({ isContact, hasPrice }) => isContact && !hasPrice)?.index ?? Infinity,
-    firstDateRowIndex: dateRow?.index ?? Infinity,
-    footerRowIndex: (rows.findLast(({ hasPrice }) => hasPrice)?.index ?? Infinity) + 1,
-    medianHeight: getTextHeight(cells),
-    isLatinScript: rows.filter(({ text }) => CJK_PATTERN.test(text)).length < rows.length * MIN_CJK_ROW_RATIO,
-    confidenceScale: buildConfidenceScale(cells),
-  };
+  const headerRows = origin.medium === 'paymentScreen' ? topRows.slice(-SCREEN_HEADER_ROW_COUNT) : topRows;
+  const dateRowIndex = topRows.find(({ text }) => findDateMatches(text).length && !isAddress(text))?.index ?? Infinity;
+  const cells = rows.flatMap((row) => row.cells);
+  const medianHeight = getMedian(cells.map(({ height }) => height));
+  const medianConfidence = getMedian(cells.map(getConfidence));
+  return { ...origin, rows, headerRows, contactRowIndex, dateRowIndex, medianHeight, medianConfidence };
 }

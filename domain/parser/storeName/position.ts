@@ -1,130 +1,95 @@
-import { CJK_PATTERN, foldText, matchesAny } from '../text';
-import { CARD_SLIP_KEYWORDS } from './keywords';
-import { getTextHeight, type ReceiptLayout } from './layout';
-import { CJK_COMPANY_PATTERN, isBranchName, isCompanyName, MALAYSIAN_COMPANY_PATTERN } from './nameKinds';
-import { extractStoreName } from './nameText';
-import type { PrintedName } from './printedName';
+import { isAddress, isContact } from '../address';
+import { findStorePhoneNumber } from '../phoneNumber';
+import type { Row } from '../rows';
+import { listColumn, type Phrase } from '../rows/phrases';
+import { CJK_PATTERN, foldText } from '../text';
+import { GENERIC_NAME_KEYWORDS } from './keywords';
+import { hasPrice, type ReceiptLayout } from './layout';
+import { isBranchName, isCompanyName } from './nameKinds';
+import { extractStoreName, type PrintedName } from './nameText';
 
-/** The weights of the features that depend on the receipt's other rows. */
-export const POSITION_WEIGHTS = {
-  isLarge: 2,
-  isVeryLarge: 1,
-  isRepeated: 2.5,
-  // A Malaysian tax invoice is filed under the company in its header, not the brand above it.
-  isMalaysianIssuer: 7,
-  hasRegistrationNumber: 3,
-  hasBranchOnRow: 2.25,
-  precedesBranchRow: 1.5,
-  // The logo above the title of a card slip is the payment processor's.
-  precedesCardSlipTitle: -5,
-  // Japanese and Chinese receipts print a tagline in small type above the logo.
-  precedesLogo: -2.25,
-  precedesContactRow: 1,
-  // Plain type this far above the address is an advertisement or a survey invitation.
-  isFarAboveContactRow: -1.5,
-  followsContactRow: -3,
-  followsDateRow: -1.5,
-  isLocality: -5,
-};
-
-export type PositionFeatures = Record<keyof typeof POSITION_WEIGHTS, boolean>;
-
-const LARGE_HEIGHT_RATIO = 1.3;
-const VERY_LARGE_HEIGHT_RATIO = 1.8;
+const MIN_BRAND_LENGTH = 5;
+const MAX_CHINESE_BRANCH_LENGTH = 5;
+const MIN_LOGO_HEIGHT_RATIO = 1.8;
 const MIN_LOGO_TO_TAGLINE_RATIO = 1.5;
-const MAX_CONTACT_DISTANCE = 3;
-const MIN_FAR_CONTACT_DISTANCE = 8;
-// A date on these first rows is printed above the header, not below it.
-const TOP_ROW_COUNT = 2;
-
-const ABBREVIATION_PATTERN = /^\w{1,3}$/;
-const REGISTRATION_NUMBER_PATTERN = /(?<![\d-])\d{5,9} ?-? ?[A-Z]\b|\b(?:CO|COMPANY)\W{0,2}(?:REG|NO)\b/i;
-const SOLE_TRADER_PATTERN = /\b(?:ENTERPRISE|TRADING)$/i;
+const ADDRESS_BLOCK_ROW_COUNT = 6;
 const CITY_SUFFIX_PATTERN = /^[A-Z]{0,14}\d{5}|^[市区町駅店]/;
+// A Japanese brand before its branch is in kana or Latin letters, where a location is in kanji. A mall is no brand.
+const JAPANESE_BRAND_PATTERN = /^(?!.{0,6}(?:モール|タウン|プラザ|シティ))[一-鿿]{0,3}[ぁ-ーA-Z&-]{4}.{2,}店$/i;
+const TAX_NUMBER_PATTERN = /T\d{13}|登録番号|\b(?:VAT|ABN|EIN|GSTIN|TAX (?:ID|NUMBER))\b/i;
 
-export function isRepeated({ name, rowIndex, endRowIndex }: PrintedName, { rows }: ReceiptLayout): boolean {
+/** Returns the other rows that have the name, with or without its kind of business and legal form. */
+function findRepetitions({ name, cells }: PrintedName, { rows }: ReceiptLayout): Row[] {
   const foldedName = foldText(name);
-  const matchingRows = rows
-    .filter(({ foldedText }) => foldedText.includes(foldedName))
-    .filter(({ index, isAddress, hasPrice }) => (index < rowIndex || index > endRowIndex) && !isAddress && !hasPrice);
-  if (!ABBREVIATION_PATTERN.test(foldedName)) return matchingRows.length > 0;
+  const brand = foldedName.split(GENERIC_NAME_KEYWORDS).find(({ length }) => length >= MIN_BRAND_LENGTH) ?? foldedName;
+  const matches = rows.filter((row) => row.foldedText.includes(brand) && !cells.some((own) => row.cells.includes(own)));
   // A few letters also occur inside unrelated words.
-  return matchingRows.some(({ text }) => text.toUpperCase().split(/\W/).includes(foldedName));
+  return /^\w{1,3}$/.test(brand) ? matches.filter(({ text }) => text.split(/\W/).includes(name)) : matches;
+}
+
+export function isRepeated(name: PrintedName, layout: ReceiptLayout): boolean {
+  return findRepetitions(name, layout).some((row) => !hasPrice(row) && !isAddress(row.text));
+}
+
+export function isInDomain(name: PrintedName, layout: ReceiptLayout): boolean {
+  return findRepetitions(name, layout).some(({ text }) => /www\.|\w@\w|\.co/i.test(text));
 }
 
 /** Returns whether the address has `name` as its city, as when a chain's logo is a picture above the location. */
-function isLocality({ name, rowIndex }: PrintedName, { headerRows }: ReceiptLayout): boolean {
+export function isLocality({ name, rowIndex }: PrintedName, { headerRows }: ReceiptLayout): boolean {
   return headerRows
-    .filter(({ index, isAddress }) => isAddress && index !== rowIndex)
-    .some(({ foldedText }) => CITY_SUFFIX_PATTERN.test(foldedText.split(foldText(name))[1] ?? ''));
+    .filter(({ foldedText }) => CITY_SUFFIX_PATTERN.test(foldedText.split(foldText(name))[1] ?? ''))
+    .some(({ index, text }) => index !== rowIndex && isAddress(text));
 }
 
-function hasRegistrationNumber({ endRowIndex }: PrintedName, { headerRows }: ReceiptLayout): boolean {
-  const [text = '', nextText = ''] = [headerRows[endRowIndex]?.text, headerRows[endRowIndex + 1]?.text];
-  // A number beside another company's name is that company's.
-  const isOnNextRow = REGISTRATION_NUMBER_PATTERN.test(nextText) && !MALAYSIAN_COMPANY_PATTERN.test(nextText);
-  return isOnNextRow || REGISTRATION_NUMBER_PATTERN.test(text);
+export function isBranchWithoutBrand({ name, rowIndex }: PrintedName, layout: ReceiptLayout): boolean {
+  if (!isBranchName(name) || isCompanyName(name)) return false;
+  // On the first row, Garden Centre is more often a name than a location.
+  if (layout.isLatinScript) return rowIndex > 0;
+  return layout.currency === 'CNY' ? name.length <= MAX_CHINESE_BRANCH_LENGTH : !JAPANESE_BRAND_PATTERN.test(name);
 }
 
 /** Returns whether the row continues with a branch after `name`, as in カワセミ 駅前店. */
-function hasBranchOnRow({ name, rowIndex }: PrintedName, { rows }: ReceiptLayout): boolean {
-  const textAfter = rows[rowIndex]?.text.split(name)[1] ?? '';
-  return !isCompanyName(name) && !isBranchName(name) && isBranchName(textAfter);
+export function hasBranchOnRow({ name, rowIndex }: PrintedName, { rows }: ReceiptLayout): boolean {
+  return isBranchName(rows[rowIndex]?.text.split(name)[1] ?? '') && !isCompanyName(name) && !isBranchName(name);
 }
 
-function precedesBranchRow({ name, endRowIndex }: PrintedName, { rows }: ReceiptLayout): boolean {
-  return CJK_PATTERN.test(name) && !isCompanyName(name) && isBranchName(rows[endRowIndex + 1]?.text ?? '');
+/** Returns whether the name is in very large type and in the receipt's own script. */
+export function isLogo({ name, height }: PrintedName, { medianHeight, isLatinScript }: ReceiptLayout): boolean {
+  return height >= medianHeight * MIN_LOGO_HEIGHT_RATIO && CJK_PATTERN.test(name) !== isLatinScript;
 }
 
-function precedesLogo({ name, endRowIndex, cells }: PrintedName, { headerRows }: ReceiptLayout): boolean {
-  const nextRow = headerRows[endRowIndex + 1];
-  if (!nextRow || !CJK_PATTERN.test(name) || isCompanyName(name) || isBranchName(nextRow.text)) return false;
-  const isLarger = getTextHeight(nextRow.cells) >= getTextHeight(cells) * MIN_LOGO_TO_TAGLINE_RATIO;
-  return isLarger && extractStoreName(nextRow.text) !== null;
+/** Japanese and Chinese receipts print a tagline in small type above the logo. */
+export function precedesLogo({ name, rowIndex, height }: PrintedName, { headerRows }: ReceiptLayout): boolean {
+  const logo = headerRows[rowIndex + 1]?.phrases.find((phrase) => phrase.height >= height * MIN_LOGO_TO_TAGLINE_RATIO);
+  if (!logo || !CJK_PATTERN.test(name) || isCompanyName(name)) return false;
+  return !isBranchName(logo.text) && extractStoreName(logo.text) !== null;
 }
 
-/** Requires a row for the merchant between the title and the address or phone number. */
-function precedesCardSlipTitle(
-  { endRowIndex }: PrintedName,
-  { headerRows, firstContactRowIndex }: ReceiptLayout,
-): boolean {
-  const isTitleNext = CARD_SLIP_KEYWORDS.test(headerRows[endRowIndex + 1]?.foldedText ?? '');
-  return isTitleNext && firstContactRowIndex > endRowIndex + 2 && firstContactRowIndex < headerRows.length;
+/** Latin slips only, since the one row above a Japanese or Chinese address is often the branch. */
+export function isOnlyRowAboveContact({ rowIndex }: Phrase, layout: ReceiptLayout): boolean {
+  return layout.isLatinScript && rowIndex === 0 && layout.contactRowIndex === 1;
 }
 
-function isFarAboveContactRow(
-  { endRowIndex }: PrintedName,
-  { rows, firstContactRowIndex, firstDateRowIndex }: ReceiptLayout,
-): boolean {
-  const bodyRowIndex = Math.min(
-    rows.findIndex(({ hasPrice }) => hasPrice),
-    firstDateRowIndex,
-  );
-  return firstContactRowIndex < bodyRowIndex && firstContactRowIndex - endRowIndex >= MIN_FAR_CONTACT_DISTANCE;
+/** A row far above the header's address is an advertisement or a survey invitation. */
+export function isFarAboveContact({ rowIndex }: Phrase, { contactRowIndex, headerRows }: ReceiptLayout): boolean {
+  return contactRowIndex <= headerRows.length && contactRowIndex - rowIndex > ADDRESS_BLOCK_ROW_COUNT;
 }
 
-export function getPositionFeatures(printedName: PrintedName, layout: ReceiptLayout): PositionFeatures {
-  const { name, source, rowIndex, endRowIndex, cells } = printedName;
-  const { firstContactRowIndex, firstDateRowIndex, medianHeight } = layout;
-  const heightRatio = source === 'header' || source === 'issuer' ? getTextHeight(cells) / medianHeight : 1;
-  const contactDistance = firstContactRowIndex - endRowIndex;
-  const isAboveContactRow = contactDistance >= 0;
-  // A Japanese or Chinese company is the issuer wherever it is printed.
-  const isOrderRelevant = source === 'header' && !CJK_COMPANY_PATTERN.test(name);
-  return {
-    isLarge: heightRatio >= LARGE_HEIGHT_RATIO,
-    isVeryLarge: heightRatio >= VERY_LARGE_HEIGHT_RATIO,
-    isRepeated: isRepeated(printedName, layout),
-    isMalaysianIssuer: isAboveContactRow && matchesAny(name, [MALAYSIAN_COMPANY_PATTERN, SOLE_TRADER_PATTERN]),
-    hasRegistrationNumber: isAboveContactRow && hasRegistrationNumber(printedName, layout),
-    hasBranchOnRow: hasBranchOnRow(printedName, layout),
-    precedesBranchRow: precedesBranchRow(printedName, layout),
-    precedesCardSlipTitle: precedesCardSlipTitle(printedName, layout),
-    precedesLogo: precedesLogo(printedName, layout),
-    precedesContactRow: isAboveContactRow && contactDistance <= MAX_CONTACT_DISTANCE,
-    isFarAboveContactRow: heightRatio < LARGE_HEIGHT_RATIO && isFarAboveContactRow(printedName, layout),
-    followsContactRow: isOrderRelevant && !isAboveContactRow,
-    followsDateRow: isOrderRelevant && firstDateRowIndex >= TOP_ROW_COUNT && rowIndex > firstDateRowIndex,
-    isLocality: source === 'header' && isLocality(printedName, layout),
-  };
+/** Returns whether `phrase` is the value of a field, as in "Contact: Dana Reed". */
+export function followsLabel({ rowIndex, left }: Phrase, { rows }: ReceiptLayout): boolean {
+  return rows[rowIndex]?.phrases.findLast(({ right }) => right < left)?.text.endsWith(':') ?? false;
+}
+
+/** On a document, each party's name has its address below it. */
+export function headsAddressBlock(phrase: Phrase, { rows, medium }: ReceiptLayout): boolean {
+  const lines = medium === 'document' ? listColumn(phrase, rows, 3) : [];
+  // A representative or a department can be printed between the two.
+  return isContact(lines.find(({ text }) => !/代表|担当|[部課]$/.test(text))?.text ?? '');
+}
+
+/** The seller's block has a phone number or a tax number, which the buyer's seldom has. */
+export function headsSellerBlock(phrase: Phrase, layout: ReceiptLayout): boolean {
+  const lines = headsAddressBlock(phrase, layout) ? listColumn(phrase, layout.rows, ADDRESS_BLOCK_ROW_COUNT) : [];
+  return lines.some(({ text }) => TAX_NUMBER_PATTERN.test(text) || findStorePhoneNumber(text) !== null);
 }

@@ -1,40 +1,103 @@
+import { distance } from 'fastest-levenshtein';
+
+import { isAddress } from '../address';
 import { foldText } from '../text';
-import { removeJoinedBranch } from './branch';
-import { correctWordsFromDomain, findDomainSpelling } from './domainSpelling';
-import type { ReceiptLayout } from './layout';
-import { findCompleteName, findPlainSpelling } from './logoSpelling';
-import { isCompanyName } from './nameKinds';
-import type { PrintedName } from './printedName';
+import { CHAIN_TYPE_SUFFIX_KEYWORDS } from './keywords';
+import { getConfidenceDeficit, type ReceiptLayout } from './layout';
+import { isBranchName, isCompanyName, isGenericName, isNoise, isSlogan } from './nameKinds';
+import { extractStoreName } from './nameText';
+import { isRepeated } from './position';
+import type { SourcedName } from './sources';
 
-const MIN_BRAND_LENGTH = 4;
-const LEGAL_FORM_PATTERN = /(?:LTD|LIMITED|INC|LLC|PLC)\.?$/i;
+/** Returns a better spelling of `name` and where it is printed, or undefined if there is none. */
+type SpellingRule = (name: SourcedName, otherNames: SourcedName[], layout: ReceiptLayout) => SourcedName | undefined;
 
-/** Returns the brand with which a company's name starts, as Larkspur for Larkspur Stores Australia Pty Ltd. */
-function findCompanyBrand({ name }: PrintedName, otherNames: PrintedName[]): PrintedName | undefined {
-  if (!isCompanyName(name) || !LEGAL_FORM_PATTERN.test(name)) return undefined;
-  return otherNames
-    .filter(
-      (other) => other.source !== 'website' && other.name.length >= MIN_BRAND_LENGTH && !isCompanyName(other.name),
-    )
-    .find((other) => foldText(name).startsWith(foldText(other.name)));
+const MIN_BRANCH_LENGTH = 3;
+const MIN_LOGO_LENGTH = 4;
+const MAX_EDIT_RATIO = 0.34;
+const MAX_EDIT_COUNT = 3;
+const MIN_LOGO_HEIGHT_RATIO = 1.2;
+const CONFIDENCE_TOLERANCE = 0.05;
+const MAX_LOST_PREFIX_LENGTH = 8;
+const MAX_LOST_SUFFIX_LENGTH = 2;
+// The last character of a brand: the third or later, with three more after it, and not inside a katakana word.
+const BRAND_END_PATTERN = /(?<=..)(?![ァ-ヶー]{2})\S(?=...)/g;
+const WORD_START_PATTERN = /(?<=^|[^\p{L}\d]|会社)[\p{L}\d]/gu;
+
+/** Keeps the start of a name such as カワセミ駅前店 that another row repeats, or that ends in a kind of business. */
+const removeJoinedBranch: SpellingRule = (printedName, _, { rows, currency }) => {
+  const { name } = printedName;
+  if (currency === 'CNY' || !/[店所]$/.test(name) || !isBranchName(name)) return undefined;
+  const prefixes = [...name.matchAll(BRAND_END_PATTERN)].map(({ index }) => name.slice(0, index + 1));
+  const brands = prefixes.filter((prefix) => !isGenericName(prefix));
+  const otherRows = rows.filter(({ text }) => !text.includes(name.slice(-MIN_BRANCH_LENGTH)));
+  const brand =
+    brands.findLast((prefix) => otherRows.some(({ text }) => text.includes(prefix) && !isAddress(text))) ??
+    brands.findLast((prefix) => CHAIN_TYPE_SUFFIX_KEYWORDS.test(foldText(prefix)));
+  return brand && extractStoreName(brand) === brand ? { ...printedName, name: brand } : undefined;
+};
+
+function isMoreLegible(other: SourcedName, logo: SourcedName, layout: ReceiptLayout): boolean {
+  const confidenceGain = getConfidenceDeficit(logo, layout) - getConfidenceDeficit(other, layout);
+  if (Math.abs(confidenceGain) >= CONFIDENCE_TOLERANCE) return confidenceGain > 0;
+  // A domain name often differs from the store's name on purpose.
+  if (other.source === 'website') return false;
+  const isSmaller = other.height * MIN_LOGO_HEIGHT_RATIO <= logo.height;
+  return isSmaller || (isRepeated(other, layout) && !isRepeated(logo, layout));
 }
 
-function applySpelling(printedName: PrintedName, spelling = printedName): PrintedName {
-  return { ...printedName, name: spelling.name, spellingCells: spelling.spellingCells ?? spelling.cells };
+/** Returns the part of `text`, from the start of a word, that is the fewest edits away from `name`. */
+function findSimilarPart(name: string, text: string): string | undefined {
+  const parts = [...text.matchAll(WORD_START_PATTERN)]
+    .flatMap(({ index }) => [2, 1, 0, -1, -2].map((offset) => text.slice(index, index + name.length + offset)))
+    .map((part) => ({ part, editCount: distance(foldText(name), foldText(part)) }))
+    .filter(({ editCount }) => editCount <= Math.min(name.length * MAX_EDIT_RATIO, MAX_EDIT_COUNT));
+  return parts.sort((first, second) => first.editCount - second.editCount)[0]?.part;
 }
+
+/** OCR misreads logos more often than plain type, so a more legible name that nearly repeats one has its spelling. */
+const correctMisreadLogo: SpellingRule = (logo, otherNames, layout) => {
+  const { name, source } = logo;
+  if (source !== 'header' || name.length < MIN_LOGO_LENGTH) return undefined;
+  // Folding would hide a misread voicing mark, so only Latin names are compared folded.
+  const fold = /^[ -~]+$/.test(name) ? foldText : String;
+  if (isCompanyName(name) || otherNames.some((other) => fold(other.name).includes(fold(name)))) return undefined;
+  for (const other of otherNames) {
+    const isItem = other.source === 'header' && other.rowIndex >= layout.dateRowIndex;
+    if (isItem || isSlogan(other.name) || !isMoreLegible(other, logo, layout)) continue;
+    const spelling = extractStoreName(findSimilarPart(name, other.name) ?? '');
+    if (spelling) return { ...other, name: spelling };
+  }
+  return undefined;
+};
+
+/** OCR can lose the stylized start or end of a logo that another row has whole. */
+const completeFragment: SpellingRule = (fragment, otherNames) =>
+  otherNames.find(({ name, source }) => {
+    const [foldedName, foldedFragment] = [foldText(name), foldText(fragment.name)];
+    const lostLength = foldedName.includes(foldedFragment) ? foldedName.length - foldedFragment.length : 0;
+    const maxLostLength = foldedName.startsWith(foldedFragment) ? MAX_LOST_SUFFIX_LENGTH : MAX_LOST_PREFIX_LENGTH;
+    if (source === 'website' || lostLength === 0 || lostLength > maxLostLength) return false;
+    return ![isNoise, isCompanyName, isBranchName, isSlogan].some((isKind) => isKind(name));
+  });
+
+/** Shortens Larkspur Stores Australia Pty Ltd to the logo Larkspur. */
+const shortenCompanyName: SpellingRule = ({ name, source }, otherNames, { isLatinScript }) => {
+  const brands = otherNames.filter((other) => other.source === 'header' && other.name.length >= MIN_LOGO_LENGTH);
+  if (source !== 'header' || !isLatinScript || !isCompanyName(name)) return undefined;
+  return brands.find((brand) => foldText(name).startsWith(foldText(brand.name)) && !isCompanyName(brand.name));
+};
+
+/** Applied in order. */
+export const SPELLING_RULES = { removeJoinedBranch, shortenCompanyName, correctMisreadLogo, completeFragment };
 
 /** Returns each of `printedNames` with the best spelling that the receipt has for it. */
-export function correctSpellings(printedNames: PrintedName[], layout: ReceiptLayout): PrintedName[] {
-  const names = printedNames.map((name) =>
-    applySpelling(name, findDomainSpelling(name, layout) ?? removeJoinedBranch(name, layout)),
-  );
-  return names.map((name) => {
-    const otherNames = names.filter(({ rowIndex }) => rowIndex !== name.rowIndex);
-    const spelling =
-      findCompanyBrand(name, otherNames) ??
-      findPlainSpelling(name, otherNames, layout) ??
-      findCompleteName(name, otherNames) ??
-      correctWordsFromDomain(name, otherNames, layout);
-    return applySpelling(name, spelling);
-  });
+export function correctSpellings(printedNames: SourcedName[], layout: ReceiptLayout): SourcedName[] {
+  const applyRule = (names: SourcedName[], findSpelling: SpellingRule): SourcedName[] =>
+    names.map((printedName) => {
+      const otherNames = names.filter(({ rowIndex }) => rowIndex !== printedName.rowIndex);
+      const { name, spelling } = findSpelling(printedName, otherNames, layout) ?? printedName;
+      return { ...printedName, name, spelling };
+    });
+  return Object.values(SPELLING_RULES).reduce(applyRule, printedNames);
 }

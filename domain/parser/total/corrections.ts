@@ -1,24 +1,15 @@
-import {
-  collectValues,
-  computeAdjustedTotals,
-  computeMissingTotals,
-  computeTenderTotals,
-  isExcludedTax,
-} from './crossChecks';
+import type { Origin } from '../origin';
+import { collectValues, isExcludedTax, MAX_TAX_RATIO } from './crossChecks';
 import type { AmountEntry } from './entries';
-import { SETTLEMENT_KEYWORDS, TAX_KEYWORDS } from './keywords';
+import { inferItemSum, inferScreenTotal, inferTenderAndChange } from './inferences';
+import { NON_TOTAL_KEYWORDS, SETTLEMENT_KEYWORDS } from './keywords';
 import type { AmountRole } from './labels';
-import { inferItemSum, inferTenderAndChange } from './unreadableLabels';
 
-const MAX_TAX_RATIO = 0.25;
 // A plain integer beside these labels is as often a card's last digits, a code or a count as it is money.
 const AMBIGUOUS_ROLES: AmountRole[] = ['payment', 'genericAmount'];
 
 function getLargestValue(entries: AmountEntry[], roles: AmountRole[]): number {
-  return entries.reduce(
-    (largest, { role, valueMinor }) => (roles.includes(role) ? Math.max(largest, valueMinor) : largest),
-    0,
-  );
+  return entries.reduce((largest, entry) => Math.max(largest, roles.includes(entry.role) ? entry.valueMinor : 0), 0);
 }
 
 /** Reads a total of 3490 among prices with decimals as 34.90, provided that this covers every price. */
@@ -35,38 +26,15 @@ function restoreDecimalPoint(entries: AmountEntry[]): AmountEntry[] {
   });
 }
 
-/** Reads a total of 41,460 as ¥1,460 when only the shorter number is printed or computed elsewhere. */
-function removeMisreadSymbol(entries: AmountEntry[]): AmountEntry[] {
-  const supportingEntries = entries.filter(({ role }) =>
-    ['subtotal', 'payment', 'cash', 'genericAmount'].includes(role),
-  );
-  const supportedValues = collectValues([...supportingEntries, ...computeMissingTotals(entries)]);
-  const checkedValues = collectValues([...computeAdjustedTotals(entries), ...computeTenderTotals(entries)]);
-  return entries.map((entry) => {
-    const hasSymbol = entry.startIndex < entry.digitStartIndex;
-    if (
-      entry.role !== 'total' ||
-      hasSymbol ||
-      supportedValues.has(entry.valueMinor) ||
-      checkedValues.has(entry.valueMinor)
-    )
-      return entry;
-    const valueMinor = Number(String(entry.valueMinor).slice(1));
-    return valueMinor > 0 && supportedValues.has(valueMinor) ? { ...entry, valueMinor, isInferred: true } : entry;
-  });
-}
-
 /** Keeps a plain integer only where its label and the rest of the receipt make it money. */
 function removePlainIntegers(entries: AmountEntry[]): AmountEntry[] {
-  const labelledMoneyEntries = entries.filter(({ role, isMoneyFormat }) => role !== 'item' && isMoneyFormat);
-  const usesDecimals = labelledMoneyEntries.some(
-    ({ hasDecimals, role }) => hasDecimals && role !== 'cash' && role !== 'change',
-  );
+  const moneyEntries = entries.filter(({ role, isMoneyFormat }) => role !== 'item' && isMoneyFormat);
+  const usesDecimals = moneyEntries.some(({ hasDecimals, role }) => hasDecimals && !['cash', 'change'].includes(role));
   const totalValues = collectValues(entries.filter(({ role }) => role === 'total'));
   return entries.filter(({ role, isMoneyFormat, valueMinor }) => {
     if (isMoneyFormat) return true;
     if (role === 'item' || usesDecimals) return false;
-    return labelledMoneyEntries.length === 0 || !AMBIGUOUS_ROLES.includes(role) || totalValues.has(valueMinor);
+    return moneyEntries.length === 0 || !AMBIGUOUS_ROLES.includes(role) || totalValues.has(valueMinor);
   });
 }
 
@@ -74,16 +42,13 @@ function removePlainIntegers(entries: AmountEntry[]): AmountEntry[] {
 function reclassifyIncludedTax(entries: AmountEntry[]): AmountEntry[] {
   const largestTotalMinor = getLargestValue(entries, ['total', 'subtotal', 'payment']);
   return entries.map((entry) => {
-    const isTaxSized = entry.valueMinor < largestTotalMinor * MAX_TAX_RATIO;
-    return entry.role === 'total' && isTaxSized && TAX_KEYWORDS.test(entry.label) ? { ...entry, role: 'tax' } : entry;
+    const isTax = entry.valueMinor < largestTotalMinor * MAX_TAX_RATIO && NON_TOTAL_KEYWORDS.tax.test(entry.label);
+    return entry.role === 'total' && isTax ? { ...entry, role: 'tax' } : entry;
   });
 }
 
-function isRestatedTotal(
-  { role, label, valueMinor }: AmountEntry,
-  base: AmountEntry,
-  adjustment: AmountEntry,
-): boolean {
+function isRestatedTotal(entry: AmountEntry, base: AmountEntry, adjustment: AmountEntry): boolean {
+  const { role, label, valueMinor } = entry;
   if (Math.abs(valueMinor - base.valueMinor) !== adjustment.valueMinor) return false;
   if (adjustment.role === 'rounding') return ['item', 'rounding', 'genericAmount'].includes(role);
   if (adjustment.role === 'discount') return SETTLEMENT_KEYWORDS.test(label);
@@ -111,17 +76,19 @@ function reclassifyNetTotal(entries: AmountEntry[]): AmountEntry[] {
   });
 }
 
-/** Corrects the entries whose value or role only the other amounts on the receipt reveal. */
-export function correctEntries(entries: AmountEntry[]): AmountEntry[] {
-  const corrections = [
-    restoreDecimalPoint,
-    removePlainIntegers,
-    inferTenderAndChange,
-    inferItemSum,
-    removeMisreadSymbol,
-    reclassifyIncludedTax,
-    reclassifyRestatedTotal,
-    reclassifyNetTotal,
-  ];
-  return corrections.reduce((correctedEntries, applyCorrection) => applyCorrection(correctedEntries), entries);
+/** Applied in order. */
+export const ENTRY_CORRECTIONS: Record<string, (entries: AmountEntry[], origin: Origin) => AmountEntry[]> = {
+  restoreDecimalPoint,
+  removePlainIntegers,
+  inferScreenTotal,
+  inferTenderAndChange,
+  inferItemSum,
+  reclassifyIncludedTax,
+  reclassifyRestatedTotal,
+  reclassifyNetTotal,
+};
+
+/** Corrects the entries whose value or role only the rest of the receipt reveals. */
+export function correctEntries(entries: AmountEntry[], origin: Origin): AmountEntry[] {
+  return Object.values(ENTRY_CORRECTIONS).reduce((result, correct) => correct(result, origin), entries);
 }

@@ -1,57 +1,69 @@
+import { getFractionDigitCount } from '@/domain/money';
+
 import { getLinesInRange, type Row } from '../rows';
 import type { OcrLine } from '../types';
 import { findAmounts, type Amount } from './amounts';
-import { classifyLabel, normalizeLabel, type AmountRole } from './labels';
+import { parseLabel, type Label } from './labels';
 
 /** An amount together with the label that is printed for it. */
-export interface AmountEntry extends Amount {
-  label: string;
-  role: AmountRole;
+export interface AmountEntry extends Amount, Label {
   rowIndex: number;
-  /** True when the label was taken from another row, or the value differs from the digits that OCR gave. */
+  /** True when the role was not read from the same row, or the value differs from the digits that OCR gave. */
   isInferred: boolean;
   lines: OcrLine[];
 }
 
 // A label this short is a currency symbol or a tax mark.
 const MAX_MARK_LENGTH = 1;
+// More text than this, to the left of a label and apart from it, belongs to another column.
+const MAX_LABEL_PREFIX_LENGTH = 12;
+// The bracket in "Tax (8% on $30.00) $2.40" is a part of the label.
+const BRACKETED_BASE_PATTERN =
+  /(?<=\S ?)(?:[([][^()[\]]*[\d.,]\d\d[円 ]*[)\]]|\bon \$?[\d.,]+ )(?=[ :$£¥]*\d[\d,.]*\D{0,4}$)/;
 
-/** Returns the row's amounts in money format, or else a plain integer that ends the row. */
-function findRowAmounts({ text }: Row, fractionDigitCount: number): Amount[] {
+/** Returns the row's amounts in money format, and a plain integer that ends the row unless it follows them directly. */
+function findRowAmounts(text: string, fractionDigitCount: number): Amount[] {
   const amounts = findAmounts(text, fractionDigitCount);
-  const moneyAmounts = amounts.filter(({ isMoneyFormat }) => isMoneyFormat);
-  if (moneyAmounts.length > 0) return moneyAmounts;
-  return amounts.slice(-1).filter(({ endIndex }) => text.slice(endIndex).trim().length <= MAX_MARK_LENGTH);
+  const moneyEndIndex = amounts.findLast(({ isMoneyFormat }) => isMoneyFormat)?.endIndex;
+  return amounts.filter(({ isMoneyFormat, startIndex, endIndex }) => {
+    const hasOwnLabel = moneyEndIndex === undefined || text.slice(moneyEndIndex, startIndex).includes('税');
+    return isMoneyFormat || (hasOwnLabel && /^\D?$/.test(text.slice(endIndex).trim()));
+  });
+}
+
+function parseLeadingLabel(row: Row, labelText: string): Label {
+  const phraseIndex = Math.max(...row.phrases.map(({ cells: [cell] }) => labelText.lastIndexOf(cell?.text ?? '')));
+  const nearLabel = phraseIndex > MAX_LABEL_PREFIX_LENGTH ? parseLabel(labelText.slice(phraseIndex)) : undefined;
+  return nearLabel && ['total', 'subtotal', 'tax'].includes(nearLabel.role) ? nearLabel : parseLabel(labelText);
 }
 
 function buildRowEntries(row: Row, fractionDigitCount: number): AmountEntry[] {
-  const amounts = findRowAmounts(row, fractionDigitCount);
-  return amounts.map((amount, index): AmountEntry => {
-    const leadingLabel = normalizeLabel(row.text.slice(amounts[index - 1]?.endIndex ?? 0, amount.startIndex));
-    const label = leadingLabel || (amounts.length === 1 ? normalizeLabel(row.text.slice(amount.endIndex)) : '');
+  const text = row.text.replace(BRACKETED_BASE_PATTERN, (bracket) => ' '.repeat(bracket.length));
+  const amounts = findRowAmounts(text, fractionDigitCount);
+  return amounts.map((amount, index) => {
+    const leadingLabel = parseLeadingLabel(row, text.slice(amounts[index - 1]?.endIndex ?? 0, amount.startIndex));
+    // A formal receipt has no label, but closes its amount with a dash or 也.
+    const textAfter = text.slice(amount.endIndex).replace(/^[-ー也]/, amount.hasDecimals ? '' : '金額');
+    const label = leadingLabel.label || amounts.length > 1 ? leadingLabel : parseLabel(textAfter);
     const lines = getLinesInRange(row, amount.digitStartIndex, amount.endIndex);
-    return { ...amount, label, role: classifyLabel(label), rowIndex: row.index, isInferred: false, lines };
+    return { ...amount, ...label, rowIndex: row.index, isInferred: false, lines };
   });
 }
 
 /** Demotes a total that shares its row with other amounts. */
 function reclassifyTableTotals(entries: AmountEntry[], rowText: string): AmountEntry[] {
+  const [first, ...others] = entries;
   // "18% tip 3.60 total 23.60" is a suggestion.
-  if (
-    entries.some(
-      ({ role, startIndex }, index) => role === 'total' && index > 0 && rowText.lastIndexOf('%', startIndex) >= 0,
-    )
-  )
-    return [];
+  if (others.some(({ role, startIndex }) => role === 'total' && rowText.lastIndexOf('%', startIndex) >= 0)) return [];
 
-  // "TOTAL 30.00 1.80" closes a table, such as a tax summary, and its largest column is a subtotal at best.
-  const [firstEntry, ...otherEntries] = entries;
-  const hasOtherColumns = otherEntries.some(
-    ({ label, valueMinor }) => label === '' && valueMinor !== firstEntry?.valueMinor,
-  );
-  if (firstEntry?.role !== 'total' || !hasOtherColumns) return entries;
+  // "合计 ¥100.00 ¥13.00" closes a table with a net column and a tax column.
+  const columns = others.filter(({ role, valueMinor }) => role === 'item' && valueMinor !== first?.valueMinor);
+  if (first?.role !== 'total' || !columns.some(({ label }) => label.length <= 2)) return entries;
   const largestMinor = Math.max(...entries.map(({ valueMinor }) => valueMinor));
-  return entries.map((entry) => ({ ...entry, role: entry.valueMinor === largestMinor ? 'subtotal' : 'item' }));
+  return entries.map((entry, index) => {
+    const isTaxColumn = index === 1 && entries.length === 2;
+    return { ...entry, role: entry.valueMinor === largestMinor ? 'subtotal' : isTaxColumn ? 'tax' : 'item' };
+  });
 }
 
 /** Gives the label of each row without an amount to an unlabelled amount on the next row, or else the previous. */
@@ -62,16 +74,18 @@ function attachDetachedLabels(rows: Row[], entriesByRow: AmountEntry[][]): Amoun
       .map((rowIndex) => labelledEntriesByRow[rowIndex] ?? [])
       .flatMap((entries) => (entries.length === 1 ? entries : []))
       .find(({ label, role, isMoneyFormat }) => role === 'item' && isMoneyFormat && label.length <= MAX_MARK_LENGTH);
-    if (!entry) continue;
-    const label = normalizeLabel(text);
-    const role = classifyLabel(label);
-    if (role !== 'item') labelledEntriesByRow[entry.rowIndex] = [{ ...entry, label, role, isInferred: true }];
+    const label = entry && parseLabel(text);
+    // 対象 on a row without an amount is the footnote on the reduced tax rate.
+    if (entry && label && label.role !== 'item' && label.role !== 'taxBase')
+      labelledEntriesByRow[entry.rowIndex] = [{ ...entry, ...label, isInferred: true }];
   }
   return labelledEntriesByRow.flat();
 }
 
-/** Returns the receipt's amounts from top to bottom. */
-export function buildAmountEntries(rows: Row[], fractionDigitCount: number): AmountEntry[] {
+/** Returns the amounts from top to bottom, followed by the tax bases, so that those separate no sum from its terms. */
+export function buildAmountEntries(rows: Row[], currency: string): AmountEntry[] {
+  const fractionDigitCount = getFractionDigitCount(currency);
   const entriesByRow = rows.map((row) => reclassifyTableTotals(buildRowEntries(row, fractionDigitCount), row.text));
-  return attachDetachedLabels(rows, entriesByRow).filter(({ role }) => role !== 'unrelated');
+  const entries = attachDetachedLabels(rows, entriesByRow).filter(({ role }) => role !== 'unrelated');
+  return [...entries.filter(({ role }) => role !== 'taxBase'), ...entries.filter(({ role }) => role === 'taxBase')];
 }

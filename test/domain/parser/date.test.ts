@@ -53,7 +53,8 @@ describe('formats', () => {
   test.each([
     ['令和元年5月9日', '2019-05-09'],
     ['H30.4.2', '2018-04-02'],
-  ])('reads the era year of %s', (text, expected) => {
+    ['17JUL98', '1998-07-17'],
+  ])('reads the short year of %s', (text, expected) => {
     expect(parseDate([text])?.value).toBe(expected);
   });
 
@@ -86,12 +87,27 @@ describe('choice between dates', () => {
 
   test.each([
     ['a time', ['2025年1月9日 新装開店', '2025/02/07 10:30']],
-    ['a time on the next row', ['2025/01/09', 'SALE', '2025/02/07', '10:30']],
+    ['an order label over an issue label', ['発行日 2025/03/09', '注文日 2025/02/07']],
+    ['a payment label over an issue label', ['Date of issue Jan 9, 2025', 'Date paid Feb 7, 2025']],
+    ['no label over a shipping label', ['Shipped Feb 9, 2025', 'Feb 7, 2025']],
+    ['no label over a period', ['Jan 1, 2025 - Jan 31, 2025', 'Feb 7, 2025']],
+    ["no label over an item's date", ['Jan 9, 2025 Room|$90.00', 'Feb 7, 2025']],
+    ['no label over an expiry with a time', ['有効期限 2025/02/08 10:30', '2025/02/07']],
+    ['separators over a serial number', ['20250109 10:30', '2025/02/07']],
+    ['a recent year', ['2022/01/09', '2025/02/07']],
     ['a label', ['2025/01/09', '発行日 2025/02/07']],
     ['a second printing', ['2025/01/09', '2025/02/07', '2025/02/07']],
     ['the end of a stay', ['入庫 2025/02/06 21:00', '精算 2025/02/07 08:00']],
   ])('prefers the date with %s', (_, rows) => {
     expect(parseDate(rows)?.value).toBe('2025-02-07');
+  });
+
+  test('falls back on an expiry with a time, without confidence', () => {
+    expect(parseDate(['EXPIRES 2025/02/07 18:30'])).toMatchObject({ value: '2025-02-07', isConfident: false });
+  });
+
+  test('offers the issue date beside the order date', () => {
+    expect(parseDate(['発行日 2025/03/09', '注文日 2025/02/07'])?.alternatives).toEqual(['2025-03-09']);
   });
 
   test('offers the other date when two are equally likely', () => {
@@ -136,6 +152,10 @@ describe('misread years', () => {
 
   test('keeps an old date that matches its weekday', () => {
     expect(parseDate(['2015年2月7日(土)'])).toMatchObject({ value: '2015-02-07', isConfident: true });
+  });
+
+  test('is not confident of an old date without a weekday', () => {
+    expect(parseDate(['2015年2月7日'])).toMatchObject({ value: '2015-02-07', isConfident: false });
   });
 
   test('is not confident of a recent date on the wrong weekday', () => {

@@ -3,8 +3,9 @@ import * as fc from 'fast-check';
 import { MAX_TOTAL_MINOR } from '@/domain/money';
 import { parseReceipt } from '@/domain/parser/parseReceipt';
 import { findStorePhoneNumber } from '@/domain/parser/phoneNumber';
+import { isReadingSufficient } from '@/domain/parser/reading';
+import { findStoreRegistrationNumber } from '@/domain/parser/registrationNumber';
 import { buildReceiptText } from '@/domain/parser/rows';
-import { hasTotalLine } from '@/domain/parser/total';
 import type { OcrLine } from '@/domain/parser/types';
 
 import { buildLine, JP_CONTEXT, parseRows } from './receiptFixtures';
@@ -75,35 +76,10 @@ test('leaves every field null without lines', () => {
 describe('properties', () => {
   const PARAMETERS = { seed: 20250304, numRuns: 500 };
   const FRAGMENTS = [
-    ...[
-      '合計',
-      '小計',
-      'TOTAL',
-      'TAX',
-      'CASH',
-      'お釣り',
-      '加盟店名',
-      'Welcome to',
-      'Larkspur',
-      'カワセミ',
-      '駅前店',
-      'SDN BHD',
-    ],
-    ...[
-      '¥1,460',
-      '$14.60',
-      '0.00',
-      '999999999',
-      '2025/02/07',
-      '02/05/25',
-      'R7.2.7',
-      '(金)',
-      '10:30',
-      '.com',
-      ' ',
-      '-',
-      '(',
-    ],
+    ...['合計', '小計', '消費税', '対象', 'TOTAL', 'TAX', 'CASH', 'お釣り', 'REFUND', '支付成功'],
+    ...['加盟店名', 'Welcome to', 'Bill to', '御中', '名称:', 'Larkspur', 'カワセミ', '駅前店', 'SDN BHD'],
+    ...['¥1,460', '¥132', '$14.60', '1.10', '0.00', '999999999', '金壱萬円', 'T8000000000001'],
+    ...['2025/02/07', '02/05/25', 'R7.2.7', '(金)', '10:30', '.com', ' ', '-', '('],
   ];
   const textArbitrary = fc
     .array(fc.oneof({ arbitrary: fc.constantFrom(...FRAGMENTS), weight: 4 }, fc.string({ unit: 'binary' })), {
@@ -136,7 +112,8 @@ describe('properties', () => {
   test('no input throws', () => {
     const property = fc.property(linesArbitrary, (lines) => {
       parseReceipt(lines, JP_CONTEXT);
-      hasTotalLine(lines);
+      isReadingSufficient({ script: 'chinese', lines });
+      findStoreRegistrationNumber(buildReceiptText(lines));
       findStorePhoneNumber(buildReceiptText(lines));
     });
 
@@ -163,6 +140,15 @@ describe('properties', () => {
           ({ value, alternatives }) =>
             alternatives.length <= 3 && new Set([value, ...alternatives]).size === alternatives.length + 1,
         );
+    });
+
+    fc.assert(property, PARAMETERS);
+  });
+
+  test('a tax is below the total', () => {
+    const property = fc.property(linesArbitrary, (lines) => {
+      const { taxMinor, totalMinor } = parseReceipt(lines, JP_CONTEXT);
+      return taxMinor === null || taxMinor.value < (totalMinor?.value ?? 0);
     });
 
     fc.assert(property, PARAMETERS);

@@ -8,6 +8,8 @@ export const JP_CONTEXT: ParseContext = { today: '2025-06-01', defaultCurrency: 
 export const US_CONTEXT: ParseContext = { today: '2025-06-01', defaultCurrency: 'USD', regionCode: 'US' };
 
 const RECEIPT_WIDTH = 600;
+const COLUMN_WIDTH = 600;
+const PAGE_HEIGHT = 1700;
 const CHARACTER_WIDTH = 10;
 const LINE_HEIGHT = 20;
 const ROW_GAP = 8;
@@ -29,7 +31,7 @@ export function buildLogo(text: string, confidence = 1): RowFixture {
   return { text, height: 50, confidence };
 }
 
-export function buildLines(rows: RowFixture[]): OcrLine[] {
+function layOutRows(rows: RowFixture[], getX: (cellIndex: number, width: number) => number): OcrLine[] {
   let nextY = 0;
   return rows.flatMap((row) => {
     const { text, height = LINE_HEIGHT, confidence = 1 } = typeof row === 'string' ? { text: row } : row;
@@ -37,9 +39,13 @@ export function buildLines(rows: RowFixture[]): OcrLine[] {
     nextY += height + ROW_GAP;
     return text.split('|').map((cellText, cellIndex) => {
       const width = cellText.length * CHARACTER_WIDTH;
-      return buildLine(cellText, { x: cellIndex === 0 ? 0 : RECEIPT_WIDTH - width, y, width, height }, confidence);
+      return buildLine(cellText, { x: getX(cellIndex, width), y, width, height }, confidence);
     });
   });
+}
+
+export function buildLines(rows: RowFixture[]): OcrLine[] {
+  return layOutRows(rows, (cellIndex, width) => (cellIndex === 0 ? 0 : RECEIPT_WIDTH - width));
 }
 
 export function rotateLines(lines: OcrLine[], degrees: number): OcrLine[] {
@@ -53,4 +59,15 @@ export function rotateLines(lines: OcrLine[], degrees: number): OcrLine[] {
 
 export function parseRows(rows: RowFixture[], context: ParseContext = JP_CONTEXT): ParsedReceipt {
   return parseReceipt(buildLines(rows), context);
+}
+
+/** Parses a page as wide as an invoice. In a row, `|` separates left-aligned columns, which may be empty. */
+export function parseDocument(rows: RowFixture[]): ParsedReceipt {
+  const pageNumber = buildLine('1', {
+    x: 2 * COLUMN_WIDTH,
+    y: PAGE_HEIGHT,
+    width: CHARACTER_WIDTH,
+    height: LINE_HEIGHT,
+  });
+  return parseReceipt([...layOutRows(rows, (cellIndex) => cellIndex * COLUMN_WIDTH), pageNumber], JP_CONTEXT);
 }

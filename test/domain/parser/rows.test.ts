@@ -1,5 +1,5 @@
-import { getBoundingBox } from '@/domain/parser/geometry';
 import { buildReceiptText } from '@/domain/parser/rows';
+import { getBoundingBox } from '@/domain/parser/rows/geometry';
 
 import { buildLine, buildLines, rotateLines } from './receiptFixtures';
 

@@ -27,3 +27,35 @@ test.each([
 ])('does not take %s for the total', (_, rows) => {
   expect(parseRows(rows).totalMinor?.value).toBe(1460);
 });
+
+describe('damaged labels', () => {
+  test.each(['TOAL', 'BALANOE DUE', 'GRND TOTAL', '総含言十', '合計金顏', 'ご請水額'])(
+    'reads %s as a total label',
+    (label) => {
+      expect(parseRows(['もも|¥2,000', `${label}|¥1,460`]).totalMinor).toMatchObject({
+        value: 1460,
+        isConfident: true,
+      });
+    },
+  );
+
+  test.each([
+    ['half of 合計', ['もも|¥2,000', '金計|¥1,408']],
+    ['net plus tax', ['本体合計|1,280', '(10%対象 1,280 消費税 128)', '■■|1,408', '■■|2,000']],
+    ['the share of the included tax', ['もも|¥2,000', '■■|¥1,408', '(内消費税|¥128)']],
+    ['the amounts at each tax rate', ['もも|¥2,000', '■■|¥1,408', '(8%対象|¥1,000)', '(10%対象|¥408)']],
+    ['the amount on the payment row', ['もも|¥2,000', '■■|¥1,408', 'クレジット|¥1,408']],
+    ['cash without change', ['もも|¥2,000', '現金|¥1,408']],
+    ['a second printing', ['もも|¥2,000', '■■|¥1,408', '■■|¥1,408']],
+    ['a subtotal alone', ['もも|¥2,000', '小計|¥1,408']],
+    ['a net amount that is smaller', ['■■|¥1,408', '税抜金額|¥1,280']],
+  ])('finds the total from %s', (_, rows) => {
+    expect(parseRows(rows).totalMinor?.value).toBe(1408);
+  });
+
+  test('prefers a printed amount to an equally supported one that is only computed', () => {
+    const rows = ['SUBTOTAL|10.00', 'TAX|1.00', 'COUPON|-2.00', '###|9.00'];
+
+    expect(parseRows(rows).totalMinor?.value).toBe(900);
+  });
+});

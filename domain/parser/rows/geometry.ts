@@ -1,4 +1,4 @@
-import type { BoundingBox, OcrLine, Point } from './types';
+import type { BoundingBox, OcrLine, Point } from '../types';
 
 /** An OCR line in coordinates that are rotated so that the receipt's text is horizontal. */
 export interface LineBox {
@@ -23,23 +23,17 @@ export function getBoundingBox(lines: OcrLine[]): BoundingBox {
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
-function interpolatePoint(start: Point, end: Point, ratio: number): Point {
-  const clampedRatio = Math.min(Math.max(ratio, 0), 1);
-  return { x: start.x + (end.x - start.x) * clampedRatio, y: start.y + (end.y - start.y) * clampedRatio };
-}
-
 /** Returns `line` with its corner points moved to the given fractions of its width. */
 export function sliceLine(line: OcrLine, startRatio: number, endRatio: number): OcrLine {
   const [topLeft, topRight, bottomRight, bottomLeft] = line.cornerPoints;
-  return {
-    ...line,
-    cornerPoints: [
-      interpolatePoint(topLeft, topRight, startRatio),
-      interpolatePoint(topLeft, topRight, endRatio),
-      interpolatePoint(bottomLeft, bottomRight, endRatio),
-      interpolatePoint(bottomLeft, bottomRight, startRatio),
-    ],
-  };
+  const getTop = (ratio: number): Point => interpolatePoint(topLeft, topRight, ratio);
+  const getBottom = (ratio: number): Point => interpolatePoint(bottomLeft, bottomRight, ratio);
+  return { ...line, cornerPoints: [getTop(startRatio), getTop(endRatio), getBottom(endRatio), getBottom(startRatio)] };
+}
+
+function interpolatePoint(start: Point, end: Point, ratio: number): Point {
+  const clampedRatio = Math.min(Math.max(ratio, 0), 1);
+  return { x: start.x + (end.x - start.x) * clampedRatio, y: start.y + (end.y - start.y) * clampedRatio };
 }
 
 export function getMedian(values: number[]): number {
@@ -85,25 +79,15 @@ function buildLineBox(line: OcrLine, receiptAngle: number): LineBox {
   const textVector = getTextVector(line);
   const leftHeight = Math.hypot(bottomLeft.x - topLeft.x, bottomLeft.y - topLeft.y);
   const rightHeight = Math.hypot(bottomRight.x - topRight.x, bottomRight.y - topRight.y);
-  return {
-    line,
-    centerX: cornerSum.x / 4,
-    centerY: cornerSum.y / 4,
-    width: Math.hypot(textVector.x, textVector.y),
-    height: (leftHeight + rightHeight) / 2,
-    slope: 0,
-  };
+  const [width, height] = [Math.hypot(textVector.x, textVector.y), (leftHeight + rightHeight) / 2];
+  return { line, centerX: cornerSum.x / 4, centerY: cornerSum.y / 4, width, height, slope: 0 };
 }
 
 /** A total order, so that ties and floating-point sums do not depend on the engine's line order. */
 function compareLines(first: OcrLine, second: OcrLine): number {
-  const [firstPoint] = first.cornerPoints;
-  const [secondPoint] = second.cornerPoints;
-  return (
-    firstPoint.y - secondPoint.y ||
-    firstPoint.x - secondPoint.x ||
-    (JSON.stringify(first) < JSON.stringify(second) ? -1 : 1)
-  );
+  const [[firstPoint], [secondPoint]] = [first.cornerPoints, second.cornerPoints];
+  const offset = firstPoint.y - secondPoint.y || firstPoint.x - secondPoint.x;
+  return offset || (JSON.stringify(first) < JSON.stringify(second) ? -1 : 1);
 }
 
 /** Returns the boxes of `lines` from top to bottom. */

@@ -1,4 +1,5 @@
-import { isExcludedTax } from './crossChecks';
+import type { Origin } from '../origin';
+import { collectValues, isExcludedTax } from './crossChecks';
 import type { AmountEntry } from './entries';
 import type { AmountRole } from './labels';
 
@@ -18,17 +19,25 @@ function assignRole(entries: AmountEntry[], entryIndex: number, role: AmountRole
   );
 }
 
+/** A payment screen opens with the amount paid, without a label. Its minus sign marks an expense, not a refund. */
+export function inferScreenTotal(entries: AmountEntry[], { medium }: Origin): AmountEntry[] {
+  const [first, ...others] = entries;
+  if (medium !== 'paymentScreen' || !first || (first.label !== '' && !first.isInferred)) return entries;
+  return [{ ...first, role: 'total', isNegative: false, isInferred: false }, ...others];
+}
+
 /** Below the last labelled sum, two amounts that differ by an amount just above them are the cash and the change. */
 export function inferTenderAndChange(entries: AmountEntry[]): AmountEntry[] {
   const lastSumIndex = entries.findLastIndex(({ role }) => role === 'total' || role === 'subtotal');
+  const lastIndex = entries.findLastIndex(({ role }) => role !== 'tax' && role !== 'taxBase');
   const cashIndex = entries.findLastIndex((cash, index) => {
     const change = entries[index + 1];
-    if (index <= lastSumIndex || !change || !canHaveRole(cash, 'cash') || !canHaveRole(change, 'change')) return false;
+    // お預り合計 is often read as 合計 after a stray character.
+    const isCash = canHaveRole(cash, 'cash') || (cash.role === 'total' && /^[^総]合計$/.test(cash.label));
+    if (index < lastSumIndex || !change || !isCash || !canHaveRole(change, 'change')) return false;
     // Item prices can also have this difference, but more amounts follow them.
-    if (index + 2 < entries.length && cash.role !== 'cash' && change.role !== 'change') return false;
-    const earlierValues = entries
-      .slice(Math.max(0, index - MAX_TENDER_DISTANCE), index)
-      .map(({ valueMinor }) => valueMinor);
+    if (index + 1 < lastIndex && cash.role !== 'cash' && change.role !== 'change') return false;
+    const earlierValues = collectValues(entries.slice(Math.max(0, index - MAX_TENDER_DISTANCE), index));
     return cash.valueMinor - change.valueMinor === Math.max(...earlierValues);
   });
   return cashIndex < 0 ? entries : assignRole(assignRole(entries, cashIndex, 'cash'), cashIndex + 1, 'change');

@@ -1,4 +1,5 @@
 import type { LineBox } from './geometry';
+import { sumValues } from '../rules';
 
 interface BoxPair {
   first: LineBox;
@@ -31,10 +32,7 @@ function getRowOffset({ first, second }: BoxPair, layoutSlope: number): number {
 }
 
 function scoreAlignment(pairs: BoxPair[], layoutSlope: number): number {
-  return pairs.reduce(
-    (sum, pair) => sum + (Math.max(0, 1 - getRowOffset(pair, layoutSlope) / MAX_EXACT_ROW_OFFSET) || 0),
-    0,
-  );
+  return sumValues(pairs.map((pair) => Math.max(0, 1 - getRowOffset(pair, layoutSlope) / MAX_EXACT_ROW_OFFSET) || 0));
 }
 
 /** An engine can report upright boxes for tilted text. Returns the slope at which most of `pairs` line up. */
@@ -52,11 +50,9 @@ function estimateLayoutSlope(pairs: BoxPair[]): number {
 
 /** Returns the pairs of `boxes`, which are ordered from top to bottom, that can share a row; best aligned first. */
 export function findAlignedPairs(boxes: LineBox[]): BoxPair[] {
-  const pairs = boxes
-    .flatMap((first, index) =>
-      boxes.slice(index + 1, index + 1 + PAIR_WINDOW_SIZE).map((second) => ({ first, second })),
-    )
-    .filter(areSideBySide);
+  const listBoxesBelow = (index: number): LineBox[] => boxes.slice(index + 1, index + 1 + PAIR_WINDOW_SIZE);
+  const allPairs = boxes.flatMap((first, index) => listBoxesBelow(index).map((second) => ({ first, second })));
+  const pairs = allPairs.filter(areSideBySide);
   const layoutSlope = estimateLayoutSlope(pairs);
   return pairs
     .map((pair) => ({ ...pair, offset: getRowOffset(pair, layoutSlope) }))
