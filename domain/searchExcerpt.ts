@@ -2,7 +2,7 @@ import type { Receipt, Tag } from './records';
 import { compileQuery } from './search';
 import { composeText, decomposeText } from './text';
 
-export interface MatchedLine {
+interface MatchedLine {
   prefix: string;
   match: string;
   suffix: string;

@@ -53,5 +53,6 @@ export function createValueMatchers(foldedText: string): ReceiptPredicate[] {
 /** Returns no matcher when no tag name contains `word`. */
 export function createTagMatchers(word: string, tags: Tag[]): ReceiptPredicate[] {
   const matchingIds = new Set(filterByName(tags, word).map(({ id }) => id));
-  return matchingIds.size === 0 ? [] : [({ tagIds }) => tagIds.some((tagId) => matchingIds.has(tagId))];
+  const isMatchingId = (tagId: string): boolean => matchingIds.has(tagId);
+  return matchingIds.size === 0 ? [] : [({ tagIds }) => tagIds.some(isMatchingId)];
 }
