@@ -3,9 +3,12 @@ import { findStoreRegistrationNumber } from './parser/registrationNumber';
 import type { Receipt } from './records';
 import { compareStrings, normalizeUnicode } from './text';
 
-const SUFFIX_LENGTH = 4;
+const PHONE_SUFFIX_LENGTHS = [4];
+const REGISTRATION_SUFFIX_LENGTHS = [13, 4];
 const MIN_NAME_ROW_LENGTH = 2;
 const FULL_WIDTH_DIGITS = '０１２３４５６７８９';
+
+type TextPredicate = (text: string) => boolean;
 
 interface StoreName {
   value: string;
@@ -28,7 +31,7 @@ function removeSpaces(text: string): string {
 }
 
 /** Returns a test for the rows of `ocrRaw` that `printedName` was read from, with any spacing. */
-function createNameMatcher(ocrRaw: string, printedName: string | undefined): (text: string) => boolean {
+function createNameMatcher(ocrRaw: string, printedName: string | undefined): TextPredicate {
   if (!printedName) return () => false;
   const getKey = (text: string): string => removeSpaces(normalizeUnicode(text)).toLowerCase();
   const nameKey = getKey(printedName);
@@ -43,13 +46,15 @@ function createNameMatcher(ocrRaw: string, printedName: string | undefined): (te
 }
 
 /** Returns a test that rules out most texts without `storeNumber`, at far less cost than parsing them. */
-function createNumberFilter(ocrRaw: string, storeNumber: string | null): (text: string) => boolean {
+function createNumberFilter(ocrRaw: string, storeNumber: string | null, suffixLengths: number[]): TextPredicate {
   if (storeNumber === null) return () => false;
-  const suffix = storeNumber.slice(-SUFFIX_LENGTH);
-  const fullWidthSuffix = suffix.replace(/\d/g, (digit) => FULL_WIDTH_DIGITS.charAt(Number(digit)));
-  const hasSuffix = (text: string): boolean => text.includes(suffix) || text.includes(fullWidthSuffix);
-  // Some stores print the digits in pairs.
-  return hasSuffix(ocrRaw) ? hasSuffix : () => true;
+  const suffixFilters = suffixLengths.map((length): TextPredicate => {
+    const suffix = storeNumber.slice(-length);
+    const fullWidthSuffix = suffix.replace(/\d/g, (digit) => FULL_WIDTH_DIGITS.charAt(Number(digit)));
+    return (text) => text.includes(suffix) || text.includes(fullWidthSuffix);
+  });
+  // A store that prints the digits in groups or pairs has only a short suffix in one piece, or none.
+  return suffixFilters.find((hasSuffix) => hasSuffix(ocrRaw)) ?? (() => true);
 }
 
 /** Returns null when either number is missing. */
@@ -67,8 +72,8 @@ export function findKnownStore(receipts: Receipt[], ocrRaw: string, printedName?
   const phoneNumber = findStorePhoneNumber(ocrRaw);
   const registrationNumber = findStoreRegistrationNumber(ocrRaw);
   const hasPrintedName = createNameMatcher(ocrRaw, printedName);
-  const mayHavePhoneNumber = createNumberFilter(ocrRaw, phoneNumber);
-  const mayHaveRegistrationNumber = createNumberFilter(ocrRaw, registrationNumber);
+  const mayHavePhoneNumber = createNumberFilter(ocrRaw, phoneNumber, PHONE_SUFFIX_LENGTHS);
+  const mayHaveRegistrationNumber = createNumberFilter(ocrRaw, registrationNumber, REGISTRATION_SUFFIX_LENGTHS);
   const candidates = receipts
     .filter(({ storeName }) => storeName !== '')
     .filter(({ ocrRaw: text }) => mayHavePhoneNumber(text) || mayHaveRegistrationNumber(text) || hasPrintedName(text))

@@ -56,7 +56,7 @@ test('a batch that a restart interrupts is offered as drafts', async ({ page }) 
   await expect(page.getByText('2 of 3')).toBeVisible();
 
   await page.goto('/');
-  await pressButton(page, /2 images are not saved as receipts yet/);
+  await pressButton(page, /2 drafts are not saved yet/);
 
   await expect(page.getByText('1 of 2')).toBeVisible();
 });

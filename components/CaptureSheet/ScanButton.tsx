@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.lg,
+    paddingRight: SPACING.sm,
     borderRadius: RADIUS.card,
   },
   texts: { flex: 1 },

@@ -42,7 +42,7 @@ export const capture = defineMessages({
     scanMore: 'Scan more',
     keptDrafts_one: 'Shared file kept as a draft',
     keptDrafts_other: '{{count}} shared files kept as drafts',
-    keptDraftsDetail: 'Drafts wait for you on the list.',
+    keptDraftsDetail: 'Finish here, then open your drafts from the list.',
     seePro: 'See Pro',
     later: 'Later',
     linkTitle: 'Share a PDF or an image',

@@ -12,7 +12,7 @@ import { selectAppLockStatus } from '@/redux/selectors/appLock';
 import { selectCanAddReceipt, selectIsPro } from '@/redux/selectors/entitlement';
 import { importSharedFiles } from '@/redux/thunks/capture';
 import type { DraftImport } from '@/redux/thunks/importBatch';
-import { showErrorToast, showToast } from '@/utils/toast';
+import { showErrorToast } from '@/utils/toast';
 
 import { ImportProgressDialog } from './ImportProgressDialog';
 import { useImportReport } from './useImportReport';
@@ -33,6 +33,17 @@ export function ShareReceiver(): ReactNode {
   const canAddReceipt = useAppSelector(selectCanAddReceipt);
   const [progress, setProgress] = useState<ImportProgress | null>(null);
 
+  async function showKeptDrafts(count: number): Promise<void> {
+    const title = t('capture.keptDrafts', { count });
+    const upgradeLabels = { confirmLabel: t('capture.seePro'), cancelLabel: t('capture.later') };
+    const choice = await showDialog(
+      isFormOpen
+        ? { title, message: t('capture.keptDraftsDetail') }
+        : { title, message: t('errors.receiptLimitReached'), ...upgradeLabels },
+    );
+    if (choice === 'confirm') openUpgrade('limit');
+  }
+
   const showResult = useEffectEvent(async (result: DraftImport | { status: 'unsupported' }) => {
     setProgress(null);
     if (result.status === 'unsupported') {
@@ -40,21 +51,11 @@ export function ShareReceiver(): ReactNode {
       return;
     }
 
-    const count = result.draftIds.length;
-    const title = t('capture.keptDrafts', { count });
-    if (count > 0 && isFormOpen) showToast('info', title, t('capture.keptDraftsDetail'));
-    else if (count > 0 && canAddReceipt) openReview(result.draftIds);
+    const draftCount = result.draftIds.length;
+    const canOpenReview = canAddReceipt && !isFormOpen;
+    if (draftCount > 0 && canOpenReview) openReview(result.draftIds);
     await showReport(result, t(isPro ? 'capture.batchLimit' : 'capture.freeBatchLimit'));
-    if (count === 0 || isFormOpen || canAddReceipt) return;
-
-    const message = t('errors.receiptLimitReached');
-    const choice = await showDialog({
-      title,
-      message,
-      confirmLabel: t('capture.seePro'),
-      cancelLabel: t('capture.later'),
-    });
-    if (choice === 'confirm') openUpgrade('limit');
+    if (draftCount > 0 && !canOpenReview) await showKeptDrafts(draftCount);
   });
 
   useEffect(() => {

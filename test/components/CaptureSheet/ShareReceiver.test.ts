@@ -29,8 +29,9 @@ test('keeps a share as a draft, and an open form as it is', async () => {
   await enterText('Store', 'Half typed');
 
   await emitSystemEvent(() => shareInbox.receiveShare(SHARED_FILES));
+  expect(queryHeading('Shared file kept as a draft')).toBeOnTheScreen();
+  await pressButton('OK');
 
-  expect(screen.getByText('Shared file kept as a draft')).toBeOnTheScreen();
   expect(getInput('Store')).toHaveDisplayValue('Half typed');
 });
 
