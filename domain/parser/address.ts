@@ -5,9 +5,8 @@ const US_STATE_CODES =
   'A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ALN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|[O0][HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]';
 
 // Idaho's code needs its comma, since "ID 12345" is usually an identifier.
-export const US_ZIP_CODE_PATTERN = new RegExp(
-  `(?:[A-Za-z][,. ] ?(?:${US_STATE_CODES})|, ?ID)[.,]? ?\\d{5}(?:[- ]\\d{4})?(?![\\w-])`,
-);
+const US_STATE = `(?:[A-Za-z][,. ] ?(?:${US_STATE_CODES})|, ?ID)`;
+export const US_ZIP_CODE_PATTERN = new RegExp(`${US_STATE}[.,]? ?\\d{5}(?:[- ]\\d{4})?(?![\\w-])`);
 export const CANADIAN_POSTAL_CODE_PATTERN = /\b[ABCEGHJ-NPRSTVXY]\d[A-Z] ?\d[A-Z]\d$/;
 export const UK_POSTCODE_PATTERN = /\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}$/;
 

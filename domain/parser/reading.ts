@@ -15,7 +15,7 @@ const NUMBER_PATTERN = /\d[\d,.]{2,}/;
 
 function hasTotalLabel(rows: Row[]): boolean {
   const labels = rows.flatMap(({ text }) => text.split(NUMBER_PATTERN)).map(parseLabel);
-  return labels.some(({ label, role }) => role === 'total' || SETTLEMENT_KEYWORDS.test(label));
+  return labels.some(({ label, role }) => ['total', 'genericAmount'].includes(role) || SETTLEMENT_KEYWORDS.test(label));
 }
 
 function matchesLanguage({ script }: Reading, rows: Row[]): boolean {

@@ -1,7 +1,7 @@
 import { areSideBySide, findAlignedPairs } from './rows/alignment';
 import { buildLineBoxes, sliceLine, type LineBox } from './rows/geometry';
 import { buildPhrase, MAX_ROW_LENGTH, splitPhrases, type Cell, type Phrase } from './rows/phrases';
-import { foldText, normalizeText } from './text';
+import { foldText, normalizeText, replaceRadicals } from './text';
 import type { OcrLine } from './types';
 
 export interface Row {
@@ -70,9 +70,8 @@ export function getLinesInRange({ cells }: Pick<Row, 'cells'>, startIndex: numbe
   return lines;
 }
 
-/** Returns the printed rows separated by line feeds, with the characters as OCR gave them. */
+/** Returns the printed rows separated by line feeds. Character widths stay as they were printed. */
 export function buildReceiptText(lines: OcrLine[]): string {
-  return groupLinesIntoRows(lines)
-    .map((boxes) => boxes.map(({ line }) => line.text.trim()).join(' '))
-    .join('\n');
+  const rowTexts = groupLinesIntoRows(lines).map((boxes) => boxes.map(({ line }) => line.text.trim()).join(' '));
+  return replaceRadicals(rowTexts.join('\n'));
 }

@@ -8,16 +8,22 @@ const foldedCharacters = new Map(
   CHARACTER_VARIANT_GROUPS.flatMap((group) => [...group].map((variant) => [variant, group.charAt(0)] as const)),
 );
 const VARIANT_PATTERN = new RegExp(`[${CHARACTER_VARIANT_GROUPS.join('')}]`, 'g');
+// A PDF can encode a character as the radical with the same glyph, and NFKC does not convert these radicals.
+const RADICALS = '⺟⺠⻄⻅⻆⻉⻋⻑⻓⻔⻘⻙⻚⻛⻜⻝⻢⻣⻤⻥⻦⻨⻩⻫⻬⻭⻮⻯⻰⻲';
+const RADICAL_CHARACTERS = '母民西见角贝车長长门青韦页风飞食马骨鬼鱼鸟麦黄斉齐歯齿竜龙亀';
+const DASH_PATTERN = /[‐-―−]/g;
 const NON_ALPHANUMERIC_PATTERN = /[^\p{L}\p{N}]/gu;
 const WORD_BOUNDARY_PATTERN = /(?<=[a-z])(?=[A-Z])|(?<=[A-Za-z]{2})(?=\d)|(?<=\d)(?=[A-Z][A-Za-z]{2})/g;
 const SHORT_LATIN_KEYWORD_PATTERN = /^[A-Z]{1,6}$/;
 export const CJK_PATTERN = /[ぁ-ヶ一-鿿]/;
 
+export function replaceRadicals(text: string): string {
+  return text.replace(/[⺀-⻳]/g, (radical) => RADICAL_CHARACTERS[RADICALS.indexOf(radical)] ?? radical);
+}
+
 /** Converts full-width characters, dashes and runs of white space to their plain forms. */
 export function normalizeText(text: string): string {
-  return normalizeUnicode(text.replace(/\s+/g, ' '))
-    .replace(/[‐-―−]/g, '-')
-    .trim();
+  return normalizeUnicode(replaceRadicals(text)).replace(/\s+/g, ' ').replace(DASH_PATTERN, '-').trim();
 }
 
 /**

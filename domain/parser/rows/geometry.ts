@@ -16,10 +16,8 @@ const SLOPE_NEIGHBOR_COUNT = 6;
 
 export function getBoundingBox(lines: OcrLine[]): BoundingBox {
   const points = lines.flatMap((line) => line.cornerPoints);
-  const xValues = points.map((point) => point.x);
-  const yValues = points.map((point) => point.y);
-  const x = Math.min(...xValues);
-  const y = Math.min(...yValues);
+  const [xValues, yValues] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xValues), Math.min(...yValues)];
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 

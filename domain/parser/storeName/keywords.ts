@@ -36,7 +36,7 @@ export const isFieldLabel = compileWords({
     订单, 状态, 备注, 打印, 投诉, 监督, cashier, server, manager, operator, company no, company reg, registration,
     VAT number, order no, order number, description, qty, quantity, unit price, subtotal, guest number, payment,
     due date, issue date, order date, date of issue, date paid, amount due, balance due, account number, information`,
-  prefix: 'レジ, 但, 店長, 院長, GST, ABN, email, website, customer',
+  prefix: 'レジ, 但, 购买方, 销售方, 店長, 院長, GST, ABN, email, website, customer',
   whole: `項目, 内容, 商品, 项目, order, table, check, date, dated, time, store, guest, guests, item, items, price,
     rate, total, tax, tel, phone, fax, no, merchant, product, each, bill no, terminal, telephone, amount, cash, member,
     VAT, address, from, seller, vendor, supplier, provider, sold by, terms, notes, details, summary, page, name,

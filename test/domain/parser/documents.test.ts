@@ -1,4 +1,6 @@
-import { buildLogo, parseDocument, parseRows, type RowFixture } from './receiptFixtures';
+import { buildReceiptText } from '@/domain/parser/rows';
+
+import { buildLines, buildLogo, parseDocument, parseRows, type RowFixture } from './receiptFixtures';
 
 describe('the seller of an English invoice', () => {
   test.each<[string, RowFixture[]]>([
@@ -98,5 +100,17 @@ describe('a payment screen', () => {
 
   test('has no store when only an advertisement names one', () => {
     expect(parseRows(['支付成功', '¥27.00', '收款方', '云雀咖啡']).storeName).toBeNull();
+  });
+});
+
+describe('a character that a PDF encodes as a radical', () => {
+  const ROWS = ['\u2ed8\u2ee6文具有限公司'];
+
+  test('is an ordinary character in the store name', () => {
+    expect(parseRows(ROWS).storeName?.value).toBe('青鸟文具有限公司');
+  });
+
+  test('is an ordinary character in the searchable text', () => {
+    expect(buildReceiptText(buildLines(ROWS))).toBe('青鸟文具有限公司');
   });
 });

@@ -15,6 +15,7 @@ test.each([
   ['a Japanese receipt in Japanese', buildReading('japanese', JAPANESE_ROWS), true],
   ['a Chinese receipt in Chinese', buildReading('chinese', CHINESE_ROWS), true],
   ['an English receipt in Chinese', buildReading('chinese', ['Amount due $4.60']), true],
+  ['a formal receipt with only 金額', buildReading('japanese', ['領収書', '金 額|¥4,400']), true],
   ['a total label without an amount', buildReading('japanese', ['おにぎり', '合 計']), true],
   ['a Japanese receipt in Chinese', buildReading('chinese', JAPANESE_ROWS_READ_AS_CHINESE), false],
   ['a Chinese receipt in Japanese', buildReading('japanese', CHINESE_ROWS_READ_AS_JAPANESE), false],
