@@ -1,4 +1,4 @@
-import { clear, createStore, del, entries, get, set } from 'idb-keyval';
+import { clear, createStore, del, entries, get, set, setMany } from 'idb-keyval';
 
 import { SAMPLE_NAMES, SAMPLES, type SampleName } from '../samples';
 import { assertFreeSpace } from './keyValueStorage';
@@ -18,8 +18,12 @@ export interface FileStore {
   deleteFile(path: string): Promise<void>;
 }
 
-export async function replaceFiles(sampleNamesByPath: Map<string, SampleName>): Promise<void> {
+export async function replaceFiles(
+  sampleNamesByPath: Map<string, SampleName>,
+  blobsByPath: Map<string, Blob>,
+): Promise<void> {
   await clear(blobStore);
+  await setMany([...blobsByPath], blobStore);
   await set(LINKS_KEY, sampleNamesByPath);
 }
 

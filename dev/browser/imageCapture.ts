@@ -2,7 +2,7 @@ import { AppError } from '@/domain/errors';
 import { FILE_HEADER_BYTE_COUNT } from '@/domain/import';
 import type { CapturedFile, CaptureSource, ImageCapture } from '@/services/imageCapture';
 
-import { SAMPLE_NAMES, SAMPLES } from '../samples';
+import { PAPER_SAMPLE_NAMES, SAMPLES } from '../samples';
 import { chooseFiles } from './chooseFiles';
 import { fetchBlob } from './fileStore';
 import { getParameter } from './parameters';
@@ -10,7 +10,7 @@ import { getParameter } from './parameters';
 let scannedPageCount = 0;
 
 async function scanNextSample(): Promise<CapturedFile> {
-  const sampleName = SAMPLE_NAMES[scannedPageCount % SAMPLE_NAMES.length] ?? SAMPLE_NAMES[0];
+  const sampleName = PAPER_SAMPLE_NAMES[scannedPageCount % PAPER_SAMPLE_NAMES.length] ?? PAPER_SAMPLE_NAMES[0];
   scannedPageCount += 1;
   const { uri } = SAMPLES[sampleName].image;
   return { uri, fileName: `${sampleName}.jpg`, byteCount: (await fetchBlob(uri)).size };

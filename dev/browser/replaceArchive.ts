@@ -7,9 +7,9 @@ import { buildSampleArchive, type SampleArchive } from '../data/buildSampleArchi
 import { EDGE_CASE_TEMPLATES, FREE_LIMIT_TEMPLATES, SAMPLE_TEMPLATES } from '../data/receiptTemplates';
 import { buildYearTemplates } from '../data/yearTemplates';
 import { generateArchive } from '../generateArchive';
-import { SAMPLE_NAMES, type SampleName } from '../samples';
+import { PAPER_SAMPLE_NAMES, SAMPLES, type SampleName } from '../samples';
 import { writeRecords } from '../writeRecords';
-import { replaceFiles } from './fileStore';
+import { fetchBlob, replaceFiles } from './fileStore';
 import { clearValues, indexedDbStorage } from './keyValueStorage';
 import type { ParameterValue } from './parameters';
 import { system } from './system';
@@ -21,7 +21,7 @@ const TEMPLATES = {
   year: buildYearTemplates(),
   awkward: EDGE_CASE_TEMPLATES,
 };
-const JAPANESE_SAMPLE_NAMES = SAMPLE_NAMES.filter((name) => name.startsWith('ja-'));
+const JAPANESE_SAMPLE_NAMES = PAPER_SAMPLE_NAMES.filter((name) => name.startsWith('ja-'));
 
 function pickSampleName({ currency }: Receipt, index: number): SampleName | null {
   if (currency === 'JPY') return JAPANESE_SAMPLE_NAMES[index % JAPANESE_SAMPLE_NAMES.length] ?? null;
@@ -48,15 +48,19 @@ export async function replaceArchive(
 ): Promise<void> {
   const { receipts, tags, sampleNamesByReceiptId } = buildDataSet(dataSetName);
   const sampleNamesByPath = new Map<string, SampleName>();
+  const blobsByPath = new Map<string, Blob>();
   for (const receipt of receipts) {
     const sampleNames = sampleNamesByReceiptId.get(receipt.id) ?? [];
-    for (const [pageIndex, { imageUri }] of listPages(receipt).entries()) {
+    for (const [pageIndex, { imageUri, pdf }] of listPages(receipt).entries()) {
       const sampleName = sampleNames[pageIndex];
-      if (sampleName) sampleNamesByPath.set(imageUri, sampleName);
+      if (!sampleName) continue;
+      sampleNamesByPath.set(imageUri, sampleName);
+      const { pdfUri } = SAMPLES[sampleName];
+      if (pdf && pdfUri) blobsByPath.set(pdf.pdfUri, await fetchBlob(pdfUri));
     }
     if (receipt.thumbUri && sampleNames[0]) sampleNamesByPath.set(receipt.thumbUri, sampleNames[0]);
   }
-  await replaceFiles(sampleNamesByPath);
+  await replaceFiles(sampleNamesByPath, blobsByPath);
   await clearValues();
   await writeRecords(indexedDbStorage, {
     receipts: hasDeadlines ? receipts : receipts.map((receipt) => ({ ...receipt, deadlines: [] })),

@@ -2,9 +2,9 @@ import { addDays, subDays, subSeconds } from 'date-fns';
 
 import { getCalendarDate } from '@/domain/dates';
 import { buildReceiptText } from '@/domain/parser/rows';
-import type { DeadlineKind, Language, Receipt } from '@/domain/records';
+import type { DeadlineKind, Language, Page, Receipt } from '@/domain/records';
 import { getTagColor } from '@/domain/tags';
-import { buildDeadline, buildPage, buildReceipt, buildTag } from '@/test/fakes/builders';
+import { buildDeadline, buildPage, buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
 
 import { SAMPLES, type SampleName } from '../samples';
 import type { ArchiveRecords } from '../writeRecords';
@@ -35,6 +35,13 @@ function getReceiptId(index: number): string {
   return `${(index + 1).toString(16).padStart(2, '0')}000000-0000-4000-8000-000000000000`;
 }
 
+function buildPages(receiptId: string, sampleNames: ReceiptTemplate['sampleNames']): Page[] {
+  return sampleNames.flatMap((sampleName, pageIndex) => {
+    if (sampleName && SAMPLES[sampleName].pdfUri) return buildPdfPages(1, `${sampleName}.pdf`);
+    return pageIndex === 0 ? buildPage(receiptId) : buildPage();
+  });
+}
+
 export function buildSampleArchive(templates: ReceiptTemplate[], now: Date, language: Language): SampleArchive {
   const localizeText = (text: LocalizedText): string => (typeof text === 'string' ? text : text[language]);
   const allTagNames = templates.flatMap(({ tagNames = [] }) => tagNames.map(localizeText));
@@ -49,7 +56,7 @@ export function buildSampleArchive(templates: ReceiptTemplate[], now: Date, lang
     const [sampleName] = sampleNames;
     return buildReceipt({
       id,
-      pages: sampleNames.map((_, pageIndex) => (pageIndex === 0 ? buildPage(id) : buildPage())),
+      pages: buildPages(id, sampleNames),
       storeName: localizeText(storeName),
       transactionDate: getCalendarDate(purchaseDate),
       memo: localizeText(memo),

@@ -16,7 +16,7 @@ const TRAIN_FARE: ReceiptTemplate = {
 const REFUND: ReceiptTemplate = { ...DRUGSTORE, ageDays: 0, isRefund: true, tagNames: [] };
 
 const ONLINE_ORDER: ReceiptTemplate = {
-  sampleNames: [],
+  sampleNames: ['ja-online-order'],
   ageDays: 1,
   storeName: { en: 'Kotori Online', ja: 'ことり通販', 'zh-Hans': '小鸟网购' },
   totalMinor: 14_960,

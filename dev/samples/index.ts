@@ -6,10 +6,12 @@ interface Sample {
   image: ImageSize & { uri: string };
   /** The lines as printed, with their positions. */
   lines: OcrLine[];
+  /** The PDF whose only page is `image`. */
+  pdfUri?: string;
 }
 
 /** In the order in which Scan returns them. */
-export const SAMPLE_NAMES = [
+export const PAPER_SAMPLE_NAMES = [
   'ja-grocery',
   'ja-electronics',
   'ja-cafe',
@@ -18,6 +20,7 @@ export const SAMPLE_NAMES = [
   'ja-drugstore',
   'zh-supermarket',
 ] as const;
+export const SAMPLE_NAMES = [...PAPER_SAMPLE_NAMES, 'ja-online-order'] as const;
 export type SampleName = (typeof SAMPLE_NAMES)[number];
 
 export const SAMPLES: Record<SampleName, Sample> = {
@@ -28,6 +31,11 @@ export const SAMPLES: Record<SampleName, Sample> = {
   'en-hardware': { image: require('./en-hardware.jpg'), lines: require('./en-hardware.json') },
   'ja-drugstore': { image: require('./ja-drugstore.jpg'), lines: require('./ja-drugstore.json') },
   'zh-supermarket': { image: require('./zh-supermarket.jpg'), lines: require('./zh-supermarket.json') },
+  'ja-online-order': {
+    image: require('./ja-online-order.jpg'),
+    lines: require('./ja-online-order.json'),
+    pdfUri: require('./ja-online-order.pdf'),
+  },
 };
 
 export function findSampleName(imageUri: string): SampleName | undefined {
