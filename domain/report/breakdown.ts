@@ -32,12 +32,14 @@ function compareTotalsDescending(first: Amounts, second: Amounts): number {
 
 /** The largest total is first, and the receipts without a tag are last. A receipt counts under each of its tags. */
 export function sumAmountsByTag(receipts: Receipt[], tags: Tag[]): TagAmounts[] {
-  const groups = groupReceipts<Tag | null>(receipts, ({ tagIds }) => {
-    const receiptTags = resolveTags(tagIds, tags);
-    return receiptTags.length > 0 ? receiptTags : [null];
+  // `resolveTags` for each receipt slows a year's report.
+  const tagsById = new Map<string | null, Tag>(tags.map((tag) => [tag.id, tag]));
+  const groups = groupReceipts<string | null>(receipts, ({ tagIds }) => {
+    const knownTagIds = tagIds.filter((tagId) => tagsById.has(tagId));
+    return knownTagIds.length > 0 ? knownTagIds : [null];
   });
   return groups
-    .map(([tag, group]) => ({ tag, ...sumAmounts(group) }))
+    .map(([tagId, group]) => ({ tag: tagsById.get(tagId) ?? null, ...sumAmounts(group) }))
     .sort((first, second) => Number(!first.tag) - Number(!second.tag) || compareTotalsDescending(first, second));
 }
 

@@ -44,7 +44,8 @@ function listPeriodSections(sections: MonthSection[], period: Period): MonthSect
 }
 
 function listPeriodReceipts(sections: MonthSection[], period: Period): Receipt[] {
-  return listPeriodSections(sections, period).flatMap(({ unsortedReceipts }) => unsortedReceipts);
+  // `concat` copies whole arrays, where `flatMap` visits each element.
+  return ([] as Receipt[]).concat(...listPeriodSections(sections, period).map((section) => section.unsortedReceipts));
 }
 
 /** Adds up the totals of the month headers. Returns null when none is in `currency`. */

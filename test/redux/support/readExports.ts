@@ -7,7 +7,7 @@ import { createPdfExport, createReportExport, createZipExport } from '@/redux/th
 
 import type { TestApp } from './launchStore';
 
-export interface ReportTable {
+interface ReportTable {
   title: string;
   headers: string[];
   rows: string[][];
