@@ -13,6 +13,12 @@ async function launchLocked({ page, t, pressControl, waitForText }, authenticati
   await page.getByRole('button', { name: t('appLock.unlock'), disabled: false }).waitFor();
 }
 
+defineScene('deadlines-card', `${SECOND_RECEIPT_PATH}?data=7&plan=pro`, ({ page, t }) =>
+  page
+    .getByRole('button', { name: t('deadlines.warranty') })
+    .last()
+    .scrollIntoViewIfNeeded(),
+);
 defineScene('deadlines-empty', `${FIRST_RECEIPT_PATH}/deadlines?data=7&plan=pro`);
 defineScene('deadlines-filled', `${SECOND_RECEIPT_PATH}/deadlines?data=7&plan=pro`);
 defineScene('deadlines-denied', `${SECOND_RECEIPT_PATH}/deadlines?data=7&plan=pro&notifications=denied`);

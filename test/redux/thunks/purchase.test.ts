@@ -161,6 +161,13 @@ describe('when the entitlement cannot be written', () => {
     expect(getOutcomeType()).toBe(outcomeType);
   });
 
+  test('a paid purchase on a full disk rejects with storageFull and does not start Pro', async () => {
+    app.system.freeByteCount = 0;
+
+    await expect(app.dispatch(purchasePro()).unwrap()).rejects.toMatchObject({ code: 'storageFull' });
+    expect(selectIsPro(app.getState())).toBe(false);
+  });
+
   test('activatePro stores the paid purchase later, also offline', async () => {
     await app.dispatch(purchasePro());
     app.keyValueStorage.writeError = null;
