@@ -27,6 +27,7 @@ export function createStore(services: Services): AppStore {
     writeLock: new Mutex(),
     reminderLock: new Mutex(),
     importLock: new Mutex(),
+    zipLock: new Mutex(),
   };
   return configureStore({
     reducer: {

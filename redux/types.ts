@@ -42,6 +42,8 @@ export interface ThunkExtra extends Services {
   reminderLock: Mutex;
   /** Serializes imports, and keeps the cleanup at launch from deleting the temporary files of one. */
   importLock: Mutex;
+  /** Serializes `createZip` calls, which share one staging directory. */
+  zipLock: Mutex;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

@@ -1,4 +1,4 @@
-import type { Services } from '@/services';
+import type { ThunkExtra } from '@/redux/types';
 import type { ZipOptions, ZipSource } from '@/services/archiver';
 import type { ExportedFile } from '@/services/exporter';
 
@@ -10,7 +10,7 @@ const TEMPORARY_COPY_COUNT = 2;
 
 /** Throws 'insufficientSpace' before anything is written. A known `byteCount` spares a synchronous read of the size. */
 export async function writeZip(
-  { archiver, imageStorage, system }: Services,
+  { archiver, imageStorage, system, zipLock }: ThunkExtra,
   fileName: string,
   sources: (ZipSource & { byteCount?: number })[],
   options: ZipOptions,
@@ -20,6 +20,8 @@ export async function writeZip(
     if ('text' in source) byteCount += source.text.length * MAX_UTF8_BYTES_PER_CODE_UNIT;
     else byteCount += source.byteCount ?? imageStorage.getByteCount(source.storedPath) ?? 0;
   }
-  await assertFreeSpace(system, byteCount * TEMPORARY_COPY_COUNT);
-  return runStorageWrite(system, () => archiver.createZip(fileName, sources, options));
+  return zipLock.runExclusive(async () => {
+    await assertFreeSpace(system, byteCount * TEMPORARY_COPY_COUNT);
+    return runStorageWrite(system, () => archiver.createZip(fileName, sources, options));
+  });
 }
