@@ -27,7 +27,6 @@ const DATE_PATTERNS = {
   shortYearMonth: { en: 'MMM y', ja: 'y年M月', 'zh-Hans': 'y年M月' },
   year: { en: 'y', ja: 'y年', 'zh-Hans': 'y年' },
   month: { en: 'MMMM', ja: 'M月', 'zh-Hans': 'M月' },
-  shortMonth: { en: 'MMM', ja: 'M月', 'zh-Hans': 'M月' },
   narrowMonth: { en: 'MMMMM', ja: 'M', 'zh-Hans': 'M' },
 } satisfies Record<string, Record<Language, string>>;
 

@@ -148,3 +148,17 @@ test('is refused without free space for two copies of the files', async () => {
 
   await expect(exportZip(app)).rejects.toMatchObject({ code: 'insufficientSpace' });
 });
+
+test('two ZIPs are written in turn, since the phone stages both in one directory', async () => {
+  const app = await launchStore({ receipts: [buildReceipt()] });
+  const { createZip } = app.archiver;
+  const events: string[] = [];
+  app.archiver.createZip = (...zipArguments) => {
+    events.push('start');
+    return createZip(...zipArguments).finally(() => events.push('end'));
+  };
+
+  await Promise.all([exportZip(app), exportZip(app)]);
+
+  expect(events).toEqual(['start', 'end', 'start', 'end']);
+});
