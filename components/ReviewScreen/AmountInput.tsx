@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { AppTextInput } from '@/components/ui/AppTextInput';
+import { AppTextInput, type AppTextInputProps } from '@/components/ui/AppTextInput';
 import { MIN_TOUCH_SIZE, SPACING, useColors, type ColorName } from '@/components/ui/theme';
 import { formatGroupedAmount, parseUnsignedAmount } from '@/domain/money';
 
@@ -14,14 +14,14 @@ interface AmountInputProps {
   onChange: (text: string) => void;
   onBlur: () => void;
   isNegative?: boolean;
-  variant?: 'value' | 'amount';
+  variant?: AppTextInputProps['variant'];
   background?: ColorName;
 }
 
 /** Edits the text as it was typed, and covers it with the formatted amount while it does not have the focus. */
 export function AmountInput(props: AmountInputProps): ReactNode {
   const { label, placeholder, value, currency, onChange, onBlur, isNegative } = props;
-  const { variant = 'value', background = 'surface' } = props;
+  const { variant = 'rowLabel', background = 'surface' } = props;
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const totalMinor = isFocused ? null : parseUnsignedAmount(value, currency);

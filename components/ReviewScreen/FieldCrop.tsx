@@ -27,7 +27,7 @@ export function FieldCrop({ fieldLabel, region }: { fieldLabel: string; region: 
 
   const { imageUri, imageSize, box } = region;
   const scale = Math.min((frameSize.width - SPACING.md) / box.width, (MAX_PRINT_HEIGHT * zoom) / box.height);
-  const clipSize = { width: box.width * scale + SPACING.sm, height: box.height * scale + SPACING.xs };
+  const clipSize = { width: box.width * scale + SPACING.xs, height: box.height * scale + SPACING.xs };
   const imageStyle = {
     left: clipSize.width / 2 - (box.x + box.width / 2) * scale,
     top: clipSize.height / 2 - (box.y + box.height / 2) * scale,

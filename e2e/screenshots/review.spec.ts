@@ -50,13 +50,19 @@ defineReviewScene('review-second-of-batch', '/?plan=pro&scanCount=3', async ({ p
   await waitForText('review.previousSaved');
 });
 
+defineReviewScene('review-duplicate', '/', async ({ importFiles, pressControl, waitForText }) => {
+  await pressControl('common.save');
+  await importFiles(['dev/samples/ja-grocery.jpg']);
+  await waitForText('review.duplicate');
+});
+
 defineReviewScene('review-refund', '/', async ({ fillInput }) => {
   await fillInput('receipt.store', 'セブン-イレブン 千代田二番町店');
   await fillInput('receipt.total', '-2980');
   await fillInput('receipt.memo', 'Returned the hair dryer.\nPaid back in cash.');
 });
 
-defineReviewScene('review-invalid-tax', '/', async ({ fillInput, pressControl }) => {
+defineScene('edit-invalid-tax', `${SECOND_RECEIPT_PATH}/edit?data=7`, async ({ fillInput, pressControl }) => {
   await fillInput('receipt.total', '50');
   await pressControl('common.save');
 });
@@ -94,7 +100,7 @@ defineScene(
   'edit-storage-full',
   `${SECOND_RECEIPT_PATH}/edit?data=7&storage=full`,
   async ({ fillInput, pressControl }) => {
-    await fillInput('receipt.total', '500');
+    await fillInput('receipt.memo', 'Ink');
     await pressControl('common.save');
   },
 );
