@@ -59,7 +59,7 @@ export function DraftReview({ draft, earlierOutcomes, laterDrafts, onNext }: Dra
   const canDiscard = !isManualEntry || position.total > 1;
   // A merge keeps only the pages of the next draft.
   const canMergeNext = nextDraft && nextDraft.pages.length > 0 && !hasTypedValues(nextDraft.typedValues);
-  const hasNoValues = scan?.status === 'recognizing' && !hasTypedValues(form.typedValues);
+  const isAwaitingValues = scan?.status === 'recognizing' && !hasTypedValues(form.typedValues);
   const isConfirmingSave = isFading && earlierOutcomes.at(-1) === 'saved';
   const saveLabel = t(nextDraft ? 'review.saveAndNext' : 'common.save');
 
@@ -76,7 +76,7 @@ export function DraftReview({ draft, earlierOutcomes, laterDrafts, onNext }: Dra
           <Button
             icon={isConfirmingSave ? 'check' : undefined}
             label={isConfirmingSave ? t('review.previousSaved') : saveLabel}
-            isDisabled={isFading || hasNoValues}
+            isDisabled={isFading || isAwaitingValues}
             isBusy={isSaving}
             onPress={submitForm}
           />

@@ -3,30 +3,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsSingleColumn } from '@/components/ui/layout';
-import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING, useColors } from '@/components/ui/theme';
 import type { PageRegion } from '@/domain/recognition';
 import { useServices } from '@/hooks/useServices';
 
-const FRAME_WIDTH_FRACTION = 0.36;
+import { useFieldColumns } from './useFieldColumns';
+
 const FRAME_HEIGHT = 38;
 // Print is shown no larger than the value beside it.
 const MAX_PRINT_HEIGHT = 21;
-const SINGLE_COLUMN_ZOOM = 2;
 
 /** Shows the area of the page that a value was read from, in a frame of the same size in every row. */
 export function FieldCrop({ fieldLabel, region }: { fieldLabel: string; region: PageRegion }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { imageStorage } = useServices();
-  const zoom = useIsSingleColumn() ? SINGLE_COLUMN_ZOOM : 1;
-  const frameSize = {
-    width: Math.round(useWindowDimensions().width * FRAME_WIDTH_FRACTION * zoom),
-    height: FRAME_HEIGHT * zoom,
-  };
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const frameSize = { width: useFieldColumns().cropWidth, height: FRAME_HEIGHT * fontScale };
 
   const { imageUri, imageSize, box } = region;
-  const scale = Math.min((frameSize.width - SPACING.md) / box.width, (MAX_PRINT_HEIGHT * zoom) / box.height);
+  const scale = Math.min((frameSize.width - SPACING.md) / box.width, (MAX_PRINT_HEIGHT * fontScale) / box.height);
   const clipSize = { width: box.width * scale + SPACING.xs, height: box.height * scale + SPACING.xs };
   const imageStyle = {
     left: clipSize.width / 2 - (box.x + box.width / 2) * scale,

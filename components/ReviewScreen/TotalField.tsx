@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
@@ -14,14 +14,17 @@ import { CurrencyButton } from './CurrencyButton';
 import { FieldRow } from './FieldRow';
 import { getFieldStatus, isHighlighted, type RecognizedFieldProps } from './fieldStatus';
 import { SuggestionChips } from './SuggestionChips';
+import { useFieldColumns } from './useFieldColumns';
 import { useFormField } from './useReceiptForm';
 
-// A longer amount is set in smaller type, so that it stays whole beside its crop.
-const MAX_LARGE_TEXT_LENGTH = 6;
+const LARGE_DIGIT_WIDTH = 17;
+const CURRENCY_BUTTON_WIDTH = 76;
 
 export function TotalField({ form, scan }: RecognizedFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const { inputWidth } = useFieldColumns();
   const { value, error, editValue, validateValue, registerRow } = useFormField(form, 'amountText');
   const { currency, isRefund } = form.values;
   const recognition = scan?.recognition;
@@ -31,6 +34,8 @@ export function TotalField({ form, scan }: RecognizedFieldProps): ReactNode {
   const warning = isCurrencyUncertain
     ? t('reviewFields.uncertainCurrency')
     : isHighlighted(status) && t(`reviewFields.${status}Total`);
+  // A longer amount is set in smaller type, so that the currency stays beside it.
+  const isLarge = value !== '' && (value.length * LARGE_DIGIT_WIDTH + CURRENCY_BUTTON_WIDTH) * fontScale <= inputWidth;
 
   function editAmount(text: string): void {
     editValue(text);
@@ -50,7 +55,7 @@ export function TotalField({ form, scan }: RecognizedFieldProps): ReactNode {
         value={value}
         currency={currency}
         isNegative={isRefund}
-        variant={value === '' || value.length > MAX_LARGE_TEXT_LENGTH ? 'value' : 'amount'}
+        variant={isLarge ? 'amount' : 'value'}
         background={warning ? 'warningSoft' : 'surface'}
         onChange={editAmount}
         onBlur={validateValue}

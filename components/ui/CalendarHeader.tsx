@@ -9,9 +9,9 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
 
 import { AppText } from './AppText';
-import { HapticPressable } from './HapticPressable';
-import { Icon, type IconName } from './Icon';
-import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from './theme';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { MAX_BAR_FONT_SCALE, SPACING } from './theme';
 
 interface CalendarHeaderProps {
   month: Date;
@@ -29,14 +29,12 @@ export function CalendarHeader({ month, clampMonth, onChange }: CalendarHeaderPr
   function renderStepButton(icon: IconName, label: string, monthOffset: number): ReactNode {
     const targetMonth = clampMonth(addMonths(month, monthOffset));
     return (
-      <HapticPressable
-        aria-label={label}
-        disabled={isSameMonth(targetMonth, month)}
+      <IconButton
+        icon={icon}
+        label={label}
+        isDisabled={isSameMonth(targetMonth, month)}
         onPress={() => onChange(targetMonth)}
-        style={styles.stepButton}
-      >
-        <Icon name={icon} />
-      </HapticPressable>
+      />
     );
   }
 
@@ -69,5 +67,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   weekdays: { paddingVertical: SPACING.xs },
   text: { flex: 1 },
-  stepButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

@@ -69,7 +69,7 @@ export const review = defineMessages({
     saveAnyway: 'このまま保存',
     discardTitle: '破棄しますか？',
     discardMessage: 'このレシートと入力した内容を Hikae から削除します。',
-    closeTitle_other: '未保存のレシート{{count, number}}件を下書きに残しますか？',
+    closeTitle_other: '未保存のレシート{{count, number}}件を\n下書きに残しますか？',
     closeMessage: '入力した内容も残ります。続きは一覧からいつでも再開できます。',
     closeUnstoredMessage: '直前の入力内容を保存できず、閉じると失われます。{{reason}}',
     keepDrafts: '下書きに残す',
