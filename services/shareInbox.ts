@@ -1,6 +1,6 @@
 import type { CapturedFile } from './imageCapture';
 
-export interface PendingShare {
+interface PendingShare {
   /** Leaves out shared links and text. */
   files: CapturedFile[];
   /** Ends this share and deletes its files, unless a newer share has replaced it. */

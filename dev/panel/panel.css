@@ -89,6 +89,10 @@
   width: 140px;
 }
 
+.preview .buttons {
+  flex-wrap: wrap;
+}
+
 .preview .buttons button {
   flex: auto;
 }
