@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { pressButton, test } from './support/app';
+import { dragElement } from './support/pages';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/settings?language=en');
@@ -15,12 +16,14 @@ test('a tap outside closes a sheet', async ({ page }) => {
 });
 
 test('a drag closes a sheet', async ({ page }) => {
-  const title = await page.getByRole('heading', { name: 'Language' }).boundingBox();
-
-  await page.mouse.move(200, title.y);
-  await page.mouse.down();
-  await page.mouse.move(200, title.y + 150, { steps: 10 });
-  await page.mouse.up();
+  await dragElement(page.getByRole('heading', { name: 'Language' }), 0, 150);
 
   await expect(page.getByTestId('overlay')).toHaveCount(0);
+});
+
+test('a drag that starts on an option closes the sheet without choosing it', async ({ page }) => {
+  await dragElement(page.getByRole('radio', { name: '日本語' }), 0, 90);
+
+  await expect(page.getByTestId('overlay')).toHaveCount(0);
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });

@@ -8,13 +8,11 @@ import type { Receipt } from '@/domain/records';
 
 import { Thumbnail } from './Thumbnail';
 
-export { THUMBNAIL_WIDTH } from './Thumbnail';
-
-export function ReceiptThumbnail({ receipt, path = null }: { receipt?: Receipt; path?: string | null }): ReactNode {
+export function ReceiptThumbnail({ receipt }: { receipt: Receipt }): ReactNode {
   const colors = useColors();
-  const pageCount = receipt ? listPages(receipt).length : 1;
+  const pageCount = listPages(receipt).length;
   return (
-    <Thumbnail path={receipt ? receipt.thumbUri : path}>
+    <Thumbnail path={receipt.thumbUri}>
       {pageCount > 1 && (
         <View style={[styles.badge, { backgroundColor: colors.imageControl }]}>
           <AppText variant="tag" color="onDark" allowFontScaling={false}>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { AppText } from './AppText';
@@ -9,6 +9,7 @@ import { OverlayTitle } from './OverlayTitle';
 import { SheetScrollView } from './SheetScrollView';
 import { RADIUS, SPACING, useColors } from './theme';
 
+const DRAG_THRESHOLD = 12;
 const CLOSE_DRAG_DISTANCE = 64;
 const CLOSE_DRAG_VELOCITY = 800;
 
@@ -34,19 +35,23 @@ export function SheetPanel(props: SheetPanelProps): ReactNode {
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
 
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      if (translationY > CLOSE_DRAG_DISTANCE || velocityY > CLOSE_DRAG_VELOCITY) onClose();
-      else dragDistance.set(withTiming(0));
-    });
+  function createDragGesture(): PanGesture {
+    return Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetY(DRAG_THRESHOLD)
+      .failOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
+      .onEnd(({ translationY, velocityY }) => {
+        if (translationY > CLOSE_DRAG_DISTANCE || velocityY > CLOSE_DRAG_VELOCITY) onClose();
+        else dragDistance.set(withTiming(0));
+      });
+  }
 
   return (
     <Animated.View
       style={[styles.panel, { backgroundColor: colors.backgroundTop, borderColor: colors.border }, dragStyle]}
     >
-      <GestureDetector gesture={dragGesture}>
+      <GestureDetector gesture={createDragGesture()}>
         <View collapsable={false} style={styles.header}>
           <View style={[styles.handle, { backgroundColor: colors.control }]} />
           {title !== undefined && (
@@ -63,7 +68,9 @@ export function SheetPanel(props: SheetPanelProps): ReactNode {
         </View>
       </GestureDetector>
       {isScrollable ? (
-        <SheetScrollView contentStyle={contentStyle}>{children}</SheetScrollView>
+        <SheetScrollView dragGesture={createDragGesture()} contentStyle={contentStyle}>
+          {children}
+        </SheetScrollView>
       ) : (
         <View style={[contentStyle, styles.shrinkable]}>{children}</View>
       )}

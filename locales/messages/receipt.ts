@@ -15,9 +15,6 @@ export const receipt = defineMessages({
     noAmount: 'No amount',
     added: 'Added {{date}}',
     edited: 'Edited {{date}}',
-    image: 'Receipt image',
-    enlarge: 'View full screen',
-    missingImage: 'The image is missing',
   },
   ja: {
     store: '店名・支払先',
@@ -33,9 +30,6 @@ export const receipt = defineMessages({
     noAmount: '金額なし',
     added: '{{date}} 追加',
     edited: '{{date}} 編集',
-    image: 'レシートの画像',
-    enlarge: '全画面で表示',
-    missingImage: '画像が見つかりません',
   },
   'zh-Hans': {
     store: '商家',
@@ -51,8 +45,5 @@ export const receipt = defineMessages({
     noAmount: '未填金额',
     added: '{{date}} 添加',
     edited: '{{date}} 修改',
-    image: '小票图片',
-    enlarge: '全屏查看',
-    missingImage: '图片已丢失',
   },
 });
