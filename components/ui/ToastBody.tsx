@@ -7,7 +7,7 @@ import type { ToastAction } from '@/utils/toast';
 import { AppText } from './AppText';
 import { HapticPressable } from './HapticPressable';
 import { Icon, type IconName } from './Icon';
-import { getFloatingShadow, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 
 interface ToastBodyProps {
   toast: ToastConfigParams<{ action?: ToastAction }>;
@@ -18,11 +18,7 @@ interface ToastBodyProps {
 export function ToastBody({ toast, icon, onHeightChange }: ToastBodyProps): ReactNode {
   const colors = useColors();
   const { action } = toast.props;
-  const surfaceStyle = {
-    backgroundColor: colors.toastBackground,
-    borderColor: colors.border,
-    boxShadow: getFloatingShadow(colors),
-  };
+  const surfaceStyle = { backgroundColor: colors.toastBackground, borderColor: colors.border };
 
   function runAction(): void {
     toast.hide();

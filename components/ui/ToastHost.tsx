@@ -61,5 +61,6 @@ export function ToastHost({ isAtTop, children }: ToastHostProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  // Clipped, so that the toast does not slide over the buttons under it.
+  area: { position: 'absolute', left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none' },
 });

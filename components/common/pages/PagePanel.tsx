@@ -74,12 +74,13 @@ export function PagePanel({ pages, heightFraction, renderPageOverlay, onCrop, on
           </View>
         ))}
       </ScrollView>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, styles.leftButtons]}>
         {pages.length > 1 && <PageCounter pageIndex={pageIndex} pageCount={pages.length} onShowPage={showPage} />}
         {onCrop && hasImage && (
           <PanelButton icon="crop-rotate" label={t('pages.crop')} onPress={() => onCrop(currentPage)} />
         )}
-        <View style={styles.spacer} />
+      </View>
+      <View style={[styles.buttons, styles.rightButtons]}>
         {onAdd && <PanelButton icon="file-plus-outline" label={t('pages.add')} onPress={onAdd} />}
         {hasImage && <PanelButton icon="arrow-expand" label={t('pages.enlarge')} onPress={viewerModal.open} />}
       </View>
@@ -92,14 +93,8 @@ export function PagePanel({ pages, heightFraction, renderPageOverlay, onCrop, on
 
 const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.card, overflow: 'hidden' },
-  buttons: {
-    position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
-    bottom: SPACING.sm,
-    flexDirection: 'row',
-    gap: SPACING.xs,
-    pointerEvents: 'box-none',
-  },
-  spacer: { marginLeft: 'auto' },
+  // Columns stay beside a narrow receipt, where a row would cover its amounts.
+  buttons: { position: 'absolute', bottom: SPACING.sm, gap: SPACING.sm, pointerEvents: 'box-none' },
+  leftButtons: { left: SPACING.sm },
+  rightButtons: { right: SPACING.sm },
 });
