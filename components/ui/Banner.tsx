@@ -14,7 +14,7 @@ interface BannerAction {
   onPress: () => void;
 }
 
-export interface BannerProps {
+interface BannerProps {
   message: string;
   title?: string;
   tone?: Tone;
