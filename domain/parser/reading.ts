@@ -11,10 +11,8 @@ interface Reading {
   lines: OcrLine[];
 }
 
-const NUMBER_PATTERN = /\d[\d,.]{2,}/;
-
 function hasTotalLabel(rows: Row[]): boolean {
-  const labels = rows.flatMap(({ text }) => text.split(NUMBER_PATTERN)).map(parseLabel);
+  const labels = rows.flatMap(({ text }) => text.split(/\d[\d,.]{2,}/)).map(parseLabel);
   return labels.some(({ label, role }) => ['total', 'genericAmount'].includes(role) || SETTLEMENT_KEYWORDS.test(label));
 }
 

@@ -12,6 +12,8 @@ const MIN_SCORE = -1;
 const MIN_ALTERNATIVE_SCORE = 1.5;
 // Above the score of a name that is merely the first row over an address, as a location is when the logo is a picture.
 const MIN_CONFIDENT_SCORE = 7.5;
+// Below the first row, large type or a second printing alone also marks a location or a tagline.
+const MIN_CONFIDENT_SCORE_BELOW_TOP = 10.25;
 const MIN_CONFIDENT_MARGIN = 2;
 const MAX_CONFIDENT_DEFICIT = 0.04;
 // These sources also yield the names of products and of other businesses.
@@ -36,7 +38,9 @@ function isNameConfident(best: StoreNameCandidate, others: StoreNameCandidate[],
   const needsRepetition = isStylized || isIllegible || UNCONFIRMED_RULES.some((name) => matchedRules.has(name));
   if (needsRepetition && !matchedRules.has('isRepeated')) return false;
   const competingScore = others.find((other) => isCompetitor(other, best))?.score ?? 0;
-  return score >= MIN_CONFIDENT_SCORE && score - competingScore >= MIN_CONFIDENT_MARGIN;
+  const hasNameWord = source !== 'header' || matchedRules.has('hasBusinessType') || matchedRules.has('isCompany');
+  const minScore = hasNameWord || best.rowIndex === 0 ? MIN_CONFIDENT_SCORE : MIN_CONFIDENT_SCORE_BELOW_TOP;
+  return score >= minScore && score - competingScore >= MIN_CONFIDENT_MARGIN;
 }
 
 export function parseStoreName(rows: Row[], origin: Origin): ParsedField<string> | null {

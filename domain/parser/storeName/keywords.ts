@@ -22,7 +22,7 @@ export const isMessage = compileWords({
     谢谢, 惠顾, thank, please, survey, feedback, chance to, tell us, how did, how was, how are, gift card, rules,
     come again, formerly, follow us, like us, visit us, join us, call us, low price, open daily, store hours,
     opening hours, business hours, open 24, for details, return policy, refund, powered by, now hiring, sign up,
-    download, buy one, get one, valid at, valid for, expires, call again, see back, to win, days a week`,
+    download, buy one, get one, valid at, valid for, expires, call again, see back, to win, days a week, for dining`,
   suffix: 'です, ます, for less',
   whole: 'win',
   approximate: 'ありがとう, いらっしゃいませ, 営業時間, thank you, welcome',
@@ -70,8 +70,9 @@ export const hasBusinessType = compileWords({
 });
 
 // Words that do not identify a store on their own.
-const GENERIC_WORDS = `${BUSINESS_TYPES}, 免税, 調剤, 化粧品, ファーマーズ, 所, 処, 屋, 株式会社, 有限会社, 有限公司,
-  super, supermarkets, express, extra, farmers, bar, and, our store, store, services, company, co, ltd, limited, LLC`;
+const GENERIC_WORDS = `${BUSINESS_TYPES}, 免税, 調剤, 化粧品, ファーマーズ, お食事, 手打ち, 炭火, 本格, 自家製, そば,
+  中華, 料理, イタリアン, 所, 処, 屋, 株式会社, 有限会社, 有限公司, super, supermarkets, express, extra, farmers, bar,
+  and, our store, store, services, company, co, ltd, limited, LLC`;
 export const GENERIC_NAME_KEYWORDS = addGlobalFlag(compileKeywords({ anywhere: GENERIC_WORDS }));
 
 /** Endings of the name of a branch, or of the shopping centre that houses it. */
@@ -88,6 +89,7 @@ export const THIRD_PARTY_KEYWORDS = compileKeywords({
 
 /** Form printers, trade bodies, payment services and phone carriers: the store only when there is no other name. */
 export const isInstitution = compileWords({
+  prefix: 'コクヨウケ',
   suffix: '印制, 公司制, 承印, タクシー協同組合, タクシーセンター, 協会, 連合会, bank, payments, merchant services',
   whole: `中国移动, 中国联通, 中国电信, 中国银联, 银联商务, 微信, 零钱, 花呗, 余额宝, GMO, stera, Airペイ, PayPay,
     PayPal, Square, Visa, Mastercard, EFTPOS, Barclaycard, Worldpay, SumUp, Zettle`,

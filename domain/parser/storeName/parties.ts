@@ -7,8 +7,8 @@ import { isCompanyName } from './nameKinds';
 import { extractStoreName } from './nameText';
 
 /** One of `distinctLabels` can run into its value. One of `commonWords` is a label only before a colon, or alone. */
-function compileLabels(distinctLabels: string, commonWords: string): RegExp {
-  const [labels, words] = [distinctLabels, commonWords].map((list) => list.replace(/,\s+/g, '|').replaceAll(' ', ' ?'));
+function compileLabels(...lists: [distinctLabels: string, commonWords: string]): RegExp {
+  const [labels, words] = lists.map((list) => list.replace(/,\s+/g, '|').replaceAll(' ', ' ?'));
   const suffix =
     '(?:[名全]称?|情報|住所| ?(?:NAME|DETAILS|ADDRESS|INFORMATION))?(?: ?(?:\\([A-Z 盖章]+\\)|/ ?[A-Z ]+$))?';
   return new RegExp(`^[^\\p{L}\\d]?(?:(?:${labels})${suffix}|(?:${words})${suffix}(?= ?[:\\]】]|$))[\\]】) :]*`, 'iu');

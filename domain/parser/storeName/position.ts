@@ -5,7 +5,7 @@ import { listColumn, type Phrase } from '../rows/phrases';
 import { CJK_PATTERN, foldText } from '../text';
 import { GENERIC_NAME_KEYWORDS } from './keywords';
 import { hasPrice, type ReceiptLayout } from './layout';
-import { isBranchName, isCompanyName } from './nameKinds';
+import { isBranchName, isCompanyName, isSlogan } from './nameKinds';
 import { extractStoreName, type PrintedName } from './nameText';
 
 const MIN_BRAND_LENGTH = 5;
@@ -59,11 +59,12 @@ export function isLogo({ name, height }: PrintedName, { medianHeight, isLatinScr
   return height >= medianHeight * MIN_LOGO_HEIGHT_RATIO && CJK_PATTERN.test(name) !== isLatinScript;
 }
 
-/** Japanese and Chinese receipts print a tagline in small type above the logo. */
-export function precedesLogo({ name, rowIndex, height }: PrintedName, { headerRows }: ReceiptLayout): boolean {
-  const logo = headerRows[rowIndex + 1]?.phrases.find((phrase) => phrase.height >= height * MIN_LOGO_TO_TAGLINE_RATIO);
-  if (!logo || !CJK_PATTERN.test(name) || isCompanyName(name)) return false;
-  return !isBranchName(logo.text) && extractStoreName(logo.text) !== null;
+/** A Japanese tagline is printed above the name, which is in larger type or has its branch on the next row. */
+export function isTagline({ name, rowIndex, height }: PrintedName, { headerRows }: ReceiptLayout): boolean {
+  const minRatio = /^\S+店(?: |$)/.test(headerRows[rowIndex + 2]?.text ?? '') ? 0.9 : MIN_LOGO_TO_TAGLINE_RATIO;
+  const nextText = headerRows[rowIndex + 1]?.phrases.find((phrase) => phrase.height >= height * minRatio)?.text;
+  if (!nextText || !CJK_PATTERN.test(name) || [name, nextText].some(isCompanyName)) return false;
+  return !isBranchName(nextText) && !isSlogan(nextText) && extractStoreName(nextText) !== null;
 }
 
 /** Latin slips only, since the one row above a Japanese or Chinese address is often the branch. */

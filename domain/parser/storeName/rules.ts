@@ -42,7 +42,7 @@ export const STORE_NAME_RULES = {
   // A date on the first row is printed above the header, not below it.
   followsDateRow: { weight: -1.5, test: (name, layout) => followsRow(name, layout, layout.dateRowIndex || Infinity) },
   isFieldValue: { weight: -6, test: (name, layout) => isUnmarked(name) && position.followsLabel(name, layout) },
-  precedesLogo: { weight: -3, test: position.precedesLogo },
+  isTagline: { weight: -4, test: position.isTagline },
   isLocality: { weight: -5, test: (name, layout) => isUnmarked(name) && position.isLocality(name, layout) },
   isBranch: { weight: -3, test: position.isBranchWithoutBrand },
   isInstitution: { weight: -5, test: ({ name }) => isInstitution(name) },

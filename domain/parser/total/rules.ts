@@ -57,18 +57,13 @@ function findFinalTotal(entries: AmountEntry[], adjustedValues: Set<number>): Am
   const allTotals = entries.filter(({ role, valueMinor }) => role === 'total' && valueMinor > 0);
   const [firstTotal] = allTotals;
   if (!firstTotal) return undefined;
-  const totals = allTotals.filter(
-    ({ valueMinor }) => valueMinor >= firstTotal.valueMinor * MIN_TOTAL_RATIO || adjustedValues.has(valueMinor),
-  );
-  const payment = entries.find(
-    (entry) => (crossChecks.isTender(entry) || entry.role === 'change') && entry.rowIndex > firstTotal.rowIndex,
-  );
+  const minTotalMinor = firstTotal.valueMinor * MIN_TOTAL_RATIO;
+  const totals = allTotals.filter(({ valueMinor }) => valueMinor >= minTotalMinor || adjustedValues.has(valueMinor));
+  const laterEntries = entries.filter(({ rowIndex }) => rowIndex > firstTotal.rowIndex);
+  const payment = laterEntries.find((entry) => crossChecks.isTender(entry) || entry.role === 'change');
   const paidTotal = totals.findLast(({ rowIndex }) => !payment || rowIndex < payment.rowIndex) ?? firstTotal;
-  const adjustedTotal = totals.findLast(
-    ({ rowIndex, valueMinor }) =>
-      rowIndex > paidTotal.rowIndex && valueMinor > paidTotal.valueMinor && adjustedValues.has(valueMinor),
-  );
-  return adjustedTotal ?? paidTotal;
+  const laterTotals = totals.slice(totals.indexOf(paidTotal)).filter((total) => adjustedValues.has(total.valueMinor));
+  return laterTotals.findLast(({ valueMinor }) => valueMinor > paidTotal.valueMinor) ?? paidTotal;
 }
 
 function buildContext(entries: AmountEntry[]): TotalContext {

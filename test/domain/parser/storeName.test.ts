@@ -44,6 +44,8 @@ describe('header', () => {
     ['Larkspur #0412', 'Larkspur'],
     ['Larkspur - Northgate', 'Larkspur'],
     ['川蝉石油株式会社芝浦SS', '川蝉石油株式会社'],
+    ['Larkspur Store #41234', 'Larkspur'],
+    ['Larkspur 4123', 'Larkspur'],
     ['Larkspur Store 412', 'Larkspur'],
     ['Larkspur (503) 555-0150', 'Larkspur'],
     ['Welcome to Larkspur!', 'Larkspur'],

@@ -19,6 +19,7 @@ describe('Japanese header', () => {
     ['does not split a katakana word', ['カワセミズ芝浦店', 'カワセミグループ会員募集'], 'カワセミズ芝浦店'],
     ["skips a payment service's logo", [buildLogo('PayPay'), 'クレジット売上票', 'カワセミ'], 'カワセミ'],
     ['skips a tagline above the logo', ['炭火焼レストラン', buildLogo('カワセミ')], 'カワセミ'],
+    ['skips a tagline above a name and its branch', ['窯焼きピザのカフェ', 'カワセミ', '芝浦店'], 'カワセミ'],
     ['skips an addressee beside another cell', ['山田 様|No.', 'カワセミ'], 'カワセミ'],
     ['skips a description of the store', ['高級食パン専門店', 'カワセミ'], 'カワセミ'],
     ['skips the qualifier of a title', [buildLogo('医療費領収書'), 'カワセミ'], 'カワセミ'],
@@ -96,6 +97,10 @@ describe('isConfident', () => {
   test.each([
     ['a branch', ['芝浦店', PHONE_ROW, ...JAPANESE_ITEM_ROWS]],
     ['a location below a lost logo', ['WHOLESALE', 'North Beach', '9 Mill Road', ...ENGLISH_ITEM_ROWS]],
+    [
+      'large type below a misread logo',
+      ['4/', { text: 'North Beach', height: 30 }, '9 Mill Road', ...ENGLISH_ITEM_ROWS],
+    ],
     ['an item below the date', ['0042', '02/17/2025', buildLogo('Veggie Burger'), ...ENGLISH_ITEM_ROWS]],
     ['an advertisement', [buildLogo('SAVE ON EVERY VISIT'), '9 Mill Road', ...ENGLISH_ITEM_ROWS]],
   ])('is false for %s', (_, rows) => {
