@@ -36,7 +36,7 @@ const ENGLISH_SENTENCE_PATTERNS = Object.values({
 const TAGLINE_PATTERNS = Object.values({
   pronoun: /\b(?:YOU|YOUR|WE|OUR|EVERY)\b.{5}/i,
   foundingYear: /\b(?:SINCE|EST\.?) ?\d{4}/i,
-  opening: /^(?:FREE|WHERE|HOME OF|SERVING|PROUDLY|AUTHENTIC|JOIN|TRY|ASK|NOW|AN?(?= \w{2,} ))\b /i,
+  opening: /^(?:FREE|WHERE|HOME OF|SERVING|PROUDLY|AUTHENTIC|JOIN|EARN|ENJOY|TRY|ASK|NOW|AN?(?= \w{2,} ))\b /i,
 });
 
 export function isCompanyName(name: string): boolean {

@@ -56,7 +56,7 @@ function reclassifyTableTotals(entries: AmountEntry[], rowText: string): AmountE
   // "18% tip 3.60 total 23.60" is a suggestion.
   if (others.some(({ role, startIndex }) => role === 'total' && rowText.lastIndexOf('%', startIndex) >= 0)) return [];
 
-  // "合计 ¥100.00 ¥13.00" closes a table with a net column and a tax column.
+  // "合计 ¥200.00 ¥26.00" closes a table with a net column and a tax column.
   const columns = others.filter(({ role, valueMinor }) => role === 'item' && valueMinor !== first?.valueMinor);
   if (first?.role !== 'total' || !columns.some(({ label }) => label.length <= 2)) return entries;
   const largestMinor = Math.max(...entries.map(({ valueMinor }) => valueMinor));

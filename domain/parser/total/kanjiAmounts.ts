@@ -4,7 +4,7 @@ const DIGIT_GROUPS = ['〇零', '一壱壹', '二弐贰', '三参叁', '四肆',
 const UNIT_GROUPS = ['分', '角', '円圓圆元', '十拾', '百佰', '千仟阡'];
 const NUMERALS = `[${DIGIT_GROUPS.join('')}十拾百佰千仟阡万萬]`;
 
-/** 金壱萬弐千円也 or 伍拾叁圆肆角. The marks around it tell an amount from a name such as 百円ショップ. */
+/** 金弐萬参千円也 or 陆拾柒圆捌角. The marks around it tell an amount from a name such as 百円ショップ. */
 export const KANJI_AMOUNT_PATTERN = new RegExp(
   `(?<=[金額] ?)${NUMERALS}{1,15}[円圓]|${NUMERALS}{1,15}[円圓圆元](?:[也整正]|(?:零?${NUMERALS}[角分]){1,2})`,
   'g',

@@ -102,7 +102,7 @@ describe('isConfident', () => {
       ['4/', { text: 'North Beach', height: 30 }, '9 Mill Road', ...ENGLISH_ITEM_ROWS],
     ],
     ['an item below the date', ['0042', '02/17/2025', buildLogo('Veggie Burger'), ...ENGLISH_ITEM_ROWS]],
-    ['an advertisement', [buildLogo('SAVE ON EVERY VISIT'), '9 Mill Road', ...ENGLISH_ITEM_ROWS]],
+    ['an advertisement', [buildLogo('EARN WITH EVERY CUP'), '9 Mill Road', ...ENGLISH_ITEM_ROWS]],
   ])('is false for %s', (_, rows) => {
     expect(parseStoreName(rows)?.isConfident).toBe(false);
   });

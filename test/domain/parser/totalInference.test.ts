@@ -40,17 +40,17 @@ describe('damaged labels', () => {
   );
 
   test.each([
-    ['half of 合計', ['もも|¥2,000', '金計|¥1,408']],
-    ['net plus tax', ['本体合計|1,280', '(10%対象 1,280 消費税 128)', '■■|1,408', '■■|2,000']],
-    ['the share of the included tax', ['もも|¥2,000', '■■|¥1,408', '(内消費税|¥128)']],
-    ['the amounts at each tax rate', ['もも|¥2,000', '■■|¥1,408', '(8%対象|¥1,000)', '(10%対象|¥408)']],
-    ['the amount on the payment row', ['もも|¥2,000', '■■|¥1,408', 'クレジット|¥1,408']],
-    ['cash without change', ['もも|¥2,000', '現金|¥1,408']],
-    ['a second printing', ['もも|¥2,000', '■■|¥1,408', '■■|¥1,408']],
-    ['a subtotal alone', ['もも|¥2,000', '小計|¥1,408']],
-    ['a net amount that is smaller', ['■■|¥1,408', '税抜金額|¥1,280']],
+    ['half of 合計', ['もも|¥2,000', '金計|¥1,485']],
+    ['net plus tax', ['本体合計|1,350', '(10%対象 1,350 消費税 135)', '■■|1,485', '■■|2,000']],
+    ['the share of the included tax', ['もも|¥2,000', '■■|¥1,485', '(内消費税|¥135)']],
+    ['the amounts at each tax rate', ['もも|¥2,000', '■■|¥1,485', '(8%対象|¥1,000)', '(10%対象|¥485)']],
+    ['the amount on the payment row', ['もも|¥2,000', '■■|¥1,485', 'クレジット|¥1,485']],
+    ['cash without change', ['もも|¥2,000', '現金|¥1,485']],
+    ['a second printing', ['もも|¥2,000', '■■|¥1,485', '■■|¥1,485']],
+    ['a subtotal alone', ['もも|¥2,000', '小計|¥1,485']],
+    ['a net amount that is smaller', ['■■|¥1,485', '税抜金額|¥1,350']],
   ])('finds the total from %s', (_, rows) => {
-    expect(parseRows(rows).totalMinor?.value).toBe(1408);
+    expect(parseRows(rows).totalMinor?.value).toBe(1485);
   });
 
   test('prefers a printed amount to an equally supported one that is only computed', () => {
