@@ -8,11 +8,11 @@ import type { Services } from './services';
 
 export function createApp(services: Services): ComponentType {
   void preventAutoHideAsync();
-  const store = createStore(services);
+  const reduxStore = createStore(services);
 
   return function App(): ReactNode {
     return (
-      <AppProviders services={services} store={store}>
+      <AppProviders services={services} reduxStore={reduxStore}>
         <ExpoRoot context={require.context('./app')} />
       </AppProviders>
     );

@@ -24,8 +24,14 @@ export function allowNull<T>(guard: Guard<T>): Guard<T | null> {
   return (value) => value === null || guard(value);
 }
 
+/** Skips the test for a repeated text, such as a currency, or an `updatedAt` that equals its `createdAt`. */
 export function matchPattern(pattern: RegExp): Guard<string> {
-  return (value): value is string => typeof value === 'string' && pattern.test(value);
+  let lastMatchedText: string | null = null;
+  return (value): value is string => {
+    if (typeof value !== 'string' || (value !== lastMatchedText && !pattern.test(value))) return false;
+    lastMatchedText = value;
+    return true;
+  };
 }
 
 /** Counts code points, of which a text has at most as many as code units. */

@@ -12,14 +12,14 @@ import type { Services } from '@/services';
 
 interface AppProvidersProps {
   services: Services;
-  store: AppStore;
+  reduxStore: AppStore;
   children: ReactNode;
 }
 
-export function AppProviders({ services, store, children }: AppProvidersProps): ReactNode {
+export function AppProviders({ services, reduxStore, children }: AppProvidersProps): ReactNode {
   return (
     <ServicesContext value={services}>
-      <Provider store={store}>
+      <Provider store={reduxStore}>
         <I18nextProvider i18n={i18n}>
           <GestureHandlerRootView>
             <StatusBar style="auto" />

@@ -26,11 +26,11 @@ beforeEach(() => {
 
 /** Launches the real routes and a new store on what `services` has stored. */
 export async function renderAppWithServices(services: Services, initialUrl = '/'): Promise<void> {
-  const store = createStore(services);
+  const reduxStore = createStore(services);
   renderRouter('./app', {
     initialUrl,
     wrapper: ({ children }) => (
-      <AppProviders services={services} store={store}>
+      <AppProviders services={services} reduxStore={reduxStore}>
         {children}
       </AppProviders>
     ),
