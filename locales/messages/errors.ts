@@ -73,7 +73,7 @@ export const errors = defineMessages({
     imageUndecodable: '无法读取此文件。请选择 JPEG、PNG、HEIC 或 PDF。',
     imageTooLarge: '文件超过 50 MB，请选择小一些的。',
     pdfPasswordProtected: '此 PDF 有密码。请另存一份无密码的副本后再导入。',
-    pdfDamaged: '此 PDF 已损坏或不完整，请重新下载。',
+    pdfDamaged: '此 PDF 已损坏，请重新下载。',
     timedOut: '打开此文件耗时过长，请改为导入截图。',
     pageLimitExceeded: '每张票据最多 {{pageLimit}} 页。',
     nothingToExport: '没有可导出的票据',
