@@ -48,15 +48,15 @@ export function parseTagRecords(records: unknown[], schemaVersion: number): Chec
 export function migrateSettings(settings: object, schemaVersion: number): object {
   if (schemaVersion > 1) return settings;
   return {
-    ...settings,
     isAppLockEnabled: false,
     isLastBackupConfirmed: false,
     backupCutoffAt: null,
     backdatedReceiptIds: [],
     backupPromptDismissedAt: null,
+    ...settings,
   };
 }
 
 export function migrateEntitlement(entitlement: object, schemaVersion: number): object {
-  return schemaVersion > 1 ? entitlement : { ...entitlement, pendingSince: null };
+  return schemaVersion > 1 ? entitlement : { pendingSince: null, ...entitlement };
 }
