@@ -29,7 +29,7 @@ export interface Archiver {
   deleteZip(zipUri: string): Promise<void>;
   /** Opens the directory picker. Returns a URI that is valid until the app exits, or null when the user cancels. */
   pickDirectory(): Promise<string | null>;
-  /** Replaces no file. Rejects with 'backupNotSaved' unless the directory then holds a copy of the same size. */
+  /** Replaces no file. Rejects with 'backupNotSaved' unless the copy reads back equal to `file`. */
   copyToDirectory(file: ExportedFile, directoryUri: string): Promise<void>;
   /** Opens the file picker. Returns the URI of a temporary copy, or null when the user cancels. */
   pickZip(): Promise<string | null>;

@@ -51,9 +51,9 @@ describe('copyToDirectory', () => {
     directory = new File(writeContainerFile('Drive/earlier.zip', 'old ZIP')).parentDirectory;
   });
 
-  async function saveCopy(fileName: string): Promise<void> {
+  async function saveCopy(fileName: string, contents: string | Uint8Array = 'new ZIP'): Promise<void> {
     jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValueOnce(directory);
-    const uri = writeContainerFile(`Caches/${fileName}`, 'new ZIP');
+    const uri = writeContainerFile(`Caches/${fileName}`, contents);
     await archiver.copyToDirectory({ uri, fileName, mimeType: 'application/zip' }, (await archiver.pickDirectory())!);
   }
 
@@ -68,6 +68,15 @@ describe('copyToDirectory', () => {
     await expect(saveCopy('earlier.zip')).rejects.toMatchObject({ code: 'backupNotSaved' });
 
     expect(await new File(directory, 'earlier.zip').text()).toBe('old ZIP');
+  });
+
+  test('rejects a copy of the same size whose last byte differs', async () => {
+    const zipBytes = new Uint8Array(4_000_000);
+    jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async () => {
+      writeContainerFile('Drive/new.zip', zipBytes.slice().fill(1, -1));
+    });
+
+    await expect(saveCopy('new.zip', zipBytes)).rejects.toMatchObject({ code: 'backupNotSaved' });
   });
 
   test('rejects a truncated copy and deletes only that file', async () => {
