@@ -9,4 +9,9 @@ export function getShardKey(receiptId: string): string {
   return `receipts.${receiptId.slice(0, 2)}`;
 }
 
+/** Returns the digits that start the id of each receipt under `shardKey`. */
+export function getShardIdPrefix(shardKey: string): string {
+  return shardKey.slice(-2);
+}
+
 export const SHARD_KEYS = Array.from({ length: 256 }, (_, index) => getShardKey(index.toString(16).padStart(2, '0')));

@@ -4,6 +4,10 @@ import { isObject } from '@/domain/guards';
 import type { CheckedRecords } from '@/domain/migration';
 import { CURRENT_SCHEMA_VERSION } from '@/domain/records';
 
+// Each record starts with its id, and so does a deadline inside a receipt. A quotation mark in a text is escaped.
+const RECORD_START_PATTERN = /[[,](?=\{"id":"[^"]*","(?!receiptId"|kind"))/;
+const LIST_END_PATTERN = /\]\}?$/;
+
 export interface ParsedValue<T> {
   value: T;
   /** `records` is null when the text was not a readable list. */
@@ -30,6 +34,18 @@ function getSchemaVersion(storedValue: Record<string, unknown>): number {
   return schemaVersion;
 }
 
+export function hasCurrentSchemaVersion(text: string | null): boolean {
+  const storedValue = parseJson(text ?? '');
+  return isObject(storedValue) && getSchemaVersion(storedValue) === CURRENT_SCHEMA_VERSION;
+}
+
+/** Parses each record of a list that is not valid JSON, so that a damaged character costs only its own record. */
+function parseEachRecord(text: string): unknown[] {
+  return text
+    .split(RECORD_START_PATTERN)
+    .map((recordText) => parseJson(recordText) ?? parseJson(recordText.replace(LIST_END_PATTERN, '')));
+}
+
 /** Reads `{ schemaVersion, records }`, or the bare array of format 1. */
 export function parseList<T>(
   text: string | null,
@@ -37,15 +53,15 @@ export function parseList<T>(
 ): ParsedValue<T[]> {
   if (text === null) return { value: [], damage: null };
 
-  const unreadableList = { value: [], damage: { text, records: null } };
   const storedValue = parseJson(text);
-  if (!isObject(storedValue)) return unreadableList;
-
-  const isBareArray = Array.isArray(storedValue);
+  const storedList = isObject(storedValue) ? storedValue : {};
+  const isBareArray = Array.isArray(storedValue) || text.startsWith('[{');
   // A list that has lost its `schemaVersion` must not be migrated again, which would reset the newer fields.
-  const schemaVersion = isBareArray ? 1 : Math.max(2, getSchemaVersion(storedValue));
-  const records = isBareArray ? storedValue : storedValue.records;
-  if (!Array.isArray(records)) return unreadableList;
+  const schemaVersion = isBareArray ? 1 : Math.max(2, getSchemaVersion(storedList));
+  const records = isBareArray ? storedValue : storedList.records;
+  if (!Array.isArray(records)) {
+    return { value: parseRecords(parseEachRecord(text), schemaVersion).validRecords, damage: { text, records: null } };
+  }
 
   const { validRecords, damagedRecords } = parseRecords(records, schemaVersion);
   const damage = damagedRecords.length > 0 ? { text: JSON.stringify(damagedRecords), records: damagedRecords } : null;

@@ -1,4 +1,3 @@
-import { salvageDraft } from '@/domain/drafts';
 import { FREE_ENTITLEMENT } from '@/domain/entitlement';
 import { pickValidFields } from '@/domain/guards';
 import {
@@ -11,7 +10,6 @@ import {
 import {
   ENTITLEMENT_FIELDS,
   isDraft,
-  RECEIPT_FIELDS,
   SETTINGS_FIELDS,
   type Draft,
   type Entitlement,
@@ -19,20 +17,27 @@ import {
   type Tag,
 } from '@/domain/records';
 import { createDefaultSettings } from '@/domain/settings';
+import { checkIds } from '@/domain/uniqueIds';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
+import type { System } from '@/services/system';
 
-import { buildDamagedValue, isDamageReport, type DamagedValue, type DamageReport } from './damage';
-import { DAMAGE_REPORTS_KEY, DRAFTS_KEY, ENTITLEMENT_KEY, SETTINGS_KEY, SHARD_KEYS, TAGS_KEY } from './keys';
-import { parseList, parseRecord, type ParsedValue } from './parseValues';
+import { buildDamagedValue, buildDamageReport, isDamageReport, type DamagedValue, type DamageReport } from './damage';
+import {
+  DAMAGE_REPORTS_KEY,
+  DRAFTS_KEY,
+  ENTITLEMENT_KEY,
+  getShardIdPrefix,
+  SETTINGS_KEY,
+  SHARD_KEYS,
+  TAGS_KEY,
+} from './keys';
+import { hasCurrentSchemaVersion, parseList, parseRecord, type ParsedValue } from './parseValues';
+import { recoverDrafts } from './recoverDrafts';
 import type { Shards } from './shards';
-
-// The drafts and the reports are one value each, which must stay small. Further images are found as orphaned files.
-const MAX_SALVAGED_DRAFT_COUNT = 100;
-const MAX_REPORTED_NAME_COUNT = 3;
-const NAME_FIELDS = { storeName: RECEIPT_FIELDS.storeName, name: RECEIPT_FIELDS.storeName };
 
 interface Archive {
   isFirstLaunch: boolean;
+  hasOutdatedSettings: boolean;
   settings: Settings;
   entitlement: Entitlement;
   tags: Tag[];
@@ -42,26 +47,8 @@ interface Archive {
   damageReports: DamageReport[];
 }
 
-function listRecordNames(records: unknown[]): string[] {
-  const names = records.flatMap((record) => Object.values(pickValidFields(NAME_FIELDS, record)));
-  return names.filter((name) => name !== '').slice(0, MAX_REPORTED_NAME_COUNT);
-}
-
-/** Leaves out a receipt that an interrupted launch has already added to `storedDrafts`. */
-function appendSalvagedDrafts(storedDrafts: Draft[], damagedReceipts: unknown[], tags: Tag[]): Draft[] {
-  const salvagedDrafts = damagedReceipts
-    .slice(0, MAX_SALVAGED_DRAFT_COUNT)
-    .flatMap((receipt) => salvageDraft(receipt, tags) ?? [])
-    .filter((draft) => !storedDrafts.some(({ id }) => id === draft.id));
-  return [...storedDrafts, ...salvagedDrafts];
-}
-
-function hasContent({ pages, typedValues }: Draft): boolean {
-  return pages.length > 0 || Object.keys(typedValues).length > 0;
-}
-
 /** Reads, migrates and checks every stored value, and writes nothing. */
-export async function readArchive(storage: KeyValueStorage, regionCurrency: string | null): Promise<Archive> {
+export async function readArchive(storage: KeyValueStorage, system: System): Promise<Archive> {
   const keys = [SETTINGS_KEY, ENTITLEMENT_KEY, TAGS_KEY, DRAFTS_KEY, DAMAGE_REPORTS_KEY, ...SHARD_KEYS];
   const texts = await storage.getItems(keys);
   const textsByKey = new Map(keys.map((key, index) => [key, texts[index]]));
@@ -82,13 +69,13 @@ export async function readArchive(storage: KeyValueStorage, regionCurrency: stri
 
     const { text, records } = damage;
     damagedValues.push(buildDamagedValue(key, text));
-    reportsByKey.set(key, { key, kind, recordCount: records?.length ?? null, names: listRecordNames(records ?? []) });
+    reportsByKey.set(key, buildDamageReport(key, kind, records));
     if (kind === 'receipts') damagedReceipts.push(...(records ?? []));
     return value;
   }
 
   const settings = readValue(SETTINGS_KEY, 'settings', (text) =>
-    parseRecord(text, createDefaultSettings(regionCurrency), (value, schemaVersion) =>
+    parseRecord(text, createDefaultSettings(system.getLocales()[0]?.currencyCode ?? null), (value, schemaVersion) =>
       pickValidFields(SETTINGS_FIELDS, migrateSettings(value, schemaVersion)),
     ),
   );
@@ -97,21 +84,28 @@ export async function readArchive(storage: KeyValueStorage, regionCurrency: stri
       pickValidFields(ENTITLEMENT_FIELDS, migrateEntitlement(value, schemaVersion)),
     ),
   );
-  const tags = readValue(TAGS_KEY, 'tags', (text) => parseList(text, parseTagRecords));
+  const tags = readValue(TAGS_KEY, 'tags', (text) =>
+    parseList(text, (records, schemaVersion) => checkIds(parseTagRecords(records, schemaVersion))),
+  );
   const storedDrafts = readValue(DRAFTS_KEY, 'drafts', (text) =>
-    parseList(text, (records) => checkRecords(records, isDraft)),
+    parseList(text, (records) => checkIds(checkRecords(records, isDraft))),
   );
   const shards: Shards = {};
-  for (const key of SHARD_KEYS)
-    shards[key] = readValue(key, 'receipts', (text) => parseList(text, parseReceiptRecords));
+  for (const key of SHARD_KEYS) {
+    const idPrefix = getShardIdPrefix(key);
+    shards[key] = readValue(key, 'receipts', (text) =>
+      parseList(text, (records, schemaVersion) => checkIds(parseReceiptRecords(records, schemaVersion), idPrefix)),
+    );
+  }
 
   return {
     isFirstLaunch: getText(SETTINGS_KEY) === null,
+    hasOutdatedSettings: !hasCurrentSchemaVersion(getText(SETTINGS_KEY)),
     settings,
     entitlement,
     tags,
     shards,
-    drafts: appendSalvagedDrafts(storedDrafts.filter(hasContent), damagedReceipts, tags),
+    drafts: recoverDrafts({ storedDrafts, damagedReceipts, shards, tags }, system.generateId),
     damagedValues,
     damageReports: [...reportsByKey.values()],
   };

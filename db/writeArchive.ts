@@ -1,3 +1,4 @@
+import { AppError } from '@/domain/errors';
 import {
   CURRENT_SCHEMA_VERSION,
   type Draft,
@@ -11,9 +12,26 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { DamageReport } from './damage';
 import { DAMAGE_REPORTS_KEY, DRAFTS_KEY, ENTITLEMENT_KEY, SETTINGS_KEY, TAGS_KEY } from './keys';
 
+// Android writes a larger value, but then fails to read it, which would stop every launch.
+const MAX_VALUE_BYTE_COUNT = 2_000_000;
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+function assertValueSize(key: string, text: string): void {
+  if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTE_COUNT) return;
+  const byteCount = new TextEncoder().encode(text).length;
+  if (byteCount > MAX_VALUE_BYTE_COUNT) {
+    throw new AppError(
+      'storageFull',
+      `byteCount=${byteCount} at key=${key} exceeds MAX_VALUE_BYTE_COUNT=${MAX_VALUE_BYTE_COUNT}`,
+    );
+  }
+}
+
 /** Each value states its own version, since values of older versions stay until they are next written. */
-function writeValue(storage: KeyValueStorage, key: string, value: object): Promise<void> {
-  return storage.setItem(key, JSON.stringify({ schemaVersion: CURRENT_SCHEMA_VERSION, ...value }));
+async function writeValue(storage: KeyValueStorage, key: string, value: object): Promise<void> {
+  const text = JSON.stringify({ schemaVersion: CURRENT_SCHEMA_VERSION, ...value });
+  assertValueSize(key, text);
+  await storage.setItem(key, text);
 }
 
 export function writeShard(storage: KeyValueStorage, shardKey: string, receipts: Receipt[]): Promise<void> {

@@ -1,7 +1,7 @@
 import { pickValidFields } from './guards';
 import { formatPlainAmount } from './money';
 import { listPages, type FileOwner } from './pages';
-import { getPdfPath, parseImagePath } from './paths';
+import { getImagePath, getPdfPath, parseImagePath } from './paths';
 import { RECEIPT_FIELDS, type Draft, type Page, type Receipt, type Tag } from './records';
 import { getTagNames } from './tags';
 
@@ -11,22 +11,25 @@ function collectImageUris(records: FileOwner[]): Set<string> {
   return new Set(records.flatMap(listPages).map(({ imageUri }) => imageUri));
 }
 
-/** Drops a draft that loses all of its pages, and keeps the identity of a draft that loses none. */
-function filterDraftPages(drafts: Draft[], shouldKeepPage: (page: Page) => boolean): Draft[] {
-  return drafts.flatMap((draft) => {
-    const pages = draft.pages.filter(shouldKeepPage);
-    if (pages.length === draft.pages.length) return draft;
-    return pages.length > 0 ? { ...draft, pages } : [];
-  });
+export function hasDraftContent({ pages, typedValues }: Draft): boolean {
+  return pages.length > 0 || Object.keys(typedValues).length > 0;
 }
 
-/** Removes the drafts that have become one of `receipts`, and the pages that one of them holds. */
+/** Returns `draft` itself when it loses no page. */
+function filterDraftPages(draft: Draft, shouldKeepPage: (page: Page) => boolean): Draft {
+  return draft.pages.every(shouldKeepPage) ? draft : { ...draft, pages: draft.pages.filter(shouldKeepPage) };
+}
+
+/** Removes the pages that one of `receipts` holds, and the drafts that have become a receipt or part of one. */
 export function excludeSavedDrafts(drafts: Draft[], receipts: Receipt[]): Draft[] {
   if (drafts.length === 0) return drafts;
   const receiptIds = new Set(receipts.map(({ id }) => id));
   const savedImageUris = collectImageUris(receipts);
-  const unsavedDrafts = drafts.filter(({ id }) => !receiptIds.has(id));
-  return filterDraftPages(unsavedDrafts, ({ imageUri }) => !savedImageUris.has(imageUri));
+  return drafts.flatMap((draft) => {
+    const unsavedDraft = filterDraftPages(draft, ({ imageUri }) => !savedImageUris.has(imageUri));
+    const isAttached = unsavedDraft !== draft && unsavedDraft.pages.length === 0;
+    return isAttached || receiptIds.has(draft.id) ? [] : unsavedDraft;
+  });
 }
 
 /** Returns the pages of each imported file, by its `fileId`. */
@@ -61,7 +64,10 @@ export function reconcileDrafts(
   { imageUris, pdfUris }: StoredFiles,
   generateId: () => string,
 ): Draft[] {
-  const keptDrafts = filterDraftPages(excludeSavedDrafts(drafts, receipts), ({ imageUri }) => imageUris.has(imageUri));
+  const keptDrafts = excludeSavedDrafts(drafts, receipts).flatMap((draft) => {
+    const keptDraft = filterDraftPages(draft, ({ imageUri }) => imageUris.has(imageUri));
+    return keptDraft === draft || hasDraftContent(keptDraft) ? keptDraft : [];
+  });
   const records = [...receipts, ...keptDrafts];
   const referencedUris = collectImageUris(records);
   const orphanedUris = [...imageUris].filter((imageUri) => !referencedUris.has(imageUri));
@@ -73,12 +79,15 @@ export function reconcileDrafts(
   return [...keptDrafts, ...recoveredDrafts];
 }
 
-/** Returns a draft with the pages and values of `damagedReceipt` that are still valid, or null when its id is not. */
-export function salvageDraft(damagedReceipt: unknown, tags: Tag[]): Draft | null {
+/** Returns the id, the pages and the values of `damagedReceipt` that are still valid. */
+export function salvageReceipt(
+  damagedReceipt: unknown,
+  tags: Tag[],
+): Pick<Draft, 'pages' | 'typedValues'> & { id?: string } {
   const fields = pickValidFields(RECEIPT_FIELDS, damagedReceipt);
-  const { id, storeName, transactionDate, currency, isRefund, memo } = fields;
-  if (id === undefined) return null;
-
+  const { id, storeName, transactionDate, currency, isRefund, memo, tagIds } = fields;
+  // An image that was never cropped is named after its receipt. `reconcileDrafts` drops the page if no such file exists.
+  const defaultImageUri = id === undefined ? null : getImagePath(id);
   const formatAmount = (totalMinor: number | null = null): string | undefined =>
     currency && totalMinor !== null ? formatPlainAmount({ totalMinor, currency }) : undefined;
   const typedValues: Draft['typedValues'] = {
@@ -90,12 +99,11 @@ export function salvageDraft(damagedReceipt: unknown, tags: Tag[]): Draft | null
     taxText: formatAmount(fields.taxMinor),
     registrationNumber: fields.registrationNumber ?? undefined,
     memo,
-    tagNames: getTagNames(fields.tagIds ?? [], tags),
+    tagNames: tagIds && getTagNames(tagIds, tags),
   };
   return {
     id,
-    source: 'recovery',
-    pages: listPages({ imageUri: null, pdf: null, thumbUri: null, furtherPages: [], ...fields }),
+    pages: listPages({ imageUri: defaultImageUri, pdf: null, thumbUri: null, furtherPages: [], ...fields }),
     typedValues: Object.fromEntries(Object.entries(typedValues).filter(([, value]) => value !== undefined)),
   };
 }

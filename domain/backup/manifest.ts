@@ -4,6 +4,7 @@ import { AppError } from '@/domain/errors';
 import { pickValidFields } from '@/domain/guards';
 import { parseReceiptRecords, parseTagRecords } from '@/domain/migration';
 import { CURRENT_SCHEMA_VERSION, RECEIPT_FIELDS, type Receipt, type Tag } from '@/domain/records';
+import { checkIds } from '@/domain/uniqueIds';
 
 export const MANIFEST_FILE_NAME = 'hikae-backup.json';
 
@@ -59,17 +60,6 @@ function readFormatVersion(manifest: unknown): number {
   return formatVersion;
 }
 
-/** Keeps the first of the records that share one of `listIds`. */
-function excludeDuplicates<T>(records: T[], listIds: (record: T) => string[]): T[] {
-  const seenIds = new Set<string>();
-  return records.filter((record) => {
-    const ids = listIds(record);
-    const isDuplicate = ids.some((id) => seenIds.has(id));
-    for (const id of ids) seenIds.add(id);
-    return !isDuplicate;
-  });
-}
-
 /** Drops unknown properties, and the notification ids, which belong to the phone that made the backup. */
 function sanitizeReceipt(receipt: Receipt): Receipt {
   const deadlines = receipt.deadlines.map((deadline) => ({ ...deadline, receiptId: receipt.id, notificationIds: [] }));
@@ -83,14 +73,12 @@ export function parseManifest(manifestText: string): Manifest & { damagedRecordC
   const { data: contents, error } = contentsSchema.safeParse(manifest);
   if (error) throw new AppError('backupDamaged', `Invalid manifest value at path=${error.issues[0]?.path.join('.')}`);
 
-  const tags = excludeDuplicates(parseTagRecords(contents.tags, formatVersion).validRecords, ({ id }) => [id]);
-  const receipts = excludeDuplicates(parseReceiptRecords(contents.receipts, formatVersion).validRecords, (receipt) =>
-    [receipt, ...receipt.deadlines].map(({ id }) => id),
-  );
+  const tags = checkIds(parseTagRecords(contents.tags, formatVersion));
+  const receipts = checkIds(parseReceiptRecords(contents.receipts, formatVersion));
   return {
     ...contents,
-    tags: tags.map(({ id, name, color }) => ({ id, name, color })),
-    receipts: receipts.map(sanitizeReceipt),
-    damagedRecordCount: contents.tags.length - tags.length + contents.receipts.length - receipts.length,
+    tags: tags.validRecords.map(({ id, name, color }) => ({ id, name, color })),
+    receipts: receipts.validRecords.map(sanitizeReceipt),
+    damagedRecordCount: tags.damagedRecords.length + receipts.damagedRecords.length,
   };
 }

@@ -3,6 +3,8 @@ import type { CalendarDate, Receipt, Settings } from '@/domain/records';
 
 const PROMPT_RECEIPT_COUNT = 20;
 const PROMPT_DAY_COUNT = 30;
+// The ids are part of the settings, which are one stored value.
+const MAX_BACKDATED_RECEIPT_COUNT = 20_000;
 
 export type BackupSettings = Pick<
   Settings,
@@ -27,7 +29,8 @@ export function getLastFullBackupAt({ lastBackupAt, isLastBackupConfirmed }: Set
 
 /** Without a backup it is the empty string, which precedes every timestamp. */
 function getCutoff(settings: Settings): string {
-  return settings.backupCutoffAt ?? getLastFullBackupAt(settings) ?? '';
+  const lastFullBackupAt = getLastFullBackupAt(settings);
+  return lastFullBackupAt === null ? '' : (settings.backupCutoffAt ?? lastFullBackupAt);
 }
 
 /** Returns the receipts that are new or changed since the last full backup. */
@@ -48,7 +51,11 @@ export function trackBackdatedReceipts(
     .filter(({ id, updatedAt }) => updatedAt <= cutoff && updatedAt !== findStoredReceipt(id)?.updatedAt)
     .map(({ id }) => id);
   if (addedIds.length === 0) return settings;
-  return { ...settings, backdatedReceiptIds: [...new Set([...settings.backdatedReceiptIds, ...addedIds])] };
+
+  const backdatedReceiptIds = [...new Set([...settings.backdatedReceiptIds, ...addedIds])];
+  if (backdatedReceiptIds.length <= MAX_BACKDATED_RECEIPT_COUNT) return { ...settings, backdatedReceiptIds };
+  // With this cutoff, every receipt counts as changed.
+  return { ...settings, backupCutoffAt: new Date(0).toISOString(), backdatedReceiptIds: [] };
 }
 
 /** A dismissal restarts both the count and the days. Without a backup, the days count from the first receipt. */

@@ -3,23 +3,23 @@ import type { RestorePlan } from '@/domain/backup/planRestore';
 import { buildBackupSettings } from '@/domain/backup/status';
 import type { RestoreSummary } from '@/domain/backup/summary';
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
-import { AppError, getErrorCode } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
+import { listPages } from '@/domain/pages';
 import type { Receipt } from '@/domain/records';
 import { getReminderTimes } from '@/domain/reminders';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectLastFullBackupAt } from '@/redux/selectors/backup';
 import { selectIsPro } from '@/redux/selectors/entitlement';
-import { selectReceipt, selectReceiptCount } from '@/redux/selectors/receipts';
+import { selectReceipt, selectReceipts } from '@/redux/selectors/receipts';
 import type { RootState, ThunkApi } from '@/redux/types';
 import type { ProgressListener } from '@/services/archiver';
 
 import { changeArchive, type ArchiveWriter } from './changeArchive';
 import { requestNotificationPermission } from './deadlines';
 import { refreshDrafts } from './drafts';
-import { deleteUnreferencedFiles } from './files';
+import { deleteUnreferencedFiles, writeThumbnail } from './files';
 import { runStorageWrite } from './freeSpace';
 import { buildRestorePlan, deleteStaging } from './prepareRestore';
-import { writeThumbnail } from './receipts';
 import { updateSettings } from './settings';
 import type { StagedBackup } from './stageBackup';
 import { syncReminders } from './syncReminders';
@@ -56,11 +56,7 @@ async function executeRestorePlan(
     onProgress?.(index / movedPaths.length);
     await api.extra.archiver.moveStagedFile(backup.entryPathsByPath.get(path) ?? path, path);
   }
-  for (const receipt of receiptsWithoutThumbnail) {
-    await writeThumbnail(api.extra.imageStorage, receipt).catch((error: unknown) => {
-      if (getErrorCode(error) !== 'imageUndecodable') throw error;
-    });
-  }
+  for (const receipt of receiptsWithoutThumbnail) await writeThumbnail(api.extra.imageStorage, receipt);
   if (summary.addedTagCount > 0) await writer.writeTags(tags);
   try {
     await writer.writeReceipts({ savedReceipts });
@@ -74,10 +70,13 @@ async function executeRestorePlan(
 async function recordRestoredBackup(api: ThunkApi, backup: StagedBackup, summary: RestoreSummary): Promise<void> {
   const { isFull, createdAt, receipts, damagedRecordCount, missingImageCount } = backup;
   const isIntact = isFull && damagedRecordCount === 0 && missingImageCount === 0;
-  const holdsArchive = summary.keptReceiptCount === 0 && receipts.length === selectReceiptCount(api.getState());
+  const localReceipts = selectReceipts(api.getState());
+  const hasEveryReceipt = summary.keptReceiptCount === 0 && receipts.length === localReceipts.length;
+  const hasEveryPage = localReceipts.flatMap(listPages).every(({ imageUri }) => backup.filePaths.has(imageUri));
   const isLatest = createdAt !== null && createdAt >= (selectLastFullBackupAt(api.getState()) ?? '');
-  if (isIntact && holdsArchive && isLatest)
+  if (isIntact && hasEveryReceipt && hasEveryPage && isLatest) {
     await api.dispatch(updateSettings(buildBackupSettings(receipts, createdAt)));
+  }
 }
 
 function hasReminderAhead({ deadlines }: Receipt): boolean {

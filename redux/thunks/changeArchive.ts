@@ -30,15 +30,17 @@ export interface ArchiveWriter {
 function createArchiveWriter(api: ThunkApi): ArchiveWriter {
   const { dispatch, getState, extra } = api;
 
-  /** A write replaces a whole value, so the damaged text that a full disk left there is copied first. */
-  async function prepareStorage(): Promise<KeyValueStorage> {
+  async function writeSettings(settings: Settings): Promise<void> {
     await quarantineDamagedValues(api);
-    return extra.keyValueStorage;
+    await db.writeSettings(extra.keyValueStorage, settings);
+    dispatch(replaceSettings(settings));
   }
 
-  async function writeSettings(settings: Settings): Promise<void> {
-    await db.writeSettings(await prepareStorage(), settings);
-    dispatch(replaceSettings(settings));
+  async function prepareStorage(): Promise<KeyValueStorage> {
+    await quarantineDamagedValues(api);
+    // Format 1 checks only the version of the settings. After a downgrade it would reset each newer value as corrupt.
+    if (getState().launch.hasOutdatedSettings) await writeSettings(getState().settings);
+    return extra.keyValueStorage;
   }
 
   return {

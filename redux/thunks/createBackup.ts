@@ -13,7 +13,7 @@ import { selectBackupRecords } from '@/redux/selectors/backup';
 import type { Archiver, ProgressListener, ZipOptions } from '@/services/archiver';
 import type { ExportedFile } from '@/services/exporter';
 
-import { scaleProgress } from './backupFiles';
+import { scaleProgress } from './backupProgress';
 import { updateSettings } from './settings';
 import { suspendAppLock } from './suspendAppLock';
 import { writeZip } from './writeZipArchive';

@@ -8,10 +8,9 @@ import { createAppThunk } from '@/redux/createAppThunk';
 import { selectDraft } from '@/redux/selectors/drafts';
 import { selectReceipts } from '@/redux/selectors/receipts';
 import type { RootState } from '@/redux/types';
-import type { ImageStorage } from '@/services/imageStorage';
 
 import { changeArchive } from './changeArchive';
-import { deleteUnreferencedFiles } from './files';
+import { deleteUnreferencedFiles, listStoredPaths } from './files';
 
 // All drafts are one stored value, which a pasted text must not make unreadable. No valid text is this long.
 const MAX_TYPED_TEXT_LENGTH = 4 * MAX_MEMO_LENGTH;
@@ -34,17 +33,12 @@ function applyDraftChanges(draft: Draft, { pages = draft.pages, typedValues }: D
   return { id: draft.id, source, pages, typedValues: Object.fromEntries(typedEntries) };
 }
 
-async function listPaths(imageStorage: ImageStorage, directoryPath: string): Promise<Set<string>> {
-  const fileNames = await imageStorage.listFileNames(directoryPath);
-  return new Set(fileNames.map((fileName) => `${directoryPath}/${fileName}`));
-}
-
 /** Makes the drafts agree with the stored files: an image that no record refers to becomes a draft. */
 export const refreshDrafts = createAppThunk('drafts/refresh', (_: void, api) =>
   changeArchive(api, async (writer) => {
     const { imageStorage, system } = api.extra;
-    const imageUris = await listPaths(imageStorage, IMAGE_DIRECTORY);
-    const pdfUris = await listPaths(imageStorage, PDF_DIRECTORY);
+    const imageUris = await listStoredPaths(imageStorage, [IMAGE_DIRECTORY]);
+    const pdfUris = await listStoredPaths(imageStorage, [PDF_DIRECTORY]);
     const state = api.getState();
     const drafts = reconcileDrafts(state.drafts, selectReceipts(state), { imageUris, pdfUris }, system.generateId);
     // The result follows from what is on disk, so it holds even if the write below fails.
@@ -104,7 +98,8 @@ export const discardDrafts = createAppThunk('drafts/discard', async (draftIds: s
     const { drafts } = api.getState();
     const discardedIds = new Set(draftIds);
     await writer.writeDrafts(drafts.filter(({ id }) => !discardedIds.has(id)));
-    return deleteUnreferencedFiles(api, drafts);
+    const discardedDrafts = drafts.filter(({ id }) => discardedIds.has(id));
+    return deleteUnreferencedFiles(api, discardedDrafts);
   });
   if (!areFilesDeleted) await api.dispatch(refreshDrafts());
 });

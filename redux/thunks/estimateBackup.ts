@@ -3,7 +3,7 @@ import { listRecordFiles } from '@/domain/pages';
 import type { Receipt } from '@/domain/records';
 import { createAppThunk } from '@/redux/createAppThunk';
 
-import { listStoredPaths } from './backupFiles';
+import { listStoredPaths } from './files';
 
 // `getByteCount` is synchronous, so the size of a larger archive is extrapolated.
 const MAX_SAMPLE_RECEIPT_COUNT = 100;

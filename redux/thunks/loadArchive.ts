@@ -2,5 +2,5 @@ import { readArchive } from '@/db/readArchive';
 import { createAppThunk } from '@/redux/createAppThunk';
 
 export const loadArchive = createAppThunk('launch/loadArchive', (_: void, { extra }) =>
-  readArchive(extra.keyValueStorage, extra.system.getLocales()[0]?.currencyCode ?? null),
+  readArchive(extra.keyValueStorage, extra.system),
 );

@@ -8,8 +8,8 @@ import type { ThunkApi } from '@/redux/types';
 import type { Services } from '@/services';
 import type { ZipOptions } from '@/services/archiver';
 
-import { listStoredPaths } from './backupFiles';
 import { changeArchive } from './changeArchive';
+import { listStoredPaths } from './files';
 import { assertFreeSpace, runStorageWrite } from './freeSpace';
 import { stageBackup, type PickedBackup, type StagedBackup } from './stageBackup';
 import { suspendAppLock } from './suspendAppLock';

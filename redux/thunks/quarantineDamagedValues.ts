@@ -3,7 +3,10 @@ import * as db from '@/db/writeArchive';
 import { clearDamagedValues } from '@/redux/archiveActions';
 import type { ThunkApi } from '@/redux/types';
 
-/** Stores the damaged text, its reports and the salvaged drafts, and only then rewrites each value without it. */
+/**
+ * Stores the damaged text, its reports and the salvaged drafts, and only then rewrites each value without it. It runs
+ * before every write, since a full disk can make it fail at launch.
+ */
 export async function quarantineDamagedValues({ dispatch, getState, extra }: ThunkApi): Promise<void> {
   const { damage, drafts, receipts, tags, settings, entitlement } = getState();
   if (damage.damagedValues.length === 0) return;

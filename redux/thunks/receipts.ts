@@ -1,6 +1,5 @@
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
 import { AppError } from '@/domain/errors';
-import { getThumbnailWidth } from '@/domain/images';
 import { assertPageLimit, buildPageFields, listPages } from '@/domain/pages';
 import type { Page, Receipt } from '@/domain/records';
 import type { ReceiptFields } from '@/domain/validation';
@@ -8,11 +7,10 @@ import { createAppThunk } from '@/redux/createAppThunk';
 import { selectCanAddReceipt } from '@/redux/selectors/entitlement';
 import { selectReceipt, selectReceipts } from '@/redux/selectors/receipts';
 import type { RootState, ThunkApi } from '@/redux/types';
-import type { ImageStorage } from '@/services/imageStorage';
 
 import { changeArchive, type ArchiveWriter } from './changeArchive';
 import { getExistingDraft, refreshDrafts } from './drafts';
-import { deleteUnreferencedFiles } from './files';
+import { deleteUnreferencedFiles, writeThumbnail } from './files';
 import { syncReminders } from './syncReminders';
 import { writeNewTags } from './tags';
 
@@ -32,12 +30,6 @@ export function getExistingReceipt(state: RootState, receiptId: string): Receipt
   const receipt = selectReceipt(state, receiptId);
   if (!receipt) throw new AppError('receiptNotFound', `No receipt has receiptId=${receiptId}`);
   return receipt;
-}
-
-/** A page whose image is missing gets no thumbnail, and the list shows a placeholder. */
-export async function writeThumbnail(imageStorage: ImageStorage, { imageUri, thumbUri }: Receipt): Promise<void> {
-  if (imageUri === null || thumbUri === null || !imageStorage.getByteCount(imageUri)) return;
-  await imageStorage.writeJpeg(imageStorage.resolveUri(imageUri), thumbUri, { getWidth: getThumbnailWidth });
 }
 
 /** Writing a receipt has removed its draft from the state. A stored draft that remains is dropped at the next launch. */

@@ -7,7 +7,8 @@ import { listRecordFiles } from '@/domain/pages';
 import type { Services } from '@/services';
 import type { Archiver, ProgressListener, ZipOptions } from '@/services/archiver';
 
-import { listStoredPaths, scaleProgress } from './backupFiles';
+import { scaleProgress } from './backupProgress';
+import { listStoredPaths } from './files';
 
 const EXTRACTION_PROGRESS_END = 0.6;
 // Both engines compare every entry with every one of `entryPaths`.

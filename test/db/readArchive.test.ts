@@ -3,6 +3,7 @@ import { writeSettings, writeShard, writeTags } from '@/db/writeArchive';
 import { createDefaultSettings } from '@/domain/settings';
 import { buildReceipt } from '@/test/fakes/builders';
 import { createFakeKeyValueStorage, type FakeKeyValueStorage } from '@/test/fakes/fakeKeyValueStorage';
+import { createFakeSystem } from '@/test/fakes/fakeSystem';
 
 const RECEIPT = buildReceipt({ id: 'ff2a9c1e-7b4d-4e8a-9c55-0d1e2f3a4b5c' });
 
@@ -16,7 +17,7 @@ async function createStorage(values: Record<string, string> = {}): Promise<FakeK
 }
 
 test('reads what was written', async () => {
-  expect(await readArchive(await createStorage(), 'USD')).toMatchObject({
+  expect(await readArchive(await createStorage(), createFakeSystem())).toMatchObject({
     settings: { defaultCurrency: 'EUR' },
     entitlement: { isPro: false },
     tags: [{ id: 'expense', name: '経費', color: 'teal' }],
@@ -29,7 +30,7 @@ test.each([
   ['settings', '{"schemaVersion":3}'],
   ['receipts.0a', '{"schemaVersion":3,"rows":[]}'],
 ])('rejects with archiveTooNew when %s has a newer schemaVersion', async (key, text) => {
-  await expect(readArchive(await createStorage({ [key]: text }), null)).rejects.toMatchObject({
+  await expect(readArchive(await createStorage({ [key]: text }), createFakeSystem())).rejects.toMatchObject({
     code: 'archiveTooNew',
   });
 });

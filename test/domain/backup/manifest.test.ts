@@ -79,7 +79,12 @@ test.each([
 test.each([
   ['receipt', { receipts: [RECEIPT, buildReceipt({ id: RECEIPT.id })] }],
   ['tag', { tags: [TAG, buildTag({ id: TAG.id })] }],
-  ['deadline', { receipts: [RECEIPT, buildReceipt({ deadlines: [DEADLINE] })] }],
 ])('keeps the first record of a duplicate %s id', (_description, overrides) => {
   expect(parseManifest(buildText(overrides))).toEqual({ ...MANIFEST, damagedRecordCount: 1 });
+});
+
+test('keeps two receipts whose deadlines have the same id, as the launch does', () => {
+  const receipts = [RECEIPT, buildReceipt({ deadlines: [DEADLINE] })];
+
+  expect(parseManifest(buildText({ receipts }))).toMatchObject({ receipts, damagedRecordCount: 0 });
 });

@@ -1,4 +1,9 @@
-import { buildBackupSettings, isBackupPromptDue, listChangedReceipts } from '@/domain/backup/status';
+import {
+  buildBackupSettings,
+  isBackupPromptDue,
+  listChangedReceipts,
+  trackBackdatedReceipts,
+} from '@/domain/backup/status';
 import type { Receipt, Settings } from '@/domain/records';
 import { createDefaultSettings } from '@/domain/settings';
 import { buildReceipt } from '@/test/fakes/builders';
@@ -27,6 +32,21 @@ test('a backup covers a receipt that is dated after it', () => {
   expect(listChangedReceipts(receipts, { ...NO_BACKUP, ...buildBackupSettings(receipts, getTimestamp(1)) })).toEqual(
     [],
   );
+});
+
+test('a backup whose date was lost to damage covers no receipt', () => {
+  const settings = { ...NO_BACKUP, ...buildBackupSettings([], getTimestamp(9)), lastBackupAt: null };
+
+  expect(listChangedReceipts(buildReceipts(2, 3), settings)).toHaveLength(2);
+});
+
+test('60,000 backdated receipts count as changed, and the settings stay small', () => {
+  const receipts = buildReceipts(60_000, 0);
+
+  const settings = trackBackdatedReceipts(BACKUP_ON_MARCH_1, receipts, () => undefined);
+
+  expect(listChangedReceipts(receipts, settings).length).toBe(60_000);
+  expect(JSON.stringify(settings).length).toBeLessThan(1_000_000);
 });
 
 test.each([

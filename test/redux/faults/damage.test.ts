@@ -1,6 +1,6 @@
 import { countDamagedCopies, deleteDamagedCopies, dismissDamageNotice } from '@/redux/thunks/damage';
 import { updateReceipt } from '@/redux/thunks/receipts';
-import { buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
+import { buildDeadline, buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
 import { buildFields, launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
 
 const SHARD_KEY = 'receipts.3f';
@@ -54,6 +54,12 @@ describe.each([
   });
 });
 
+test('the report says that a receipt with a damaged deadline lost its deadlines', async () => {
+  const app = await relaunchStore(await damageReceipt({ deadlines: [buildDeadline({ date: '2026-13-45' })] }));
+
+  expect(app.getState().damage.reports).toMatchObject([{ hasLostDeadlines: true }]);
+});
+
 describe('after a launch with a damaged total', () => {
   let app: TestApp;
 
@@ -74,7 +80,7 @@ describe('after a launch with a damaged total', () => {
 
   test('the next launch still reports the receipt', async () => {
     expect((await relaunchStore(app)).getState().damage.reports).toEqual([
-      { key: SHARD_KEY, kind: 'receipts', recordCount: 1, names: ['Maple Hardware'] },
+      { key: SHARD_KEY, kind: 'receipts', recordCount: 1, names: ['Maple Hardware'], hasLostDeadlines: false },
     ]);
   });
 

@@ -1,6 +1,17 @@
+import { createStore } from '@/redux/store';
 import { createDraft, discardDrafts, mergeDrafts, updateDraft } from '@/redux/thunks/drafts';
+import { launchApp } from '@/redux/thunks/lifecycle';
 import { buildDraft, buildPage, buildPdfPages, buildReceipt } from '@/test/fakes/builders';
-import { addDraft, launchStore, relaunchStore, submitDraft, writePageFiles } from '@/test/redux/support/launchStore';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
+import { seedArchive } from '@/test/fakes/seedArchive';
+import {
+  addDraft,
+  launchStore,
+  listReceipts,
+  relaunchStore,
+  submitDraft,
+  writePageFiles,
+} from '@/test/redux/support/launchStore';
 
 describe('after a relaunch', () => {
   test('drafts are in the order in which they were added', async () => {
@@ -32,6 +43,27 @@ describe('after a relaunch', () => {
     await app.dispatch(createDraft({ source: 'manual', pages: [] })).unwrap();
 
     expect((await relaunchStore(app)).getState().drafts).toEqual([]);
+  });
+
+  test('a draft whose image is missing keeps its typed values', async () => {
+    const app = await launchStore({ drafts: [buildDraft({ typedValues: { memo: 'Kettle' } }), buildDraft()] });
+
+    app.imageStorage.files.clear();
+
+    expect((await relaunchStore(app)).getState().drafts).toMatchObject([
+      { pages: [], typedValues: { memo: 'Kettle' } },
+    ]);
+  });
+
+  test('the first screen has no draft that was saved just before the app stopped', async () => {
+    const receipt = buildReceipt();
+    const services = createFakeServices();
+    await seedArchive(services, { receipts: [receipt], drafts: [buildDraft({ id: receipt.id })] });
+    const reduxStore = createStore(services);
+
+    await reduxStore.dispatch(launchApp());
+
+    expect(reduxStore.getState()).toMatchObject({ launch: { status: 'ready' }, drafts: [] });
   });
 
   test('a file that the app did not name is not a draft', async () => {
@@ -129,6 +161,27 @@ test('discardDrafts deletes every file of only the given drafts', async () => {
 
   expect(app.getState().drafts).toEqual([keptDraft]);
   expect([...app.imageStorage.files.keys()]).toEqual([keptDraft.pages[0].imageUri]);
+});
+
+test('discardDrafts deletes the thumbnail of a lost receipt', async () => {
+  const receipt = buildReceipt();
+  const previousApp = await launchStore({ receipts: [receipt] });
+  previousApp.keyValueStorage.values.clear();
+  const app = await relaunchStore(previousApp);
+
+  await app.dispatch(discardDrafts([receipt.id]));
+
+  expect([...app.imageStorage.files.keys()]).toEqual([]);
+});
+
+test('a draft whose image is broken can be saved', async () => {
+  const draft = buildDraft();
+  const app = await launchStore({ drafts: [draft] });
+  app.imageStorage.undecodableUris.add(app.imageStorage.resolveUri(draft.pages[0].imageUri));
+
+  await submitDraft(app, draft.id);
+
+  expect(listReceipts(app)).toMatchObject([{ imageUri: draft.pages[0].imageUri }]);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { selectChangedReceipts, selectLastFullBackupAt } from '@/redux/selectors/backup';
 import { saveBackup } from '@/redux/thunks/createBackup';
-import { updateReceipt } from '@/redux/thunks/receipts';
+import { attachDraft, updateReceipt } from '@/redux/thunks/receipts';
 import { setTimeZone } from '@/test/domain/timeZone';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
 import { changeZip, createBackupBytes, restoreZip } from '@/test/redux/support/backups';
@@ -112,6 +112,15 @@ describe('after a full backup', () => {
 
   test('an older receipt from another backup counts as changed', async () => {
     await restoreZip(app, await createBackupBytes(await launchStore({ receipts: [buildReceipt()] })));
+
+    expect(await readStoredStatus()).toEqual(['2026-02-01T03:00:00.000Z', 1]);
+  });
+
+  test('a receipt counts as changed when it returns to the backup version but keeps a later page', async () => {
+    await app.dispatch(attachDraft({ draftId: await addDraft(app), receiptId: RECEIPT.id, ocrRaw: '' }));
+    await app.dispatch(updateReceipt({ receiptId: RECEIPT.id, fields: buildFields({ memo: 'edited' }) }));
+
+    await restoreZip(app, [...app.archiver.savedZips.values()][0], { takesBackupVersions: true });
 
     expect(await readStoredStatus()).toEqual(['2026-02-01T03:00:00.000Z', 1]);
   });

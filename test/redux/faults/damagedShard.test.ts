@@ -1,0 +1,88 @@
+import { buildDeadline, buildDraft, buildReceipt, buildTag } from '@/test/fakes/builders';
+import { launchStore, listReceipts, relaunchStore, submitDraft, type TestApp } from '@/test/redux/support/launchStore';
+
+const SHARD_KEY = 'receipts.3f';
+const RECEIPTS = ['Bakery', 'Hardware', 'Taxi'].map((storeName, index) =>
+  buildReceipt({
+    id: `3f000000-0000-4000-8000-00000000000${index}`,
+    storeName,
+    memo: ',{"id":"a","storeName":"b"}]}',
+    deadlines: [buildDeadline(), buildDeadline({ kind: 'warranty' })],
+  }),
+);
+const [BAKERY, HARDWARE] = RECEIPTS;
+
+async function launchWithDamage(damageText: (shardText: string) => string): Promise<TestApp> {
+  const app = await launchStore({ receipts: RECEIPTS });
+  const { values } = app.keyValueStorage;
+  values.set(SHARD_KEY, damageText(values.get(SHARD_KEY)));
+  return relaunchStore(app);
+}
+
+function listStoreNames(app: TestApp): string[] {
+  return listReceipts(app)
+    .map(({ storeName }) => storeName)
+    .sort();
+}
+
+describe.each([
+  ['is not a UUID', '3f?'],
+  ['belongs to another shard', '7f000000-0000-4000-8000-000000000001'],
+  ['repeats an earlier one', BAKERY.id],
+])('a receipt whose id %s', (_description, damagedId) => {
+  let app: TestApp;
+
+  beforeEach(async () => {
+    app = await launchWithDamage((text) => text.replace(`"id":"${HARDWARE.id}"`, `"id":"${damagedId}"`));
+  });
+
+  test('is the only one set aside', () => {
+    expect(listStoreNames(app)).toEqual(['Bakery', 'Taxi']);
+    expect(app.getState().damage.reports).toMatchObject([{ recordCount: 1, names: ['Hardware'] }]);
+  });
+
+  test('becomes one draft with its image and its values', async () => {
+    expect((await relaunchStore(app)).getState().drafts).toMatchObject([
+      { pages: [{ imageUri: HARDWARE.imageUri }], typedValues: { storeName: 'Hardware', amountText: '1000' } },
+    ]);
+  });
+
+  test('can be saved again beside the others', async () => {
+    await submitDraft(app, app.getState().drafts[0].id, { storeName: 'Hardware' });
+
+    expect(listStoreNames(await relaunchStore(app))).toEqual(['Bakery', 'Hardware', 'Taxi']);
+  });
+});
+
+test('a receipt with a damaged imageUri becomes one draft with its image', async () => {
+  const app = await launchWithDamage((text) => text.replace(HARDWARE.imageUri, 'images/?'));
+
+  expect(app.getState().drafts).toMatchObject([
+    { pages: [{ imageUri: HARDWARE.imageUri }], typedValues: { storeName: 'Hardware' } },
+  ]);
+});
+
+test.each([
+  ['a lost quotation mark', (text: string) => text.replace('"Hardware"', '"Hardware'), ['Bakery', 'Taxi']],
+  ['a truncated last receipt', (text: string) => text.slice(0, -50), ['Bakery', 'Hardware']],
+  ['a damaged first character', (text: string) => `?${text.slice(1)}`, ['Bakery', 'Hardware', 'Taxi']],
+  ['a damaged list name', (text: string) => text.replace('records', 'rec?rds'), ['Bakery', 'Hardware', 'Taxi']],
+])('a shard with %s keeps its readable receipts', async (_description, damageText, expectedNames) => {
+  const app = await relaunchStore(await launchWithDamage(damageText));
+
+  expect(listStoreNames(app)).toEqual(expectedNames);
+});
+
+test('the second of two tags with the same id is set aside', async () => {
+  const app = await launchStore({ tags: [buildTag({ id: 'a', name: 'Food' }), buildTag({ id: 'a', name: 'Travel' })] });
+
+  expect(app.getState()).toMatchObject({ tags: [{ name: 'Food' }], damage: { reports: [{ names: ['Travel'] }] } });
+});
+
+test('the image of a draft that repeats an id becomes a draft with its own id', async () => {
+  const [firstDraft, secondDraft] = [buildDraft(), buildDraft()];
+
+  const app = await launchStore({ drafts: [firstDraft, { ...secondDraft, id: firstDraft.id }] });
+
+  expect(app.getState().drafts).toMatchObject([firstDraft, { id: secondDraft.id, pages: secondDraft.pages }]);
+});
