@@ -14,6 +14,11 @@ export interface ZipOptions {
   onProgress?: ProgressListener;
 }
 
+export interface CreateZipOptions extends ZipOptions {
+  /** An abort rejects the call, and leaves no file. */
+  signal?: AbortSignal;
+}
+
 export interface ZipEntry {
   /** As stored in the ZIP, not normalized. A directory ends in a separator. */
   entryPath: string;
@@ -24,7 +29,7 @@ export interface ZipEntry {
 
 export interface Archiver {
   /** Writes a temporary ZIP without holding the stored files in memory. Needs free space for two copies of them. */
-  createZip(fileName: string, sources: ZipSource[], options: ZipOptions): Promise<ExportedFile>;
+  createZip(fileName: string, sources: ZipSource[], options: CreateZipOptions): Promise<ExportedFile>;
   /** Deletes a file that `createZip` or `pickZip` returned. */
   deleteZip(zipUri: string): Promise<void>;
   /** Opens the directory picker. Returns a URI that is valid until the app exits, or null when the user cancels. */

@@ -1,5 +1,5 @@
 import type { ThunkExtra } from '@/redux/types';
-import type { ZipOptions, ZipSource } from '@/services/archiver';
+import type { CreateZipOptions, ZipSource } from '@/services/archiver';
 import type { ExportedFile } from '@/services/exporter';
 
 import { assertFreeSpace, runStorageWrite } from './freeSpace';
@@ -13,7 +13,7 @@ export async function writeZip(
   { archiver, imageStorage, system, zipLock }: ThunkExtra,
   fileName: string,
   sources: (ZipSource & { byteCount?: number })[],
-  options: ZipOptions,
+  options: CreateZipOptions,
 ): Promise<ExportedFile> {
   let byteCount = 0;
   for (const source of sources) {

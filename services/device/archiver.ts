@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import type { Archiver, ProgressListener, ZipSource } from '@/services/archiver';
+import type { Archiver, CreateZipOptions, ZipSource } from '@/services/archiver';
 
 import { copyToDirectory, hashText, inspectFile, pickDirectory } from './backupFiles';
 import { createDirectory, deleteIfExists, moveFile, writeTextFile } from './files';
@@ -13,15 +13,16 @@ import { compressDirectory, extractEntries, listEntries } from './zipArchive';
 const ZIP_MIME_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
 
 export const archiver: Archiver = {
-  async createZip(fileName, sources, { password, onProgress }) {
+  async createZip(fileName, sources, { password, signal, onProgress }) {
     // The library flattens a list of files to their base names, so the ZIP's layout is first built in a directory.
     const sourceDirectory = getTemporaryDirectory('backup');
     deleteIfExists(sourceDirectory);
     const zipFile = prepareExportFile(fileName);
     try {
-      await copySources(sources, sourceDirectory, (fraction) => onProgress?.(fraction / 2));
+      await copySources(sources, sourceDirectory, { signal, onProgress: (fraction) => onProgress?.(fraction / 2) });
       await compressDirectory(sourceDirectory.uri, zipFile.uri, {
         password,
+        signal,
         onProgress: (fraction) => onProgress?.(0.5 + fraction / 2),
       });
       return { uri: zipFile.uri, fileName, mimeType: 'application/zip' };
@@ -83,13 +84,14 @@ function getStagedFile(entryPath: string): File {
 async function copySources(
   sources: ZipSource[],
   outputDirectory: Directory,
-  onProgress: ProgressListener,
+  { signal, onProgress }: CreateZipOptions,
 ): Promise<void> {
   for (const [index, source] of sources.entries()) {
+    if (signal?.aborted) throw new Error(`signal was aborted at index=${index}`);
     const file = getEntryFile(outputDirectory, source.entryPath);
     createDirectory(file.parentDirectory);
     if ('text' in source) writeTextFile(file, source.text);
     else await new File(Paths.document, source.storedPath).copy(file);
-    onProgress((index + 1) / sources.length);
+    onProgress?.((index + 1) / sources.length);
   }
 }

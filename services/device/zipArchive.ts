@@ -10,7 +10,7 @@ import {
 
 import { AppError, type ErrorCode } from '@/domain/errors';
 import { isObject } from '@/domain/guards';
-import type { ProgressListener, ZipEntry, ZipOptions } from '@/services/archiver';
+import type { CreateZipOptions, ProgressListener, ZipEntry, ZipOptions } from '@/services/archiver';
 
 // `unzip` uses ERR_UNZIP both for corrupt data and for a full disk, so only the message tells them apart.
 const WRITE_FAILURE_PATTERN = /ENOSPC|No space left on device|failed to write extracted file/;
@@ -37,15 +37,16 @@ function getExtractionErrorCode(error: unknown): ErrorCode {
 export function compressDirectory(
   directoryUri: string,
   zipUri: string,
-  { password, onProgress }: ZipOptions,
+  { password, signal, onProgress }: CreateZipOptions,
 ): Promise<void> {
   const directoryPath = convertToPath(directoryUri);
   const zipPath = convertToPath(zipUri);
+  const options = { compressionLevel: BEST_SPEED, signal };
   // Any other spelling of 'AES-256' selects the weak ZipCrypto on Android.
   const compress = (): Promise<string> =>
     password === undefined
-      ? zip(directoryPath, zipPath, BEST_SPEED)
-      : zipWithPassword(directoryPath, zipPath, password, 'AES-256', BEST_SPEED);
+      ? zip(directoryPath, zipPath, options)
+      : zipWithPassword(directoryPath, zipPath, password, { ...options, encryptionMethod: 'AES-256' });
   return runWithProgress(compress, onProgress);
 }
 

@@ -55,9 +55,10 @@ export function createMemoryArchiver(fileAccess: ArchiverFileAccess): MemoryArch
     zipsByUri,
     stagedFiles,
 
-    async createZip(fileName, sources, { password, onProgress }) {
+    async createZip(fileName, sources, { password, signal, onProgress }) {
       const files: Record<string, Uint8Array | string> = {};
       for (const [index, source] of sources.entries()) {
+        if (signal?.aborted) throw new Error(`signal was aborted at index=${index}`);
         onProgress?.(index / sources.length);
         files[source.entryPath] =
           'text' in source

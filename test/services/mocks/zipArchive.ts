@@ -72,7 +72,7 @@ export const zipArchiveMock = {
 
   zip: (sourcePath: string, zipPath: string) => compressDirectory(sourcePath, zipPath),
 
-  zipWithPassword: jest.fn((sourcePath: string, zipPath: string, password: string, _encryptionMethod: string) =>
+  zipWithPassword: jest.fn((sourcePath: string, zipPath: string, password: string, _options: object) =>
     compressDirectory(sourcePath, zipPath, password),
   ),
 
