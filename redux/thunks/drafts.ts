@@ -23,9 +23,12 @@ export function getExistingDraft(state: RootState, draftId: string): Draft {
   return draft;
 }
 
-function applyDraftChanges(draft: Draft, { pages = draft.pages, typedValues }: DraftChanges): Draft {
+function applyDraftChanges(
+  draft: Draft,
+  { pages = draft.pages, typedValues = draft.typedValues }: DraftChanges,
+): Draft {
   assertPageLimit(pages);
-  const typedEntries = Object.entries({ ...draft.typedValues, ...typedValues }).map(([name, value]) => [
+  const typedEntries = Object.entries(typedValues).map(([name, value]) => [
     name,
     typeof value === 'string' ? truncateText(value, MAX_TYPED_TEXT_LENGTH) : value,
   ]);
@@ -63,7 +66,7 @@ export const createDraft = createAppThunk('drafts/create', ({ source, pages }: P
   }),
 );
 
-/** Replaces `pages` and adds to `typedValues`. Does nothing to a draft that was saved or discarded meanwhile. */
+/** Replaces `pages`, `typedValues` or both. Does nothing to a draft that was saved or discarded meanwhile. */
 export const updateDraft = createAppThunk(
   'drafts/update',
   ({ draftId, ...changes }: DraftChanges & { draftId: string }, api) =>

@@ -24,12 +24,12 @@ describe('after a relaunch', () => {
     expect(drafts.flatMap(({ pages }) => pages)).toEqual([thirdPage, firstPage, secondPage]);
   });
 
-  test('a draft has the values of each updateDraft call', async () => {
+  test('a draft has the values of the last updateDraft call', async () => {
     const app = await launchStore();
     const draftId = await addDraft(app);
 
-    await app.dispatch(updateDraft({ draftId, typedValues: { amountText: '12,' } }));
-    await app.dispatch(updateDraft({ draftId, typedValues: { tagNames: ['経費'] } }));
+    await app.dispatch(updateDraft({ draftId, typedValues: { currency: 'USD' } }));
+    await app.dispatch(updateDraft({ draftId, typedValues: { amountText: '12,', tagNames: ['経費'] } }));
 
     expect((await relaunchStore(app)).getState().drafts[0].typedValues).toEqual({
       amountText: '12,',
