@@ -99,6 +99,12 @@ describe('Android', () => {
     expect(intentFilter.match(/(?<=mimeType=")[^"]+/g)).toEqual(['image/*', 'application/pdf']);
   });
 
+  test('a recreated activity drops the action of its launch intent before expo-sharing reads it', () => {
+    expect(readOutput('android/app/src/main/java/app/hikae/receipts/MainActivity.kt')).toMatch(
+      /fun onCreate.*savedInstanceState != null.*ACTION_MAIN.*super\.onCreate/s,
+    );
+  });
+
   test('cloud backup is off', () => {
     expect(readOutput(MAIN_MANIFEST_PATH)).toContain('android:allowBackup="false"');
   });
@@ -148,12 +154,17 @@ describe('iOS', () => {
     expect(readOutput('ios/Hikae/AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
   });
 
-  test('the share extension accepts images and files, and no links or text', () => {
-    expect(
-      readPlist('Info.plist', SHARE_EXTENSION_NAME)
-        .match(/(?<=ActivationSupports)\w+/g)
-        .sort(),
-    ).toEqual(['FileWithMaxCount', 'ImageWithMaxCount']);
+  test('the share extension is offered for a share that holds an image or a PDF', () => {
+    expect(readPlist('Info.plist', SHARE_EXTENSION_NAME).match(/(?<=UTI-CONFORMS-TO ")[^"]+/g)).toEqual([
+      'public.image',
+      'com.adobe.pdf',
+    ]);
+  });
+
+  test('the share extension is named Hikae', () => {
+    expect(readPlist('Info.plist', SHARE_EXTENSION_NAME)).toContain(
+      '<key>CFBundleDisplayName</key><string>Hikae</string>',
+    );
   });
 
   test("the share extension is in the app's App Group", () => {
