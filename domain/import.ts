@@ -7,13 +7,15 @@ export const FILE_HEADER_BYTE_COUNT = 1024;
 export interface ImportProgress {
   fileIndex: number;
   fileCount: number;
-  fileName: string;
   /** The page that is being rendered. */
-  pdf: { pageIndex: number; pageCount: number } | null;
+  pdf: { fileName: string; pageIndex: number; pageCount: number } | null;
 }
 
-/** What an import left out. */
 export interface ImportReport {
+  fileCount: number;
+  importedFileCount: number;
+  /** True when files were left out because the user stopped the import. */
+  isStopped: boolean;
   failures: { fileName: string; errorCode: ErrorCode }[];
   /** The files past the batch limit or the page limit. */
   skippedFileNames: string[];

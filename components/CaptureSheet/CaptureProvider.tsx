@@ -2,8 +2,8 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCaptureFlow } from '@/components/common/capture/useCaptureFlow';
-import { useImportReport } from '@/components/common/capture/useImportReport';
 import { CaptureContext, type CaptureSheetView } from '@/hooks/useCapture';
+import { useImportReport } from '@/hooks/useImportReport';
 import { useModal } from '@/hooks/useModal';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
@@ -34,11 +34,11 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
   if (modal.isOpen && !canAddReceipt) modal.close();
 
   function showImport(source: CaptureSource, result: DraftImport): void {
-    const { draftIds, failures, skippedFileNames } = result;
+    const { draftIds, fileCount, importedFileCount, skippedFileNames } = result;
     if (draftIds.length > 0) openReview(draftIds);
     if (source === 'scanner' || source === 'camera') setScannedBatch({ source, draftIds });
     if (skippedFileNames.length > 0) {
-      const counts = { count: draftIds.length, total: draftIds.length + failures.length + skippedFileNames.length };
+      const counts = { count: importedFileCount, total: fileCount };
       showToast('info', t(isPro ? 'capture.batchLimit' : 'capture.freeBatchLimit'), t('capture.importedCount', counts));
     }
     void showReport(result);

@@ -5,10 +5,10 @@ import { selectIsPro } from '@/redux/selectors/entitlement';
 import type { ThunkApi } from '@/redux/types';
 import type { CaptureResult, CaptureSource } from '@/services/imageCapture';
 
-import { importBatch, importDrafts, type ProgressRequest } from './importBatch';
+import { importBatch, importDrafts, type ImportControls } from './importBatch';
 import { suspendAppLock } from './suspendAppLock';
 
-export interface CaptureRequest extends ProgressRequest {
+export interface CaptureRequest extends ImportControls {
   source: CaptureSource;
 }
 
@@ -17,16 +17,16 @@ function captureFiles(api: ThunkApi, source: CaptureSource, maxFileCount: number
 }
 
 /** Opens the scanner or a picker, and stores each file as a draft. */
-export const captureDrafts = createAppThunk('drafts/capture', async ({ source, onProgress }: CaptureRequest, api) => {
+export const captureDrafts = createAppThunk('drafts/capture', async ({ source, ...controls }: CaptureRequest, api) => {
   const result = await captureFiles(api, source, getBatchLimit(selectIsPro(api.getState())));
   if (result.status !== 'captured') return result;
-  return api.extra.importLock.runExclusive(() => importDrafts(api, source, result.files, onProgress));
+  return api.extra.importLock.runExclusive(() => importDrafts(api, source, result.files, controls));
 });
 
 /** Opens the scanner or a picker, and stores up to `maxPageCount` pages. No record refers to them yet. */
 export const capturePages = createAppThunk(
   'pages/capture',
-  async ({ source, maxPageCount, onProgress }: CaptureRequest & { maxPageCount: number }, api) => {
+  async ({ source, maxPageCount, ...controls }: CaptureRequest & { maxPageCount: number }, api) => {
     const result = await captureFiles(api, source, maxPageCount);
     if (result.status !== 'captured') return result;
 
@@ -35,25 +35,11 @@ export const capturePages = createAppThunk(
       importBatch(api.extra, result.files, {
         getCapacity: () => ({ fileCount: maxPageCount - pages.length, pageCount: maxPageCount - pages.length }),
         addPages: (filePages) => pages.push(...filePages),
-        onProgress,
+        ...controls,
       }),
     );
     return { status: 'imported' as const, pages, ...report };
   },
-);
-
-/**
- * Stores the files that another app shared as drafts, also when the free plan is full. Resolves to null when no share
- * is pending, and to 'unsupported' for a share of only links or text.
- */
-export const importSharedFiles = createAppThunk('drafts/importShared', ({ onProgress }: ProgressRequest, api) =>
-  api.extra.importLock.runExclusive(async () => {
-    const share = await api.extra.shareInbox.getPendingShare();
-    if (!share) return null;
-    const result = await importDrafts(api, 'share', share.files, onProgress);
-    share.clear();
-    return share.files.length > 0 ? result : { status: 'unsupported' as const };
-  }),
 );
 
 export const importInterruptedCapture = createAppThunk('drafts/importInterruptedCapture', (_: void, api) =>

@@ -11,8 +11,10 @@ import type { CapturedFile } from '@/services/imageCapture';
 import { createDraft } from './drafts';
 import { deleteTemporaryFile, importFile } from './importFile';
 
-export interface ProgressRequest {
+export interface ImportControls {
   onProgress?: (progress: ImportProgress) => void;
+  /** Stops the import. The files that are already stored stay. */
+  signal?: AbortSignal;
 }
 
 export interface DraftImport extends ImportReport {
@@ -20,7 +22,7 @@ export interface DraftImport extends ImportReport {
   draftIds: string[];
 }
 
-interface BatchOptions extends ProgressRequest {
+interface BatchOptions extends ImportControls {
   /** Returns how many more files the batch takes, and how many pages the next one may have. */
   getCapacity: () => { fileCount: number; pageCount: number };
   addPages: (pages: Page[]) => unknown;
@@ -30,33 +32,43 @@ interface BatchOptions extends ProgressRequest {
 export async function importBatch(
   services: Services,
   files: CapturedFile[],
-  { getCapacity, addPages, onProgress }: BatchOptions,
+  { getCapacity, addPages, onProgress, signal }: BatchOptions,
 ): Promise<ImportReport> {
-  const report: ImportReport = { failures: [], skippedFileNames: [], truncatedPdfs: [] };
+  const report: ImportReport = {
+    fileCount: files.length,
+    importedFileCount: 0,
+    isStopped: false,
+    failures: [],
+    skippedFileNames: [],
+    truncatedPdfs: [],
+  };
 
   async function importNextFile(file: CapturedFile, fileIndex: number): Promise<void> {
+    const { fileName } = file;
     const capacity = getCapacity();
     const fileCount = Math.min(files.length, fileIndex + capacity.fileCount);
-    const progress = { fileIndex, fileCount, fileName: file.fileName };
-    onProgress?.({ ...progress, pdf: null });
+    onProgress?.({ fileIndex, fileCount, pdf: null });
     const pages = await importFile(services, file, {
       maxPageCount: capacity.pageCount,
-      onPage: (pageIndex, pageCount) => onProgress?.({ ...progress, pdf: { pageIndex, pageCount } }),
+      onPage: (pageIndex, pageCount) => onProgress?.({ fileIndex, fileCount, pdf: { fileName, pageIndex, pageCount } }),
+      signal,
     });
     await addPages(pages);
+    report.importedFileCount += 1;
     const pageCount = pages[0]?.pdf?.pageCount ?? 1;
-    if (pages.length < pageCount) {
-      report.truncatedPdfs.push({ fileName: file.fileName, pageCount, renderedPageCount: pages.length });
-    }
+    if (pages.length < pageCount) report.truncatedPdfs.push({ fileName, pageCount, renderedPageCount: pages.length });
   }
 
   for (const [fileIndex, file] of files.entries()) {
     const { fileName, uri } = file;
     if (getCapacity().fileCount <= 0) {
       report.skippedFileNames.push(fileName);
+    } else if (signal?.aborted) {
+      report.isStopped = true;
     } else {
       await importNextFile(file, fileIndex).catch((error: unknown) => {
-        report.failures.push({ fileName, errorCode: getErrorCode(error) });
+        if (signal?.aborted) report.isStopped = true;
+        else report.failures.push({ fileName, errorCode: getErrorCode(error) });
       });
     }
     await deleteTemporaryFile(services, uri);
@@ -69,14 +81,14 @@ export async function importDrafts(
   { dispatch, getState, extra }: ThunkApi,
   source: Draft['source'],
   files: CapturedFile[],
-  onProgress?: ProgressRequest['onProgress'],
+  controls?: ImportControls,
 ): Promise<DraftImport> {
   const batchLimit = getBatchLimit(selectIsPro(getState()));
   const draftIds: string[] = [];
   const report = await importBatch(extra, files, {
     getCapacity: () => ({ fileCount: batchLimit - draftIds.length, pageCount: MAX_PAGE_COUNT }),
     addPages: async (pages) => draftIds.push(await dispatch(createDraft({ source, pages })).unwrap()),
-    onProgress,
+    ...controls,
   });
   return { status: 'imported', draftIds, ...report };
 }

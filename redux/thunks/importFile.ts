@@ -4,7 +4,8 @@ import { isPdfHeader, MAX_IMPORT_BYTE_COUNT } from '@/domain/import';
 import { getImagePath, getPdfPagePath, getPdfPath } from '@/domain/paths';
 import type { Page } from '@/domain/records';
 import type { Services } from '@/services';
-import type { CapturedFile, LoadedFile } from '@/services/imageCapture';
+import type { CapturedFile } from '@/services/imageCapture';
+import type { System } from '@/services/system';
 
 import { runStorageWrite } from './freeSpace';
 import { withTimeout } from './timeout';
@@ -17,6 +18,7 @@ interface ImportOptions {
   maxPageCount: number;
   /** Called before each page of a PDF. */
   onPage: (pageIndex: number, pageCount: number) => void;
+  signal?: AbortSignal;
 }
 
 function assertByteLimit(byteCount: number): void {
@@ -33,11 +35,11 @@ export function deleteTemporaryFile({ imageCapture }: Services, uri: string): Pr
   return imageCapture.deleteCapturedFile(uri).catch(() => undefined);
 }
 
-function loadFile({ imageCapture, system }: Services, uri: string): Promise<LoadedFile> {
-  const load = runStorageWrite(system, () => imageCapture.loadCapturedFile(uri));
-  return withTimeout(load, LOAD_TIMEOUT_MILLISECONDS).catch((cause: unknown) => {
+/** Runs `load`, which fetches files from another app. A failure is 'fileUnreadable', unless the storage is full. */
+export function runFileLoad<T>(system: System, load: () => Promise<T>, signal?: AbortSignal): Promise<T> {
+  return withTimeout(runStorageWrite(system, load), LOAD_TIMEOUT_MILLISECONDS, signal).catch((cause: unknown) => {
     if (getErrorCode(cause) === 'storageFull') throw cause;
-    throw new AppError('fileUnreadable', `Cannot load uri=${uri}`, { cause });
+    throw new AppError('fileUnreadable', 'load rejected or timed out', { cause });
   });
 }
 
@@ -56,10 +58,10 @@ async function importPdf(
   { imageCapture, imageStorage, pdfRenderer, system }: Services,
   localUri: string,
   fileName: string,
-  { maxPageCount, onPage }: ImportOptions,
+  { maxPageCount, onPage, signal }: ImportOptions,
 ): Promise<Page[]> {
   const pdfInfo = pdfRenderer.getPdfInfo(localUri, maxPageCount);
-  const { pageCount, pageSizes } = await withTimeout(pdfInfo, PDF_CALL_TIMEOUT_MILLISECONDS);
+  const { pageCount, pageSizes } = await withTimeout(pdfInfo, PDF_CALL_TIMEOUT_MILLISECONDS, signal);
   if (pageCount === 0 || pageSizes.some(({ width, height }) => width < 1 || height < 1)) {
     throw new AppError('pdfDamaged', `fileName=${fileName} has pageCount=${pageCount}, or a page without an area`);
   }
@@ -71,7 +73,7 @@ async function importPdf(
     for (const [pageIndex, pageSize] of pageSizes.entries()) {
       onPage(pageIndex, pageSizes.length);
       const render = pdfRenderer.renderPage(localUri, pageIndex, getRenderedPageSize(pageSize));
-      const renderedUri = await withTimeout(render, PDF_CALL_TIMEOUT_MILLISECONDS);
+      const renderedUri = await withTimeout(render, PDF_CALL_TIMEOUT_MILLISECONDS, signal);
       temporaryUrisByPath.set(getPdfPagePath(fileId, pageIndex), renderedUri);
     }
     for (const [path, temporaryUri] of temporaryUrisByPath) await imageStorage.moveFile(temporaryUri, path);
@@ -89,12 +91,17 @@ async function importPdf(
 
 /** Stores the pages of an image or a PDF. No record refers to them yet. */
 export async function importFile(services: Services, file: CapturedFile, options: ImportOptions): Promise<Page[]> {
+  const { imageCapture, system } = services;
   assertByteLimit(file.byteCount);
-  const { localUri, byteCount, headerBytes } = await loadFile(services, file.uri);
+  const { localUri, byteCount, headerBytes } = await runFileLoad(
+    system,
+    () => imageCapture.loadCapturedFile(file.uri),
+    options.signal,
+  );
   try {
     // A provider need not declare the size of its file.
     assertByteLimit(byteCount);
-    return await runStorageWrite(services.system, () =>
+    return await runStorageWrite(system, () =>
       isPdfHeader(headerBytes)
         ? importPdf(services, localUri, file.fileName, options)
         : importImage(services, localUri, file.fileName),

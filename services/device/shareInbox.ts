@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { addEventListener } from 'expo-linking';
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
@@ -6,18 +6,32 @@ import { AppState, Platform } from 'react-native';
 import type { CapturedFile } from '@/services/imageCapture';
 import type { ShareInbox } from '@/services/shareInbox';
 
+import { deleteIfExists } from './files';
+
+const ATTEMPT_LOG_FILE_NAME = 'share-attempts.txt';
+
 export const shareInbox: ShareInbox = {
-  async getPendingShare() {
+  getPendingShare() {
     const payloads = getSharedPayloads();
     if (payloads.length === 0) return null;
 
     const shareKey = getShareKey();
     const uris = payloads.flatMap(({ shareType, value }) => (shareType === 'url' || shareType === 'text' ? [] : value));
+    const attemptLog = new File(Paths.cache, ATTEMPT_LOG_FILE_NAME);
     return {
-      // Resolving a link makes a network request. An Android share holds either files or a link, never both.
-      files: Platform.OS === 'android' && uris.length > 0 ? await copyProviderFiles() : listAppGroupFiles(uris),
-      clear() {
+      hasFiles: uris.length > 0,
+      async loadFiles() {
+        // Resolving a link makes a network request. An Android share holds either files or a link, never both.
+        return Platform.OS === 'android' && uris.length > 0 ? copyProviderFiles() : listAppGroupFiles(uris);
+      },
+      recordAttempt() {
+        const shareKeys = [shareKey, ...(attemptLog.exists ? attemptLog.textSync().split('\n') : [])];
+        attemptLog.write(shareKeys.join('\n'));
+        return shareKeys.filter((key) => key === shareKey).length;
+      },
+      clearShare() {
         if (getShareKey() === shareKey) clearSharedPayloads();
+        deleteIfExists(attemptLog);
       },
     };
   },

@@ -2,6 +2,10 @@ import type { CapturedFile } from '@/services/imageCapture';
 import type { ShareInbox } from '@/services/shareInbox';
 
 export interface FakeShareInbox extends ShareInbox {
+  /** The earlier attempts to import the pending share. */
+  attemptCount: number;
+  /** While set, `loadFiles` rejects with it. */
+  loadError: Error | null;
   /** Replaces the pending share, as a new share does on a phone. A shared link has no `files`. */
   receiveShare(files: CapturedFile[]): void;
 }
@@ -10,18 +14,27 @@ export function createFakeShareInbox(): FakeShareInbox {
   const listeners = new Set<() => void>();
   let pendingFiles: CapturedFile[] | null = null;
 
-  return {
+  const shareInbox: FakeShareInbox = {
+    attemptCount: 0,
+    loadError: null,
+
     receiveShare(files) {
       pendingFiles = files;
+      shareInbox.attemptCount = 0;
       for (const listener of listeners) listener();
     },
 
-    async getPendingShare() {
+    getPendingShare() {
       const files = pendingFiles;
       if (!files) return null;
       return {
-        files,
-        clear() {
+        hasFiles: files.length > 0,
+        async loadFiles() {
+          if (shareInbox.loadError) throw shareInbox.loadError;
+          return files;
+        },
+        recordAttempt: () => (shareInbox.attemptCount += 1),
+        clearShare() {
           if (pendingFiles === files) pendingFiles = null;
         },
       };
@@ -32,4 +45,5 @@ export function createFakeShareInbox(): FakeShareInbox {
       return () => void listeners.delete(listener);
     },
   };
+  return shareInbox;
 }

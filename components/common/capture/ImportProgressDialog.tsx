@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Overlay } from '@/components/ui/Overlay';
 import { OverlayTitle } from '@/components/ui/OverlayTitle';
@@ -11,7 +12,11 @@ import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
 import type { ImportProgress } from '@/domain/import';
 import { announceMessage } from '@/utils/announceMessage';
 
-export function ImportProgressDialog({ fileIndex, fileCount, fileName, pdf }: ImportProgress): ReactNode {
+interface ImportProgressDialogProps extends ImportProgress {
+  onStop: () => void;
+}
+
+export function ImportProgressDialog({ fileIndex, fileCount, pdf, onStop }: ImportProgressDialogProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const isBatch = fileCount > 1;
@@ -33,13 +38,14 @@ export function ImportProgressDialog({ fileIndex, fileCount, fileName, pdf }: Im
         {pdf && (
           <View style={styles.header}>
             <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.flexibleText}>
-              {fileName}
+              {pdf.fileName}
             </AppText>
             <AppText variant="caption" color="textSecondary">
               {t('capture.pageProgress', { current: pdf.pageIndex + 1, total: pdf.pageCount })}
             </AppText>
           </View>
         )}
+        <Button variant="secondary" label={t('capture.stop')} onPress={onStop} />
       </Card>
     </Overlay>
   );

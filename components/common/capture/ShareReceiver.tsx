@@ -1,24 +1,31 @@
-import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useNavigationContainerRef } from 'expo-router';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportProgress } from '@/domain/import';
 import { useDialog } from '@/hooks/useDialog';
+import { useImportReport } from '@/hooks/useImportReport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useServices } from '@/hooks/useServices';
 import { openReview } from '@/navigation/review';
 import { openUpgrade } from '@/navigation/upgrade';
 import { selectAppLockStatus } from '@/redux/selectors/appLock';
 import { selectCanAddReceipt, selectIsPro } from '@/redux/selectors/entitlement';
-import { importSharedFiles } from '@/redux/thunks/capture';
-import type { DraftImport } from '@/redux/thunks/importBatch';
+import { importSharedFiles, type ShareImport } from '@/redux/thunks/importSharedFiles';
 import { showErrorToast } from '@/utils/toast';
 
-import { ImportProgressDialog } from './ImportProgressDialog';
-import { useImportReport } from './useImportReport';
+import { useImportProgress } from './useImportProgress';
 
 // Review ends on the list, which would close these screens with what the user has entered.
-const FORM_PATHNAME_PATTERN = /\/(review|edit|deadlines|backup|restore)$/;
+const FORM_ROUTE_PATTERN = /\b(review|edit|deadlines|backup|restore)$/;
+
+interface RouteTree {
+  routes: { name: string; state?: RouteTree }[];
+}
+
+/** A form can lie under another screen, such as Upgrade or the detail of a duplicate. */
+function hasFormRoute(tree?: RouteTree): boolean {
+  return tree?.routes.some(({ name, state }) => FORM_ROUTE_PATTERN.test(name) || hasFormRoute(state)) ?? false;
+}
 
 /** Imports what another app shares to Hikae, at launch and afterwards. A share waits while the app is locked. */
 export function ShareReceiver(): ReactNode {
@@ -27,13 +34,13 @@ export function ShareReceiver(): ReactNode {
   const showDialog = useDialog();
   const showReport = useImportReport();
   const { shareInbox } = useServices();
-  const isFormOpen = FORM_PATHNAME_PATTERN.test(usePathname());
+  const navigationContainer = useNavigationContainerRef();
   const isUnlocked = useAppSelector(selectAppLockStatus) === 'open';
   const isPro = useAppSelector(selectIsPro);
   const canAddReceipt = useAppSelector(selectCanAddReceipt);
-  const [progress, setProgress] = useState<ImportProgress | null>(null);
+  const { runImport, progressDialog } = useImportProgress();
 
-  async function showKeptDrafts(count: number): Promise<void> {
+  async function showKeptDrafts(count: number, isFormOpen: boolean): Promise<void> {
     const title = t('capture.keptDrafts', { count });
     const upgradeLabels = { confirmLabel: t('capture.seePro'), cancelLabel: t('capture.later') };
     const choice = await showDialog(
@@ -44,18 +51,18 @@ export function ShareReceiver(): ReactNode {
     if (choice === 'confirm') openUpgrade('limit');
   }
 
-  const showResult = useEffectEvent(async (result: DraftImport | { status: 'unsupported' }) => {
-    setProgress(null);
+  const showResult = useEffectEvent(async (result: ShareImport) => {
     if (result.status === 'unsupported') {
       await showDialog({ title: t('capture.linkTitle'), message: t('capture.linkMessage') });
       return;
     }
 
     const draftCount = result.draftIds.length;
+    const isFormOpen = hasFormRoute(navigationContainer.getRootState());
     const canOpenReview = canAddReceipt && !isFormOpen;
     if (draftCount > 0 && canOpenReview) openReview(result.draftIds);
-    await showReport(result, t(isPro ? 'capture.batchLimit' : 'capture.freeBatchLimit'));
-    if (draftCount > 0 && !canOpenReview) await showKeptDrafts(draftCount);
+    await showReport(result, t(isPro ? 'capture.shareLimit' : 'capture.freeShareLimit'));
+    if (draftCount > 0 && !canOpenReview) await showKeptDrafts(draftCount, isFormOpen);
   });
 
   useEffect(() => {
@@ -63,17 +70,16 @@ export function ShareReceiver(): ReactNode {
 
     async function receiveShare(): Promise<void> {
       try {
-        const result = await dispatch(importSharedFiles({ onProgress: setProgress })).unwrap();
+        const result = await runImport((controls) => dispatch(importSharedFiles(controls)).unwrap());
         if (result) await showResult(result);
       } catch (error) {
-        setProgress(null);
         showErrorToast(error);
       }
     }
 
     void receiveShare();
     return shareInbox.addShareListener(receiveShare);
-  }, [dispatch, isUnlocked, shareInbox]);
+  }, [dispatch, isUnlocked, runImport, shareInbox]);
 
-  return progress && <ImportProgressDialog {...progress} />;
+  return progressDialog;
 }

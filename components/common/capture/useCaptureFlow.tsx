@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
 import { getErrorCode } from '@/domain/errors';
-import type { ImportProgress } from '@/domain/import';
 import { useModal } from '@/hooks/useModal';
 import { useTask } from '@/hooks/useTask';
 import type { CaptureRequest } from '@/redux/thunks/capture';
@@ -9,7 +8,7 @@ import type { CaptureSource } from '@/services/imageCapture';
 import { showErrorToast } from '@/utils/toast';
 
 import { CaptureFailureSheet, type CaptureFailure } from './CaptureFailureSheet';
-import { ImportProgressDialog } from './ImportProgressDialog';
+import { useImportProgress } from './useImportProgress';
 
 export interface CaptureFlow {
   capture: (source: CaptureSource) => void;
@@ -24,7 +23,7 @@ export function useCaptureFlow(
 ): CaptureFlow {
   const failureModal = useModal();
   const [failure, setFailure] = useState<CaptureFailure>('scannerError');
-  const [progress, setProgress] = useState<ImportProgress | null>(null);
+  const { runImport, progressDialog } = useImportProgress();
 
   function showFailure(nextFailure: CaptureFailure): void {
     setFailure(nextFailure);
@@ -38,15 +37,14 @@ export function useCaptureFlow(
 
   const [capture, isCapturing] = useTask(async (source: CaptureSource) => {
     failureModal.close();
-    setProgress(null);
-    const { status } = await captureFiles({ source, onProgress: setProgress });
+    const { status } = await runImport((controls) => captureFiles({ source, ...controls }));
     if (status === 'denied') showFailure(source === 'scanner' || source === 'camera' ? 'cameraDenied' : 'photosDenied');
   }, handleError);
 
   const overlay = (
     <>
       <CaptureFailureSheet modal={failureModal} failure={failure} onCapture={capture} />
-      {isCapturing && progress && <ImportProgressDialog {...progress} />}
+      {progressDialog}
     </>
   );
   return { capture, isCapturing, overlay };

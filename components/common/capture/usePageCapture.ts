@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Page } from '@/domain/records';
+import { useImportReport } from '@/hooks/useImportReport';
 import { useAppDispatch } from '@/hooks/useRedux';
 import { capturePages } from '@/redux/thunks/capture';
 
 import { useCaptureFlow, type CaptureFlow } from './useCaptureFlow';
-import { useImportReport } from './useImportReport';
 
 interface PageCaptureOptions {
   maxPageCount: number;

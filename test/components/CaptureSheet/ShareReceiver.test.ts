@@ -20,7 +20,9 @@ test('names the shared files past the batch limit', async () => {
 
   await emitSystemEvent(() => shareInbox.receiveShare(buildCaptureResult(3).files));
 
-  expect(screen.getByText('photo-2.jpg, photo-3.jpg\nOne at a time on the free plan')).toBeOnTheScreen();
+  expect(
+    screen.getByText('photo-2.jpg, photo-3.jpg\nOne at a time on the free plan. Share the rest separately.'),
+  ).toBeOnTheScreen();
 });
 
 test('keeps a share as a draft, and an open form as it is', async () => {
@@ -33,6 +35,17 @@ test('keeps a share as a draft, and an open form as it is', async () => {
   await pressButton('OK');
 
   expect(getInput('Store')).toHaveDisplayValue('Half typed');
+});
+
+test('keeps a share as a draft while a form lies under another screen', async () => {
+  const receipts = buildReceipts(2);
+  const { notifier, shareInbox } = await renderApp({ receipts, initialUrl: `/receipt/${receipts[0]!.id}/edit` });
+  await emitSystemEvent(() => notifier.pressNotification(receipts[1]!.id));
+
+  await emitSystemEvent(() => shareInbox.receiveShare(SHARED_FILES));
+
+  expect(screen).toHavePathname(`/receipt/${receipts[1]!.id}`);
+  expect(queryHeading('Shared file kept as a draft')).toBeOnTheScreen();
 });
 
 test('keeps a share as a draft, and offers Pro, when the free plan is full', async () => {

@@ -1,5 +1,5 @@
 import { redirectSystemPath } from '@/app/+native-intent';
-import { importSharedFiles } from '@/redux/thunks/capture';
+import { importSharedFiles } from '@/redux/thunks/importSharedFiles';
 import { buildReceipt } from '@/test/fakes/builders';
 import { buildCapturedFile, buildCaptureResult } from '@/test/fakes/fakeImageCapture';
 import { launchStore, relaunchStore } from '@/test/redux/support/launchStore';
@@ -41,6 +41,45 @@ test('reports a share without files once', async () => {
 
   expect(await app.dispatch(importSharedFiles({})).unwrap()).toEqual({ status: 'unsupported' });
   expect(await app.dispatch(importSharedFiles({})).unwrap()).toBeNull();
+});
+
+test('reports a share whose files cannot be loaded once', async () => {
+  const app = await launchStore();
+  app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
+  app.shareInbox.loadError = new Error('java.lang.SecurityException: Permission Denial');
+
+  await expect(app.dispatch(importSharedFiles({})).unwrap()).rejects.toMatchObject({ code: 'fileUnreadable' });
+  expect(await app.dispatch(importSharedFiles({})).unwrap()).toBeNull();
+});
+
+test('resumes a share whose import was interrupted', async () => {
+  const app = await launchStore();
+  app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
+  app.shareInbox.attemptCount = 1;
+
+  await app.dispatch(importSharedFiles({}));
+
+  expect(app.getState().drafts).toHaveLength(1);
+});
+
+test('does not open a share whose import was interrupted twice', async () => {
+  const app = await launchStore();
+  app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
+  app.shareInbox.attemptCount = 2;
+
+  await expect(app.dispatch(importSharedFiles({})).unwrap()).rejects.toMatchObject({ code: 'imageUndecodable' });
+  expect(app.pdfRenderer.renderedPages).toEqual([]);
+});
+
+test('a stop while the files are loaded ends the share without an error', async () => {
+  const app = await launchStore();
+  const controller = new AbortController();
+  app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
+
+  const result = app.dispatch(importSharedFiles({ signal: controller.signal, onProgress: () => controller.abort() }));
+
+  expect(await result.unwrap()).toBeNull();
+  expect(app.shareInbox.getPendingShare()).toBeNull();
 });
 
 test.each([

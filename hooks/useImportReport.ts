@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ImportReport } from '@/domain/import';
-import { useDialog } from '@/hooks/useDialog';
+import { showToast } from '@/utils/toast';
+
+import { useDialog } from './useDialog';
 
 /**
  * Returns a function that names each file or page that an import left out, with its cause. It names the skipped
@@ -11,7 +13,13 @@ export function useImportReport(): (report: ImportReport, skipReason?: string) =
   const { t } = useTranslation();
   const showDialog = useDialog();
 
-  return async ({ failures, skippedFileNames, truncatedPdfs }, skipReason) => {
+  return async (report, skipReason) => {
+    const { fileCount, importedFileCount, isStopped, failures, skippedFileNames, truncatedPdfs } = report;
+    if (isStopped && importedFileCount > 0) {
+      const counts = { count: importedFileCount, total: fileCount };
+      showToast('info', t('capture.stopped'), t('capture.importedCount', counts));
+    }
+
     const omittedFiles = [
       ...failures.map(({ fileName, errorCode }) => ({ fileName, reason: t(`errors.${errorCode}`) })),
       ...(skipReason ? skippedFileNames.map((fileName) => ({ fileName, reason: skipReason })) : []),
