@@ -2,6 +2,7 @@ import { useLayoutEffect, useState, type PropsWithChildren, type ReactNode } fro
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
+import { BehindAppLockContext } from '@/hooks/useIsBehindAppLock';
 import { setAnnouncementsMuted } from '@/utils/announceMessage';
 
 import { LockScreen } from './LockScreen';
@@ -23,7 +24,7 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
     <>
       {/* A flattened view would be created when `aria-hidden` changes, which re-attaches every native screen. */}
       <View collapsable={false} aria-hidden={!isOpen} style={styles.screens}>
-        {hasOpened && children}
+        <BehindAppLockContext value={!isOpen}>{hasOpened && children}</BehindAppLockContext>
       </View>
       {!isOpen && (
         <View style={StyleSheet.absoluteFill}>

@@ -43,7 +43,7 @@ test('back in Review asks whether to keep the draft', async () => {
 
   await pressAndroidBack();
 
-  expect(queryHeading('Keep this image as a draft?')).toBeOnTheScreen();
+  expect(queryHeading('Keep this receipt as a draft?')).toBeOnTheScreen();
 });
 
 test('back on the lock screen leaves the covered screen open', async () => {
