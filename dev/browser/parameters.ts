@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/domain/records';
 
 /** The first value of each parameter is its default. */
 export const PARAMETER_VALUES = {
-  data: ['empty', '7', '10', 'year', '10000', 'awkward'],
+  data: ['empty', '1', '7', '10', 'year', '10000', 'awkward', 'manyTags'],
   plan: ['free', 'pro', 'lost'],
   language: ['browser', ...LANGUAGES],
   billing: ['succeed', 'cancel', 'refuse', 'slow', 'unreachable', 'pending', 'refund'],

@@ -1,43 +1,35 @@
 import type { ReceiptTemplate } from './buildSampleArchive';
+import { STORE_NAMES, TAG_NAMES } from './localizedNames';
 
-export const TAG_NAMES = {
-  business: { en: 'Business', ja: '経費', 'zh-Hans': '报销' },
-  meeting: { en: 'Meeting', ja: '会議費', 'zh-Hans': '会议' },
-  home: { en: 'Home', ja: '家電', 'zh-Hans': '家电' },
-  food: { en: 'Food', ja: '食費', 'zh-Hans': '食品' },
-  travel: { en: 'Travel', ja: '出張', 'zh-Hans': '出差' },
-  health: { en: 'Health', ja: '医療費', 'zh-Hans': '医药' },
-};
-
-export const CAFE: ReceiptTemplate = {
-  sampleNames: ['ja-cafe'],
+const CAFE: ReceiptTemplate = {
+  pageSources: ['ja-cafe'],
   ageDays: 3,
-  storeName: { en: 'Cafe Komorebi', ja: '喫茶こもれび', 'zh-Hans': '叶影咖啡' },
+  storeName: STORE_NAMES.cafe,
   totalMinor: 1580,
   tagNames: [TAG_NAMES.business, TAG_NAMES.meeting],
 };
 
 export const GROCERY: ReceiptTemplate = {
-  sampleNames: ['ja-grocery'],
+  pageSources: ['ja-grocery'],
   ageDays: 11,
-  storeName: { en: 'Midori Grocers', ja: 'みどり青果店', 'zh-Hans': '绿野果蔬店' },
+  storeName: STORE_NAMES.grocery,
   totalMinor: 1280,
   taxMinor: 94,
   tagNames: [TAG_NAMES.food],
 };
 
-export const DRUGSTORE: ReceiptTemplate = {
-  sampleNames: ['ja-drugstore'],
+const DRUGSTORE: ReceiptTemplate = {
+  pageSources: ['ja-drugstore'],
   ageDays: 28,
-  storeName: { en: 'Tsubame Pharmacy', ja: 'くすりのツバメ', 'zh-Hans': '燕子药房' },
+  storeName: STORE_NAMES.drugstore,
   totalMinor: 2314,
   tagNames: [TAG_NAMES.health],
 };
 
 export const ELECTRONICS: ReceiptTemplate = {
-  sampleNames: ['ja-electronics'],
+  pageSources: ['ja-electronics'],
   ageDays: 6,
-  storeName: { en: 'Hikari Denki', ja: 'ヒカリ電器', 'zh-Hans': '光明电器' },
+  storeName: STORE_NAMES.electronics,
   totalMinor: 18760,
   taxMinor: 1705,
   registrationNumber: 'T0000000000002',
@@ -53,10 +45,10 @@ export const ELECTRONICS: ReceiptTemplate = {
   ],
 };
 
-export const BOOKS: ReceiptTemplate = {
-  sampleNames: ['ja-books'],
+const BOOKS: ReceiptTemplate = {
+  pageSources: ['ja-books'],
   ageDays: 19,
-  storeName: { en: 'Aoba Books', ja: 'あおば書房', 'zh-Hans': '青叶书店' },
+  storeName: STORE_NAMES.books,
   totalMinor: 4730,
   memo: { en: 'Reference books', ja: '仕事の参考書', 'zh-Hans': '工作参考书' },
   tagNames: [TAG_NAMES.business],
@@ -68,7 +60,7 @@ export const SAMPLE_TEMPLATES: ReceiptTemplate[] = [
   GROCERY,
   BOOKS,
   {
-    sampleNames: ['en-hardware'],
+    pageSources: ['en-hardware'],
     ageDays: 25,
     storeName: 'Maple Hardware',
     totalMinor: 3490,
@@ -83,7 +75,7 @@ export const SAMPLE_TEMPLATES: ReceiptTemplate[] = [
   },
   DRUGSTORE,
   {
-    sampleNames: ['zh-supermarket'],
+    pageSources: ['zh-supermarket'],
     ageDays: 53,
     storeName: { en: 'Qinghe Market', ja: '青禾生活超市', 'zh-Hans': '青禾生活超市' },
     totalMinor: 8650,
@@ -106,12 +98,12 @@ const LONG_STORE_NAME =
 const LONG_MEMO = 'Bought for the office move, "urgent", paid in cash. 領収書の原本は青いファイルに保管。\n'
   .repeat(20)
   .slice(0, 1000);
-const EXTRA_TAG_NAMES = ['Reimbursable customer expenses', '確定申告で使う領収書', '办公用品', 'Q', 'R&D', '🎁 Gift'];
+const EXTRA_TAG_NAMES = ['Reimbursable customer expenses', '確定申告で使う領収書', 'Q', 'R&D', '🎁 Gift'];
 
 /** All are dated today, so their four currencies share a month on any date. */
 export const EDGE_CASE_TEMPLATES: ReceiptTemplate[] = [
   {
-    sampleNames: ['ja-electronics'],
+    pageSources: ['ja-electronics'],
     ageDays: 0,
     storeName: LONG_STORE_NAME,
     totalMinor: 999_999_999,
@@ -122,10 +114,19 @@ export const EDGE_CASE_TEMPLATES: ReceiptTemplate[] = [
       { kind: 'warranty', remainingDays: 3650, leadDays: [0, 1, 7, 30] },
     ],
   },
-  { sampleNames: ['ja-cafe'], ageDays: 0, storeName: '', transactionDate: null, totalMinor: null },
-  { ...GROCERY, sampleNames: [null], ageDays: 0, deadlines: [{ kind: 'return', remainingDays: -1, leadDays: [1] }] },
-  { sampleNames: ['en-hardware'], ageDays: 0, storeName: 'Maple Hardware', totalMinor: 999_999_999, currency: 'USD' },
-  { sampleNames: ['zh-supermarket'], ageDays: 0, storeName: '青禾生活超市', totalMinor: 8650, currency: 'CNY' },
-  { sampleNames: ['en-hardware'], ageDays: 0, storeName: 'Épicerie du Pont', totalMinor: 123_456, currency: 'EUR' },
+  { pageSources: ['ja-cafe'], ageDays: 0, storeName: '', transactionDate: null, totalMinor: null },
+  { ...GROCERY, pageSources: [null], ageDays: 0, deadlines: [{ kind: 'return', remainingDays: -1, leadDays: [1] }] },
+  { pageSources: ['en-hardware'], ageDays: 0, storeName: 'Maple Hardware', totalMinor: 999_999_999, currency: 'USD' },
+  { pageSources: ['zh-supermarket'], ageDays: 0, storeName: '青禾生活超市', totalMinor: 8650, currency: 'CNY' },
+  { pageSources: ['en-hardware'], ageDays: 0, storeName: 'Épicerie du Pont', totalMinor: 123_456, currency: 'EUR' },
   { ...DRUGSTORE, ageDays: 0, totalMinor: 0 },
+];
+
+/** 200 tags in the newest month, after a month whose only receipt is a refund. */
+export const MANY_TAG_TEMPLATES: ReceiptTemplate[] = [
+  ...Array.from({ length: 200 }, (_, index) => {
+    return { ...CAFE, ageDays: 0, totalMinor: Math.round(6000 / (index + 1)), tagNames: [`Project ${index + 1}`] };
+  }),
+  { ...BOOKS, ageDays: 31, totalMinor: 14_300, isRefund: true, tagNames: [] },
+  { ...BOOKS, ageDays: 62, totalMinor: 22_000, tagNames: [] },
 ];
