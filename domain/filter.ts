@@ -1,10 +1,7 @@
-import { weakMapMemoize } from 'reselect';
-
 import { getListDate, isInDateRange, isSameDateRange, UNBOUNDED_RANGE, type DateRange } from './dates';
 import type { Receipt, Tag } from './records';
-import { foldText, removeIgnoredCharacters } from './searchPattern';
+import { getSearchKey } from './search/searchText';
 import { resolveTags } from './tags';
-import { normalizeSearchText } from './text';
 import { getSignedTotalMinor } from './totals';
 
 /** Inclusive at both ends. A null end is unbounded, and a refund is below zero. */
@@ -23,7 +20,7 @@ export interface TagCondition {
 export interface ReceiptFilter extends TagCondition {
   dateRange: DateRange;
   amountRange: AmountRange | null;
-  /** Compared by `getStoreKey`. An empty name selects the receipts without a store name. */
+  /** Compared by `getSearchKey`. An empty name selects the receipts without a store name. */
   storeName: string | null;
   currency: string | null;
   isIncompleteOnly: boolean;
@@ -38,11 +35,6 @@ export const EMPTY_FILTER: ReceiptFilter = {
   currency: null,
   isIncompleteOnly: false,
 };
-
-/** Names that differ only in case, width, kana type, accents, spaces, hyphens or apostrophes have the same key. */
-export const getStoreKey = weakMapMemoize((storeName: string): string =>
-  removeIgnoredCharacters(foldText(normalizeSearchText(storeName))),
-);
 
 function hasTagCondition({ tagIds, includesUntagged }: TagCondition): boolean {
   return tagIds.length > 0 || includesUntagged;
@@ -81,7 +73,7 @@ export function matchesFilter(receipt: Receipt, filter: ReceiptFilter, tags: Tag
     isInDateRange(getListDate(receipt), dateRange) &&
     (amountRange === null || isInAmountRange(receipt, amountRange)) &&
     (!hasTagCondition(filter) || matchesTags(receipt, filter, tags)) &&
-    (storeName === null || getStoreKey(receipt.storeName) === getStoreKey(storeName)) &&
+    (storeName === null || getSearchKey(receipt.storeName) === getSearchKey(storeName)) &&
     (currency === null || receipt.currency === currency) &&
     (!isIncompleteOnly || isIncomplete(receipt))
   );

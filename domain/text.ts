@@ -1,8 +1,11 @@
-const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
-export const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
+const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
-function convertToKatakana(hiragana: string): string {
-  return String.fromCharCode(hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET);
+export function convertToKatakana(text: string): string {
+  return text.replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET));
+}
+
+export function convertToHiragana(text: string): string {
+  return text.replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - HIRAGANA_TO_KATAKANA_OFFSET));
 }
 
 /** Returns the NFKD form, in which accents and voicing marks are separate characters. */
@@ -24,7 +27,7 @@ export function normalizeUnicode(text: string): string {
 export function normalizeSearchText(text: string): string {
   // The lower case of İ is two code units, which would shift the offsets of a match.
   const lowerCaseText = normalizeUnicode(text).replaceAll('İ', 'I').toLowerCase();
-  return lowerCaseText.replaceAll('’', "'").replace(HIRAGANA_PATTERN, convertToKatakana);
+  return convertToKatakana(lowerCaseText.replaceAll('’', "'"));
 }
 
 /** Counts code points, so that a character such as 𠮷 counts once. */

@@ -1,5 +1,5 @@
 import type { Tag } from '@/domain/records';
-import { filterByName } from '@/domain/searchPattern';
+import { filterByName } from '@/domain/search/filterByName';
 import { selectTagUsages } from '@/redux/selectors/tags';
 
 import { useAppSelector } from './useRedux';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING, useColors } from '@/components/ui/theme';
 import type { Receipt } from '@/domain/records';
-import { findMatchedLine } from '@/domain/searchExcerpt';
+import { findMatchedLine } from '@/domain/search/findMatchedLine';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectTags } from '@/redux/selectors/tags';
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFloatingBarClearance } from '@/components/ui/layout';
 import { SPACING } from '@/components/ui/theme';
 import { isFilterActive, type ReceiptFilter } from '@/domain/filter';
-import type { SearchResult } from '@/domain/search';
+import type { SearchResult } from '@/domain/search/searchSections';
 import { useToday } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { clearSavedReceipt } from '@/redux/listSlice';

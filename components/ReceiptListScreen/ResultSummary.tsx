@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SummaryLine } from '@/components/common/SummaryLine';
 import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
-import { listResultReceipts, type SearchResult } from '@/domain/search';
+import { listResultReceipts, type SearchResult } from '@/domain/search/searchSections';
 import { summarizeReceipts } from '@/domain/totals';
 
 export const ResultSummary = memo(function ResultSummary({ result }: { result: SearchResult }): ReactNode {

@@ -8,8 +8,8 @@ import { FramedInput } from '@/components/ui/FramedInput';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Separator } from '@/components/ui/Separator';
 import { SPACING } from '@/components/ui/theme';
-import { getStoreKey } from '@/domain/filter';
-import { filterByName } from '@/domain/searchPattern';
+import { filterByName } from '@/domain/search/filterByName';
+import { getSearchKey } from '@/domain/search/searchText';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectStores } from '@/redux/selectors/receipts';
 
@@ -23,7 +23,7 @@ export function StoreList({ storeName, onChange }: StoreListProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const storeNames = filterByName(useAppSelector(selectStores), query).map(({ name }) => name);
-  const selectedKey = storeName && getStoreKey(storeName);
+  const selectedKey = storeName && getSearchKey(storeName);
 
   return (
     <>
@@ -43,7 +43,7 @@ export function StoreList({ storeName, onChange }: StoreListProps): ReactNode {
           renderItem={({ item: name }) => (
             <OptionRow
               label={name === null ? t('filter.allStores') : name || t('receipt.noStoreName')}
-              isSelected={(name && getStoreKey(name)) === selectedKey}
+              isSelected={(name && getSearchKey(name)) === selectedKey}
               onPress={() => onChange(name)}
             />
           )}

@@ -1,5 +1,5 @@
 import type { Receipt } from '@/domain/records';
-import type { SearchResult } from '@/domain/search';
+import type { SearchResult } from '@/domain/search/searchSections';
 import type { MonthSection } from '@/domain/sections';
 
 export interface ListSection extends Omit<MonthSection, 'month'> {

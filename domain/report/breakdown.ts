@@ -1,5 +1,5 @@
-import { getStoreKey } from '@/domain/filter';
 import type { Receipt, Tag } from '@/domain/records';
+import { getSearchKey } from '@/domain/search/searchText';
 import { resolveTags } from '@/domain/tags';
 
 import { sumAmounts, type Amounts } from './amounts';
@@ -49,7 +49,7 @@ function findLastUpdated(receipts: Receipt[]): Receipt {
 
 /** The largest total is first. A store is spelled as on its most recently updated receipt. */
 export function sumAmountsByStore(receipts: Receipt[]): StoreAmounts[] {
-  return groupReceipts(receipts, ({ storeName }) => [getStoreKey(storeName)])
+  return groupReceipts(receipts, ({ storeName }) => [getSearchKey(storeName)])
     .map(([, group]) => ({ storeName: findLastUpdated(group).storeName, ...sumAmounts(group) }))
     .sort(compareTotalsDescending);
 }

@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { isFilterActive, matchesFilter, type ReceiptFilter } from '@/domain/filter';
 import type { Receipt } from '@/domain/records';
-import { searchSections } from '@/domain/search';
+import { searchSections } from '@/domain/search/searchSections';
 import { filterSections, groupReceiptsByMonth } from '@/domain/sections';
 import { buildSpendingChart } from '@/domain/spending';
 import type { RootState } from '@/redux/types';

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { findReceipt } from '@/db/shards';
-import { getStoreKey } from '@/domain/filter';
 import type { Receipt } from '@/domain/records';
+import { getSearchKey } from '@/domain/search/searchText';
 import { createStoreNameSuggester, listStoreNames } from '@/domain/suggestions';
 import { compareStrings } from '@/domain/text';
 import { summarizeReceipts } from '@/domain/totals';
@@ -39,9 +39,9 @@ export const selectUsedCurrencies = createSelector([selectReceipts], (receipts) 
 export const selectStores = createSelector([selectReceipts], (receipts) => {
   const storesByKey = new Map<string, { name: string; receiptCount: number }>();
   for (const { storeName } of receipts) {
-    const store = storesByKey.get(getStoreKey(storeName));
+    const store = storesByKey.get(getSearchKey(storeName));
     if (store) store.receiptCount += 1;
-    else storesByKey.set(getStoreKey(storeName), { name: storeName, receiptCount: 1 });
+    else storesByKey.set(getSearchKey(storeName), { name: storeName, receiptCount: 1 });
   }
   return [...storesByKey.values()].sort(
     (first, second) => second.receiptCount - first.receiptCount || compareStrings(first.name, second.name),

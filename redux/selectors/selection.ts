@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { listResultReceipts } from '@/domain/search';
+import { listResultReceipts } from '@/domain/search/searchSections';
 import { resolveTags } from '@/domain/tags';
 import type { RootState } from '@/redux/types';
 

@@ -1,4 +1,4 @@
-import { listResultReceipts, searchSections } from '@/domain/search';
+import { listResultReceipts, searchSections } from '@/domain/search/searchSections';
 import { groupReceiptsByMonth } from '@/domain/sections';
 import { isSameTagName } from '@/domain/tags';
 import { buildReceipt, buildTag } from '@/test/fakes/builders';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import type { Receipt } from '@/domain/records';
-import { searchSections } from '@/domain/search';
+import { searchSections } from '@/domain/search/searchSections';
 import { groupReceiptsByMonth } from '@/domain/sections';
 import { buildReceipt, buildTag } from '@/test/fakes/builders';
 
@@ -24,6 +24,7 @@ test.each<SearchCase>([
   ['joes', { storeName: 'Trader Joe’s' }],
   ['joe’s', { storeName: "Trader Joe's" }],
   ['traderjoes', { storeName: 'Trader Joe’s' }],
+  ['\u202Acafe\u202C', { storeName: 'Cafe' }],
   ['llbean', { storeName: 'L.L.Bean' }],
   ['セブンイレブン', { storeName: 'セブン-イレブン' }],
   ['セブンーイレブン', { storeName: 'セブン-イレブン' }],
@@ -71,6 +72,11 @@ test.each([
 test.each<SearchCase>([
   ['どらいやー', { ocrRaw: 'ﾄﾞﾗｲﾔｰ ¥4,500' }],
   ['コーヒー', { ocrRaw: 'ｱｲｽｺ-ﾋ-' }],
+  ['スーパー', { ocrRaw: 'ス ー パ ー' }],
+  ['パン', { ocrRaw: '食ハ゜ン' }],
+  ['hairdryer', { ocrRaw: '1 HAIR DRYER 29.99' }],
+  ['pipe 1/2', { ocrRaw: 'PVC PIPE 1/2IN' }],
+  ['2026/3/12', { ocrRaw: '保証期限 2026/3/12' }],
   ['HD90', { ocrRaw: 'ヘアドライヤー HD-90' }],
   ['HD-90', { ocrRaw: 'DRYER HD90' }],
   ['領収書', { ocrRaw: '領 収\u3000書' }],
@@ -79,6 +85,8 @@ test.each<SearchCase>([
   ['4901234567894', { ocrRaw: '4 901234 567894' }],
   ['503-0000142-0000001', { ocrRaw: '注文番号 503-0000142-0000001' }],
   ['50300001420000001', { ocrRaw: '注文番号 503-0000142-0000001' }],
+  ['20260312', { ocrRaw: '订单号 2026031222001' }],
+  ['4829-13', { ocrRaw: 'ORDER 4829-1377' }],
   ['482913', { ocrRaw: '取引No.482913' }],
 ])('%j matches only with the printed text of %j', (query, fields) => {
   expect(findMatchLocation(query, fields)).toBe('printedText');
@@ -92,6 +100,11 @@ test.each<SearchCase>([
   ['パン', { memo: 'ごはん' }],
   ['ビル', { memo: 'ビール' }],
   ['ビール', { memo: 'ビル' }],
+  ['toy', { memo: 'Trip to Yokohama' }],
+  ['ink', { ocrRaw: 'MADE IN KOREA' }],
+  ['3/12', { transactionDate: '2023-12-05', ocrRaw: '2023/12/05' }],
+  ['1月', { transactionDate: '2025-11-05', ocrRaw: '2025年11月5日' }],
+  ['2026-3-1', { transactionDate: '2026-03-12', ocrRaw: '2026-3-12' }],
   ['pen', { ocrRaw: 'TYPE NO 5' }],
   ['-', { storeName: 'Cafe' }],
   ['.*', { storeName: 'Cafe' }],
@@ -102,7 +115,7 @@ test.each<SearchCase>([
   ['4,500', { ocrRaw: 'ﾄﾞﾗｲﾔｰ ¥4,500' }],
   ['16800', { ocrRaw: 'HD-90 ¥16,800' }],
   ['500', { registrationNumber: 'T1234567890500' }],
-  ['2026/3/1', { transactionDate: '2026-03-12' }],
+  ['2026/3/1', { transactionDate: '2026-03-12', ocrRaw: '2026/3/12' }],
 ])('%j does not match %j', (query, fields) => {
   expect(findMatchLocation(query, fields)).toBe('none');
 });

@@ -1,4 +1,4 @@
-import { findMatchedLine } from '@/domain/searchExcerpt';
+import { findMatchedLine } from '@/domain/search/findMatchedLine';
 import { buildReceipt } from '@/test/fakes/builders';
 
 test.each([

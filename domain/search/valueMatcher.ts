@@ -1,15 +1,16 @@
-import { hasMinusSign, splitAmountText } from './amountText';
-import { getListDate } from './dates';
-import { parseUnsignedAmount } from './money';
-import type { Receipt, Tag } from './records';
-import { filterByName, removeIgnoredCharacters } from './searchPattern';
+import { hasMinusSign, splitAmountText } from '@/domain/amountText';
+import { getListDate } from '@/domain/dates';
+import { parseUnsignedAmount } from '@/domain/money';
+import type { Receipt } from '@/domain/records';
+
+import { removeIgnoredCharacters } from './searchText';
 
 export type ReceiptPredicate = (receipt: Receipt) => boolean;
 
 const DATE_PATTERNS = [
-  /^(?<year>\d{4})[-/.年](?<month>\d\d?)[-/.月](?<day>\d\d?)日?$/,
+  /^(?<year>(?:19|20)\d\d)[-/.年](?<month>\d\d?)[-/.月](?<day>\d\d?)日?$/,
   /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/,
-  /^(?<year>\d{4})[-/年](?:(?<month>\d\d?)[-/月]?)?$/,
+  /^(?<year>(?:19|20)\d\d)[-/年](?:(?<month>\d\d?)[-/月]?)?$/,
   /^(?<month>\d\d?)[/月](?:(?<day>\d\d?)日?)?$/,
 ];
 // A shorter number would occur by chance in many registration numbers.
@@ -25,6 +26,11 @@ function createTotalMatcher(text: string): ReceiptPredicate | null {
     if (!totalsByCurrency.has(currency)) totalsByCurrency.set(currency, parseUnsignedAmount(text, currency));
     return totalMinor !== null && totalMinor === totalsByCurrency.get(currency) && (isRefund || !isRefundOnly);
   };
+}
+
+/** False for digits alone, which can be the start of an order number. */
+export function isDateText(normalizedText: string): boolean {
+  return /\D/.test(normalizedText) && DATE_PATTERNS.some((pattern) => pattern.test(normalizedText));
 }
 
 /** A part of the date that `text` leaves out matches any value. */
@@ -43,16 +49,10 @@ function createRegistrationNumberMatcher(text: string): ReceiptPredicate | null 
   return ({ registrationNumber }) => registrationNumber?.includes(part) ?? false;
 }
 
-/** Returns a matcher for each value that `foldedText` can be: a total, a date and a registration number. */
-export function createValueMatchers(foldedText: string): ReceiptPredicate[] {
-  return [createTotalMatcher, createDateMatcher, createRegistrationNumberMatcher].flatMap(
-    (createMatcher) => createMatcher(foldedText) ?? [],
+/** Matches `normalizedText` as a total, a date or a registration number. Returns null when it can be none of them. */
+export function createValueMatcher(normalizedText: string): ReceiptPredicate | null {
+  const matchers = [createTotalMatcher, createDateMatcher, createRegistrationNumberMatcher].flatMap(
+    (createMatcher) => createMatcher(normalizedText) ?? [],
   );
-}
-
-/** Returns no matcher when no tag name contains `word`. */
-export function createTagMatchers(word: string, tags: Tag[]): ReceiptPredicate[] {
-  const matchingIds = new Set(filterByName(tags, word).map(({ id }) => id));
-  const isMatchingId = (tagId: string): boolean => matchingIds.has(tagId);
-  return matchingIds.size === 0 ? [] : [({ tagIds }) => tagIds.some(isMatchingId)];
+  return matchers.length === 0 ? null : (receipt) => matchers.some((matchesValue) => matchesValue(receipt));
 }
