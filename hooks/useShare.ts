@@ -1,5 +1,9 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { Store, ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { useEffect, useRef } from 'react';
+import { useStore } from 'react-redux';
 
+import { isObject } from '@/domain/guards';
+import { selectAppLockStatus } from '@/redux/selectors/appLock';
 import { shareFile } from '@/redux/thunks/exportFiles';
 import type { RootState, ThunkExtra } from '@/redux/types';
 import type { ExportedFile } from '@/services/exporter';
@@ -8,7 +12,12 @@ import { showErrorToast } from '@/utils/toast';
 import { useAppDispatch } from './useRedux';
 import { useTask } from './useTask';
 
-type CreateFileAction<File> = ThunkAction<{ unwrap(): Promise<File> }, RootState, ThunkExtra, UnknownAction>;
+interface PendingFile<File> {
+  unwrap(): Promise<File>;
+  abort(): void;
+}
+
+type CreateFileAction<File> = ThunkAction<PendingFile<File>, RootState, ThunkExtra, UnknownAction>;
 
 interface ShareOptions<File> {
   /** Called when the share sheet has closed, whether the user shared `file` or cancelled. */
@@ -16,15 +25,42 @@ interface ShareOptions<File> {
   onError?: (error: unknown) => void;
 }
 
-/** `share` dispatches a thunk that creates a file, and opens the share sheet on it. It ignores a call while it runs. */
+function waitUntilUnlocked(reduxStore: Store<RootState>): Promise<void> {
+  return new Promise((resolve) => {
+    function checkStatus(): void {
+      if (selectAppLockStatus(reduxStore.getState()) !== 'open') return;
+      unsubscribe();
+      resolve();
+    }
+    const unsubscribe = reduxStore.subscribe(checkStatus);
+    checkStatus();
+  });
+}
+
+/**
+ * `share` dispatches a thunk that creates a file, and opens the share sheet on it. It ignores a call while it runs.
+ * Unmounting the caller aborts that thunk.
+ */
 export function useShare<File extends ExportedFile = ExportedFile>({
   onClose,
   onError = showErrorToast,
 }: ShareOptions<File> = {}): [share: (createFile: CreateFileAction<File>) => Promise<void>, isSharing: boolean] {
   const dispatch = useAppDispatch();
+  const reduxStore = useStore<RootState>();
+  const pendingFileRef = useRef<PendingFile<File>>(null);
+  useEffect(() => () => pendingFileRef.current?.abort(), []);
+
+  function reportError(error: unknown): void {
+    const isAborted = isObject(error) && error.name === 'AbortError';
+    if (!isAborted) onError(error);
+  }
+
   return useTask(async (createFile: CreateFileAction<File>) => {
-    const file = await dispatch(createFile).unwrap();
+    pendingFileRef.current = dispatch(createFile);
+    const file = await pendingFileRef.current.unwrap();
+    // A large file can be ready after the app has locked, and the share sheet would open above the lock screen.
+    await waitUntilUnlocked(reduxStore);
     await dispatch(shareFile(file)).unwrap();
     onClose?.(file);
-  }, onError);
+  }, reportError);
 }

@@ -47,7 +47,10 @@ export const createCsvExport = createAppThunk('export/createCsv', (receipts: Rec
 
 export const createZipExport = createAppThunk(
   'export/createZip',
-  async ({ receipts, onProgress }: { receipts: Receipt[]; onProgress?: ProgressListener }, { getState, extra }) => {
+  async (
+    { receipts, onProgress }: { receipts: Receipt[]; onProgress?: ProgressListener },
+    { getState, extra, signal },
+  ) => {
     assertNotEmpty(receipts);
     const { csvFiles, storedFiles, missingFileCount } = buildZipContents(
       sortForExport(receipts),
@@ -56,6 +59,7 @@ export const createZipExport = createAppThunk(
     );
     const file = await writeZip(extra, buildExportFileName(receipts, 'zip'), [...csvFiles, ...storedFiles], {
       onProgress,
+      signal,
     });
     return { ...file, missingFileCount };
   },

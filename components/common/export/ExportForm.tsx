@@ -7,9 +7,10 @@ import { SummaryLine } from '@/components/common/SummaryLine';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Footnote } from '@/components/ui/Footnote';
 import { Sheet } from '@/components/ui/Sheet';
 import { UNBOUNDED_RANGE, type DateRange } from '@/domain/dates';
-import { EMPTY_FILTER, matchesFilter, type ReceiptFilter } from '@/domain/filter';
+import { EMPTY_FILTER, matchesFilter } from '@/domain/filter';
 import type { Receipt } from '@/domain/records';
 import { summarizeReceipts } from '@/domain/totals';
 import type { ModalController } from '@/hooks/useModal';
@@ -21,8 +22,9 @@ import { selectTags } from '@/redux/selectors/tags';
 import { ExportProgress } from './ExportProgress';
 import { ExportWarnings } from './ExportWarnings';
 import { FormatOptions, type ExportFormat } from './FormatOptions';
+import { useExport } from './useExport';
 
-export interface ExportOptions {
+export interface ExportFormProps {
   modal: ModalController;
   /** A selection, to which the period and the tags then apply. The default is the whole archive. */
   receipts?: Receipt[];
@@ -30,16 +32,9 @@ export interface ExportOptions {
   initialFormat?: ExportFormat;
 }
 
-interface ExportFormProps extends ExportOptions {
-  isBusy: boolean;
-  /** Null unless an export that reports its progress is running. */
-  percentage: number | null;
-  onExport: (format: ExportFormat, receipts: Receipt[], filter: ReceiptFilter) => void;
-}
-
 export function ExportForm(props: ExportFormProps): ReactNode {
   const { modal, receipts: selection, initialRange = UNBOUNDED_RANGE, initialFormat = 'csv' } = props;
-  const { isBusy, percentage, onExport } = props;
+  const { shareExport, isSharing, percentage } = useExport(modal.close);
   const { t } = useTranslation();
   const showReceipts = useShowReceipts();
   const tags = useAppSelector(selectTags);
@@ -68,9 +63,9 @@ export function ExportForm(props: ExportFormProps): ReactNode {
       <Button
         icon="export-variant"
         label={t('exportSheet.export')}
-        isBusy={isBusy}
+        isBusy={isSharing}
         isDisabled={isEmpty}
-        onPress={() => onExport(format, receipts, filter)}
+        onPress={() => shareExport(format, receipts, filter)}
       />
     </>
   );
@@ -78,7 +73,8 @@ export function ExportForm(props: ExportFormProps): ReactNode {
   if (percentage !== null) {
     return (
       <Sheet modal={modal} title={t('exportSheet.title')}>
-        <ExportProgress percentage={percentage} />
+        <ExportProgress percentage={percentage} onCancel={modal.close} />
+        <Footnote text={t('exportSheet.progressNote')} />
       </Sheet>
     );
   }

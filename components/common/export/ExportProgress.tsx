@@ -4,30 +4,37 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/components/ui/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-export function ExportProgress({ percentage }: { percentage: number }): ReactNode {
+export function ExportProgress({ percentage, onCancel }: { percentage: number; onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
   const label = t('exportSheet.progress');
   useAnnouncement(label);
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <IconTile icon="folder-zip-outline" />
-        <AppText style={styles.label}>{label}</AppText>
-        <AppText variant="rowAmount">{`${percentage}%`}</AppText>
+      <IconTile icon="folder-zip-outline" />
+      <View style={styles.progress}>
+        <View style={styles.texts}>
+          <AppText variant="chip" style={styles.label}>
+            {label}
+          </AppText>
+          <AppText variant="rowAmount">{`${percentage}%`}</AppText>
+        </View>
+        <ProgressBar fraction={percentage / 100} label={label} />
       </View>
-      <ProgressBar fraction={percentage / 100} label={label} />
+      <IconButton icon="close" color="textSecondary" label={t('common.cancel')} onPress={onCancel} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, padding: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md, paddingRight: 0 },
+  progress: { flex: 1, gap: SPACING.sm, marginLeft: SPACING.md },
+  texts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flex: 1 },
 });

@@ -1,8 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { buildReceipt, buildTag } from '@/test/fakes/builders';
-import { doublePressButton, pressButton, pressControl } from '@/test/support/events';
-import { getButton, getListedStoreNames, queryHeading } from '@/test/support/queries';
+import {
+  advanceTime,
+  doublePressButton,
+  emitSystemEvent,
+  enterForeground,
+  pressButton,
+  pressControl,
+} from '@/test/support/events';
+import { addDelay } from '@/test/support/faults';
+import { getAnnouncements, getButton, getListedStoreNames, queryHeading } from '@/test/support/queries';
 import { readSharedCsvColumn } from '@/test/support/records';
 import { renderApp, type RenderOptions } from '@/test/support/renderApp';
 
@@ -68,15 +77,44 @@ test('shares one file on a double tap', async () => {
   expect(exporter.sharedFiles).toHaveLength(1);
 });
 
-test('shows the progress of a ZIP, also after the sheet is opened again', async () => {
+test('shows the progress of a ZIP', async () => {
   const { archiver } = await openExportSheet();
   archiver.createZip = (_fileName, _sources, { onProgress }) => new Promise(() => onProgress?.(0.4));
 
   await exportZip();
-  await pressButton('Close');
-  await pressButton('Export CSV');
 
   expect(screen.getByRole('progressbar', { name: 'Preparing the file…' })).toHaveAccessibilityValue({ now: 40 });
+});
+
+test('shares nothing and reports no error after a ZIP is cancelled', async () => {
+  const { archiver, exporter } = await openExportSheet();
+  archiver.createZip = addDelay(archiver.createZip, 1000);
+  await exportZip();
+
+  await pressButton('Cancel');
+  await advanceTime(1000);
+
+  expect(exporter.createdFiles).toEqual([]);
+  expect(getAnnouncements()).toEqual(['Preparing the file…']);
+});
+
+test('shares a ZIP that was finished behind the app lock only after Unlock', async () => {
+  const { appLock, archiver, exporter } = await openExportSheet({
+    receipts: [buildReceipt()],
+    settings: { isAppLockEnabled: true },
+  });
+  archiver.createZip = addDelay(archiver.createZip, 30_000);
+  await exportZip();
+
+  appLock.promptResult = 'cancelled';
+  await emitSystemEvent(() => DeviceEventEmitter.emit('appState.change', 'background'));
+  await advanceTime(60_000);
+  await enterForeground();
+  expect(exporter.sharedFiles).toHaveLength(0);
+
+  appLock.promptResult = 'authenticated';
+  await pressButton('Unlock');
+  expect(exporter.sharedFiles).toHaveLength(1);
 });
 
 test('stays open when the ZIP is refused for lack of space', async () => {
