@@ -82,6 +82,19 @@ test('fast typing in a list of 10,000 receipts drops no character', async ({ pag
   await expect(page.getByRole('searchbox')).toHaveValue('harbor books paperback 1280');
 });
 
+test('the search field keeps a Japanese composition while its results change', async ({ page }) => {
+  await page.goto('/?data=7');
+  await page.getByRole('searchbox').click();
+  const session = await page.context().newCDPSession(page);
+
+  for (const text of ['k', 'け', 'けー', 'けーb', 'けーぶ', 'けーぶr', 'けーぶる']) {
+    await session.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length });
+  }
+  await session.send('Input.insertText', { text: 'ケーブル' });
+
+  await expect(page.getByRole('searchbox')).toHaveValue('ケーブル');
+});
+
 test('a list of 10,000 receipts mounts under 50 rows while a receipt covers it', async ({ page }) => {
   await page.goto('/?data=10000&plan=pro');
 

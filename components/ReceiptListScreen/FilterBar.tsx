@@ -39,11 +39,11 @@ export function FilterBar({ isExpanded }: { isExpanded: boolean }): ReactNode {
         <View style={getChipStyle({ tagIds, includesUntagged })}>
           <TagFilter value={filter} onChange={applyConditions} />
         </View>
-        <View style={getChipStyle({ storeName })}>
-          <StoreFilter storeName={storeName} onChange={(name) => applyConditions({ storeName: name })} />
-        </View>
         <View style={getChipStyle({ amountRange })}>
           <AmountFilter range={amountRange} onChange={(range) => applyConditions({ amountRange: range })} />
+        </View>
+        <View style={getChipStyle({ storeName })}>
+          <StoreFilter storeName={storeName} onChange={(name) => applyConditions({ storeName: name })} />
         </View>
         <View style={getChipStyle({ isIncompleteOnly })}>
           <Chip

@@ -10,18 +10,18 @@ import { useAppDispatch } from '@/hooks/useRedux';
 import { resetList } from '@/redux/listSlice';
 
 interface NoResultsProps {
-  query: string;
+  hasQuery: boolean;
   hasFilter: boolean;
 }
 
-export function NoResults({ query, hasFilter }: NoResultsProps): ReactNode {
+export function NoResults({ hasQuery, hasFilter }: NoResultsProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   useAnnouncement(t('list.noResultsTitle'));
-  const message = query === '' ? t('list.noResultsForFilter') : t('list.noResultsForQuery', { query });
+  const message = t(hasFilter ? 'list.noResultsForFilter' : 'list.noResultsForQuery');
 
   function getClearLabel(): string {
-    if (query === '') return t('list.clearFilters');
+    if (!hasQuery) return t('list.clearFilters');
     return hasFilter ? t('list.clearSearchAndFilters') : t('list.clearSearch');
   }
 

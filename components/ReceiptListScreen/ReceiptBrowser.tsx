@@ -27,7 +27,7 @@ export function ReceiptBrowser(): ReactNode {
       {hasRows ? (
         <ReceiptList result={result} query={query} filter={filter} />
       ) : (
-        <NoResults query={query} hasFilter={isFilterActive(filter)} />
+        <NoResults hasQuery={query !== ''} hasFilter={isFilterActive(filter)} />
       )}
     </>
   );

@@ -27,7 +27,7 @@ export function FloatingBar({ role, children, accessory }: FloatingBarProps): Re
     <View style={[styles.container, { paddingBottom, paddingHorizontal }]}>
       <LinearGradient
         colors={[colors.backgroundBottomClear, colors.backgroundBottom]}
-        locations={[0, 0.6]}
+        locations={[0, 0.35]}
         style={[StyleSheet.absoluteFill, styles.fade]}
       />
       <View accessibilityRole={role} style={[styles.pill, pillStyle]}>

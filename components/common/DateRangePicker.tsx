@@ -68,7 +68,7 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps): Reac
             <AppText variant="tag" color="textSecondary">
               {t(`dates.${bound}`)}
             </AppText>
-            <AppText variant="value" color={range[bound] ? 'text' : 'textSecondary'}>
+            <AppText variant="rowLabel" color={range[bound] ? 'text' : 'textSecondary'}>
               {range[bound] ? formatDate(range[bound], 'date') : t('dates.unbounded')}
             </AppText>
           </HapticPressable>

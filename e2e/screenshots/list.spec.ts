@@ -58,6 +58,11 @@ defineScene('filter-tags', '/?data=awkward', async ({ page, pressControl }) => {
   await page.getByRole('dialog').getByRole('checkbox').first().click();
 });
 
+defineScene('filter-many-tags', '/?data=manyTags&plan=pro', async ({ pressControl }) => {
+  await pressControl('filter.title');
+  await pressControl('filter.tags');
+});
+
 defineScene('filter-result', '/?data=10000&plan=pro', async ({ pressControl }) => {
   await pressControl('filter.title');
   await pressControl('filter.date');
@@ -83,6 +88,11 @@ defineScene('selection-tagged', '/?data=7', async (actions) => {
   await actions.pressControl('selection.tag');
   await actions.fillInput('tags.name', 'Kyoto');
   await actions.pressControl('tags.create');
+});
+
+defineScene('selection-export', '/?data=7', async (actions) => {
+  await selectTwoRows(actions);
+  await actions.pressControl('exportSheet.title');
 });
 
 defineScene('selection-delete', '/?data=7', async (actions) => {

@@ -1,6 +1,7 @@
 import { defineScene } from './scene';
 
 const SAMPLE_YEAR_URL = '/reports?data=year&plan=pro';
+const MANY_TAGS_URL = '/reports?data=manyTags&plan=pro';
 
 async function showLastYear({ page, t, pressControl }) {
   await page.getByRole('radio', { name: t('reports.year'), exact: true }).click();
@@ -14,6 +15,12 @@ defineScene('reports-year', SAMPLE_YEAR_URL, showLastYear);
 defineScene('reports-empty-period', '/reports?data=awkward', ({ page }) =>
   page.getByRole('radio', { name: /¥0$/ }).last().click(),
 );
+defineScene('reports-one-receipt', '/reports?data=1');
+defineScene('reports-many-tags', MANY_TAGS_URL, async ({ page }) => {
+  await page.getByTestId('breakdown-row').first().hover();
+  await page.mouse.wheel(0, 400);
+});
+defineScene('reports-negative-month', MANY_TAGS_URL, ({ page }) => page.getByRole('radio', { name: /−/ }).click());
 defineScene('reports-awkward', '/reports?data=awkward');
 defineScene('reports-awkward-rows', '/reports?data=awkward', ({ page }) =>
   page.getByTestId('breakdown-row').last().scrollIntoViewIfNeeded(),

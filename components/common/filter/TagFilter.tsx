@@ -24,9 +24,13 @@ export function TagFilter({ value, onChange }: TagFilterProps): ReactNode {
         description={furtherNames.length > 0 ? `${firstName} +${furtherNames.length}` : firstName}
         onPress={modal.open}
       />
-      <Sheet modal={modal} title={t('filter.tags')} subtitle={t('filter.tagsHint')}>
+      <Sheet
+        modal={modal}
+        title={t('filter.tags')}
+        subtitle={t('filter.tagsHint')}
+        footer={<Button label={t('common.done')} onPress={modal.close} />}
+      >
         <TagFilterOptions value={value} onChange={onChange} />
-        <Button label={t('common.done')} onPress={modal.close} />
       </Sheet>
     </>
   );
