@@ -20,15 +20,31 @@ defineScene('capture-bad-files', '/?data=7', async ({ page, importFiles }) => {
   await page.getByText('notes.txt').waitFor();
 });
 
-defineScene('capture-progress', '/?data=7&plan=pro', async ({ page, t, importFiles }) => {
-  // The encoding of the seventh page never ends.
+async function startHangingImport({ page, t, importFiles }) {
+  // The encoding of the eighth page never ends.
   await page.evaluate(() => {
+    const { convertToBlob } = OffscreenCanvas.prototype;
     let pageCount = 0;
-    OffscreenCanvas.prototype.convertToBlob = () =>
-      new Promise((resolve) => (pageCount += 1) < 7 && resolve(new Blob()));
+    OffscreenCanvas.prototype.convertToBlob = function (options) {
+      return (pageCount += 1) < 8 ? convertToBlob.call(this, options) : new Promise(() => {});
+    };
   });
-  await importFiles([await createPdfFile('statement-2025.pdf', { pageCount: 12 }), await createPdfFile('invoice.pdf')]);
+  await importFiles([await createPdfFile('invoice.pdf'), await createPdfFile('statement-2025.pdf', { pageCount: 12 })]);
   await page.getByText(t('capture.pageProgress', { current: 7, total: 12 })).waitFor();
+}
+
+defineScene('capture-progress', '/?data=7&plan=pro', startHangingImport);
+
+defineScene('capture-stopped', '/?data=7&plan=pro', async (actions) => {
+  await startHangingImport(actions);
+  await actions.pressControl('capture.stop');
+  await actions.waitForText('capture.stopped');
+});
+
+defineScene('capture-after-purchase', '/?data=10', async ({ page, pressControl, waitForText }) => {
+  await pressControl('tabs.add');
+  await page.getByRole('button', { name: /980/ }).click();
+  await waitForText('capture.scanHint');
 });
 
 defineScene('capture-long-pdf', '/?data=7', async ({ importFiles, waitForText }) => {
@@ -51,6 +67,11 @@ defineScene('capture-share-at-limit', '/?data=10', async ({ page, waitForText })
 defineScene('capture-share-in-form', `${SECOND_RECEIPT_PATH}/edit?data=7`, async ({ page, waitForText }) => {
   await shareFiles(page, [await createPdfFile('invoice.pdf')]);
   await waitForText('capture.keptDraftsDetail');
+});
+
+defineScene('capture-share-past-limit', '/?data=7', async ({ page }) => {
+  await shareFiles(page, await Promise.all(['march.pdf', 'april.pdf', 'may.pdf'].map((name) => createPdfFile(name))));
+  await page.getByText('may.pdf').waitFor();
 });
 
 defineScene('capture-share-link', '/?data=7', ({ page }) => shareFiles(page, []));
