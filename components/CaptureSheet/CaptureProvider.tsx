@@ -44,13 +44,13 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
     void showReport(result);
   }
 
-  const { capture, overlay } = useCaptureFlow(async (request) => {
+  const { startCapture, overlay } = useCaptureFlow(async (request) => {
     modal.close();
     const result = await dispatch(captureDrafts(request)).unwrap();
     if (result.status === 'imported') showImport(request.source, result);
     return result;
   });
-  useScanMoreOffer(scannedBatch, capture);
+  useScanMoreOffer(scannedBatch, startCapture);
 
   const [startManualEntry] = useTask(async () => {
     modal.close();
@@ -64,9 +64,9 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
   }
 
   return (
-    <CaptureContext value={{ openCaptureSheet, startCapture: capture }}>
+    <CaptureContext value={{ openCaptureSheet, startCapture }}>
       {children}
-      <CaptureSheet modal={modal} view={view} onCapture={capture} onManualEntry={startManualEntry} />
+      <CaptureSheet modal={modal} view={view} onCapture={startCapture} onManualEntry={startManualEntry} />
       {overlay}
     </CaptureContext>
   );

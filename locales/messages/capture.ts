@@ -46,11 +46,11 @@ export const capture = defineMessages({
     freeShareLimit: 'One at a time on the free plan. Share the rest separately.',
     keptDrafts_one: 'Shared file kept as a draft',
     keptDrafts_other: '{{count}} shared files kept as drafts',
-    keptDraftsDetail: 'Finish here, then open your drafts from the list.',
+    keptDraftsDetail: 'What you entered here is unchanged. Open your drafts later from the list.',
     seePro: 'See Pro',
     later: 'Later',
     linkTitle: 'Share a PDF or an image',
-    linkMessage: 'Hikae does not open links or text. Save the receipt as a PDF or a screenshot, and share that.',
+    linkMessage: 'Hikae does not open links or text. Share a PDF or a screenshot instead.',
   },
   ja: {
     title: 'レシート・領収書を追加',
@@ -86,7 +86,7 @@ export const capture = defineMessages({
     fileNameSeparator: '、',
     truncatedPdfTitle: '一部のページのみ表示',
     truncatedPdf:
-      '{{fileName}}\n全{{pageCount, number}}ページのうち{{renderedPageCount}}ページを表示します。元のPDFは全ページ保管されます。',
+      '{{fileName}}\n{{pageCount, number}}ページ中{{renderedPageCount}}ページを表示。\n原本は全ページ保管されます。',
     batchSaved_other: '{{count}}件保存しました',
     scanMore: '続けて撮影',
     shareLimit: '一度に{{batchLimit}}件までです。\n残りは分けて共有してください。',
@@ -96,7 +96,7 @@ export const capture = defineMessages({
     seePro: 'Pro を見る',
     later: 'あとで',
     linkTitle: 'PDFか画像が必要です',
-    linkMessage: 'リンクやテキストは取り込めません。PDFかスクリーンショットを共有してください。',
+    linkMessage: 'リンクや文字は取り込めません。\nPDFかスクリーンショットに変換してから共有してください。',
   },
   'zh-Hans': {
     title: '添加票据',
@@ -131,7 +131,7 @@ export const capture = defineMessages({
     failure: '{{fileName}}\n{{reason}}',
     fileNameSeparator: '、',
     truncatedPdfTitle: '仅显示部分页面',
-    truncatedPdf: '{{fileName}}\n共 {{pageCount, number}} 页，显示前 {{renderedPageCount}} 页。PDF 原件会完整保留。',
+    truncatedPdf: '{{fileName}}\n共 {{pageCount, number}} 页，显示前 {{renderedPageCount}} 页。\nPDF 原件会完整保留。',
     batchSaved_other: '已保存 {{count}} 张',
     scanMore: '继续扫描',
     shareLimit: '一次最多 {{batchLimit}} 张。\n其余文件请分批分享。',
@@ -141,6 +141,6 @@ export const capture = defineMessages({
     seePro: '了解 Pro',
     later: '以后再说',
     linkTitle: '请分享 PDF 或图片',
-    linkMessage: 'Hikae 不会打开链接或文字。请将票据存为 PDF 或截图后再分享。',
+    linkMessage: 'Hikae 不会打开链接或文字。\n请存为 PDF 或截图后再分享。',
   },
 });

@@ -11,6 +11,7 @@ import { CaptureFailureSheet, type CaptureFailure } from './CaptureFailureSheet'
 import { useImportProgress } from './useImportProgress';
 
 export interface CaptureFlow {
+  startCapture: (source: CaptureSource) => void;
   capture: (source: CaptureSource) => void;
   isCapturing: boolean;
   /** The progress dialog and the failure sheet, for the caller to render. */
@@ -35,7 +36,7 @@ export function useCaptureFlow(
     else showErrorToast(error);
   }
 
-  const [capture, isCapturing] = useTask(async (source: CaptureSource) => {
+  const [startCapture, isCapturing] = useTask(async (source: CaptureSource) => {
     failureModal.close();
     const { status } = await runImport((controls) => captureFiles({ source, ...controls }));
     if (status === 'denied') showFailure(source === 'scanner' || source === 'camera' ? 'cameraDenied' : 'photosDenied');
@@ -43,9 +44,9 @@ export function useCaptureFlow(
 
   const overlay = (
     <>
-      <CaptureFailureSheet modal={failureModal} failure={failure} onCapture={capture} />
+      <CaptureFailureSheet modal={failureModal} failure={failure} onCapture={startCapture} />
       {progressDialog}
     </>
   );
-  return { capture, isCapturing, overlay };
+  return { startCapture, capture: startCapture, isCapturing, overlay };
 }
