@@ -28,7 +28,7 @@ export const errors = defineMessages({
     backupWrongPassword: 'That password does not open this backup. Try again.',
     backupTooNew: 'This backup is from a newer version of Hikae. Update the app first.',
     backupUnsafePath: 'This file has contents that point outside the backup, so it was not opened. Choose another.',
-    insufficientSpace: 'This phone does not have enough free space. Free up space, or take one year at a time.',
+    insufficientSpace: 'Not enough free space on this phone. Free some up, or choose a shorter period.',
     unknown: 'That did not work. Please try again.',
   },
   ja: {
@@ -59,7 +59,7 @@ export const errors = defineMessages({
     backupWrongPassword: 'このパスワードでは開けません。もう一度入力してください。',
     backupTooNew: '新しいバージョンの Hikae で作成されたバックアップです。先にアプリを更新してください。',
     backupUnsafePath: 'バックアップの外を指す内容が含まれるため、開きませんでした。別のファイルを選んでください。',
-    insufficientSpace: '空き容量が足りません。容量を空けるか、1年分ずつお試しください。',
+    insufficientSpace: '空き容量が足りません。\n容量を空けるか、対象の期間を短くしてお試しください。',
     unknown: '処理できませんでした。もう一度お試しください。',
   },
   'zh-Hans': {
@@ -89,7 +89,7 @@ export const errors = defineMessages({
     backupWrongPassword: '此密码无法打开该备份，请重试。',
     backupTooNew: '这份备份来自更新版本的 Hikae，请先更新应用。',
     backupUnsafePath: '文件中有指向备份之外的内容，因此未打开。请选择其他文件。',
-    insufficientSpace: '本机可用空间不足。请清理空间，或按年份分批处理。',
+    insufficientSpace: '本机可用空间不足。\n请清理空间，或缩短日期范围。',
     unknown: '操作未成功，请重试。',
   },
 });
