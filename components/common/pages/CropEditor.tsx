@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { SPACING } from '@/components/ui/theme';
+import { ToastSpacer } from '@/components/ui/ToastSpacer';
 import { IDENTITY_EDIT, isIdentityEdit, rotateEdit, type ImageEdit } from '@/domain/crop';
 import { fitImageSize } from '@/domain/pageLayout';
 import type { Page } from '@/domain/records';
@@ -52,6 +53,7 @@ export function CropEditor({ page, isSaving, onSave, onClose }: CropEditorProps)
         </View>
       </View>
       <View style={styles.footer}>
+        <ToastSpacer />
         <ButtonRow
           secondary={
             <Button

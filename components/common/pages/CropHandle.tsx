@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_SIZE, RADIUS, useColors } from '@/components/ui/theme';
 import { INWARD_DIRECTIONS, moveCropCorner, type CropCorner } from '@/domain/crop';
-
-import { useCropGesture, type CropControlProps } from './useCropGesture';
+import type { CropArea, ImageSize } from '@/domain/images';
 
 /** How far a handle's touch target extends past the image. */
 export const HANDLE_OVERHANG = MIN_TOUCH_SIZE / 2;
@@ -14,11 +13,18 @@ export const HANDLE_OVERHANG = MIN_TOUCH_SIZE / 2;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_FRACTION = 0.05;
 
-export function CropHandle({ corner, ...controlProps }: CropControlProps & { corner: CropCorner }): ReactNode {
+interface CropHandleProps {
+  corner: CropCorner;
+  crop: CropArea;
+  imageSize: ImageSize;
+  gesture: PanGesture;
+  /** Called when a screen reader adjusts the corner. */
+  onChange: (crop: CropArea) => void;
+}
+
+export function CropHandle({ corner, crop, imageSize, gesture, onChange }: CropHandleProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { crop, imageSize, onChange } = controlProps;
-  const gesture = useCropGesture(controlProps, (startCrop, offset) => moveCropCorner(startCrop, corner, offset));
   const inward = INWARD_DIRECTIONS[corner];
   const left = (inward.x > 0 ? crop.x : crop.x + crop.width) * imageSize.width;
   const top = (inward.y > 0 ? crop.y : crop.y + crop.height) * imageSize.height;

@@ -8,7 +8,6 @@ import type { Page } from '@/domain/records';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useModal } from '@/hooks/useModal';
 
-import { PageCounter } from './PageCounter';
 import { PageViewer } from './PageViewer';
 import { PanelButton } from './PanelButton';
 import { PanelPage } from './PanelPage';
@@ -24,10 +23,12 @@ export interface PagePanelProps {
   renderPageOverlay?: (pageIndex: number) => ReactNode;
   onCrop?: (page: Page) => void;
   onAdd?: () => void;
+  onOrganize?: () => void;
 }
 
 /** Swipes between `pages`, and opens them full screen on a tap. */
-export function PagePanel({ pages, heightFraction, renderPageOverlay, onCrop, onAdd }: PagePanelProps): ReactNode {
+export function PagePanel(props: PagePanelProps): ReactNode {
+  const { pages, heightFraction, renderPageOverlay, onCrop, onAdd, onOrganize } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const viewerModal = useModal();
@@ -74,13 +75,25 @@ export function PagePanel({ pages, heightFraction, renderPageOverlay, onCrop, on
           </View>
         ))}
       </ScrollView>
-      <View style={[styles.buttons, styles.leftButtons]}>
-        {pages.length > 1 && <PageCounter pageIndex={pageIndex} pageCount={pages.length} onShowPage={showPage} />}
+      <View style={[styles.buttons, styles.topRight]}>
+        {onOrganize && pages.length > 1 && (
+          <PanelButton icon="file-multiple-outline" label={t('pages.organize')} onPress={onOrganize} />
+        )}
+      </View>
+      <View style={[styles.buttons, styles.bottomLeft]}>
         {onCrop && hasImage && (
           <PanelButton icon="crop-rotate" label={t('pages.crop')} onPress={() => onCrop(currentPage)} />
         )}
+        {pages.length > 1 && (
+          <PanelButton
+            text={`${pageIndex + 1} / ${pages.length}`}
+            label={t('pages.position', { current: pageIndex + 1, total: pages.length })}
+            hint={t('pages.next')}
+            onPress={() => showPage((pageIndex + 1) % pages.length)}
+          />
+        )}
       </View>
-      <View style={[styles.buttons, styles.rightButtons]}>
+      <View style={[styles.buttons, styles.bottomRight]}>
         {onAdd && <PanelButton icon="file-plus-outline" label={t('pages.add')} onPress={onAdd} />}
         {hasImage && <PanelButton icon="arrow-expand" label={t('pages.enlarge')} onPress={viewerModal.open} />}
       </View>
@@ -93,8 +106,15 @@ export function PagePanel({ pages, heightFraction, renderPageOverlay, onCrop, on
 
 const styles = StyleSheet.create({
   panel: { borderRadius: RADIUS.card, overflow: 'hidden' },
-  // Columns stay beside a narrow receipt, where a row would cover its amounts.
-  buttons: { position: 'absolute', bottom: SPACING.sm, gap: SPACING.sm, pointerEvents: 'box-none' },
-  leftButtons: { left: SPACING.sm },
-  rightButtons: { right: SPACING.sm },
+  // On a narrow screen a row wraps into a column, so that it does not cover a receipt's amounts.
+  buttons: {
+    position: 'absolute',
+    width: '28%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    pointerEvents: 'box-none',
+  },
+  topRight: { top: SPACING.xs, right: SPACING.xs, justifyContent: 'flex-end' },
+  bottomLeft: { bottom: SPACING.xs, left: SPACING.xs },
+  bottomRight: { bottom: SPACING.xs, right: SPACING.xs, justifyContent: 'flex-end' },
 });

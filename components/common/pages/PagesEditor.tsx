@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { usePageCapture } from '@/components/common/capture/usePageCapture';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +7,6 @@ import { Card } from '@/components/ui/Card';
 import { FullScreenOverlay } from '@/components/ui/FullScreenOverlay';
 import { NavigationRow } from '@/components/ui/NavigationRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { SPACING } from '@/components/ui/theme';
 import type { ImageEdit } from '@/domain/crop';
 import { MAX_PAGE_COUNT } from '@/domain/pages';
 import type { Page } from '@/domain/records';
@@ -22,7 +20,6 @@ import { AddPageSheet } from './AddPageSheet';
 import { CropEditor } from './CropEditor';
 import { PageList } from './PageList';
 import { PagePanel, type PagePanelProps } from './PagePanel';
-import { PanelButton } from './PanelButton';
 
 const PANEL_HEIGHT_FRACTION = 0.26;
 
@@ -65,7 +62,7 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
   }
 
   return (
-    <View>
+    <>
       {pages.length > 0 ? (
         <PagePanel
           pages={pages}
@@ -73,6 +70,7 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
           renderPageOverlay={renderPageOverlay}
           onCrop={setCroppedPage}
           onAdd={addModal.open}
+          onOrganize={listModal.open}
         />
       ) : (
         <Card>
@@ -83,11 +81,6 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
             onPress={addModal.open}
           />
         </Card>
-      )}
-      {pages.length > 1 && (
-        <View style={styles.organizeButton}>
-          <PanelButton icon="file-multiple-outline" label={t('pages.organize')} onPress={listModal.open} />
-        </View>
       )}
       <AddPageSheet
         modal={addModal}
@@ -110,10 +103,6 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
           <CropEditor page={croppedPage} isSaving={isChanging} onSave={saveEdit} onClose={closeCropEditor} />
         </FullScreenOverlay>
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  organizeButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
-});
