@@ -48,7 +48,7 @@ export function useDeleteReceipts(receipts: Receipt[]): [confirmAndDelete: () =>
     showToast('success', t('deletion.deleted', { count }));
   }, reportFailure);
 
-  function describeContents(): string | null {
+  function formatContents(): string | null {
     const counts = countContents(receipts);
     const items = CONTENT_KINDS.filter((kind) => counts[kind] > 0).map((kind) =>
       t(`deletion.${kind}`, { count: counts[kind] }),
@@ -65,7 +65,7 @@ export function useDeleteReceipts(receipts: Receipt[]): [confirmAndDelete: () =>
     const summary = t('deletion.summary', { store: formatStoreName(receipt), total: formatReceiptTotal(receipt) });
     const choice = await showDialog({
       title: isSingle ? t('deletion.singleTitle') : t('deletion.multipleTitle', { count: receipts.length }),
-      message: [isSingle && summary, describeContents(), t('deletion.warning')].filter(Boolean).join('\n'),
+      message: [isSingle && summary, formatContents(), t('deletion.warning')].filter(Boolean).join('\n'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

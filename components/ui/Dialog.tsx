@@ -22,7 +22,7 @@ export function Dialog({ options, onChoose }: DialogProps): ReactNode {
 
   return (
     <View style={[styles.dialog, { backgroundColor: colors.surface, boxShadow: getFloatingShadow(colors) }]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
+      <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.texts}>
         <OverlayTitle>{title}</OverlayTitle>
         <AppText color="textSecondary">{message}</AppText>
       </ScrollView>

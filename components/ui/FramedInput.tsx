@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },
-  input: { flex: 1, marginLeft: SPACING.sm },
+  input: { flex: 1, marginHorizontal: SPACING.sm },
 });

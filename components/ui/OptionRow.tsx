@@ -19,7 +19,7 @@ export function OptionRow({ label, description, isSelected, onPress }: OptionRow
       <AppText variant="value" color={isSelected ? 'primary' : 'text'} style={styles.label}>
         {label}
       </AppText>
-      <AppText color="textSecondary" numberOfLines={1} style={styles.description}>
+      <AppText color="textSecondary" style={styles.description}>
         {description}
       </AppText>
       {isSelected && <Icon name="check" color="primary" />}
@@ -28,7 +28,14 @@ export function OptionRow({ label, description, isSelected, onPress }: OptionRow
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
   label: { minWidth: 44, flexShrink: 1 },
   description: { flex: 1 },
 });

@@ -4,7 +4,8 @@ export const deletion = defineMessages({
   en: {
     singleTitle: 'Delete this receipt?',
     multipleTitle: 'Delete {{count, number}} receipts?',
-    summary: '{{store}}, {{total}}',
+    // `total` comes first, because a line can break between a minus sign and a currency symbol.
+    summary: '{{total}} · {{store}}',
     contents: 'This also deletes {{items}}.',
     separator: ', ',
     lastSeparator: ' and ',
@@ -23,8 +24,8 @@ export const deletion = defineMessages({
   ja: {
     singleTitle: '削除しますか？',
     multipleTitle: '{{count, number}}件を削除しますか？',
-    summary: '{{store}}　{{total}}',
-    contents: '{{items}}も一緒に削除されます。',
+    summary: '{{total}}　{{store}}',
+    contents: '{{items}}も削除されます。',
     separator: '、',
     lastSeparator: 'と',
     images_other: '画像{{count, number}}枚',
@@ -38,7 +39,7 @@ export const deletion = defineMessages({
   'zh-Hans': {
     singleTitle: '删除这张票据？',
     multipleTitle: '删除 {{count, number}} 张票据？',
-    summary: '{{store}}，{{total}}',
+    summary: '{{total}} · {{store}}',
     contents: '其中的 {{items}}也会被一并删除。',
     separator: '、',
     lastSeparator: '和 ',

@@ -90,12 +90,12 @@ describe('deletion', () => {
     {
       name: 'images, a PDF and reminders',
       deletedReceipt: buildReceipt({ pages: [buildPage(), ...buildPdfPages(3)], deadlines: receipt.deadlines }),
-      expected: 'Corner Market, ¥1,000 This also deletes 1 image, 1 PDF and 2 reminders. You cannot undo this.',
+      expected: '¥1,000 · Corner Market This also deletes 1 image, 1 PDF and 2 reminders. You cannot undo this.',
     },
     {
       name: 'a typed entry',
       deletedReceipt: buildReceipt({ pages: [] }),
-      expected: 'Corner Market, ¥1,000 You cannot undo this.',
+      expected: '¥1,000 · Corner Market You cannot undo this.',
     },
   ])('says what it removes for $name', async ({ deletedReceipt, expected }) => {
     await renderDetail(deletedReceipt);
