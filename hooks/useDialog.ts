@@ -19,6 +19,6 @@ export const DialogContext = createContext<ShowDialog | null>(null);
 
 export function useDialog(): ShowDialog {
   const showDialog = use(DialogContext);
-  if (!showDialog) throw new Error('useDialog requires a DialogProvider');
+  if (!showDialog) throw new Error('useDialog requires an OverlayProvider');
   return showDialog;
 }

@@ -1,6 +1,16 @@
 import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
-import type { ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+
+import { setLastPressedRef } from '@/utils/screenReaderFocus';
 
 interface HapticPressableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   onPress: () => void;
@@ -8,20 +18,26 @@ interface HapticPressableProps extends Omit<PressableProps, 'style' | 'onPress' 
   style?: StyleProp<ViewStyle>;
 }
 
-function addHapticFeedback(handler: () => void): () => void {
-  return () => {
-    // On Android, `selectionAsync` runs the vibrator for 50 ms and ignores the touch feedback setting.
-    void (Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key) : selectionAsync());
-    handler();
-  };
+function playHaptic(): void {
+  // On Android, `selectionAsync` runs the vibrator for 50 ms and ignores the touch feedback setting.
+  void (Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key) : selectionAsync());
 }
 
 export function HapticPressable({ onPress, onLongPress, style, ...props }: HapticPressableProps): ReactNode {
+  const viewRef = useRef<View>(null);
+
+  function runHandler(handler: () => void): void {
+    playHaptic();
+    setLastPressedRef(viewRef);
+    handler();
+  }
+
   return (
     <Pressable
+      ref={viewRef}
       role="button"
-      onPress={addHapticFeedback(onPress)}
-      onLongPress={onLongPress && addHapticFeedback(onLongPress)}
+      onPress={() => runHandler(onPress)}
+      onLongPress={onLongPress && (() => runHandler(onLongPress))}
       style={({ pressed }) => [style, (pressed || props.disabled) && styles.dimmed]}
       {...props}
     />

@@ -2,6 +2,8 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getLastPressedRef, moveScreenReaderFocus, type ViewRef } from '@/utils/screenReaderFocus';
+
 import { OverlayActionsContext, type OverlayActions, type OverlayContent } from './overlayContexts';
 import { OverlayLayer } from './OverlayLayer';
 import { ToastHost } from './ToastHost';
@@ -11,12 +13,16 @@ interface Layer {
   /** Null once the layer is closed. It keeps its last `content` until its exit animation ends. */
   ownerId: string | null;
   content: OverlayContent;
+  /** The control that the screen reader's focus returns to. */
+  openerRef: ViewRef;
 }
 
 function upsertLayer(layers: Layer[], newLayer: Layer): Layer[] {
   const openLayer = layers.find((layer) => layer.ownerId === newLayer.ownerId);
-  if (!openLayer) return [...layers, newLayer];
-  return layers.map((layer) => (layer === openLayer ? { ...layer, content: newLayer.content } : layer));
+  if (openLayer) return layers.map((layer) => (layer === openLayer ? { ...layer, content: newLayer.content } : layer));
+  // A layer that replaces a closing one was opened by a control that is about to be unmounted.
+  const { openerRef } = layers.find((layer) => layer.ownerId === null) ?? newLayer;
+  return [...layers, { ...newLayer, openerRef }];
 }
 
 /** Draws each open `Overlay` above `children`, in the order of opening. */
@@ -27,7 +33,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const actions = useMemo<OverlayActions>(
     () => ({
       showLayer: (ownerId, content) => {
-        const layer = { key: nanoid(), ownerId, content };
+        const layer = { key: nanoid(), ownerId, content, openerRef: getLastPressedRef() };
         setLayers((current) => upsertLayer(current, layer));
       },
       closeLayer: (ownerId) =>
@@ -38,7 +44,8 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
     [],
   );
 
-  function removeLayer(key: string): void {
+  function removeLayer({ key, openerRef }: Layer): void {
+    if (key === layers.at(-1)?.key) moveScreenReaderFocus(openerRef.current);
     setLayers((current) => current.filter((layer) => layer.key !== key));
   }
 
@@ -55,7 +62,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
             {...layer.content}
             isOpen={layer.ownerId !== null}
             isTop={layer === topLayer}
-            onExited={() => removeLayer(layer.key)}
+            onExited={() => removeLayer(layer)}
           />
         ))}
       </ToastHost>

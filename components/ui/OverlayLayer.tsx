@@ -1,16 +1,18 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, StyleSheet, useWindowDimensions, View, type Text } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View, type Text } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useIsBehindAppLock } from '@/hooks/useIsBehindAppLock';
+import { moveScreenReaderFocus } from '@/utils/screenReaderFocus';
 
 import { OverlayTitleRefContext, type OverlayContent } from './overlayContexts';
 import { useColors } from './theme';
 
 // `withTiming` follows the system's reduce-motion setting by default.
-const ENTER_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
+const ENTER_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 const EXIT_TIMING = { duration: 200, easing: Easing.in(Easing.quad) };
 
 interface OverlayLayerProps extends OverlayContent {
@@ -26,6 +28,9 @@ export function OverlayLayer({ variant, isOpen, isTop, onClose, onExited, childr
   const { height: windowHeight } = useWindowDimensions();
   const titleRef = useRef<Text>(null);
   const scrimRef = useRef<View>(null);
+  const [hasEntered, setHasEntered] = useState(false);
+  const isBehindAppLock = useIsBehindAppLock();
+  const isActive = isTop && hasEntered && !isBehindAppLock;
   const progress = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - progress.get()) * windowHeight }] }));
@@ -33,11 +38,11 @@ export function OverlayLayer({ variant, isOpen, isTop, onClose, onExited, childr
   useAndroidBack(isTop, onClose);
 
   // A screen reader cannot focus a view that is still transparent or off screen.
-  const handleTransitionEnd = useEffectEvent(() => {
-    const focusTarget = titleRef.current ?? scrimRef.current;
-    if (!isOpen) onExited();
-    else if (isTop && focusTarget) AccessibilityInfo.sendAccessibilityEvent(focusTarget, 'focus');
-  });
+  useEffect(() => {
+    if (isActive) moveScreenReaderFocus(titleRef.current ?? scrimRef.current);
+  }, [isActive]);
+
+  const handleTransitionEnd = useEffectEvent(() => (isOpen ? setHasEntered(true) : onExited()));
 
   useEffect(() => {
     const finishTransition = (): void => handleTransitionEnd();
@@ -46,7 +51,7 @@ export function OverlayLayer({ variant, isOpen, isTop, onClose, onExited, childr
         if (isFinished) scheduleOnRN(finishTransition);
       }),
     );
-  }, [isOpen, isTop, progress]);
+  }, [isOpen, progress]);
 
   return (
     <View
@@ -55,7 +60,7 @@ export function OverlayLayer({ variant, isOpen, isTop, onClose, onExited, childr
       aria-hidden={!isTop}
       collapsable={false}
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, styles.layer, !isTop && styles.inactive]}
+      style={[StyleSheet.absoluteFill, styles.layer, !isActive && styles.inactive]}
     >
       {variant !== 'fullScreen' && (
         <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}>
@@ -78,7 +83,7 @@ export function OverlayLayer({ variant, isOpen, isTop, onClose, onExited, childr
 
 const styles = StyleSheet.create({
   layer: { overflow: 'hidden' },
-  // A closing layer absorbs the second half of a double tap, which would otherwise reach the screen.
+  // A moving layer absorbs the second tap of a double tap, which would otherwise press whatever is under the finger.
   inactive: { pointerEvents: 'box-only' },
   content: { flex: 1, justifyContent: 'center' },
 });

@@ -5,15 +5,22 @@ import { DialogContext, type DialogChoice, type DialogOptions } from '@/hooks/us
 import { DialogOverlay, type DialogRequest } from './DialogOverlay';
 import { OverlayHost } from './OverlayHost';
 
+function getDialogKey({ title, message }: DialogOptions): string {
+  return `${title}\n${message}`;
+}
+
 /** Stacks, from the bottom: `children`, the sheets and dialogs, and the toasts. */
 export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
   const [requests, setRequests] = useState<DialogRequest[]>([]);
 
-  // A request replaces an open one with the same `title`, as after a double tap.
+  // A request replaces an open one with the same text, as after a double tap.
   const showDialog = useCallback(
     (options: DialogOptions) =>
       new Promise<DialogChoice>((resolve) =>
-        setRequests((current) => [...current.filter(({ title }) => title !== options.title), { ...options, resolve }]),
+        setRequests((current) => [
+          ...current.filter((request) => getDialogKey(request) !== getDialogKey(options)),
+          { ...options, resolve },
+        ]),
       ),
     [],
   );
@@ -27,7 +34,7 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactNode {
       <OverlayHost>
         {children}
         {requests.map((request) => (
-          <DialogOverlay key={request.title} request={request} onClosed={() => removeRequest(request)} />
+          <DialogOverlay key={getDialogKey(request)} request={request} onClosed={() => removeRequest(request)} />
         ))}
       </OverlayHost>
     </DialogContext>

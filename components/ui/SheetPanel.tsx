@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from './AppText';
 import { useBottomMargin } from './layout';
@@ -11,7 +12,8 @@ import { RADIUS, SPACING, useColors } from './theme';
 
 const DRAG_THRESHOLD = 12;
 const CLOSE_DRAG_DISTANCE = 64;
-const CLOSE_DRAG_VELOCITY = 800;
+// A flick down closes the sheet before that distance, and a flick up keeps it open after it.
+const MOMENTUM_SECONDS = 0.1;
 
 export interface SheetPanelProps {
   title?: string;
@@ -37,19 +39,18 @@ export function SheetPanel(props: SheetPanelProps): ReactNode {
 
   function createDragGesture(): PanGesture {
     return Gesture.Pan()
-      .runOnJS(true)
       .activeOffsetY(DRAG_THRESHOLD)
       .failOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
       .onEnd(({ translationY, velocityY }) => {
-        if (translationY > CLOSE_DRAG_DISTANCE || velocityY > CLOSE_DRAG_VELOCITY) onClose();
+        if (translationY + velocityY * MOMENTUM_SECONDS > CLOSE_DRAG_DISTANCE) scheduleOnRN(onClose);
         else dragDistance.set(withTiming(0));
       });
   }
 
   return (
     <Animated.View
-      style={[styles.panel, { backgroundColor: colors.backgroundTop, borderColor: colors.border }, dragStyle]}
+      style={[styles.panel, { backgroundColor: colors.sheetBackground, borderColor: colors.border }, dragStyle]}
     >
       <GestureDetector gesture={createDragGesture()}>
         <View collapsable={false} style={styles.header}>

@@ -69,7 +69,7 @@ describe.each([
   { scheme: 'light', colors: LIGHT_COLORS },
   { scheme: 'dark', colors: DARK_COLORS },
 ])('the $scheme scheme', ({ colors }) => {
-  const screenBackgrounds: ColorName[] = ['backgroundTop', 'backgroundBottom', 'surface'];
+  const screenBackgrounds: ColorName[] = ['backgroundTop', 'backgroundBottom', 'sheetBackground', 'surface'];
   const fieldBackgrounds: ColorName[] = ['surfaceMuted', 'primarySoft', 'warningSoft'];
 
   /** Returns the WCAG 2 relative luminance of a #RRGGBB colour. */

@@ -1,5 +1,6 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, type Role } from 'react-native';
+import type * as Reanimated from 'react-native-reanimated';
 
 import { getActiveQueries, getButton, getInput } from './queries';
 
@@ -13,6 +14,16 @@ export async function advanceTime(milliseconds: number): Promise<void> {
 /** React renders only when `act` returns, so a chain of effects, thunks and navigations needs several steps. */
 export async function flushUpdates(): Promise<void> {
   for (let stepIndex = 0; stepIndex < FLUSH_STEP_COUNT; stepIndex += 1) await advanceTime(FLUSH_STEP_MILLISECONDS);
+}
+
+/** Gives each animation its duration on the fake clock, until the spy is restored. Reanimated's mock ends it at once. */
+export function runAnimationsOnClock(): jest.SpyInstance {
+  return jest
+    .spyOn(jest.requireMock<typeof Reanimated>('react-native-reanimated'), 'withTiming')
+    .mockImplementation((value, config, callback) => {
+      setTimeout(() => callback?.(true), config?.duration);
+      return value;
+    });
 }
 
 /** Runs `emitEvent`, which calls the app's listeners from outside React. */

@@ -24,7 +24,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2025, 2, 10, 12) });
 });
 
-/** Launches the real routes and a new store on what `services` has stored. */
+/** Launches the real routes and a new Redux store on what `services` has stored. */
 export async function renderAppWithServices(services: Services, initialUrl = '/'): Promise<void> {
   const reduxStore = createStore(services);
   renderRouter('./app', {
