@@ -58,3 +58,12 @@ test('the panel and the viewer swipe between pages, and a double tap zooms', asy
   await viewer.dblclick({ delay: 30 });
   await pollSize(getImage(viewer), 'width').toBe(1170);
 });
+
+test('the panel shows a page that was just added', async ({ page }) => {
+  await page.goto(`${TWO_PAGE_RECEIPT_PATH}/edit?data=year&plan=pro&language=en`);
+
+  await pressButton(page, 'Add a page');
+  await pressButton(page, 'Scan');
+
+  await expect(page.getByRole('button', { name: 'Page 3 of 3' })).toBeVisible();
+});

@@ -48,8 +48,10 @@ export function PagePanel(props: PagePanelProps): ReactNode {
     pagerRef.current?.scrollTo({ x: index * size.width, animated: false });
   }
 
+  // Android can run `scrollTo` before it mounts the wider content, which would cut short a scroll without animation.
   function showFirstAddedPage(): void {
-    if (pages.length > laidOutPageCountRef.current) showPage(laidOutPageCountRef.current);
+    const addedIndex = laidOutPageCountRef.current;
+    if (addedIndex < pages.length) pagerRef.current?.scrollTo({ x: addedIndex * size.width, animated: true });
     laidOutPageCountRef.current = pages.length;
   }
 
