@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 export interface DialogOptions {
   title: string;
-  message: string;
+  message: string | { heading: string; text: string }[];
   /** Without it, the dialog only informs and has one button. */
   confirmLabel?: string;
   isDestructive?: boolean;

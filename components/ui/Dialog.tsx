@@ -24,7 +24,16 @@ export function Dialog({ options, onChoose }: DialogProps): ReactNode {
     <View style={[styles.dialog, { backgroundColor: colors.surface, boxShadow: getFloatingShadow(colors) }]}>
       <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.texts}>
         <OverlayTitle>{title}</OverlayTitle>
-        <AppText color="textSecondary">{message}</AppText>
+        {typeof message === 'string' ? (
+          <AppText color="textSecondary">{message}</AppText>
+        ) : (
+          message.map(({ heading, text }, index) => (
+            <View key={index} accessible>
+              <AppText variant="rowTitle">{heading}</AppText>
+              <AppText color="textSecondary">{text}</AppText>
+            </View>
+          ))
+        )}
       </ScrollView>
       <View style={alternativeLabel ? styles.buttonColumn : styles.buttonRow}>
         <Button variant="secondary" label={cancelLabel} onPress={() => onChoose('cancel')} style={styles.button} />

@@ -6,7 +6,7 @@ import { DialogOverlay, type DialogRequest } from './DialogOverlay';
 import { OverlayHost } from './OverlayHost';
 
 function getDialogKey({ title, message }: DialogOptions): string {
-  return `${title}\n${message}`;
+  return JSON.stringify([title, message]);
 }
 
 /** Stacks, from the bottom: `children`, the sheets and dialogs, and the toasts. */

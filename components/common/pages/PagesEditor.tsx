@@ -39,7 +39,7 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
   const [croppedPage, setCroppedPage] = useState<Page | null>(null);
   // One change runs at a time, since each is computed from the `pages` at its start.
   const [runChange, isChanging] = useTask(async (change: () => void | Promise<void>) => change(), showErrorToast);
-  const { capture, isCapturing, overlay } = usePageCapture({
+  const { startCapture, isCapturing, overlay } = usePageCapture({
     maxPageCount: MAX_PAGE_COUNT - pages.length,
     onPages: (addedPages) => onChange([...pages, ...addedPages]),
   });
@@ -87,7 +87,7 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
         pageCount={pages.length}
         nextPages={nextImage?.pages ?? []}
         onUseNextPages={() => runChange(() => nextImage?.onUse())}
-        onChooseSource={capture}
+        onChooseSource={startCapture}
         onOrganize={listModal.open}
       />
       <Sheet
