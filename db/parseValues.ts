@@ -39,6 +39,11 @@ export function hasCurrentSchemaVersion(text: string | null): boolean {
   return isObject(storedValue) && getSchemaVersion(storedValue) === CURRENT_SCHEMA_VERSION;
 }
 
+/** One end of a damaged bare array is enough to recognize it. */
+function hasArrayBracket(text: string): boolean {
+  return text.startsWith('[{') || (text.endsWith('}]') && !text.startsWith('{'));
+}
+
 /** Parses each record of a list that is not valid JSON, so that a damaged character costs only its own record. */
 function parseEachRecord(text: string): unknown[] {
   return text
@@ -55,7 +60,7 @@ export function parseList<T>(
 
   const storedValue = parseJson(text);
   const storedList = isObject(storedValue) ? storedValue : {};
-  const isBareArray = Array.isArray(storedValue) || text.startsWith('[{');
+  const isBareArray = Array.isArray(storedValue) || hasArrayBracket(text);
   // A list that has lost its `schemaVersion` must not be migrated again, which would reset the newer fields.
   const schemaVersion = isBareArray ? 1 : Math.max(2, getSchemaVersion(storedList));
   const records = isBareArray ? storedValue : storedList.records;
