@@ -1,14 +1,13 @@
+import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import type { DamageReport } from '@/db/damage';
+import { MAX_REPORTED_NAME_COUNT, type DamageReport } from '@/db/damage';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { dismissDamageNotice } from '@/redux/thunks/damage';
 import { showErrorToast } from '@/utils/toast';
-
-const MAX_SHOWN_NAME_COUNT = 3;
 
 function describeLoss(t: TFunction, kind: DamageReport['kind'], reports: DamageReport[]): string {
   if (kind !== 'receipts' && kind !== 'tags') return t(`damage.${kind}`);
@@ -20,11 +19,11 @@ function describeLoss(t: TFunction, kind: DamageReport['kind'], reports: DamageR
 
 function describeDamage(t: TFunction, reports: DamageReport[]): string {
   const kinds = new Set(reports.map(({ kind }) => kind));
-  const names = [...new Set(reports.flatMap((report) => report.names))].slice(0, MAX_SHOWN_NAME_COUNT);
+  const names = [...new Set(reports.flatMap((report) => report.names))].slice(0, MAX_REPORTED_NAME_COUNT);
   const lines = [...kinds].map((kind) => describeLoss(t, kind, reports));
   if (names.length > 0) lines.push(t('damage.names', { names: names.join(t('damage.nameSeparator')) }));
   if (kinds.has('receipts') || kinds.has('drafts')) lines.push(t('damage.imagesHint'));
-  if (kinds.has('receipts') || kinds.has('tags')) lines.push(t('damage.backupHint'));
+  if (reports.some(({ hasLostDeadlines }) => hasLostDeadlines)) lines.push(t('damage.deadlinesHint'));
   return lines.join('\n');
 }
 
@@ -32,15 +31,21 @@ export function DamageNotice(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const reports = useAppSelector((state) => state.damage.reports);
-
   if (reports.length === 0) return null;
+
+  function dismissNotice(): void {
+    dispatch(dismissDamageNotice()).unwrap().catch(showErrorToast);
+  }
+
+  const isRestorable = reports.some(({ kind }) => kind === 'receipts' || kind === 'tags');
   return (
     <Banner
       tone="warning"
       icon="alert-outline"
       title={t('damage.title')}
       message={describeDamage(t, reports)}
-      action={{ label: t('common.ok'), onPress: () => dispatch(dismissDamageNotice()).unwrap().catch(showErrorToast) }}
+      action={isRestorable ? { label: t('restore.open'), onPress: () => router.navigate('/restore') } : undefined}
+      dismiss={{ label: t('damage.dismiss'), onPress: dismissNotice }}
     />
   );
 }

@@ -2,22 +2,25 @@ import { screen } from '@testing-library/react-native';
 
 import { buildReceipt } from '@/test/fakes/builders';
 import { pressButton } from '@/test/support/events';
+import { queryHeading } from '@/test/support/queries';
 import { renderApp } from '@/test/support/renderApp';
 
 const DAMAGED_RECEIPT = buildReceipt({ storeName: 'Maple Hardware', currency: 'J?Y' });
 
-test('the list names a receipt that was set aside', async () => {
+test('the list names a receipt that was set aside, and offers a restore', async () => {
   await renderApp({ receipts: [DAMAGED_RECEIPT, buildReceipt()] });
 
-  expect(screen.getByText(/^1 receipt was set aside\. This includes Maple Hardware\./)).toBeOnTheScreen();
+  await pressButton(/1 receipt was set aside\.\sThis includes Maple Hardware\./);
+
+  expect(queryHeading('Restore from a backup')).toBeOnTheScreen();
 });
 
-test('OK dismisses the notice', async () => {
+test('the close button dismisses the notice', async () => {
   await renderApp({ receipts: [DAMAGED_RECEIPT] });
 
-  await pressButton('OK');
+  await pressButton('Dismiss this notice');
 
-  expect(screen.queryByText('Some stored data could not be read')).toBeNull();
+  expect(screen.queryByText('Some stored data is damaged')).toBeNull();
 });
 
 test('the privacy page deletes the copy of the damaged text', async () => {
