@@ -5,8 +5,7 @@ import type { CheckedRecords } from '@/domain/migration';
 import { CURRENT_SCHEMA_VERSION } from '@/domain/records';
 
 // Each record starts with its id, and so does a deadline inside a receipt. A quotation mark in a text is escaped.
-const RECORD_START_PATTERN = /[[,](?=\{"id":"[^"]*","(?!receiptId"|kind"))/;
-const LIST_END_PATTERN = /\]\}?$/;
+const RECORD_START_PATTERN = /(?=\{"id":"[^"]*","(?!receiptId"|kind"))/;
 
 export interface ParsedValue<T> {
   value: T;
@@ -44,11 +43,13 @@ function hasArrayBracket(text: string): boolean {
   return text.startsWith('[{') || (text.endsWith('}]') && !text.startsWith('{'));
 }
 
-/** Parses each record of a list that is not valid JSON, so that a damaged character costs only its own record. */
-function parseEachRecord(text: string): unknown[] {
-  return text
-    .split(RECORD_START_PATTERN)
-    .map((recordText) => parseJson(recordText) ?? parseJson(recordText.replace(LIST_END_PATTERN, '')));
+/** Parses the object that `text` starts with, and ignores what follows it. */
+function parseLeadingObject(text: string): unknown {
+  for (let endIndex = text.indexOf('}'); endIndex !== -1; endIndex = text.indexOf('}', endIndex + 1)) {
+    const value = parseJson(text.slice(0, endIndex + 1));
+    if (value !== undefined) return value;
+  }
+  return undefined;
 }
 
 /** Reads `{ schemaVersion, records }`, or the bare array of format 1. */
@@ -65,7 +66,9 @@ export function parseList<T>(
   const schemaVersion = isBareArray ? 1 : Math.max(2, getSchemaVersion(storedList));
   const records = isBareArray ? storedValue : storedList.records;
   if (!Array.isArray(records)) {
-    return { value: parseRecords(parseEachRecord(text), schemaVersion).validRecords, damage: { text, records: null } };
+    // Each record is parsed alone, so that a damaged character costs only its own record.
+    const readableRecords = text.split(RECORD_START_PATTERN).map(parseLeadingObject);
+    return { value: parseRecords(readableRecords, schemaVersion).validRecords, damage: { text, records: null } };
   }
 
   const { validRecords, damagedRecords } = parseRecords(records, schemaVersion);
