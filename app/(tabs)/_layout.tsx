@@ -7,7 +7,7 @@ import { TabBar } from '@/components/TabBar/TabBar';
 export default function TabsLayout(): ReactNode {
   return (
     <CaptureProvider>
-      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
         <Tabs.Screen name="index" />
         <Tabs.Screen name="reports" />
         <Tabs.Screen name="upcoming" />
