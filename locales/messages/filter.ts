@@ -28,7 +28,7 @@ export const filter = defineMessages({
     date: '期間',
     amount: '金額',
     tags: 'タグ',
-    incomplete: '日付か金額が未入力',
+    incomplete: '日付・金額なし',
     minAmount: '下限',
     maxAmount: '上限',
     anyAmount: '指定なし',

@@ -20,8 +20,9 @@ export function DateFilter({ range, onChange }: { range: DateRange; onChange: (r
   return (
     <>
       <FilterChip name={t('filter.date')} description={formatDateRange(range, language)} onPress={modal.open} />
-      <Sheet modal={modal} title={t('filter.date')} footer={<Button label={t('common.done')} onPress={modal.close} />}>
+      <Sheet modal={modal} title={t('filter.date')}>
         <DateRangePicker range={range} onChange={onChange} />
+        <Button label={t('common.done')} onPress={modal.close} />
       </Sheet>
     </>
   );
