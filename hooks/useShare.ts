@@ -38,13 +38,16 @@ function waitUntilUnlocked(reduxStore: Store<RootState>): Promise<void> {
 }
 
 /**
- * `share` dispatches a thunk that creates a file, and opens the share sheet on it. It ignores a call while it runs.
- * Unmounting the caller aborts that thunk.
+ * `createAndShare` dispatches a thunk that creates a file, and opens the share sheet on it. It ignores a call
+ * while it runs. Unmounting the caller aborts that thunk.
  */
 export function useShare<File extends ExportedFile = ExportedFile>({
   onClose,
   onError = showErrorToast,
-}: ShareOptions<File> = {}): [share: (createFile: CreateFileAction<File>) => Promise<void>, isSharing: boolean] {
+}: ShareOptions<File> = {}): [
+  createAndShare: (createFile: CreateFileAction<File>) => Promise<void>,
+  isSharing: boolean,
+] {
   const dispatch = useAppDispatch();
   const reduxStore = useStore<RootState>();
   const pendingFileRef = useRef<PendingFile<File>>(null);

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { FramedInput } from '@/components/ui/FramedInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsSingleColumn } from '@/components/ui/layout';
+import { SearchInput } from '@/components/ui/SearchInput';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/components/ui/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { setQuery } from '@/redux/listSlice';
@@ -48,17 +48,12 @@ export function ListControls({ isDisabled }: ListControlsProps): ReactNode {
   return (
     <View aria-hidden={isDisabled} style={isDisabled && styles.disabled}>
       <View style={styles.searchRow}>
-        <FramedInput
-          icon="magnify"
+        <SearchInput
           role="searchbox"
-          aria-label={t('list.search')}
-          placeholder={t('list.search')}
+          label={t('list.search')}
           value={query}
           onChangeText={(text) => dispatch(setQuery(text))}
           readOnly={isDisabled}
-          autoCorrect={false}
-          autoCapitalize="none"
-          returnKeyType="search"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           trailing={inputButtons}
           style={styles.input}

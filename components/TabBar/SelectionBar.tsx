@@ -18,13 +18,15 @@ export function SelectionBar(): ReactNode {
   const exportModal = useModal();
   const receipts = useAppSelector(selectSelectedReceipts);
   const [confirmAndDelete, isDeleting] = useDeleteReceipts(receipts);
-  const [share, isSharingPdf] = useShare();
+  const [createAndShare, isSharingPdf] = useShare();
   const [pdfProgress, setPdfProgress] = useState({ current: 0, total: 0 });
   const isEmpty = receipts.length === 0;
 
   function sharePdf(): void {
     setPdfProgress({ current: 0, total: receipts.length });
-    void share(createPdfExport({ receipts, onProgress: (current, total) => setPdfProgress({ current, total }) }));
+    void createAndShare(
+      createPdfExport({ receipts, onProgress: (current, total) => setPdfProgress({ current, total }) }),
+    );
   }
 
   return (

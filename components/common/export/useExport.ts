@@ -21,7 +21,7 @@ interface ExportTask {
 export function useExport(onDone: () => void): ExportTask {
   const { t } = useTranslation();
   const [zipPercentage, setZipPercentage] = useState<number | null>(null);
-  const [share, isSharing] = useShare<ExportedFile & { missingFileCount?: number }>({
+  const [createAndShare, isSharing] = useShare<ExportedFile & { missingFileCount?: number }>({
     onClose({ missingFileCount }) {
       onDone();
       if (missingFileCount) showToast('info', t('exportSheet.missingFiles', { count: missingFileCount }));
@@ -36,11 +36,11 @@ export function useExport(onDone: () => void): ExportTask {
     setZipPercentage(format === 'zip' ? 0 : null);
     switch (format) {
       case 'csv':
-        return share(createCsvExport(receipts));
+        return createAndShare(createCsvExport(receipts));
       case 'zip':
-        return share(createZipExport({ receipts, onProgress: showProgress }));
+        return createAndShare(createZipExport({ receipts, onProgress: showProgress }));
       case 'report':
-        return share(createReportExport({ receipts, filter }));
+        return createAndShare(createReportExport({ receipts, filter }));
     }
   }
 

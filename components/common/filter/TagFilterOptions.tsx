@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Footnote } from '@/components/ui/Footnote';
-import { FramedInput } from '@/components/ui/FramedInput';
+import { SearchInput } from '@/components/ui/SearchInput';
 import type { TagCondition } from '@/domain/filter';
 import { useTagOptions } from '@/hooks/useTagOptions';
 import { toggleItem } from '@/utils/toggleItem';
@@ -22,14 +22,7 @@ export function TagFilterOptions({ value: { tagIds, includesUntagged }, onChange
   return (
     <>
       {(omittedTagCount > 0 || query !== '') && (
-        <FramedInput
-          icon="magnify"
-          aria-label={t('filter.searchTags')}
-          placeholder={t('filter.searchTags')}
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-        />
+        <SearchInput label={t('filter.searchTags')} value={query} onChangeText={setQuery} />
       )}
       <ChipGroup>
         {tags.map(({ id, name, color }) => (
