@@ -73,7 +73,7 @@ test('a poster-sized PDF is read after a locked one is refused by name', async (
     await createPdfFile('poster.pdf', { sidePoints: 14_400 }),
   ]);
 
-  await expect(page.getByText('statement.pdf This PDF needs a password.')).toBeVisible();
+  await expect(page.getByRole('alertdialog')).toContainText(/statement\.pdf\s*This PDF needs a password\./);
   await pressButton(page, 'OK');
   await expect(getInput(page, 'Total')).toHaveValue('12.50');
 });

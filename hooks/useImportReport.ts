@@ -24,15 +24,16 @@ export function useImportReport(): (report: ImportReport, skipReason?: string) =
       ...failures.map(({ fileName, errorCode }) => ({ fileName, reason: t(`errors.${errorCode}`) })),
       ...(skipReason ? skippedFileNames.map((fileName) => ({ fileName, reason: skipReason })) : []),
     ];
-    const reasonParagraphs = [...new Set(omittedFiles.map(({ reason }) => reason))].map((reason) => {
+    const reasonSections = [...new Set(omittedFiles.map(({ reason }) => reason))].map((reason) => {
       const fileNames = omittedFiles.filter((file) => file.reason === reason).map(({ fileName }) => fileName);
-      return t('capture.failure', { fileName: fileNames.join(t('capture.fileNameSeparator')), reason });
+      return { heading: fileNames.join(t('capture.fileNameSeparator')), text: reason };
     });
-    const paragraphs = [...reasonParagraphs, ...truncatedPdfs.map((pdf) => t('capture.truncatedPdf', pdf))];
-    if (paragraphs.length === 0) return;
+    const pdfSections = truncatedPdfs.map((pdf) => ({ heading: pdf.fileName, text: t('capture.truncatedPdf', pdf) }));
+    const sections = [...reasonSections, ...pdfSections];
+    if (sections.length === 0) return;
 
     const count = omittedFiles.length;
     const title = count > 0 ? t('capture.failureTitle', { count }) : t('capture.truncatedPdfTitle');
-    await showDialog({ title, message: paragraphs.join('\n\n') });
+    await showDialog({ title, message: sections });
   };
 }

@@ -5,7 +5,7 @@ import type { GeneratedCurrency } from './storeCategories';
 
 interface Purchase {
   storeName: string;
-  /** Unique to the store, since the app recognizes a shop by its phone number. */
+  /** Unique to the store, since the app recognizes a store by its phone number. */
   phoneSuffix: string;
   date: CalendarDate;
   currency: GeneratedCurrency;

@@ -12,7 +12,6 @@ import { useImportProgress } from './useImportProgress';
 
 export interface CaptureFlow {
   startCapture: (source: CaptureSource) => void;
-  capture: (source: CaptureSource) => void;
   isCapturing: boolean;
   /** The progress dialog and the failure sheet, for the caller to render. */
   overlay: ReactNode;
@@ -48,5 +47,5 @@ export function useCaptureFlow(
       {progressDialog}
     </>
   );
-  return { startCapture, capture: startCapture, isCapturing, overlay };
+  return { startCapture, isCapturing, overlay };
 }

@@ -106,7 +106,12 @@ test('names a bad file among six, and reviews the other five without a limit mes
   };
 
   await captureFrom('Files');
-  expect(screen.getByText(/^bank\.pdf This PDF needs a password/)).toBeOnTheScreen();
+  expect(getTexts(queryModal()!)).toEqual([
+    'A file was not imported',
+    'bank.pdf',
+    'This PDF needs a password. Save a copy without one, and import that.',
+    'OK',
+  ]);
   await pressButton('OK');
 
   expect(screen.getByText('1 of 5')).toBeOnTheScreen();
@@ -122,7 +127,8 @@ test('says that none of six images was imported on a full disk', async () => {
 
   expect(getTexts(queryModal()!)).toEqual([
     '6 files were not imported',
-    `photo-1.jpg, photo-2.jpg, photo-3.jpg, photo-4.jpg, photo-5.jpg, photo-6.jpg\n${STORAGE_FULL_MESSAGE}`,
+    'photo-1.jpg, photo-2.jpg, photo-3.jpg, photo-4.jpg, photo-5.jpg, photo-6.jpg',
+    STORAGE_FULL_MESSAGE,
     'OK',
   ]);
   expect(screen.queryByText('Up to 5 at once')).toBeNull();

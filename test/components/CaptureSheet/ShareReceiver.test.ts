@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildReceipt } from '@/test/fakes/builders';
 import { buildCapturedFile, buildCaptureResult } from '@/test/fakes/fakeImageCapture';
 import { emitSystemEvent, enterText, pressButton } from '@/test/support/events';
-import { getInput, queryHeading } from '@/test/support/queries';
+import { getInput, getTexts, queryHeading, queryModal } from '@/test/support/queries';
 import { buildReceipts } from '@/test/support/records';
 import { renderApp } from '@/test/support/renderApp';
 
@@ -20,9 +20,12 @@ test('names the shared files past the batch limit', async () => {
 
   await emitSystemEvent(() => shareInbox.receiveShare(buildCaptureResult(3).files));
 
-  expect(
-    screen.getByText('photo-2.jpg, photo-3.jpg\nOne at a time on the free plan. Share the rest separately.'),
-  ).toBeOnTheScreen();
+  expect(getTexts(queryModal()!)).toEqual([
+    '2 files were not imported',
+    'photo-2.jpg, photo-3.jpg',
+    'One at a time on the free plan. Share the rest separately.',
+    'OK',
+  ]);
 });
 
 test('keeps a share as a draft, and an open form as it is', async () => {
