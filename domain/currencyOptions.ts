@@ -6,7 +6,8 @@ import chineseNames from 'i18n-iso-countries/langs/zh.json';
 import { weakMapMemoize } from 'reselect';
 
 import type { Language } from './records';
-import { normalizeSearchText } from './text';
+import { filterByName } from './search/filterByName';
+import { normalizeSearchText } from './search/searchText';
 
 const COMMON_CURRENCIES = ['JPY', 'USD', 'CNY', 'EUR', 'GBP'];
 const COUNTRY_NAMES: Record<Language, Record<string, string | string[]>> = {
@@ -19,7 +20,7 @@ const COUNTRY_CURRENCY_PAIRS = Object.entries(countryCurrencies);
 interface CurrencyOption {
   code: string;
   name: string;
-  searchTerms: string[];
+  searchTerms: { name: string }[];
 }
 
 // Hermes has no Intl.DisplayNames, so the name is taken from a formatted amount, which is slow on Android.
@@ -46,14 +47,19 @@ export function listCurrencyOptions(preferredCodes: string[], language: Language
   const codes = new Set([...preferredCodes, ...COMMON_CURRENCIES, ...records.map((record) => record.code)]);
   return [...codes].map((code) => {
     const name = getCurrencyName(code, language);
-    return { code, name, searchTerms: [code, name, ...listCountryNames(code, language)].map(normalizeSearchText) };
+    const searchTerms = [code, name, ...listCountryNames(code, language)].map((term) => ({ name: term }));
+    return { code, name, searchTerms };
   });
 }
 
 /** Returns the `options` that contain `query`. Those with exactly that code, name or country are first. */
 export function searchCurrencyOptions(options: CurrencyOption[], query: string): CurrencyOption[] {
+  const allTerms = options.flatMap(({ searchTerms }) => searchTerms);
+  const matchingTerms = new Set(filterByName(allTerms, query));
+  const partialMatches = options.filter(({ searchTerms }) => searchTerms.some((term) => matchingTerms.has(term)));
   const searchText = normalizeSearchText(query).trim();
-  const exactMatches = options.filter(({ searchTerms }) => searchTerms.includes(searchText));
-  const partialMatches = options.filter(({ searchTerms }) => searchTerms.some((term) => term.includes(searchText)));
+  const exactMatches = partialMatches.filter(({ searchTerms }) =>
+    searchTerms.some(({ name }) => normalizeSearchText(name) === searchText),
+  );
   return [...new Set([...exactMatches, ...partialMatches])];
 }

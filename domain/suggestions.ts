@@ -1,5 +1,6 @@
 import type { CalendarDate, Receipt } from './records';
-import { compareStrings, normalizeSearchText } from './text';
+import { filterByName } from './search/filterByName';
+import { compareStrings } from './text';
 
 const MAX_STORE_SUGGESTION_COUNT = 3;
 
@@ -20,18 +21,18 @@ export function listStoreNames(receipts: Receipt[]): string[] {
 
 /** Returns a function that lists the first `storeNames` that contain the typed text. */
 export function createStoreNameSuggester(storeNames: string[]): (typedText: string) => string[] {
-  const candidates = storeNames.map((storeName) => ({ storeName, searchText: normalizeSearchText(storeName) }));
+  const stores = storeNames.map((name) => ({ name }));
   return (typedText) => {
-    const query = normalizeSearchText(typedText).trim();
-    if (query === '') return [];
-    return candidates
-      .filter(({ storeName, searchText }) => searchText.includes(query) && storeName !== typedText.trim())
-      .slice(0, MAX_STORE_SUGGESTION_COUNT)
-      .map(({ storeName }) => storeName);
+    const typedName = typedText.trim();
+    if (typedName === '') return [];
+    return filterByName(stores, typedName)
+      .map(({ name }) => name)
+      .filter((name) => name !== '' && name !== typedName)
+      .slice(0, MAX_STORE_SUGGESTION_COUNT);
   };
 }
 
-export type DuplicateQuery = Pick<Receipt, 'id' | 'transactionDate' | 'totalMinor' | 'currency' | 'isRefund'>;
+type DuplicateQuery = Pick<Receipt, 'id' | 'transactionDate' | 'totalMinor' | 'currency' | 'isRefund'>;
 
 /** Returns another receipt with the same date, total and currency. A refund is no duplicate of its purchase. */
 export function findDuplicateReceipt(receipts: Receipt[], query: DuplicateQuery): Receipt | undefined {

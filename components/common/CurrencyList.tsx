@@ -1,13 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { FramedInput } from '@/components/ui/FramedInput';
-import { OptionRow } from '@/components/ui/OptionRow';
-import { Separator } from '@/components/ui/Separator';
-import { SPACING } from '@/components/ui/theme';
+import { OptionList } from '@/components/ui/OptionList';
+import { SearchInput } from '@/components/ui/SearchInput';
 import { listCurrencyOptions, searchCurrencyOptions } from '@/domain/currencyOptions';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectUsedCurrencies } from '@/redux/selectors/receipts';
@@ -24,38 +19,17 @@ export function CurrencyList({ value, onChange }: CurrencyListProps): ReactNode 
   const usedCurrencies = useAppSelector(selectUsedCurrencies);
   const [options] = useState(() => listCurrencyOptions([value, ...usedCurrencies], language));
   const [query, setQuery] = useState('');
+  const rows = searchCurrencyOptions(options, query).map(({ code, name }) => ({
+    label: code,
+    description: name,
+    isSelected: code === value,
+    onPress: () => onChange(code),
+  }));
 
   return (
     <>
-      <FramedInput
-        icon="magnify"
-        aria-label={t('reviewFields.searchCurrency')}
-        placeholder={t('reviewFields.searchCurrency')}
-        value={query}
-        onChangeText={setQuery}
-        autoCorrect={false}
-      />
-      <Card style={styles.list}>
-        <FlatList
-          data={searchCurrencyOptions(options, query)}
-          keyExtractor={(option) => option.code}
-          keyboardShouldPersistTaps="handled"
-          renderItem={({ item: { code, name } }) => (
-            <OptionRow label={code} description={name} isSelected={code === value} onPress={() => onChange(code)} />
-          )}
-          ItemSeparatorComponent={() => <Separator inset={SPACING.lg} />}
-          ListEmptyComponent={
-            <AppText color="textSecondary" isCentered style={styles.emptyMessage}>
-              {t('reviewFields.noCurrency')}
-            </AppText>
-          }
-        />
-      </Card>
+      <SearchInput label={t('reviewFields.searchCurrency')} value={query} onChangeText={setQuery} />
+      <OptionList options={rows} emptyMessage={t('reviewFields.noCurrency')} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { height: 385, flexShrink: 1 },
-  emptyMessage: { padding: SPACING.xl },
-});
