@@ -29,8 +29,8 @@ const CURRENCIES_BY_ALIAS = new Map([
 // A Japanese keyboard types ー on the minus key, and Japanese receipts print ▲ or △ for a minus.
 const MINUS_SIGN_PATTERN = /^([^\d０-９]*?)[-−－–ー▲△]/;
 const CURRENCY_MARK_PATTERN = /[A-Z]{0,2}\p{Sc}|[A-Z]+|[^\sA-Z\p{Sc}]+/gu;
-// A dash after the number, as in "¥1,280-", only closes it.
-const AMOUNT_PATTERN = /^(?<prefix>[^\d.,]*)(?<digits>[.,]?\d(?:.*\d)?[.,]?)-?(?<suffix>\D*)$/s;
+// A dash closes a whole number, as in "¥1,280-". After decimals it can be a register's minus sign, so it is refused.
+const AMOUNT_PATTERN = /^(?<prefix>[^\d.,]*)(?<digits>[.,]?\d(?:.*\d)?[.,]?)(?<dash>[-−–—―ー])?(?<suffix>\D*)$/s;
 const NUMBER_PATTERNS = [
   // Digit groups are separated by one repeated character, and the decimal mark is a different one.
   /^(?<whole>[1-9]\d{0,2}([, '’])\d{3}(?:\2\d{3})*)(?:(?!\2)(?<decimalMark>[.,])(?<fraction>\d*))?$/,
@@ -73,12 +73,12 @@ export function splitAmountText(text: string): AmountParts | null {
     // A Japanese keyboard types these two characters on the comma and point keys.
     .replaceAll('、', ',')
     .replaceAll('。', '.');
-  const { prefix, digits, suffix } = AMOUNT_PATTERN.exec(normalizedText)?.groups ?? {};
+  const { prefix, digits, dash, suffix } = AMOUNT_PATTERN.exec(normalizedText)?.groups ?? {};
   if (digits === undefined) return null;
 
   const groups = NUMBER_PATTERNS.map((pattern) => pattern.exec(digits)?.groups).find(Boolean);
   const currencyMarks = `${prefix} ${suffix}`.match(CURRENCY_MARK_PATTERN) ?? [];
-  if (!groups || !currencyMarks.every(isCurrencyMark)) return null;
+  if (!groups || (dash && groups.fraction) || !currencyMarks.every(isCurrencyMark)) return null;
 
   const { whole = '', decimalMark = '', fraction = '' } = groups;
   return { whole: whole.replace(/\D/g, ''), decimalMark, fraction, isNegative: hasMinusSign(text), currencyMarks };

@@ -6,6 +6,7 @@ const SEPARATOR_PATTERN = /[\s\p{Cf}\p{P}−ー]/gu;
 /** Returns a typed or pasted Japanese invoice registration number as T and 13 digits, or null when it is not one. */
 export function parseRegistrationNumber(text: string): string | null {
   const compactText = normalizeUnicode(text).replace(SEPARATOR_PATTERN, '');
-  const digits = /^(?:登録番号)?T?(\d{13})$/i.exec(compactText)?.[1];
+  // A pasted number can start with its label.
+  const digits = /^(?:\D*(?:番号|T))?(\d{13})$/i.exec(compactText)?.[1];
   return digits === undefined ? null : `T${digits}`;
 }

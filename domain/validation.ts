@@ -60,7 +60,7 @@ function createTextSchema(maxCharacterCount: number, error: ValidationError): z.
 
 // The input wraps a long name, and so accepts pasted line breaks.
 const storeNameSchema = createTextSchema(MAX_STORE_NAME_LENGTH, 'storeNameTooLong').overwrite((name) =>
-  name.replace(/[\r\n]+/g, ' '),
+  isBlank(name) ? '' : name.replace(/\s*[\r\n\t]\s*/g, ' '),
 );
 const memoSchema = createTextSchema(MAX_MEMO_LENGTH, 'memoTooLong');
 export const tagNameSchema = createTextSchema(MAX_TAG_NAME_LENGTH, 'tagNameTooLong')
@@ -97,7 +97,8 @@ export function createReceiptFormSchema(today: CalendarDate): z.ZodType<ReceiptF
         .string()
         .refine((text) => isBlank(text) || parseRegistrationNumber(text) !== null, 'registrationNumberInvalid'),
       memo: memoSchema,
-      tagNames: z.array(tagNameSchema),
+      // A name is validated as it is entered. A stored one can predate a rule, and must not block a save.
+      tagNames: z.array(z.string()),
     })
     .superRefine(({ amountText, taxText, currency }, context) => {
       checkOptionalAmount(context, 'amountText', removeMinusSign(amountText), currency);

@@ -5,7 +5,7 @@ export const validation = defineMessages({
     amountInvalid: 'Enter a number, such as 1280 or 12.50.',
     amountNegative: 'The amount must be 0 or more.',
     amountInCents: 'Write cents as a decimal, such as 0.50.',
-    amountInOtherCurrency: 'This is not in {{currency}}. Change the currency, or remove its symbol.',
+    amountInOtherCurrency: 'This amount is not in {{currency}}. Change the currency, or remove the symbol.',
     amountHasDecimalComma: 'Check the comma. In {{currency}}, three digits must follow it.',
     amountHasDecimals: '{{currency}} has no decimals. Check the amount or the currency.',
     amountTooManyDecimals: '{{currency}} has at most {{digitCount}} decimals.',

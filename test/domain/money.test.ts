@@ -23,6 +23,8 @@ describe('parseAmount', () => {
     '1,280 円',
     '¥1,280-',
     '¥1,280.-',
+    '￥１，２８０ー',
+    '¥1,280―',
     ' 1280 ',
     '\u30001280\u3000',
     '1 280',
@@ -82,6 +84,7 @@ describe('parseAmount', () => {
 
 test.each([
   ['abc', 'JPY', 'amountInvalid'],
+  ['42.12-', 'USD', 'amountInvalid'],
   ['-5', 'JPY', 'amountNegative'],
   ['－５００', 'JPY', 'amountNegative'],
   ['-¥500', 'JPY', 'amountNegative'],
