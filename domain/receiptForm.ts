@@ -1,5 +1,5 @@
-import { formatAmountText, parseUnsignedAmount } from './money';
-import type { Recognition } from './recognition';
+import { formatAmountText } from './money';
+import { isCurrencyUncertain, isUnread, type FormContent, type Scan } from './receiptFormStatus';
 import type { CalendarDate, Draft, Receipt, ReceiptFormValues, Tag } from './records';
 import { getTagNames } from './tags';
 
@@ -38,44 +38,15 @@ export function getReceiptFormValues(receipt: Receipt, tags: Tag[]): ReceiptForm
   };
 }
 
-/** Returns `typedValues` with the shown values that they rely on, which `getDraftFormValues` would not give again. */
-export function getStorableValues(
-  { source }: Draft,
-  values: ReceiptFormValues,
-  typedValues: TypedValues,
-  defaultCurrency: string,
-): TypedValues {
-  const { transactionDate, currency } = values;
+/** Returns `typedValues` with the shown defaults that they rely on, which can differ when the draft is opened again. */
+export function getStorableValues(form: FormContent, scan: Scan | null): TypedValues {
+  const { values, typedValues } = form;
+  const isFirstReadPending = isUnread(scan) && !scan?.recognition;
+  // A stored currency counts as chosen, so it is left out while a read can still correct or highlight it.
+  const isCurrencyFinal = !isFirstReadPending && !isCurrencyUncertain(form, scan);
   return {
-    ...(source === 'manual' && hasTypedValues(typedValues) && { transactionDate }),
-    ...('amountText' in typedValues && currency !== defaultCurrency && { currency }),
-    ...typedValues,
-  };
-}
-
-/** Returns `values` with what `recognition` found. A typed value stays, and so does one that it did not find. */
-export function applyRecognition(
-  values: ReceiptFormValues,
-  typedValues: TypedValues,
-  recognition: Recognition,
-): ReceiptFormValues {
-  const { storeName, transactionDate, totalMinor, taxMinor, registrationNumber } = recognition;
-  const amountText =
-    typedValues.amountText ?? (formatAmountText(totalMinor?.value, recognition.currency) || values.amountText);
-  const amountMinor = parseUnsignedAmount(amountText, recognition.currency);
-  // Any number but the printed total may be meant in the currency that was shown beside it.
-  const isPrintedAmount = amountText === '' || amountMinor === totalMinor?.value;
-  const currency = typedValues.currency ?? (isPrintedAmount ? recognition.currency : values.currency);
-  const isTaxApplicable = taxMinor && currency === recognition.currency && taxMinor.value <= (amountMinor ?? Infinity);
-  return {
-    ...values,
-    storeName: storeName?.value ?? values.storeName,
-    transactionDate: transactionDate?.value ?? values.transactionDate,
-    amountText,
-    currency,
-    isRefund: recognition.isRefund || values.isRefund,
-    taxText: isTaxApplicable ? formatAmountText(taxMinor.value, currency) : values.taxText,
-    registrationNumber: registrationNumber?.value ?? values.registrationNumber,
+    ...(!scan && hasTypedValues(typedValues) && { transactionDate: values.transactionDate }),
+    ...('amountText' in typedValues && isCurrencyFinal && { currency: values.currency }),
     ...typedValues,
   };
 }

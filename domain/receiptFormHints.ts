@@ -1,5 +1,4 @@
 import { formatAmountText, parseAmount, parseUnsignedAmount } from './money';
-import type { TypedValues } from './receiptForm';
 import type { Recognition, RecognizedField } from './recognition';
 import type { ReceiptFormValues, Tag } from './records';
 import { findTagByName, resolveTagNames } from './tags';
@@ -25,11 +24,6 @@ export function listAmountAlternatives(
   return listAlternatives(recognition.totalMinor, null)
     .flatMap((printedMinor) => parseAmount(formatAmountText(printedMinor, recognition.currency), currency) ?? [])
     .filter((totalMinor) => totalMinor !== parseUnsignedAmount(amountText, currency));
-}
-
-/** True when the total is printed in another currency than `currency`, which the user did not choose. */
-export function hasCurrencyConflict(recognition: Recognition, currency: string, typedValues: TypedValues): boolean {
-  return recognition.totalMinor !== null && recognition.currency !== currency && !('currency' in typedValues);
 }
 
 /** Returns each of `offeredNames` and `selectedNames` once, with the spelling and colour that its tag has or will get. */

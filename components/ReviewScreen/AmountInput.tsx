@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { AppTextInput, type AppTextInputProps } from '@/components/ui/AppTextInput';
-import { MIN_TOUCH_SIZE, SPACING, useColors, type ColorName } from '@/components/ui/theme';
+import { AppTextInput } from '@/components/ui/AppTextInput';
+import { MIN_TOUCH_SIZE, SPACING, TEXT_STYLES, useColors, type ColorName } from '@/components/ui/theme';
 import { formatGroupedAmount, parseUnsignedAmount } from '@/domain/money';
 
 interface AmountInputProps {
@@ -14,19 +14,33 @@ interface AmountInputProps {
   onChange: (text: string) => void;
   onBlur: () => void;
   isNegative?: boolean;
-  variant?: AppTextInputProps['variant'];
+  /** Sets the amount in bold, at the largest size that fits this width before the system's font scale. */
+  headlineWidth?: number;
   background?: ColorName;
+}
+
+// The mean width of bold digits and their separators, as a fraction of the font size.
+const CHARACTER_WIDTH_RATIO = 0.58;
+
+function getHeadlineStyle(text: string, width: number): TextStyle {
+  const { amount, value } = TEXT_STYLES;
+  if (text === '') return { fontSize: value.fontSize, fontWeight: value.fontWeight, letterSpacing: 0 };
+  const fittingSize = Math.floor(width / (text.length * CHARACTER_WIDTH_RATIO));
+  const fontSize = Math.max(value.fontSize, Math.min(fittingSize, amount.fontSize));
+  return { fontSize, fontWeight: amount.fontWeight, letterSpacing: amount.letterSpacing };
 }
 
 /** Edits the text as it was typed, and covers it with the formatted amount while it does not have the focus. */
 export function AmountInput(props: AmountInputProps): ReactNode {
   const { label, placeholder, value, currency, onChange, onBlur, isNegative } = props;
-  const { variant = 'rowLabel', background = 'surface' } = props;
+  const { headlineWidth, background = 'surface' } = props;
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const totalMinor = isFocused ? null : parseUnsignedAmount(value, currency);
+  const totalMinor = parseUnsignedAmount(value, currency);
   const formattedText =
-    totalMinor === null ? null : (isNegative ? '−' : '') + formatGroupedAmount({ totalMinor, currency });
+    totalMinor === null ? value : (isNegative ? '−' : '') + formatGroupedAmount({ totalMinor, currency });
+  const isCovered = !isFocused && totalMinor !== null;
+  const textStyle = headlineWidth !== undefined && getHeadlineStyle(formattedText, headlineWidth);
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -36,7 +50,6 @@ export function AmountInput(props: AmountInputProps): ReactNode {
   return (
     <View style={styles.frame}>
       <AppTextInput
-        variant={variant}
         aria-label={label}
         placeholder={placeholder}
         // Only Android has a number keypad with a minus key.
@@ -47,15 +60,12 @@ export function AmountInput(props: AmountInputProps): ReactNode {
         onBlur={handleBlur}
         // Android selects again at the next layout, so the second typed digit would replace the first.
         selectTextOnFocus={Platform.OS !== 'android'}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, textStyle]}
       />
       {/* While invisible, the cover still gives the input its width, which keeps the currency next to the number. */}
-      <View
-        aria-hidden
-        style={[styles.cover, formattedText ? { backgroundColor: colors[background] } : styles.invisible]}
-      >
-        <AppText variant={variant} numberOfLines={1}>
-          {formattedText ?? (value || placeholder)}
+      <View aria-hidden style={[styles.cover, isCovered ? { backgroundColor: colors[background] } : styles.invisible]}>
+        <AppText variant={textStyle ? 'amount' : 'rowLabel'} numberOfLines={1} style={textStyle}>
+          {isCovered ? formattedText : value || placeholder}
         </AppText>
       </View>
     </View>

@@ -9,6 +9,7 @@ import { HapticPressable } from '@/components/ui/HapticPressable';
 import { MIN_TOUCH_SIZE } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
 import { listAlternatives } from '@/domain/receiptFormHints';
+import { getFieldStatus, isHighlighted } from '@/domain/receiptFormStatus';
 import { findLastSavedDate } from '@/domain/suggestions';
 import { getMaxTransactionDate } from '@/domain/validation';
 import { useFormat } from '@/hooks/useFormat';
@@ -18,9 +19,8 @@ import { useAppSelector } from '@/hooks/useRedux';
 import { selectReceipts } from '@/redux/selectors/receipts';
 
 import { FieldRow } from './FieldRow';
-import { getFieldStatus, isHighlighted, type RecognizedFieldProps } from './fieldStatus';
 import { SuggestionChips } from './SuggestionChips';
-import { useFormField } from './useReceiptForm';
+import { useFormField, type RecognizedFieldProps } from './useReceiptForm';
 
 export function DateField({ form, scan }: RecognizedFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function DateField({ form, scan }: RecognizedFieldProps): ReactNode {
   const lastSavedDate = useMemo(() => findLastSavedDate(receipts), [receipts]);
   const { value, error, editValue, registerRow } = useFormField(form, 'transactionDate');
   const recognizedField = scan?.recognition?.transactionDate;
-  const status = getFieldStatus({ form, scan }, 'transactionDate');
+  const status = getFieldStatus(form, scan, 'transactionDate');
   const isLoading = status === 'recognizing';
 
   function formatValue(): string {

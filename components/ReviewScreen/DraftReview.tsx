@@ -18,7 +18,6 @@ import { ReceiptEditor } from './ReceiptEditor';
 import { useCloseGuard } from './useCloseGuard';
 import { useDraftActions, type DraftOutcome } from './useDraftActions';
 import { useDraftForm } from './useDraftForm';
-import { useDraftScan } from './useDraftScan';
 import { useReceiptSubmit } from './useReceiptSubmit';
 
 interface DraftReviewProps {
@@ -35,7 +34,7 @@ export function DraftReview({ draft, earlierOutcomes, laterDrafts, onNext }: Dra
   const { id: draftId, source, pages } = draft;
   const [nextDraft] = laterDrafts;
   const form = useDraftForm(draft);
-  const scan = useDraftScan(pages, form);
+  const { scan } = form;
   const leaveScreen = useCloseGuard(form, draft, laterDrafts);
   // The second tap of a double tap on "Save and next" must not save a receipt that the user has not seen.
   const [isFading, setIsFading] = useState(earlierOutcomes.length > 0);

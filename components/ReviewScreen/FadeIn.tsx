@@ -23,9 +23,11 @@ export function FadeIn({ isFading, onFadingChange, children }: FadeInProps): Rea
     if (isFading) opacity.set(withTiming(1, FADE_CONFIG, () => scheduleOnRN(onFadingChange, false)));
   }, [isFading, onFadingChange, opacity]);
 
-  return <Animated.View style={[styles.content, opacityStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[styles.content, isFading && styles.inactive, opacityStyle]}>{children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md },
+  // The second half of a double tap on a dialog's button would otherwise choose a chip that is not visible yet.
+  inactive: { pointerEvents: 'box-only' },
 });

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MAX_FONT_SCALE, RADIUS, SPACING, useColors } from '@/components/ui/theme';
+import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
 import type { PageRegion } from '@/domain/recognition';
 import { useServices } from '@/hooks/useServices';
 
@@ -18,18 +19,21 @@ export function FieldCrop({ fieldLabel, region }: { fieldLabel: string; region: 
   const { t } = useTranslation();
   const colors = useColors();
   const { imageStorage } = useServices();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const frameSize = { width: useFieldColumns().cropWidth, height: FRAME_HEIGHT * fontScale };
+  const { cropWidth, fontScale } = useFieldColumns();
+  const frameSize = { width: cropWidth, height: FRAME_HEIGHT * fontScale };
 
   const { imageUri, imageSize, box } = region;
-  const scale = Math.min((frameSize.width - SPACING.md) / box.width, (MAX_PRINT_HEIGHT * fontScale) / box.height);
-  const clipSize = { width: box.width * scale + SPACING.xs, height: box.height * scale + SPACING.xs };
+  const scale = Math.min((frameSize.width - SPACING.xl) / box.width, (MAX_PRINT_HEIGHT * fontScale) / box.height);
+  const stripHeight = box.height * scale + SPACING.xs;
   const imageStyle = {
-    left: clipSize.width / 2 - (box.x + box.width / 2) * scale,
-    top: clipSize.height / 2 - (box.y + box.height / 2) * scale,
+    left: frameSize.width / 2 - (box.x + box.width / 2) * scale,
+    top: stripHeight / 2 - (box.y + box.height / 2) * scale,
     width: imageSize.width * scale,
     height: imageSize.height * scale,
   };
+  // The ends of `box` are estimates, so the printed row fades out beyond them instead of being cut there.
+  const fadeFraction = SPACING.md / frameSize.width;
+  const transparentPaper = `${colors.paper}00`;
 
   return (
     <View
@@ -38,7 +42,7 @@ export function FieldCrop({ fieldLabel, region }: { fieldLabel: string; region: 
       aria-label={t('reviewFields.crop', { field: fieldLabel })}
       style={[styles.frame, frameSize, { backgroundColor: colors.paper, borderColor: colors.border }]}
     >
-      <View style={[styles.clip, clipSize]}>
+      <View style={[styles.strip, { height: stripHeight }]}>
         <Image
           source={imageStorage.resolveUri(imageUri)}
           cachePolicy="memory"
@@ -46,12 +50,19 @@ export function FieldCrop({ fieldLabel, region }: { fieldLabel: string; region: 
           style={[styles.image, imageStyle]}
         />
       </View>
+      <LinearGradient
+        colors={[colors.paper, transparentPaper, transparentPaper, colors.paper]}
+        locations={[fadeFraction / 3, fadeFraction, 1 - fadeFraction, 1 - fadeFraction / 3]}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: RADIUS.tag, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
-  clip: { overflow: 'hidden', borderRadius: SPACING.xs },
+  frame: { borderRadius: RADIUS.tag, borderWidth: 1, justifyContent: 'center', overflow: 'hidden' },
+  strip: { overflow: 'hidden' },
   image: { position: 'absolute' },
 });

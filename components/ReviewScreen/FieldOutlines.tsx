@@ -15,12 +15,13 @@ function getRelativePosition({ box, imageSize }: PageRegion): ViewStyle {
   };
 }
 
-export function FieldOutlines({ recognition, pageIndex }: { recognition: Recognition; pageIndex: number }): ReactNode {
+/** Outlines the values that were read from the page with `imageUri`. */
+export function FieldOutlines({ recognition, imageUri }: { recognition: Recognition; imageUri?: string }): ReactNode {
   const colors = useColors();
   const colorStyle = { borderColor: colors.brand, backgroundColor: colors.imageOutlineFill };
   return FIELD_NAMES.map((name) => {
     const region = recognition[name]?.region;
-    if (region?.pageIndex !== pageIndex) return null;
+    if (!region || region.imageUri !== imageUri) return null;
     return (
       <View key={name} testID={`${name}-outline`} style={[styles.outline, colorStyle, getRelativePosition(region)]} />
     );

@@ -19,7 +19,7 @@ import type { ReceiptForm } from './useReceiptForm';
 interface ReceiptEditorProps {
   receiptId: string;
   form: ReceiptForm;
-  /** Null for a saved receipt, and for a draft without pages. */
+  /** Null for a saved receipt, and for a draft that has had no page. */
   scan: DraftScan | null;
   pages: Page[];
   onPagesChange: (pages: Page[]) => void | Promise<void>;
@@ -39,7 +39,7 @@ export function ReceiptEditor(props: ReceiptEditorProps): ReactNode {
       onChange={onPagesChange}
       nextImage={nextImage}
       renderPageOverlay={(pageIndex) =>
-        recognition && <FieldOutlines recognition={recognition} pageIndex={pageIndex} />
+        recognition && <FieldOutlines recognition={recognition} imageUri={pages[pageIndex]?.imageUri} />
       }
     />
   );

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
+import { isRegistrationNumberUncertain } from '@/domain/receiptFormStatus';
 
 import { FieldRow } from './FieldRow';
-import type { RecognizedFieldProps } from './fieldStatus';
-import { useFormField } from './useReceiptForm';
+import { useFormField, type RecognizedFieldProps } from './useReceiptForm';
 import { WrappingInput } from './WrappingInput';
 
 export function RegistrationNumberField({ form, scan }: RecognizedFieldProps): ReactNode {
@@ -28,7 +28,13 @@ export function RegistrationNumberField({ form, scan }: RecognizedFieldProps): R
   );
 
   return (
-    <FieldRow ref={registerRow} label={label} region={scan?.recognition?.registrationNumber?.region} input={input}>
+    <FieldRow
+      ref={registerRow}
+      label={label}
+      warning={isRegistrationNumberUncertain(form, scan) && t('reviewFields.uncertainRegistrationNumber')}
+      region={scan?.recognition?.registrationNumber?.region}
+      input={input}
+    >
       <ValidationMessage error={error} />
     </FieldRow>
   );

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
 import { listAlternatives } from '@/domain/receiptFormHints';
+import { getFieldStatus, isHighlighted } from '@/domain/receiptFormStatus';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectStoreNameSuggester } from '@/redux/selectors/receipts';
 
 import { FieldRow } from './FieldRow';
-import { getFieldStatus, isHighlighted, type RecognizedFieldProps } from './fieldStatus';
 import { SuggestionChips } from './SuggestionChips';
-import { useFormField } from './useReceiptForm';
+import { useFormField, type RecognizedFieldProps } from './useReceiptForm';
 import { WrappingInput } from './WrappingInput';
 
 export function StoreField({ form, scan }: RecognizedFieldProps): ReactNode {
@@ -17,7 +17,7 @@ export function StoreField({ form, scan }: RecognizedFieldProps): ReactNode {
   const { value, error, isTyped, editValue, validateValue, registerRow } = useFormField(form, 'storeName');
   const suggestStoreNames = useAppSelector(selectStoreNameSuggester);
   const recognizedField = scan?.recognition?.storeName;
-  const status = getFieldStatus({ form, scan }, 'storeName');
+  const status = getFieldStatus(form, scan, 'storeName');
   const earlierNames = isTyped ? suggestStoreNames(value) : [];
 
   const input = (

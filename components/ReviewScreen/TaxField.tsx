@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
+import { isTaxUncertain } from '@/domain/receiptFormStatus';
 
 import { AmountInput } from './AmountInput';
 import { FieldRow } from './FieldRow';
-import type { RecognizedFieldProps } from './fieldStatus';
-import { useFormField } from './useReceiptForm';
+import { useFormField, type RecognizedFieldProps } from './useReceiptForm';
 
 export function TaxField({ form, scan }: RecognizedFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +26,13 @@ export function TaxField({ form, scan }: RecognizedFieldProps): ReactNode {
   );
 
   return (
-    <FieldRow ref={registerRow} label={label} region={scan?.recognition?.taxMinor?.region} input={input}>
+    <FieldRow
+      ref={registerRow}
+      label={label}
+      warning={isTaxUncertain(form, scan) && t('reviewFields.uncertainTax')}
+      region={scan?.recognition?.taxMinor?.region}
+      input={input}
+    >
       <ValidationMessage error={error} currency={currency} />
     </FieldRow>
   );

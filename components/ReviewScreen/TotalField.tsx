@@ -1,41 +1,38 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
 import { hasMinusSign } from '@/domain/amountText';
 import { formatAmountText } from '@/domain/money';
-import { hasCurrencyConflict, listAmountAlternatives } from '@/domain/receiptFormHints';
+import { listAmountAlternatives } from '@/domain/receiptFormHints';
+import { getFieldStatus, isCurrencyUncertain, isHighlighted } from '@/domain/receiptFormStatus';
 import { useFormat } from '@/hooks/useFormat';
 
 import { AmountInput } from './AmountInput';
 import { CurrencyButton } from './CurrencyButton';
 import { FieldRow } from './FieldRow';
-import { getFieldStatus, isHighlighted, type RecognizedFieldProps } from './fieldStatus';
 import { SuggestionChips } from './SuggestionChips';
 import { useFieldColumns } from './useFieldColumns';
-import { useFormField } from './useReceiptForm';
+import { useFormField, type RecognizedFieldProps } from './useReceiptForm';
 
-const LARGE_DIGIT_WIDTH = 17;
 const CURRENCY_BUTTON_WIDTH = 76;
 
 export function TotalField({ form, scan }: RecognizedFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormat();
-  const { fontScale } = useWindowDimensions();
-  const { inputWidth } = useFieldColumns();
   const { value, error, editValue, validateValue, registerRow } = useFormField(form, 'amountText');
   const { currency, isRefund } = form.values;
   const recognition = scan?.recognition;
-  const status = getFieldStatus({ form, scan }, 'amountText');
+  const region = recognition?.totalMinor?.region;
+  const { rowWidth, inputWidth, fontScale } = useFieldColumns();
+  const status = getFieldStatus(form, scan, 'amountText');
   const isLoading = status === 'recognizing';
-  const isCurrencyUncertain = recognition && hasCurrencyConflict(recognition, currency, form.typedValues);
-  const warning = isCurrencyUncertain
+  const hasCurrencyWarning = isCurrencyUncertain(form, scan);
+  const warning = hasCurrencyWarning
     ? t('reviewFields.uncertainCurrency')
     : isHighlighted(status) && t(`reviewFields.${status}Total`);
-  // A longer amount is set in smaller type, so that the currency stays beside it.
-  const isLarge = value !== '' && (value.length * LARGE_DIGIT_WIDTH + CURRENCY_BUTTON_WIDTH) * fontScale <= inputWidth;
 
   function editAmount(text: string): void {
     editValue(text);
@@ -55,7 +52,7 @@ export function TotalField({ form, scan }: RecognizedFieldProps): ReactNode {
         value={value}
         currency={currency}
         isNegative={isRefund}
-        variant={isLarge ? 'amount' : 'value'}
+        headlineWidth={(region ? inputWidth : rowWidth) / fontScale - CURRENCY_BUTTON_WIDTH}
         background={warning ? 'warningSoft' : 'surface'}
         onChange={editAmount}
         onBlur={validateValue}
@@ -70,18 +67,18 @@ export function TotalField({ form, scan }: RecognizedFieldProps): ReactNode {
       label={t('receipt.total')}
       warning={warning}
       isLoading={isLoading}
-      region={recognition?.totalMinor?.region}
+      region={region}
       input={input}
     >
       <ValidationMessage error={error} currency={currency} />
-      {isCurrencyUncertain && (
+      {recognition && hasCurrencyWarning && (
         <SuggestionChips
           title={t('reviewFields.currencyChoice')}
           values={[recognition.currency, currency]}
           onChoose={chooseCurrency}
         />
       )}
-      {recognition && !isCurrencyUncertain && (
+      {recognition && !hasCurrencyWarning && (
         <SuggestionChips
           title={t('reviewFields.alternatives')}
           values={listAmountAlternatives(recognition, form.values)}

@@ -27,7 +27,7 @@ export function useCloseGuard(form: DraftForm, draft: Draft, laterDrafts: Draft[
     const isEmpty = draft.pages.length === 0 && !hasTypedValues(form.typedValues);
     const count = laterDrafts.length + (isEmpty ? 0 : 1);
     if (count > 0) {
-      const message = await form.storeTypedValues().then(
+      const message = await form.persistTypedValues().then(
         () => t('review.closeMessage'),
         (error) => t('review.closeUnstoredMessage', { reason: t(`errors.${getErrorCode(error)}`) }),
       );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isUnread, type Scan } from '@/domain/receiptFormStatus';
 import type { Draft, Receipt } from '@/domain/records';
 import type { ReceiptFields } from '@/domain/validation';
 import { useDialog } from '@/hooks/useDialog';
@@ -10,8 +11,6 @@ import { discardDrafts } from '@/redux/thunks/drafts';
 import { attachDraft, saveDraft } from '@/redux/thunks/receipts';
 import { refreshReceiptText } from '@/redux/thunks/recognizePages';
 import { showErrorToast, showToast } from '@/utils/toast';
-
-import type { DraftScan } from './useDraftScan';
 
 export type DraftOutcome = 'saved' | 'attached' | 'discarded';
 
@@ -24,7 +23,7 @@ interface DraftActions {
 /** Returns the three actions that end the review of `draft`. */
 export function useDraftActions(
   draft: Draft,
-  scan: DraftScan | null,
+  scan: Scan | null,
   onFinish: (outcome: DraftOutcome) => void,
 ): DraftActions {
   const { t } = useTranslation();
@@ -32,11 +31,10 @@ export function useDraftActions(
   const showDialog = useDialog();
   const { formatStoreName } = useFormat();
   const { ocrRaw = '', ocrConfidence = 0 } = scan?.recognition ?? {};
-  const isUnread = scan?.status === 'recognizing' || scan?.status === 'failed';
 
   async function saveFields(fields: ReceiptFields): Promise<void> {
     await dispatch(saveDraft({ draftId: draft.id, fields, ocrRaw, ocrConfidence })).unwrap();
-    if (isUnread) void dispatch(refreshReceiptText(draft.id));
+    if (isUnread(scan)) void dispatch(refreshReceiptText(draft.id));
     onFinish('saved');
   }
 
@@ -48,7 +46,7 @@ export function useDraftActions(
     });
     if (choice !== 'confirm') return;
     await dispatch(attachDraft({ draftId: draft.id, receiptId: receipt.id, ocrRaw })).unwrap();
-    if (isUnread) void dispatch(refreshReceiptText(receipt.id));
+    if (isUnread(scan)) void dispatch(refreshReceiptText(receipt.id));
     onFinish('attached');
     showToast('success', t('review.attached'));
   }, showErrorToast);

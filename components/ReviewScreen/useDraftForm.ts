@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { getDraftFormValues, getStorableValues } from '@/domain/receiptForm';
@@ -7,28 +7,36 @@ import { useToday } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { updateDraft } from '@/redux/thunks/drafts';
 
+import { useDraftScan, type DraftScan } from './useDraftScan';
 import { useReceiptForm, type ReceiptForm } from './useReceiptForm';
 
 export interface DraftForm extends ReceiptForm {
+  scan: DraftScan | null;
   /** Rejects when the draft does not hold all typed values afterwards. */
-  storeTypedValues: () => Promise<void>;
+  persistTypedValues: () => Promise<void>;
 }
 
-/** Returns a form that stores each edit in `draft`, so that it survives the end of the process. */
+/** Returns a form that is filled from the pages of `draft`, and writes each edit to it. */
 export function useDraftForm(draft: Draft): DraftForm {
   const dispatch = useAppDispatch();
   const defaultCurrency = useAppSelector((state) => state.settings.defaultCurrency);
   const form = useReceiptForm(getDraftFormValues(draft, defaultCurrency, useToday()), draft.typedValues);
+  const scan = useDraftScan(draft.pages, form);
+  const typedValues = getStorableValues(form, scan);
+  // `draft` lags behind a write in progress, so it cannot tell whether an edit that undoes the last one needs a write.
+  const requestedValuesRef = useRef(typedValues);
 
-  async function storeTypedValues(): Promise<void> {
-    const typedValues = getStorableValues(draft, form.values, form.typedValues, defaultCurrency);
-    const isStored = shallowEqual(draft.typedValues, { ...draft.typedValues, ...typedValues });
-    if (!isStored) await dispatch(updateDraft({ draftId: draft.id, typedValues })).unwrap();
+  useEffect(() => {
+    if (shallowEqual(requestedValuesRef.current, typedValues)) return;
+    requestedValuesRef.current = typedValues;
+    // A failure must not interrupt typing. Save and Close write again, and report theirs.
+    void dispatch(updateDraft({ draftId: draft.id, typedValues }));
+  });
+
+  async function persistTypedValues(): Promise<void> {
+    if (shallowEqual(draft.typedValues, typedValues)) return;
+    await dispatch(updateDraft({ draftId: draft.id, typedValues })).unwrap();
   }
 
-  // A failure must not interrupt typing. Save and Close write again, and report theirs.
-  const storeSilently = useEffectEvent(() => void storeTypedValues().catch(() => undefined));
-  useEffect(() => storeSilently(), [form.typedValues, form.values.currency, form.values.transactionDate]);
-
-  return { ...form, storeTypedValues };
+  return { ...form, scan, persistTypedValues };
 }

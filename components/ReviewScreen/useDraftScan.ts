@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { applyRecognition } from '@/domain/receiptForm';
+import { applyRecognition, mergeRecognitions } from '@/domain/receiptFormRecognition';
+import type { Scan } from '@/domain/receiptFormStatus';
 import type { Recognition, RecognitionResult } from '@/domain/recognition';
 import type { Page } from '@/domain/records';
 import { useAppDispatch } from '@/hooks/useRedux';
@@ -8,39 +9,42 @@ import { recognizePages } from '@/redux/thunks/recognizePages';
 
 import type { ReceiptForm } from './useReceiptForm';
 
-export interface DraftScan {
-  status: 'recognizing' | RecognitionResult['status'];
-  /** Null unless `status` is 'recognized'. */
-  recognition: Recognition | null;
+export interface DraftScan extends Scan {
   retryRecognition: () => void;
 }
 
-/** Reads `pages` into `form` whenever they change. Returns null without pages. */
+type FinishedRead = RecognitionResult & { pages: Page[] };
+
+function mergeReads(reads: FinishedRead[]): Recognition | null {
+  return mergeRecognitions(reads.map((read) => (read.status === 'recognized' ? read.recognition : null)));
+}
+
+/** Reads `pages` into `form` whenever they change. Returns null until there has been a page. */
 export function useDraftScan(pages: Page[], form: ReceiptForm): DraftScan | null {
   const dispatch = useAppDispatch();
-  const [lastRead, setLastRead] = useState<{ pages: Page[]; result: RecognitionResult } | null>(null);
-  const result = lastRead?.pages === pages ? lastRead.result : null;
-  const isRecognizing = pages.length > 0 && result === null;
+  const [reads, setReads] = useState<FinishedRead[]>([]);
+  const lastRead = reads.at(-1);
+  const hasScan = pages.length > 0 || lastRead !== undefined;
+  const status = lastRead?.pages === pages ? lastRead.status : 'recognizing';
+  const shouldRead = hasScan && status === 'recognizing';
 
-  const applyResult = useEffectEvent((readPages: Page[], readResult: RecognitionResult) => {
-    if (readPages !== pages) return;
-    if (readResult.status === 'recognized') {
-      form.setValues(applyRecognition(form.getValues(), form.typedValues, readResult.recognition));
-    }
-    setLastRead({ pages, result: readResult });
+  const finishRead = useEffectEvent((read: FinishedRead) => {
+    if (read.pages !== pages) return;
+    const recognition = mergeReads([...reads, read]);
+    if (recognition) form.fillValues(applyRecognition(form.getValues(), form.typedValues, recognition));
+    setReads([...reads, read]);
   });
 
   useEffect(() => {
-    if (!isRecognizing) return;
+    if (!shouldRead) return;
     void dispatch(recognizePages(pages))
       .unwrap()
-      .then((readResult) => applyResult(pages, readResult));
-  }, [dispatch, isRecognizing, pages]);
+      .then((result) => finishRead({ ...result, pages }));
+  }, [dispatch, shouldRead, pages]);
 
-  if (pages.length === 0) return null;
-  return {
-    status: result?.status ?? 'recognizing',
-    recognition: result?.status === 'recognized' ? result.recognition : null,
-    retryRecognition: () => setLastRead(null),
-  };
+  function retryRecognition(): void {
+    setReads(reads.filter((read) => read.pages !== pages));
+  }
+
+  return hasScan ? { status, recognition: mergeReads(reads), retryRecognition } : null;
 }

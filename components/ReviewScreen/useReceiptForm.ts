@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 
 import type { TypedValues } from '@/domain/receiptForm';
+import type { FormContent, Scan } from '@/domain/receiptFormStatus';
 import type { ReceiptFormValues } from '@/domain/records';
 import { createReceiptFormSchema, type ReceiptFields } from '@/domain/validation';
 import { useToday } from '@/hooks/useNow';
@@ -28,11 +29,15 @@ const VALIDATED_ROW_NAMES: FieldName[] = [
   'memo',
 ];
 
-export interface ReceiptForm extends UseFormReturn<ReceiptFormValues, unknown, ReceiptFields> {
-  values: ReceiptFormValues;
-  /** The values that the user has set. Recognition never changes them. */
-  typedValues: TypedValues;
+export interface ReceiptForm extends UseFormReturn<ReceiptFormValues, unknown, ReceiptFields>, FormContent {
   editValue: <Name extends FieldName>(name: Name, value: FieldValue<Name>) => void;
+  /** Sets values that do not count as typed. */
+  fillValues: (values: ReceiptFormValues) => void;
+}
+
+export interface RecognizedFieldProps {
+  form: ReceiptForm;
+  scan: Scan | null;
 }
 
 interface FormField<Value> {
@@ -57,14 +62,23 @@ export function useReceiptForm(defaultValues: ReceiptFormValues, storedTypedValu
   const scrollToFirstError = useEffectEvent(() => invalidNames[0] && form.setFocus(invalidNames[0]));
   useEffect(() => scrollToFirstError(), [submitCount]);
 
-  function editValue<Name extends FieldName>(name: Name, value: FieldValue<Name>): void {
-    form.setValue(name, value, { shouldDirty: true });
-    setTypedValues((previousValues) => ({ ...previousValues, [name]: value }));
-    // Only invalid fields are validated on change, since a prefix of a valid amount, such as "1,2", can be invalid.
+  /** Valid fields are not validated on a change, since a prefix of a valid amount, such as "1,2", can be invalid. */
+  function revalidateErrors(): void {
     if (invalidNames.length > 0) void form.trigger(invalidNames);
   }
 
-  return { ...form, values, typedValues, editValue };
+  function editValue<Name extends FieldName>(name: Name, value: FieldValue<Name>): void {
+    form.setValue(name, value, { shouldDirty: true });
+    setTypedValues((previousValues) => ({ ...previousValues, [name]: value }));
+    revalidateErrors();
+  }
+
+  function fillValues(filledValues: ReceiptFormValues): void {
+    form.setValues(filledValues);
+    revalidateErrors();
+  }
+
+  return { ...form, values, typedValues, editValue, fillValues };
 }
 
 export function useFormField<Name extends FieldName>(form: ReceiptForm, name: Name): FormField<FieldValue<Name>> {

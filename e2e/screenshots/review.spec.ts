@@ -41,6 +41,7 @@ defineScene('review-uncertain', '/', async ({ page, importFiles, waitForText }) 
 defineReviewScene('review-filled', '/');
 defineReviewScene('review-batch', '/?data=7&plan=pro&scanCount=6');
 defineReviewScene('review-close', '/', ({ pressControl }) => pressControl('common.close'));
+defineReviewScene('review-discard', '/', ({ pressControl }) => pressControl('common.discard'));
 defineReviewScene('review-date', '/', ({ pressControl }) => pressControl('receipt.date'));
 defineReviewScene('review-currency', '/', ({ pressControl }) => pressControl('receipt.currency'));
 defineReviewScene('review-tags', '/?data=7', ({ pressControl }) => pressControl('tags.add'));
@@ -71,6 +72,12 @@ defineScene('review-currency-conflict', '/?ocr=slow', async ({ importFiles, fill
   await importFiles(['dev/samples/en-hardware.jpg']);
   await fillInput('receipt.total', '5200');
   await waitForText('review.banner');
+});
+
+defineReviewScene('review-uncertain-tax', '/', async ({ page, t, pressControl }) => {
+  await pressControl('receipt.currency');
+  await page.getByRole('radio', { name: 'CNY' }).click();
+  await page.getByLabel(t('receipt.memo'), { exact: true }).scrollIntoViewIfNeeded();
 });
 
 defineScene('review-pdf', '/?data=7', async ({ importFiles, waitForText }) => {

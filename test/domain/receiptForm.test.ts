@@ -1,100 +1,9 @@
-import { applyRecognition, getDraftFormValues, getStorableValues, type TypedValues } from '@/domain/receiptForm';
-import { hasCurrencyConflict, listAmountAlternatives, listTagChoices } from '@/domain/receiptFormHints';
-import type { Recognition, RecognizedField } from '@/domain/recognition';
-import { buildDraft, buildTag } from '@/test/fakes/builders';
+import { getStorableValues } from '@/domain/receiptForm';
+import { listAmountAlternatives, listTagChoices } from '@/domain/receiptFormHints';
+import type { Scan } from '@/domain/receiptFormStatus';
+import { buildTag } from '@/test/fakes/builders';
 
-const EMPTY_VALUES = getDraftFormValues(buildDraft(), 'JPY', '2025-03-10');
-
-function buildField<T>(value: T, alternatives: T[] = []): RecognizedField<T> {
-  return { value, alternatives, isConfident: alternatives.length === 0, region: null };
-}
-
-function buildRecognition(fields: Partial<Recognition> = {}): Recognition {
-  return {
-    storeName: null,
-    transactionDate: null,
-    totalMinor: null,
-    taxMinor: null,
-    registrationNumber: null,
-    currency: 'JPY',
-    isRefund: false,
-    knownTagNames: [],
-    ocrRaw: '',
-    ocrConfidence: 0,
-    ...fields,
-  };
-}
-
-const DOLLAR_RECEIPT = buildRecognition({ totalMinor: buildField(2000), taxMinor: buildField(150), currency: 'USD' });
-const REFUND_RECEIPT = buildRecognition({
-  storeName: buildField('ヒカリ電器'),
-  transactionDate: buildField('2025-03-09'),
-  totalMinor: buildField(12_000),
-  taxMinor: buildField(1090),
-  registrationNumber: buildField('T1234567890123'),
-  isRefund: true,
-});
-
-function applyAfterTyping(typedValues: TypedValues, recognition: Recognition) {
-  return applyRecognition({ ...EMPTY_VALUES, ...typedValues }, typedValues, recognition);
-}
-
-describe('applyRecognition', () => {
-  test('fills every field that was found', () => {
-    expect(applyAfterTyping({}, REFUND_RECEIPT)).toEqual({
-      storeName: 'ヒカリ電器',
-      transactionDate: '2025-03-09',
-      amountText: '12000',
-      currency: 'JPY',
-      isRefund: true,
-      taxText: '1090',
-      registrationNumber: 'T1234567890123',
-      memo: '',
-      tagNames: [],
-    });
-  });
-
-  test.each([
-    { storeName: 'Hikari' },
-    { transactionDate: null },
-    { amountText: '13000' },
-    { currency: 'EUR' },
-    { isRefund: false },
-    { taxText: '' },
-    { registrationNumber: '' },
-  ])('keeps the typed value %j', (typedValues) => {
-    expect(applyAfterTyping(typedValues, REFUND_RECEIPT)).toMatchObject(typedValues);
-  });
-
-  test.each([DOLLAR_RECEIPT, REFUND_RECEIPT])(
-    'keeps the values in $currency that a second read does not find',
-    (firstRead) => {
-      const values = applyAfterTyping({}, firstRead);
-
-      expect(applyRecognition(values, {}, buildRecognition())).toEqual(values);
-    },
-  );
-
-  test('takes the printed currency when the typed amount is the printed total', () => {
-    expect(applyAfterTyping({ amountText: '20' }, DOLLAR_RECEIPT)).toMatchObject({ currency: 'USD', taxText: '1.50' });
-  });
-
-  test('keeps the shown currency for any other typed amount', () => {
-    expect(applyAfterTyping({ amountText: '3000' }, DOLLAR_RECEIPT)).toMatchObject({ currency: 'JPY', taxText: '' });
-  });
-
-  test('leaves out a tax that exceeds the typed total', () => {
-    expect(applyAfterTyping({ amountText: '500' }, REFUND_RECEIPT).taxText).toBe('');
-  });
-});
-
-test.each([
-  { currency: 'JPY', typedValues: { amountText: '3000' }, expected: true },
-  { currency: 'JPY', typedValues: { currency: 'JPY' }, expected: false },
-  { currency: 'USD', typedValues: {}, expected: false },
-])('hasCurrencyConflict is $expected for $currency on a dollar receipt after typing $typedValues', (example) => {
-  expect(hasCurrencyConflict(DOLLAR_RECEIPT, example.currency, example.typedValues)).toBe(example.expected);
-});
+import { buildField, buildForm, buildRecognition, DOLLAR_SCAN } from './receiptFormFixtures';
 
 test.each([
   ['USD', [5000, 375]],
@@ -107,24 +16,31 @@ test.each([
 });
 
 describe('getStorableValues', () => {
-  const values = { ...EMPTY_VALUES, storeName: 'Maple Hardware', transactionDate: '2025-03-10', currency: 'USD' };
-
   test('leaves out the values that were read', () => {
-    expect(getStorableValues(buildDraft(), values, { memo: 'Paint' }, 'JPY')).toEqual({ memo: 'Paint' });
+    const form = buildForm({ transactionDate: '2025-02-18', amountText: '20.00', currency: 'USD' }, { memo: 'Paint' });
+
+    expect(getStorableValues(form, DOLLAR_SCAN)).toEqual({ memo: 'Paint' });
   });
 
   test('adds the currency of a typed amount', () => {
-    expect(getStorableValues(buildDraft(), values, { amountText: '21' }, 'JPY')).toEqual({
-      amountText: '21',
-      currency: 'USD',
-    });
+    const form = buildForm({ currency: 'USD' }, { amountText: '21' });
+
+    expect(getStorableValues(form, DOLLAR_SCAN)).toEqual({ amountText: '21', currency: 'USD' });
   });
 
-  test('adds the date on which an entry without a receipt was typed', () => {
-    const draft = buildDraft({ source: 'manual', pages: [] });
+  test.each<Scan>([{ status: 'recognizing', recognition: null }, { status: 'failed', recognition: null }, DOLLAR_SCAN])(
+    'leaves out a currency that a scan with the status $status can still highlight',
+    (scan) => {
+      expect(getStorableValues(buildForm({}, { amountText: '21' }), scan)).toEqual({ amountText: '21' });
+    },
+  );
 
-    expect(getStorableValues(draft, values, { memo: 'Bus' }, 'JPY')).toEqual({
-      memo: 'Bus',
+  test('adds the default date and currency of an entry without a receipt', () => {
+    const form = buildForm({ transactionDate: '2025-03-10' }, { amountText: '490' });
+
+    expect(getStorableValues(form, null)).toEqual({
+      amountText: '490',
+      currency: 'JPY',
       transactionDate: '2025-03-10',
     });
   });

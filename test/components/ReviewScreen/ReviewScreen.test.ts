@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type * as Reanimated from 'react-native-reanimated';
 
-import { buildReceipt } from '@/test/fakes/builders';
-import { advanceTime, doublePressButton, enterText, flushUpdates, pressButton } from '@/test/support/events';
-import { fillStorage, STORAGE_FULL_MESSAGE } from '@/test/support/faults';
+import { buildDraft, buildReceipt } from '@/test/fakes/builders';
+import { advanceTime, doublePressButton, enterText, pressButton, runAnimationsOnClock } from '@/test/support/events';
+import { addDelay, fillStorage, STORAGE_FULL_MESSAGE } from '@/test/support/faults';
 import {
   getAnnouncements,
   getButton,
@@ -15,16 +14,6 @@ import {
 import { buildReceipts } from '@/test/support/records';
 import { relaunchApp, renderApp } from '@/test/support/renderApp';
 import { renderReview } from '@/test/support/renderReview';
-
-/** Reanimated's mock ends every animation at once. */
-function runAnimationsOnClock(): jest.SpyInstance {
-  return jest
-    .spyOn(jest.requireMock<typeof Reanimated>('react-native-reanimated'), 'withTiming')
-    .mockImplementation((value, config, callback) => {
-      setTimeout(() => callback?.(true), config?.duration);
-      return value;
-    });
-}
 
 describe('saving', () => {
   test('saves once for a double tap', async () => {
@@ -107,18 +96,21 @@ describe('a batch', () => {
     expect(imageStorage.files.size).toBe(1);
   });
 
-  test('saves one receipt for two taps 400 ms apart', async () => {
+  test('ignores Save and the fields 400 ms after a tap on "Save and next"', async () => {
     await renderReview({ draftCount: 3, isPro: true });
     const animationSpy = runAnimationsOnClock();
 
     fireEvent.press(getButton('Save and next'));
-    await flushUpdates();
-    await advanceTime(150);
+    for (let milliseconds = 0; milliseconds < 400; milliseconds += 50) await advanceTime(50);
+    expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+    expect(getInput('Total')).toHaveDisplayValue('1280');
+    fireEvent.press(getButton(/^More/));
     fireEvent.press(getButton(/^Save/));
     await advanceTime(1000);
     animationSpy.mockRestore();
 
     expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+    expect(getButton(/^More/)).toBeCollapsed();
     expect(getButton('Save and next')).toBeEnabled();
   });
 
@@ -144,6 +136,22 @@ describe('a batch', () => {
     expect(screen.getByText('1 of 2')).toBeOnTheScreen();
     expect(getInput('Total')).toHaveDisplayValue('1380');
   });
+});
+
+test('stores a deleted digit while the write of that digit is in progress', async () => {
+  const services = await renderReview({
+    drafts: [buildDraft({ typedValues: { amountText: '138', currency: 'JPY' } })],
+  });
+  const { keyValueStorage } = services;
+  keyValueStorage.setItem = addDelay(keyValueStorage.setItem, 1000);
+
+  await enterText('Total', '1380');
+  await enterText('Total', '138');
+  await advanceTime(2000);
+
+  await relaunchApp(services);
+  await pressButton('Review now');
+  expect(getInput('Total')).toHaveDisplayValue('138');
 });
 
 describe('an entry without a receipt', () => {

@@ -20,12 +20,6 @@ function delayRecognition({ recognizer }: FakeServices): void {
   recognizer.recognizeText = addDelay(recognizer.recognizeText, 2000);
 }
 
-test('asks for a comparison with the original', async () => {
-  await renderReview();
-
-  expect(screen.getByText('Scans can be wrong. Check against the paper original, and keep it.')).toBeOnTheScreen();
-});
-
 test('names a PDF, and says how many of its pages are shown', async () => {
   await renderReview({ drafts: [buildDraft({ pages: buildPdfPages(500, 'order.pdf').slice(0, 20) })] });
 
@@ -34,9 +28,10 @@ test('names a PDF, and says how many of its pages are shown', async () => {
   expect(screen.getByText('Showing 20 of 500 pages. The whole PDF is kept.')).toBeOnTheScreen();
 });
 
-test('highlights no confident value', async () => {
+test('only asks for a comparison with the original when every value is confident', async () => {
   await renderReview();
 
+  expect(screen.getByText('Scans can be wrong. Check against the paper original, and keep it.')).toBeOnTheScreen();
   expect(getHighlightLabels()).toEqual([]);
 });
 
@@ -130,14 +125,16 @@ describe('a saved receipt with the same phone number', () => {
   });
 });
 
-test('takes the printed currency for its total, typed while the image was being read', async () => {
-  await renderReview({ rows: DOLLAR_ROWS, configureServices: delayRecognition });
+test('takes the printed currency for a total typed during the read, which clears its error', async () => {
+  await renderReview({ rows: ['MAPLE HARDWARE', 'TOTAL|$20.50'], configureServices: delayRecognition });
+  await enterText('Total', '20.50');
+  await pressButton('Save');
+  expect(screen.getByText(/has no decimals/)).toBeOnTheScreen();
 
-  await enterText('Total', '20');
   await advanceTime(2000);
 
-  expect(getInput('Total')).toHaveDisplayValue('20');
   expect(getButton('Currency: USD')).toBeOnTheScreen();
+  expect(screen.queryByText(/has no decimals/)).toBeNull();
 });
 
 test('highlights the currency of another typed amount until one is chosen', async () => {
@@ -162,4 +159,17 @@ test('reads an added page, and keeps the typed values', async () => {
 
   expect(getInput('Store')).toHaveDisplayValue('みどり青果店');
   expect(getInput('Total')).toHaveDisplayValue('1380');
+});
+
+test('keeps and highlights the values that the read of a rotated page does not confirm', async () => {
+  const { recognizer } = await renderReview();
+  recognizer.lines = buildLines(ROWS_WITHOUT_TOTAL_LINE);
+
+  await pressButton('Crop and rotate');
+  await pressButton(/^Rotate/);
+  await pressButton('Done');
+  await pressButton(/^Check/);
+
+  expect(getInput('Total')).toHaveDisplayValue('1280');
+  expect(getHighlightLabels()).toEqual(['Check the total', 'Check the tax', 'Check the number']);
 });
