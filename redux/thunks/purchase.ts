@@ -28,8 +28,10 @@ async function assertBillingReachable(billing: Billing): Promise<void> {
   await billing.getProduct();
 }
 
-function getUnchangedOutcome({ entitlement: { stored } }: RootState, { status }: BillingEntitlement): PurchaseOutcome {
+function getUnchangedOutcome({ entitlement }: RootState, { status }: BillingEntitlement): PurchaseOutcome {
+  const { stored, unsavedPurchase } = entitlement;
   if (stored.isPro) return { type: 'activated' };
+  if (unsavedPurchase) return { type: 'activationFailed', error: unsavedPurchase.error };
   return { type: status === 'pending' || stored.pendingSince !== null ? 'pending' : 'nothingToRestore' };
 }
 
@@ -42,7 +44,7 @@ async function runBillingOperation(
   const { dispatch, getState } = api;
   dispatch(startBillingOperation(operation));
   try {
-    const billingResult = await suspendAppLock(api, requestEntitlement).catch((error: unknown) => {
+    const billingResult = await requestEntitlement().catch((error: unknown) => {
       dispatch(setPurchaseOutcome({ type: `${operation}Failed`, error: miniSerializeError(error) }));
       throw error;
     });
@@ -59,7 +61,8 @@ export const loadProduct = createAppThunk('purchase/loadProduct', (_: void, { ex
 
 export const purchasePro = createAppThunk(
   'purchase/purchasePro',
-  (_: void, api) => runBillingOperation(api, 'purchase', () => api.extra.billing.purchaseProduct()),
+  (_: void, api) =>
+    runBillingOperation(api, 'purchase', () => suspendAppLock(api, () => api.extra.billing.purchaseProduct())),
   ONLY_WHEN_IDLE,
 );
 
@@ -84,11 +87,6 @@ export const activatePro = createAppThunk(
   ONLY_WHEN_IDLE,
 );
 
-/** Applies a change that billing reported by itself: a refund, or a pending purchase that completed. */
-export const applyBillingEntitlement = createAppThunk('entitlement/apply', (billingResult: BillingEntitlement, api) =>
-  persistEntitlement(api, billingResult),
-);
-
 /** Asks billing without prompting. A failed query changes nothing. */
 export const refreshEntitlement = createAppThunk(
   'entitlement/refresh',
@@ -102,4 +100,14 @@ export const refreshEntitlement = createAppThunk(
   },
   // Closing the purchase sheet brings the app to the foreground, and that query would race the purchase.
   ONLY_WHEN_IDLE,
+);
+
+/** Applies a change that billing reported by itself: a refund, or a pending purchase that completed. */
+export const applyBillingEntitlement = createAppThunk(
+  'entitlement/apply',
+  async (billingResult: BillingEntitlement, api) => {
+    // 'absent' counts only when billing is reachable, which `refreshEntitlement` checks.
+    if (billingResult.status === 'absent') await api.dispatch(refreshEntitlement());
+    else await persistEntitlement(api, billingResult);
+  },
 );

@@ -178,6 +178,15 @@ describe('when the entitlement cannot be written', () => {
     expect([selectIsPro(app.getState()), selectPersistentOutcome(app.getState())]).toEqual([true, null]);
   });
 
+  test('a restore that gets no transaction still reports the purchase as paid for', async () => {
+    await app.dispatch(purchasePro());
+    app.billing.restorePurchases = async () => ({ status: 'unknown' });
+
+    await app.dispatch(restorePro());
+
+    expect(getOutcomeType()).toBe('activationFailed');
+  });
+
   test('the purchase is still paid for after a restart', async () => {
     await app.dispatch(purchasePro());
 
@@ -194,6 +203,18 @@ test('a failed write reports nothing to a user who already has Pro', async () =>
   await app.dispatch(resumeApp());
 
   expect(getOutcomeType()).toBeNull();
+});
+
+test.each([
+  ['unreachable', true],
+  ['succeed', false],
+] as const)('an empty Google Play event with outcome=%s gives isPro=%s', async (outcome, isPro) => {
+  app = await launchStore({ isPro: true });
+  Object.assign(app.billing, { platform: 'googlePlay', ownership: 'absent', outcome });
+
+  await app.dispatch(applyBillingEntitlement({ status: 'absent' }));
+
+  expect(selectIsPro(app.getState())).toBe(isPro);
 });
 
 test('an empty query result that arrives while a purchase is being stored does not remove Pro', async () => {
