@@ -1,7 +1,7 @@
 import { compareAsc, parseISO, setHours, subDays } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getCalendarDate } from './dates';
+import { countDaysUntil, getCalendarDate } from './dates';
 import type { CalendarDate, Deadline, DeadlineState, Receipt } from './records';
 
 const REMINDER_HOUR = 9;
@@ -13,6 +13,9 @@ export interface Reminder {
   deadline: Deadline;
   receipt: Receipt;
 }
+
+type ReminderStatus =
+  'nextToday' | 'nextTomorrow' | 'nextLater' | 'datePassed' | 'noReminder' | 'timesPassed' | 'notScheduled';
 
 export interface ReminderCutoff {
   today: CalendarDate;
@@ -43,6 +46,20 @@ export function getReminderTime(date: CalendarDate, leadDayCount: number): Date 
 export function getReminderTimes({ date, leadDays }: Pick<Deadline, 'date' | 'leadDays'>, now: Date): Date[] {
   const reminderTimes = leadDays.map((leadDayCount) => getReminderTime(date, leadDayCount));
   return reminderTimes.filter((reminderTime) => reminderTime > now).sort(compareAsc);
+}
+
+/** Classifies `nextDate`, the day of the next notification, or gives the reason that there is none. */
+export function getReminderStatus(
+  deadline: Pick<Deadline, 'date' | 'leadDays'>,
+  nextDate: CalendarDate | undefined,
+  now: Date,
+): ReminderStatus {
+  const today = getCalendarDate(now);
+  if (nextDate === today) return 'nextToday';
+  if (nextDate) return countDaysUntil(nextDate, today) === 1 ? 'nextTomorrow' : 'nextLater';
+  if (deadline.date < today) return 'datePassed';
+  if (deadline.leadDays.length === 0) return 'noReminder';
+  return getReminderTimes(deadline, now).length === 0 ? 'timesPassed' : 'notScheduled';
 }
 
 /** Returns the reminders of `receipts` that are later than `now`, earliest first. */

@@ -6,20 +6,18 @@ import { StyleSheet, View } from 'react-native';
 import { DEADLINE_ICONS } from '@/components/common/deadlineIcons';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
 import { findDeadline } from '@/domain/deadlines';
-import { LEAD_DAY_OPTIONS, type DeadlineKind, type Receipt } from '@/domain/records';
+import type { DeadlineKind, Receipt } from '@/domain/records';
 import { useModal } from '@/hooks/useModal';
-import { toggleItem } from '@/utils/toggleItem';
 
 import { DeadlineDateButton } from './DeadlineDateButton';
 import type { DeadlineEntry } from './deadlinesForm';
 import { DeadlineShortcuts } from './DeadlineShortcuts';
+import { LeadDayChips } from './LeadDayChips';
 import { ReminderStatus } from './ReminderStatus';
 
 interface DeadlineCardProps {
@@ -41,10 +39,6 @@ export function DeadlineCard({ receipt, kind, entry, error, onChange }: Deadline
     if (!isEnabled && date === null) pickerModal.open();
   }
 
-  function toggleLeadDay(dayCount: number): void {
-    onChange({ ...entry, leadDays: toggleItem(leadDays, dayCount).sort((first, second) => first - second) });
-  }
-
   return (
     <>
       <Card>
@@ -56,17 +50,7 @@ export function DeadlineCard({ receipt, kind, entry, error, onChange }: Deadline
             <AppText variant="label" color="textSecondary" style={styles.remindLabel}>
               {t('deadlines.remindAt')}
             </AppText>
-            <ChipGroup>
-              {LEAD_DAY_OPTIONS.map((count) => (
-                <Chip
-                  key={count}
-                  role="checkbox"
-                  label={count === 0 ? t('deadlines.onTheDay') : t('deadlines.leadDays', { count })}
-                  isSelected={leadDays.includes(count)}
-                  onPress={() => toggleLeadDay(count)}
-                />
-              ))}
-            </ChipGroup>
+            <LeadDayChips value={leadDays} onChange={(chosenDays) => onChange({ ...entry, leadDays: chosenDays })} />
             {date !== null && (
               <ReminderStatus fields={{ kind, date, leadDays }} storedDeadline={findDeadline(receipt, kind)} />
             )}

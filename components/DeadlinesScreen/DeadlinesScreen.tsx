@@ -12,9 +12,10 @@ import { getListDate } from '@/domain/dates';
 import type { DeadlineFields } from '@/domain/deadlines';
 import { DEADLINE_KINDS, type Receipt } from '@/domain/records';
 import { useFormat } from '@/hooks/useFormat';
-import { useAppDispatch } from '@/hooks/useRedux';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
 import { useUnsavedChangesGuard } from '@/hooks/useUnsavedChangesGuard';
+import { selectSyncResult } from '@/redux/selectors/reminders';
 import { saveDeadlines } from '@/redux/thunks/deadlines';
 import { showErrorToast, showToast } from '@/utils/toast';
 
@@ -25,6 +26,7 @@ export function DeadlinesScreen({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatDate, formatStoreName } = useFormat();
+  const isPermissionDenied = useAppSelector(selectSyncResult).permission === 'denied';
   const { control, formState, getValues, handleSubmit, reset } = useForm({
     resolver: zodResolver(deadlinesFormSchema),
     defaultValues: {
@@ -38,10 +40,18 @@ export function DeadlinesScreen({ receipt }: { receipt: Receipt }): ReactNode {
     const { isChanged, areRemindersSynced } = await dispatch(
       saveDeadlines({ receiptId: receipt.id, entries }),
     ).unwrap();
-    // The screen stays for its banner, which says that the dates are saved and why the reminders are not.
-    if (!areRemindersSynced) return reset(getValues());
-    if (isChanged) showToast('success', t('deadlines.saved'));
-    leaveScreen();
+    if (areRemindersSynced) {
+      if (isChanged) showToast('success', t('deadlines.saved'));
+      leaveScreen();
+    } else if (isPermissionDenied) {
+      // The banner was shown before the save, so staying would look as if nothing had happened.
+      if (isChanged) showToast('info', t('deadlines.savedWithoutReminders'));
+      leaveScreen();
+    } else {
+      // The screen stays for its banner, which says that the dates are saved and why the reminders are not.
+      if (!isChanged) showToast('error', t('deadlines.retryFailed'));
+      reset(getValues());
+    }
   }
 
   const [submitForm, isSaving] = useTask(() => handleSubmit(saveEntries)(), showErrorToast);

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/components/ui/theme';
-import { countDaysUntil, getCalendarDate } from '@/domain/dates';
+import { getCalendarDate } from '@/domain/dates';
 import { hasSameFields, type DeadlineFields } from '@/domain/deadlines';
 import type { Deadline } from '@/domain/records';
-import { getReminderTimes } from '@/domain/reminders';
+import { getReminderStatus, getReminderTimes } from '@/domain/reminders';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useRedux';
@@ -25,35 +25,22 @@ export function ReminderStatus({ fields, storedDeadline }: ReminderStatusProps):
   const { formatDate } = useFormat();
   const now = useNow();
   const syncResult = useAppSelector(selectSyncResult);
-  const [chosenTime] = getReminderTimes(fields, now);
 
   function findNextTime(): Date | undefined {
     const isStored = storedDeadline && hasSameFields(storedDeadline, fields);
     if (isStored) return getNextNotificationTime(syncResult, storedDeadline, now);
-    return syncResult.permission === 'denied' ? undefined : chosenTime;
+    return syncResult.permission === 'denied' ? undefined : getReminderTimes(fields, now)[0];
   }
 
   const nextTime = findNextTime();
-  const color = nextTime ? 'textSecondary' : 'warning';
-
-  function describeStatus(): string {
-    const today = getCalendarDate(now);
-    if (fields.date < today) return t('deadlines.datePassed');
-    if (fields.leadDays.length === 0) return t('deadlines.noReminder');
-    if (!chosenTime) return t('deadlines.timesPassed');
-    if (!nextTime) return t('deadlines.notScheduled');
-
-    const nextDate = getCalendarDate(nextTime);
-    if (nextDate === today) return t('deadlines.nextToday');
-    if (countDaysUntil(nextDate, today) === 1) return t('deadlines.nextTomorrow');
-    return t('deadlines.next', { date: formatDate(nextDate, 'date') });
-  }
+  const nextDate = nextTime && getCalendarDate(nextTime);
+  const color = nextDate ? 'textSecondary' : 'warning';
 
   return (
     <View style={styles.line}>
-      <Icon name={nextTime ? 'bell-outline' : 'bell-off-outline'} color={color} size={16} />
+      <Icon name={nextDate ? 'bell-outline' : 'bell-off-outline'} color={color} size={16} />
       <AppText variant="caption" color={color} style={styles.text}>
-        {describeStatus()}
+        {t(`deadlines.${getReminderStatus(fields, nextDate, now)}`, { date: nextDate && formatDate(nextDate, 'date') })}
       </AppText>
     </View>
   );

@@ -23,7 +23,7 @@ export function DueDeadlineRow({ deadline, receipt, today }: DueDeadline & { tod
   const { formatDate, formatStoreName } = useFormat();
   const isSingleColumn = useIsSingleColumn();
   const dayCount = countDaysUntil(deadline.date, today);
-  const [memoLine] = receipt.memo.trim().split('\n');
+  const [memoLine] = receipt.memo.trim().split(/[\r\n]/);
 
   function describeDate(): string {
     if (dayCount > 1) return formatDate(deadline.date, 'monthDayWeekday');

@@ -1,5 +1,11 @@
 import type { Deadline } from '@/domain/records';
-import { getDeadlineState, getReminderCutoff, getReminderTimes, listUpcomingReminders } from '@/domain/reminders';
+import {
+  getDeadlineState,
+  getReminderCutoff,
+  getReminderStatus,
+  getReminderTimes,
+  listUpcomingReminders,
+} from '@/domain/reminders';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
 
 import { setTimeZone } from './timeZone';
@@ -77,4 +83,16 @@ test.each<[Partial<Deadline>, boolean, string]>([
   expect(getDeadlineState(buildDeadline(fields), canNotify, getReminderCutoff(new Date(2025, 2, 4, 12)))).toBe(
     expectedState,
   );
+});
+
+test.each([
+  ['2025-03-11', [1], '2025-03-10', 'nextToday'],
+  ['2025-03-18', [1, 7], '2025-03-11', 'nextTomorrow'],
+  ['2025-03-18', [1, 30], '2025-03-17', 'nextLater'],
+  ['2025-03-18', [1], undefined, 'notScheduled'],
+  ['2025-03-10', [1], undefined, 'timesPassed'],
+  ['2025-03-09', [0], undefined, 'datePassed'],
+  ['2025-03-18', [], undefined, 'noReminder'],
+])('at 08:00 on 2025-03-10, date=%s leadDays=%j nextDate=%s is %s', (date, leadDays, nextDate, expectedStatus) => {
+  expect(getReminderStatus({ date, leadDays }, nextDate, new Date(2025, 2, 10, 8))).toBe(expectedStatus);
 });
