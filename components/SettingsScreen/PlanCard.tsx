@@ -42,6 +42,11 @@ export function PlanCard(): ReactNode {
             <AppText variant="caption" color="textSecondary">
               {usageText}
             </AppText>
+            {!isPro && (
+              <View style={styles.usageBar}>
+                <ProgressBar fraction={receiptCount / FREE_RECEIPT_LIMIT} label={usageText} />
+              </View>
+            )}
           </View>
           {isPro ? (
             <Icon name="check-decagram" color="primary" size={26} />
@@ -49,7 +54,6 @@ export function PlanCard(): ReactNode {
             <Button {...buttonProps} style={styles.upgradeButton} />
           )}
         </View>
-        {!isPro && <ProgressBar fraction={receiptCount / FREE_RECEIPT_LIMIT} label={usageText} />}
         {outcome && <PurchaseBanner notice={outcome} />}
       </View>
       <NavigationRow
@@ -67,5 +71,6 @@ const styles = StyleSheet.create({
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   // The button grows only when it wraps to a line of its own.
   texts: { flexGrow: 100, flexBasis: 110 },
+  usageBar: { marginTop: SPACING.xs },
   upgradeButton: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, borderRadius: RADIUS.pill },
 });

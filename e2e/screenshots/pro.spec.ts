@@ -28,6 +28,19 @@ for (const kind of ['return', 'warranty']) {
     pressControl(`deadlines.${kind}Title`, 'switch'),
   );
 }
+defineScene('deadlines-no-date', `${FIRST_RECEIPT_PATH}/deadlines?data=7&plan=pro`, async (actions) => {
+  await actions.pressControl('deadlines.returnTitle', 'switch');
+  await actions.page.getByRole('button', { name: actions.t('common.close') }).click({ position: { x: 10, y: 10 } });
+  await actions.pressControl('common.save');
+});
+defineScene(
+  'deadlines-saved-without-reminders',
+  `${SECOND_RECEIPT_PATH}/deadlines?data=7&plan=pro&notifications=denied`,
+  async ({ pressControl }) => {
+    await pressControl('deadlines.onTheDay', 'checkbox');
+    await pressControl('common.save');
+  },
+);
 defineScene('deadlines-lost-pro', `${SECOND_RECEIPT_PATH}/deadlines?data=7&plan=lost`);
 
 defineScene('upcoming-free', '/upcoming');
@@ -50,6 +63,11 @@ defineScene('upgrade-bought-at-limit', '/?data=10', async (actions) => {
   await pressBuy(actions);
 });
 
+defineScene('plan-pending', '/settings?billing=pending', async (actions) => {
+  await actions.pressControl('upgrade.getPro');
+  await pressBuy(actions);
+  await actions.pressControl('common.close');
+});
 defineScene('plan-refunded', '/settings?data=year&plan=lost');
 defineScene('plan-refund-toast', '/?data=year&plan=pro&billing=refund', ({ waitForText }) =>
   waitForText('upgrade.ended'),

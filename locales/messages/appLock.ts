@@ -24,7 +24,7 @@ export const appLock = defineMessages({
     setPasscode: '先に端末の設定でパスコードを設定してください。',
     locked: 'Hikae はロック中です',
     unlock: 'ロックを解除',
-    failed: '認証できませんでした。もう一度お試しください。',
+    failed: '認証できませんでした。\nもう一度お試しください。',
     unlockPrompt: 'Hikae のロックを解除',
     enablePrompt: 'アプリロックをオンにする',
     disablePrompt: 'アプリロックをオフにする',

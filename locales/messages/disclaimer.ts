@@ -4,7 +4,7 @@ export const disclaimer = defineMessages({
   en: {
     title: 'Disclaimer',
     accuracyTitle: 'Scans can be wrong',
-    accuracyMessage: 'Check the store, date and total against the paper receipt before you rely on them.',
+    accuracyMessage: 'Check the store, date and total against the original receipt.',
     originalTitle: 'Keep the paper original',
     originalMessage: 'A store or an authority may not accept a scan in its place.',
     deadlinesTitle: 'You set the deadlines',
@@ -15,12 +15,12 @@ export const disclaimer = defineMessages({
   ja: {
     title: '免責事項',
     accuracyTitle: '正しく読み取れない場合があります',
-    accuracyMessage: '店名・日付・合計は、紙のレシートと見比べて確認してください。',
-    originalTitle: '紙の原本は保管してください',
+    accuracyMessage: '店名・日付・合計は、原本と見比べてご確認ください。',
+    originalTitle: '原本は保管してください',
     originalMessage: 'お店や公的機関では、画像が原本の代わりとして認められないことがあります。',
     deadlinesTitle: '期限はご自身で設定します',
     deadlinesMessage:
-      'Hikae はお店の条件を把握していません。端末の状態により、通知が遅れたり届かなかったりすることがあります。',
+      'Hikae はお店の条件を把握していません。端末の状態により、通知の遅れや不達が生じる場合があります。',
     adviceTitle: '助言は行いません',
     adviceMessage: 'Hikae は返品・保証・税務・会計・法律に関する助言を行いません。',
   },

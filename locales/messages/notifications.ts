@@ -12,7 +12,7 @@ export const notifications = defineMessages({
     warrantyInDays_other: '{{store}}: warranty deadline in {{count}} days',
   },
   ja: {
-    channelName: '期限のリマインダー',
+    channelName: '期限の通知',
     unnamedStore: 'レシート',
     returnToday: '{{store}}：返品期限は今日です',
     returnInDays_other: '{{store}}：返品期限まであと{{count}}日',

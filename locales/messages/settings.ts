@@ -12,7 +12,7 @@ export const settings = defineMessages({
   },
   ja: {
     receiptsSection: 'レシートの管理',
-    preferencesSection: '表示と入力',
+    preferencesSection: '一般',
     aboutSection: 'このアプリについて',
     language: '言語',
     systemLanguage: '端末の設定に合わせる',
@@ -21,7 +21,7 @@ export const settings = defineMessages({
   },
   'zh-Hans': {
     receiptsSection: '票据管理',
-    preferencesSection: '偏好',
+    preferencesSection: '通用',
     aboutSection: '关于',
     language: '语言',
     systemLanguage: '跟随系统',

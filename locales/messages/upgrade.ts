@@ -64,7 +64,7 @@ export const upgrade = defineMessages({
     priceFailed: '価格を取得できませんでした。',
     purchaseFailed: '購入できませんでした。',
     restoreFailed: '購入を復元できませんでした。',
-    activationFailed: 'お支払いは完了しましたが、Pro を有効にできませんでした。',
+    activationFailed: 'お支払いは完了しましたが、\nPro を有効にできませんでした。',
     activationFailedDetail: '再試行しても料金はかかりません。',
     pending: '購入は保留中です。',
     pendingDetail: '承認と支払いが済むと Pro を使えます。\n却下された場合は購入し直せます。',
@@ -73,9 +73,8 @@ export const upgrade = defineMessages({
     nothingToRestore: '復元できる購入はありません。',
     nothingToRestoreDetail: 'Pro を購入したときと同じアカウントかどうかご確認ください。',
     activated: 'Hikae Pro が有効になりました',
-    ended: 'Hikae Pro は終了しました。',
-    endedDetail:
-      '返金されたか、このアカウントに購入履歴がありません。レシートと通知は残したまま、無料プランに戻ります。',
+    ended: 'Pro が無効になりました。',
+    endedDetail: '返金済みか、このアカウントでは未購入のため、無料プランに戻ります。レシートと通知は残ります。',
   },
   'zh-Hans': {
     title: 'Hikae Pro',
