@@ -29,7 +29,7 @@ export const disclaimer = defineMessages({
     accuracyTitle: '识别可能有误',
     accuracyMessage: '使用前请对照纸质票据核对商家、日期和金额。',
     originalTitle: '请保留纸质原件',
-    originalMessage: '商家或有关机构可能不接受扫描件。',
+    originalMessage: '商家或有关机构可能不接受以扫描件代替原件。',
     deadlinesTitle: '期限由你设置',
     deadlinesMessage: 'Hikae 不了解各商家的条款，手机也可能延迟或屏蔽提醒。',
     adviceTitle: '不提供建议',

@@ -111,6 +111,6 @@ export const upgrade = defineMessages({
     nothingToRestoreDetail: '请确认已登录购买 Pro 时的账号。',
     activated: 'Hikae Pro 已开通，感谢支持',
     ended: 'Hikae Pro 已失效。',
-    endedDetail: '已退款，或当前账号没有购买记录。票据和提醒都会保留，并恢复免费版上限。',
+    endedDetail: '因已退款或当前账号没有购买记录，现已恢复为免费版。已保存的票据和提醒都会保留。',
   },
 });
