@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ReminderBanner } from '@/components/common/ReminderBanner';
 import { Button } from '@/components/ui/Button';
 import { Footnote } from '@/components/ui/Footnote';
+import { useIsSingleColumn } from '@/components/ui/layout';
 import { ScrollTarget } from '@/components/ui/ScrollTarget';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { getListDate } from '@/domain/dates';
@@ -26,6 +27,8 @@ export function DeadlinesScreen({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { formatDate, formatStoreName } = useFormat();
+  // With large text the banner would fill the footer, so it scrolls with the form and can be out of view.
+  const isSingleColumn = useIsSingleColumn();
   const isPermissionDenied = useAppSelector(selectSyncResult).permission === 'denied';
   const { control, formState, getValues, handleSubmit, reset } = useForm({
     resolver: zodResolver(deadlinesFormSchema),
@@ -49,12 +52,16 @@ export function DeadlinesScreen({ receipt }: { receipt: Receipt }): ReactNode {
       leaveScreen();
     } else {
       // The screen stays for its banner, which says that the dates are saved and why the reminders are not.
-      if (!isChanged) showToast('error', t('deadlines.retryFailed'));
+      if (!isChanged || isSingleColumn) showToast('error', t('deadlines.retryFailed'));
       reset(getValues());
     }
   }
 
   const [submitForm, isSaving] = useTask(() => handleSubmit(saveEntries)(), showErrorToast);
+  // While saving, the permission prompt may still be open.
+  const banner = (
+    <ReminderBanner hasReminders={receipt.deadlines.length > 0 && !isSaving} deadlines={receipt.deadlines} />
+  );
 
   return (
     <StackScreen
@@ -62,12 +69,12 @@ export function DeadlinesScreen({ receipt }: { receipt: Receipt }): ReactNode {
       subtitle={`${formatStoreName(receipt)} · ${formatDate(getListDate(receipt), 'date')}`}
       footer={
         <>
-          {/* While saving, the permission prompt may still be open. */}
-          <ReminderBanner hasReminders={receipt.deadlines.length > 0 && !isSaving} deadlines={receipt.deadlines} />
+          {!isSingleColumn && banner}
           <Button label={t('common.save')} isBusy={isSaving} onPress={submitForm} />
         </>
       }
     >
+      {isSingleColumn && banner}
       {DEADLINE_KINDS.map((kind) => (
         <Controller
           key={kind}

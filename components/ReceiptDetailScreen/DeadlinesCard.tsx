@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { DeadlineBadge } from '@/components/common/DeadlineBadge';
 import { DEADLINE_ICONS } from '@/components/common/deadlineIcons';
+import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { Footnote } from '@/components/ui/Footnote';
 import { NAVIGATION_ROW_INSET, NavigationRow } from '@/components/ui/NavigationRow';
 import { findDeadline, isNearDeadline } from '@/domain/deadlines';
 import { DEADLINE_KINDS, type Deadline, type Receipt } from '@/domain/records';
@@ -26,7 +26,11 @@ export function DeadlinesCard({ receipt }: { receipt: Receipt }): ReactNode {
     if (!deadline) return !isPro && <Badge label={t('upgrade.badge')} />;
     const timeText = formatTimeUntil(t, deadline.date, today);
     if (isNearDeadline(deadline.date, today)) return <DeadlineBadge deadline={deadline} label={timeText} />;
-    return <Footnote text={timeText} />;
+    return (
+      <AppText variant="caption" color="textSecondary">
+        {timeText}
+      </AppText>
+    );
   }
 
   return (

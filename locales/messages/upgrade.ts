@@ -74,7 +74,7 @@ export const upgrade = defineMessages({
     nothingToRestoreDetail: 'Pro を購入したときと同じアカウントかどうかご確認ください。',
     activated: 'Hikae Pro が有効になりました',
     ended: 'Pro が無効になりました。',
-    endedDetail: '返金済みか、このアカウントでは未購入のため、無料プランに戻ります。レシートと通知は残ります。',
+    endedDetail: '返金済みか別のアカウントのため、無料プランに戻ります。レシートと通知は残ります。',
   },
   'zh-Hans': {
     title: 'Hikae Pro',
