@@ -1,8 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 const LOCK_TIMEOUT_MILLISECONDS = millisecondsInMinute;
-// Without a limit, a picker that was left open would keep the app unlocked for days.
-const SYSTEM_UI_TIMEOUT_MILLISECONDS = 30 * millisecondsInMinute;
 // The system corrects the wall clock in small steps.
 const CLOCK_TOLERANCE_MILLISECONDS = 2000;
 
@@ -18,9 +16,10 @@ export interface BackgroundPeriod {
   isSystemUiOpen: boolean;
 }
 
+/** With `isSystemUiOpen`, only the time that the phone slept counts, since the user cannot have spent it there. */
 export function shouldLockApp({ start, isSystemUiOpen }: BackgroundPeriod, end: ClockReading): boolean {
   const wallDuration = end.wallTime - start.wallTime;
-  const isClockSetBack = wallDuration < end.monotonicTime - start.monotonicTime - CLOCK_TOLERANCE_MILLISECONDS;
-  const timeout = isSystemUiOpen ? SYSTEM_UI_TIMEOUT_MILLISECONDS : LOCK_TIMEOUT_MILLISECONDS;
-  return isClockSetBack || wallDuration >= timeout;
+  const sleepDuration = wallDuration - (end.monotonicTime - start.monotonicTime);
+  const isClockSetBack = sleepDuration < -CLOCK_TOLERANCE_MILLISECONDS;
+  return isClockSetBack || (isSystemUiOpen ? sleepDuration : wallDuration) >= LOCK_TIMEOUT_MILLISECONDS;
 }

@@ -1,17 +1,17 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
 import { shouldLockApp, type BackgroundPeriod, type ClockReading } from '@/domain/appLock';
 
 /** Kept up to date whatever the setting is. It takes effect only with `isAppLockEnabled`. */
 export interface AppLockState {
   isLocked: boolean;
-  /** The screens are covered in the background, so that none shows before the decision to lock. */
+  /** The screens are covered until the app is in the foreground, so that none shows before the decision to lock. */
   isCovered: boolean;
-  openSystemUiCount: number;
+  isSystemUiOpen: boolean;
   backgroundPeriod: BackgroundPeriod | null;
 }
 
-const initialState: AppLockState = { isLocked: true, isCovered: false, openSystemUiCount: 0, backgroundPeriod: null };
+const initialState: AppLockState = { isLocked: true, isCovered: true, isSystemUiOpen: false, backgroundPeriod: null };
 
 function endBackgroundPeriod(state: AppLockState, end: ClockReading): void {
   if (state.backgroundPeriod && shouldLockApp(state.backgroundPeriod, end)) state.isLocked = true;
@@ -26,29 +26,32 @@ export const appLockSlice = createSlice({
   name: 'appLock',
   initialState,
   reducers: (create) => ({
-    setAppLocked: create.reducer((state, { payload }: PayloadAction<boolean>) => {
-      state.isLocked = payload;
+    resetAppLock: create.reducer(() => initialState),
+    releaseAppLock: create.reducer((state) => {
+      state.isLocked = false;
     }),
     enterBackground: create.preparedReducer(readClocks, (state, { payload }) => {
-      const isSystemUiOpen = state.openSystemUiCount > 0;
-      state.backgroundPeriod ??= { start: payload, isSystemUiOpen };
-      state.isCovered ||= !isSystemUiOpen;
+      state.backgroundPeriod ??= { start: payload, isSystemUiOpen: state.isSystemUiOpen };
+      state.isCovered ||= !state.isSystemUiOpen;
     }),
     enterForeground: create.preparedReducer(readClocks, (state, { payload }) => {
       endBackgroundPeriod(state, payload);
       state.isCovered = false;
     }),
     openSystemUi: create.reducer((state) => {
-      state.openSystemUiCount += 1;
+      state.isSystemUiOpen = true;
     }),
     closeSystemUi: create.preparedReducer(readClocks, (state, { payload }) => {
-      state.openSystemUiCount -= 1;
-      if (state.openSystemUiCount > 0 || !state.backgroundPeriod?.isSystemUiOpen) return;
-      // The share sheet can close into another app, from where the ordinary timeout applies.
+      state.isSystemUiOpen = false;
+      if (!state.backgroundPeriod?.isSystemUiOpen) return;
+      // The share sheet can close into another app, which starts an ordinary background period. The lock screen is
+      // not covered, because it would prompt again after each cancelled prompt.
+      state.isCovered ||= !state.isLocked;
       endBackgroundPeriod(state, payload);
       state.backgroundPeriod = { start: payload, isSystemUiOpen: false };
     }),
   }),
 });
 
-export const { setAppLocked, enterBackground, enterForeground, openSystemUi, closeSystemUi } = appLockSlice.actions;
+export const { resetAppLock, releaseAppLock, enterBackground, enterForeground, openSystemUi, closeSystemUi } =
+  appLockSlice.actions;

@@ -7,25 +7,25 @@ import { useColors } from '@/components/ui/theme';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { useAppDispatch } from '@/hooks/useRedux';
 import { useServices } from '@/hooks/useServices';
-import { openReceipt } from '@/navigation/receipt';
 import { finishLaunch, resumeApp } from '@/redux/thunks/lifecycle';
 import { applyBillingEntitlement } from '@/redux/thunks/purchase';
 
+import { useNotificationPress } from './useNotificationPress';
 import { usePurchaseToast } from './usePurchaseToast';
 
 /** Mounted once the archive is loaded and unlocked, so the subscriptions here can rely on the records and the router. */
 export function AppNavigator(): ReactNode {
   const colors = useColors();
   const dispatch = useAppDispatch();
-  const { billing, notifier } = useServices();
+  const { billing } = useServices();
 
   useEffect(() => void dispatch(finishLaunch()), [dispatch]);
   useEffect(
     () => billing.onEntitlementChange((billingResult) => dispatch(applyBillingEntitlement(billingResult))),
     [billing, dispatch],
   );
-  useEffect(() => notifier.onNotificationPress(openReceipt), [notifier]);
   useOnForeground(() => dispatch(resumeApp()));
+  useNotificationPress();
   usePurchaseToast();
 
   return (

@@ -12,6 +12,7 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAppDispatch } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
 import { unlockApp } from '@/redux/thunks/appLock';
+import { announceMessage } from '@/utils/announceMessage';
 
 /** Prompts once when it appears, and again on Unlock. */
 export function LockScreen(): ReactNode {
@@ -20,19 +21,26 @@ export function LockScreen(): ReactNode {
   const paddingBottom = useBottomMargin();
   const [hasFailed, setHasFailed] = useState(false);
 
-  const [requestUnlock, isUnlocking] = useTask(
-    async () => {
-      setHasFailed(false);
-      setHasFailed((await dispatch(unlockApp()).unwrap()) === 'failed');
-    },
-    () => setHasFailed(true),
-  );
+  function showFailure(): void {
+    setHasFailed(true);
+    announceMessage(t('appLock.failed'), { isFromAppLock: true });
+  }
+
+  const [requestUnlock, isUnlocking] = useTask(async () => {
+    setHasFailed(false);
+    if ((await dispatch(unlockApp()).unwrap()) === 'failed') showFailure();
+  }, showFailure);
 
   const handleMount = useEffectEvent(() => void requestUnlock());
+  useEffect(() => handleMount(), []);
+
   useEffect(() => {
     Keyboard.dismiss();
-    handleMount();
+    // A covered field can still take the focus, and the keyboard is drawn above the lock.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => Keyboard.dismiss());
+    return () => subscription.remove();
   }, []);
+
   // Back would otherwise navigate the covered screens.
   useAndroidBack(true, () => BackHandler.exitApp());
 

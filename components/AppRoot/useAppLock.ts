@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useServices } from '@/hooks/useServices';
-import { enterBackground, enterForeground, setAppLocked } from '@/redux/appLockSlice';
+import { enterBackground, enterForeground, resetAppLock } from '@/redux/appLockSlice';
 import { selectAppLockStatus } from '@/redux/selectors/appLock';
 
 /** Connects the lock to the app's life cycle and to the app switcher, and returns its status. */
@@ -13,6 +13,8 @@ export function useAppLock(): ReturnType<typeof selectAppLockStatus> {
   const isEnabled = useAppSelector((state) => state.settings.isAppLockEnabled);
 
   useEffect(() => {
+    // Android never answers a prompt that starts in the background, as one would if the user left during the launch.
+    if (AppState.currentState !== 'background') dispatch(enterForeground());
     // 'inactive' is ignored, since Face ID itself causes it.
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') dispatch(enterBackground());
@@ -21,8 +23,7 @@ export function useAppLock(): ReturnType<typeof selectAppLockStatus> {
     // The state outlives the screens when Android destroys the activity. Their next mount then counts as a launch.
     return () => {
       subscription.remove();
-      dispatch(setAppLocked(true));
-      dispatch(enterForeground());
+      dispatch(resetAppLock());
     };
   }, [dispatch]);
 

@@ -13,6 +13,9 @@ const RESULTS: Record<ParameterValue<'authentication'>, AuthenticationResult> = 
 };
 
 export const appLock: AppLock = {
+  // A phone's file chooser hides the page.
+  isSystemUiExternal: true,
+
   hasPasscode: async () => getParameter('authentication') !== 'noPasscode',
 
   async authenticateUser() {

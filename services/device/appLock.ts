@@ -15,13 +15,15 @@ const CANCELLATION_ERRORS: LocalAuthenticationError[] = ['user_cancel', 'system_
 const NO_PASSCODE_ERROR: LocalAuthenticationError = Platform.OS === 'ios' ? 'passcode_not_set' : 'not_enrolled';
 
 export const appLock: AppLock = {
+  isSystemUiExternal: Platform.OS === 'android',
+
   async hasPasscode() {
     return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
   },
 
-  async authenticateUser(promptMessage) {
+  async authenticateUser(prompt) {
     // 'strong' with the passcode fallback fails on Android 9 and 10.
-    const result = await authenticateAsync({ promptMessage, biometricsSecurityLevel: 'weak' });
+    const result = await authenticateAsync({ ...prompt, biometricsSecurityLevel: 'weak', requireConfirmation: false });
     if (result.success) return 'authenticated';
     if (result.error === NO_PASSCODE_ERROR) return 'noPasscode';
     return CANCELLATION_ERRORS.includes(result.error) ? 'cancelled' : 'failed';

@@ -9,6 +9,7 @@ export interface FakeAppLock extends AppLock {
 
 export function createFakeAppLock(): FakeAppLock {
   const appLock: FakeAppLock = {
+    isSystemUiExternal: true,
     promptResult: 'authenticated',
     promptCount: 0,
     isAppSwitcherProtected: false,

@@ -6,6 +6,8 @@ import { appLock } from '@/services/device/appLock';
 
 import { appLockState } from './mocks/appLock';
 
+const PROMPT = { promptMessage: 'Unlock Hikae', cancelLabel: 'Cancel' };
+
 test.each([true, false])('hasPasscode reports %s on a phone without biometrics', async (hasPasscode) => {
   appLockState.hasPasscode = hasPasscode;
 
@@ -21,13 +23,13 @@ test.each([
 ] as const)('authenticateUser maps the error %s to %s', async (promptError, expectedResult) => {
   appLockState.promptError = promptError;
 
-  expect(await appLock.authenticateUser('Unlock Hikae')).toBe(expectedResult);
+  expect(await appLock.authenticateUser(PROMPT)).toBe(expectedResult);
 });
 
 test('authenticateUser reports a removed passcode', async () => {
   appLockState.hasPasscode = false;
 
-  expect(await appLock.authenticateUser('Unlock Hikae')).toBe('noPasscode');
+  expect(await appLock.authenticateUser(PROMPT)).toBe('noPasscode');
 });
 
 describe('app switcher protection', () => {

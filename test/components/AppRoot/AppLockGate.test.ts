@@ -1,38 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AppState, DeviceEventEmitter, Keyboard } from 'react-native';
 
 import { buildReceipt } from '@/test/fakes/builders';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
 import { buildCaptureResult } from '@/test/fakes/fakeImageCapture';
-import {
-  advanceTime,
-  emitSystemEvent,
-  enterForeground,
-  enterText,
-  pressButton,
-  pressControl,
-} from '@/test/support/events';
+import { lockApp, unlockApp } from '@/test/support/appLock';
+import { emitSystemEvent, enterForeground, enterText, pressButton, pressControl } from '@/test/support/events';
 import { getAnnouncements, getInput, getTexts, queryHeading } from '@/test/support/queries';
 import { renderApp, type RenderOptions } from '@/test/support/renderApp';
+import { showToast } from '@/utils/toast';
 
 const LOCK_SCREEN_TEXTS = ['Hikae is locked', 'Unlock'];
 const receipt = buildReceipt();
 
 function renderWithLock(options: RenderOptions = {}): Promise<FakeServices> {
   return renderApp({ receipts: [receipt], settings: { isAppLockEnabled: true }, ...options });
-}
-
-/** Returns after a minute in the background, and cancels the prompt. */
-async function lockApp({ appLock }: FakeServices): Promise<void> {
-  appLock.promptResult = 'cancelled';
-  await emitSystemEvent(() => DeviceEventEmitter.emit('appState.change', 'background'));
-  await advanceTime(60_000);
-  await enterForeground();
-}
-
-function unlockApp({ appLock }: FakeServices): Promise<void> {
-  appLock.promptResult = 'authenticated';
-  return pressButton('Unlock');
 }
 
 describe('a launch from a notification with a cancelled prompt', () => {
@@ -59,13 +41,52 @@ describe('a launch from a notification with a cancelled prompt', () => {
   });
 });
 
-test('hides the screen and its open sheet from the screen reader', async () => {
+test('a launch that ends in the background prompts only on the return', async () => {
+  const currentState = jest.replaceProperty(AppState, 'currentState', 'background');
+  const { appLock } = await renderWithLock();
+  currentState.restore();
+  expect(appLock.promptCount).toBe(0);
+
+  await enterForeground();
+
+  expect(appLock.promptCount).toBe(1);
+});
+
+test('announces a failed prompt', async () => {
+  await renderWithLock({ configureServices: ({ appLock }) => (appLock.promptResult = 'failed') });
+
+  expect(getAnnouncements()).toEqual(['The phone could not confirm that it is you. Try again.']);
+});
+
+test('hides the screen, its open sheet and a toast from the screen reader', async () => {
   const services = await renderWithLock();
   await pressButton('Add a receipt');
 
   await lockApp(services);
+  await emitSystemEvent(() => showToast('success', 'Corner Market saved'));
 
   expect(getTexts(screen.root)).toEqual(LOCK_SCREEN_TEXTS);
+  expect(getAnnouncements()).toEqual([]);
+});
+
+test('dismisses a keyboard that opens above the lock', async () => {
+  await renderWithLock({ configureServices: ({ appLock }) => (appLock.promptResult = 'cancelled') });
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await emitSystemEvent(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+});
+
+test('a notification opens its receipt only after the unlock', async () => {
+  const services = await renderWithLock();
+  await lockApp(services);
+
+  await emitSystemEvent(() => services.notifier.pressNotification(receipt.id));
+  expect(screen.queryByText('Share PDF', { includeHiddenElements: true })).toBeNull();
+  await unlockApp(services);
+
+  expect(screen.getByText('Share PDF')).toBeOnTheScreen();
 });
 
 test('a form keeps its values behind the lock', async () => {

@@ -1,15 +1,8 @@
-import { DeviceEventEmitter } from 'react-native';
+import { router } from 'expo-router';
 
 import { buildReceipt } from '@/test/fakes/builders';
-import {
-  advanceTime,
-  emitSystemEvent,
-  enterForeground,
-  enterText,
-  longPressButton,
-  pressAndroidBack,
-  pressButton,
-} from '@/test/support/events';
+import { lockApp, unlockApp } from '@/test/support/appLock';
+import { emitSystemEvent, enterText, longPressButton, pressAndroidBack, pressButton } from '@/test/support/events';
 import { getInput, queryHeading } from '@/test/support/queries';
 import { renderApp } from '@/test/support/renderApp';
 import { renderReview } from '@/test/support/renderReview';
@@ -46,17 +39,30 @@ test('back in Review asks whether to keep the draft', async () => {
   expect(queryHeading('Keep this receipt as a draft?')).toBeOnTheScreen();
 });
 
-test('back on the lock screen leaves the covered screen open', async () => {
-  const { appLock } = await renderApp({ receipts: [buildReceipt()], settings: { isAppLockEnabled: true } });
-  await pressButton('Corner Market');
-  appLock.promptResult = 'cancelled';
-  await emitSystemEvent(() => DeviceEventEmitter.emit('appState.change', 'background'));
-  await advanceTime(60_000);
-  await enterForeground();
+test('back on the lock screen does not close a dialog that opened behind it', async () => {
+  const receipt = buildReceipt();
+  const services = await renderApp({
+    receipts: [receipt],
+    settings: { isAppLockEnabled: true },
+    initialUrl: `/receipt/${receipt.id}/edit`,
+  });
+  await enterText('Memo', 'Party supplies');
+  await lockApp(services);
+  await emitSystemEvent(router.back);
 
   await pressAndroidBack();
-  appLock.promptResult = 'authenticated';
-  await pressButton('Unlock');
+  await unlockApp(services);
+
+  expect(queryHeading('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('back on the lock screen leaves the covered screen open', async () => {
+  const services = await renderApp({ receipts: [buildReceipt()], settings: { isAppLockEnabled: true } });
+  await pressButton('Corner Market');
+  await lockApp(services);
+
+  await pressAndroidBack();
+  await unlockApp(services);
 
   expect(queryHeading('Receipt')).toBeOnTheScreen();
 });

@@ -71,7 +71,7 @@ describe('launch', () => {
       configureServices: ({ keyValueStorage }) => keyValueStorage.values.set(getShardKey(receipt.id), '[{"id":'),
     });
 
-    await pressButton('OK');
+    await pressButton('Dismiss this notice');
 
     expect(getButton('1 draft is not saved yet.')).toBeOnTheScreen();
   });
