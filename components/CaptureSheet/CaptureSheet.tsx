@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { useIsSingleColumn } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/components/ui/theme';
 import type { CaptureSheetView } from '@/hooks/useCapture';
@@ -27,6 +28,7 @@ export function CaptureSheet({ modal, view, onCapture, onManualEntry }: CaptureS
   const { t } = useTranslation();
   const isPro = useAppSelector(selectIsPro);
   const remainingCount = useAppSelector(selectRemainingReceiptCount);
+  const isSingleColumn = useIsSingleColumn();
   const hasAllSources = view === 'allSources';
 
   return (
@@ -36,7 +38,7 @@ export function CaptureSheet({ modal, view, onCapture, onManualEntry }: CaptureS
       note={isPro ? t('capture.batchLimit') : t('capture.remaining', { count: remainingCount })}
     >
       {hasAllSources && <ScanButton onPress={() => onCapture('scanner')} />}
-      <View style={styles.tiles}>
+      <View style={[styles.tiles, !isSingleColumn && styles.tileRow]}>
         <SourceTile source="photos" onPress={() => onCapture('photos')} />
         <SourceTile source="files" onPress={() => onCapture('files')} />
         {hasAllSources && <SourceTile source="manual" onPress={onManualEntry} />}
@@ -60,7 +62,8 @@ export function CaptureSheet({ modal, view, onCapture, onManualEntry }: CaptureS
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tiles: { gap: SPACING.sm },
+  tileRow: { flexDirection: 'row' },
   shareHint: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.xs },
   shareHintText: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 
 /** A row with a `value` has its `text` on the left. One without is centred. */
-export interface SlipRow {
+interface SlipRow {
   style: 'logo' | 'heading' | 'body' | 'caption' | 'total' | 'rule';
   text: string;
   value?: string;
