@@ -9,6 +9,7 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FramedInput } from '@/components/ui/FramedInput';
+import { useIsSingleColumn } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';
@@ -30,6 +31,7 @@ export interface AmountRangeFormProps {
 
 export function AmountRangeForm({ range, onChange }: AmountRangeFormProps): ReactNode {
   const { t } = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
   const usedCurrencies = useAppSelector(selectUsedCurrencies);
   const defaultCurrency = useAppSelector((state) => state.settings.defaultCurrency);
   const initialCurrency = range?.currency ?? usedCurrencies[0] ?? defaultCurrency;
@@ -54,9 +56,9 @@ export function AmountRangeForm({ range, onChange }: AmountRangeFormProps): Reac
           <Chip key={code} role="radio" label={code} isSelected={code === currency} onPress={() => setCurrency(code)} />
         ))}
       </ChipGroup>
-      <View style={styles.inputs}>
+      <View style={[styles.inputs, !isSingleColumn && styles.columns]}>
         {AMOUNT_INPUTS.map(({ name, labelKey }) => (
-          <View key={name} style={styles.input}>
+          <View key={name} style={!isSingleColumn && styles.column}>
             <Controller
               control={control}
               name={name}
@@ -85,6 +87,7 @@ export function AmountRangeForm({ range, onChange }: AmountRangeFormProps): Reac
 }
 
 const styles = StyleSheet.create({
-  inputs: { flexDirection: 'row', gap: SPACING.md, marginBottom: SPACING.xs },
-  input: { flex: 1 },
+  inputs: { gap: SPACING.md, marginBottom: SPACING.xs },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { DateFilter } from '@/components/common/filter/DateFilter';
 import { TagFilter } from '@/components/common/filter/TagFilter';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { useIsSingleColumn } from '@/components/ui/layout';
 import { SPACING } from '@/components/ui/theme';
 import { EMPTY_FILTER, isFilterActive, type ReceiptFilter } from '@/domain/filter';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
@@ -18,6 +19,7 @@ import { StoreFilter } from './StoreFilter';
 export function FilterBar({ isExpanded }: { isExpanded: boolean }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isSingleColumn = useIsSingleColumn();
   const filter = useAppSelector((state) => state.list.filter);
   const { dateRange, tagIds, includesUntagged, storeName, amountRange, currency, isIncompleteOnly } = filter;
 
@@ -30,7 +32,7 @@ export function FilterBar({ isExpanded }: { isExpanded: boolean }): ReactNode {
     return isExpanded || isFilterActive({ ...EMPTY_FILTER, ...conditions }) ? styles.visibleChip : styles.hiddenChip;
   }
 
-  return (
+  const chips = (
     <View style={styles.bar}>
       <ChipGroup>
         <View style={getChipStyle({ dateRange })}>
@@ -71,6 +73,14 @@ export function FilterBar({ isExpanded }: { isExpanded: boolean }): ReactNode {
         )}
       </ChipGroup>
     </View>
+  );
+  if (!isSingleColumn) return chips;
+
+  // In large text, wrapped chips would leave no room for the list.
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+      {chips}
+    </ScrollView>
   );
 }
 

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
+import { useIsSingleColumn } from '@/components/ui/layout';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/components/ui/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useNow';
@@ -20,6 +21,7 @@ export function SpendingCard(): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormat();
   const showReport = useShowReport();
+  const isSingleColumn = useIsSingleColumn();
   const today = useToday();
   const chart = useAppSelector(selectSpendingChart);
   const isSelecting = useAppSelector(selectIsSelecting);
@@ -39,7 +41,7 @@ export function SpendingCard(): ReactNode {
             {formatMoney(total)}
           </AppText>
         </View>
-        <SpendingBars bars={bars} />
+        {!isSingleColumn && <SpendingBars bars={bars} />}
         <Icon name="chevron-right" color="textSecondary" size={20} />
       </Card>
     </HapticPressable>
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.lg,

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { CardSegment, type SegmentPosition } from '@/components/ui/CardSegment';
 import { HapticPressable } from '@/components/ui/HapticPressable';
 import { Icon } from '@/components/ui/Icon';
+import { useIsSingleColumn } from '@/components/ui/layout';
 import { NAVIGATION_ROW_INSET } from '@/components/ui/NavigationRow';
 import { SPACING, TONES } from '@/components/ui/theme';
 import type { TagUsage } from '@/redux/selectors/tags';
@@ -17,16 +18,17 @@ interface TagRowProps extends SegmentPosition {
 
 export function TagRow({ tag, onPress, ...position }: TagRowProps): ReactNode {
   const { t } = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
   return (
     <CardSegment {...position} separatorInset={NAVIGATION_ROW_INSET}>
       <HapticPressable onPress={onPress} style={styles.row}>
         <Icon name="tag" color={TONES[tag.color].accent} />
-        <AppText variant="rowLabel" style={styles.name}>
-          {tag.name}
-        </AppText>
-        <AppText color="textSecondary" style={styles.count}>
-          {t('common.receiptCount', { count: tag.receiptCount })}
-        </AppText>
+        <View style={[styles.texts, !isSingleColumn && styles.columns]}>
+          <AppText variant="rowLabel" style={!isSingleColumn && styles.nameColumn}>
+            {tag.name}
+          </AppText>
+          <AppText color="textSecondary">{t('common.receiptCount', { count: tag.receiptCount })}</AppText>
+        </View>
         <Icon name="chevron-right" color="textSecondary" size={20} />
       </HapticPressable>
     </CardSegment>
@@ -43,6 +45,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
   },
-  name: { flex: 1, marginLeft: SPACING.sm },
-  count: { maxWidth: '40%', textAlign: 'right' },
+  texts: { flex: 1, marginLeft: SPACING.sm },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  nameColumn: { flex: 1 },
 });

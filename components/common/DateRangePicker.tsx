@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { HapticPressable } from '@/components/ui/HapticPressable';
+import { useIsSingleColumn } from '@/components/ui/layout';
 import { SPACING, useColors } from '@/components/ui/theme';
 import { getPresetRange, isSameDateRange, type DateRange, type DateRangePreset } from '@/domain/dates';
 import type { CalendarDate } from '@/domain/records';
@@ -26,6 +27,7 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps): Reac
   const { t } = useTranslation();
   const colors = useColors();
   const { formatDate } = useFormat();
+  const isSingleColumn = useIsSingleColumn();
   const today = useToday();
   const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
 
@@ -53,7 +55,7 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps): Reac
           />
         ))}
       </ChipGroup>
-      <Card style={styles.bounds}>
+      <Card style={!isSingleColumn && styles.columns}>
         {RANGE_BOUNDS.map((bound) => (
           <HapticPressable
             key={bound}
@@ -61,7 +63,9 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps): Reac
             onPress={() => setEditedBound(editedBound === bound ? null : bound)}
             style={[
               styles.bound,
-              bound === 'to' && { borderLeftWidth: 1, borderColor: colors.border },
+              { borderColor: colors.border },
+              !isSingleColumn && styles.column,
+              bound === 'to' && (isSingleColumn ? styles.topSeparator : styles.leftSeparator),
               editedBound === bound && { backgroundColor: colors.primarySoft },
             ]}
           >
@@ -87,6 +91,9 @@ export function DateRangePicker({ range, onChange }: DateRangePickerProps): Reac
 }
 
 const styles = StyleSheet.create({
-  bounds: { flexDirection: 'row' },
-  bound: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.md },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  topSeparator: { borderTopWidth: 1 },
+  leftSeparator: { borderLeftWidth: 1 },
+  bound: { paddingVertical: SPACING.md, paddingLeft: SPACING.md },
 });

@@ -30,7 +30,7 @@ export const list = defineMessages({
     emptyMessage: 'レシート・領収書を取り込むと、\n店名・日付・合計を自動入力します。',
     import: '取り込む',
     privacyNote: '登録不要。すべてこの端末の中で。',
-    search: 'レシートを検索',
+    search: '検索',
     clearSearch: '検索をクリア',
     clearFilters: '絞り込みを解除',
     clearSearchAndFilters: '検索と絞り込みを解除',

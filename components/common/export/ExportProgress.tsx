@@ -35,6 +35,6 @@ export function ExportProgress({ percentage, onCancel }: { percentage: number; o
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md, paddingRight: 0 },
   progress: { flex: 1, gap: SPACING.sm, marginLeft: SPACING.md },
-  texts: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  label: { flex: 1 },
+  texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  label: { flexShrink: 1 },
 });
