@@ -23,13 +23,6 @@ export function normalizeUnicode(text: string): string {
   return composeText(decomposeText(text));
 }
 
-/** Removes the differences that search ignores: case, character width, kana type and the iOS smart apostrophe. */
-export function normalizeSearchText(text: string): string {
-  // The lower case of İ is two code units, which would shift the offsets of a match.
-  const lowerCaseText = normalizeUnicode(text).replaceAll('İ', 'I').toLowerCase();
-  return convertToKatakana(lowerCaseText.replaceAll('’', "'"));
-}
-
 /** Counts code points, so that a character such as 𠮷 counts once. */
 export function countCharacters(text: string): number {
   return [...text].length;
