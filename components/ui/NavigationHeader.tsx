@@ -33,7 +33,12 @@ export function NavigationHeader({ title, subtitle, closeLabel, onBack, action }
       </View>
       <View style={styles.titles}>
         {title !== undefined && (
-          <OverlayTitle variant="rowTitle" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <OverlayTitle
+            variant="rowTitle"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </OverlayTitle>
         )}

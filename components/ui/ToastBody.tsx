@@ -34,7 +34,7 @@ export function ToastBody({ toast, icon, onHeightChange }: ToastBodyProps): Reac
     >
       <Icon name={icon} color={toast.type === 'error' ? 'dangerOnDark' : 'successOnDark'} />
       <View style={styles.texts}>
-        <AppText color="onDark" style={styles.message}>
+        <AppText variant="chip" color="onDark">
           {toast.text1}
         </AppText>
         {Boolean(toast.text2) && (
@@ -60,14 +60,13 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     marginHorizontal: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.button,
     borderWidth: 1,
   },
   hidden: { pointerEvents: 'none' },
   texts: { flex: 1, paddingVertical: SPACING.sm },
   action: { maxWidth: '45%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  message: { fontWeight: '500' },
 });

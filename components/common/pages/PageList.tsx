@@ -6,7 +6,7 @@ import { Thumbnail, THUMBNAIL_WIDTH } from '@/components/common/Thumbnail';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACING } from '@/components/ui/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/components/ui/theme';
 import type { Page } from '@/domain/records';
 import { useDialog } from '@/hooks/useDialog';
 
@@ -39,9 +39,17 @@ export function PageList({ pages, onChange }: { pages: Page[]; onChange: (pages:
       <View key={page.imageUri} style={styles.row}>
         <Thumbnail path={page.imageUri} />
         <View style={styles.texts}>
-          <AppText variant="rowLabel">{t('pages.pageNumber', { pageNumber })}</AppText>
+          <AppText variant="rowLabel" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {t('pages.pageNumber', { pageNumber })}
+          </AppText>
           {page.pdf && (
-            <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {page.pdf.fileName}
             </AppText>
           )}

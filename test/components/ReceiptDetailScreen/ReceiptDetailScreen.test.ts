@@ -162,6 +162,18 @@ describe('a notification of the open receipt', () => {
     expect(getListedStoreNames()).toEqual(['Corner Market']);
   });
 
+  test('closes the form also when another receipt covers it', async () => {
+    const otherReceipt = buildReceipt({ storeName: 'Bakery', transactionDate: '2025-03-01' });
+    const { notifier } = await renderApp({ receipts: [receipt, otherReceipt], initialUrl: `/receipt/${receipt.id}` });
+    await pressButton('Edit');
+    await emitSystemEvent(() => notifier.pressNotification(otherReceipt.id));
+
+    await emitSystemEvent(() => notifier.pressNotification(receipt.id));
+    await pressButton('Back');
+
+    expect(getListedStoreNames()).toEqual(['Corner Market', 'Bakery']);
+  });
+
   test('asks before it closes a form with changes', async () => {
     const { notifier } = await renderDetail();
     await pressButton('Edit');
