@@ -4,6 +4,7 @@ import { convertToKatakana, decomposeText, truncateText } from '@/domain/text';
 
 // Bounds the size of a pattern when a long text is pasted.
 const MAX_QUERY_LENGTH = 200;
+const MAX_CACHED_KEY_COUNT = 10_000;
 
 // The contents of character classes.
 export const ACCENTS = '\\u0300-\\u036F';
@@ -41,6 +42,7 @@ export function removeIgnoredCharacters(normalizedText: string): string {
 }
 
 /** Names that differ only in case, width, kana type, accents, spaces, hyphens or apostrophes have the same key. */
-export const getSearchKey = weakMapMemoize((name: string): string =>
-  removeIgnoredCharacters(convertToKatakana(normalizeSearchText(name).trim())),
+export const getSearchKey = weakMapMemoize(
+  (name: string): string => removeIgnoredCharacters(convertToKatakana(normalizeSearchText(name).trim())),
+  { maxSize: MAX_CACHED_KEY_COUNT },
 );
