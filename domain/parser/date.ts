@@ -8,6 +8,7 @@ import { rankDateCandidates, type DateCandidate } from './date/rules';
 import { buildField } from './field';
 import type { Origin } from './origin';
 import type { Row } from './rows';
+import { matchesAnyRule } from './rules';
 import type { ParseContext, ParsedField } from './types';
 
 const MIN_CONFIDENT_MARGIN = 1.25;
@@ -26,7 +27,7 @@ function findUnambiguousOrder({ readings, isLooseFormat }: DateMatch): DateOrder
 
 function isDateConfident(best: DateCandidate, others: DateCandidate[], isOrderFromReceipt: boolean): boolean {
   const { matchedRules } = best;
-  if (DOUBTFUL_RULES.some((name) => matchedRules.has(name))) return false;
+  if (matchesAnyRule(best, DOUBTFUL_RULES)) return false;
   if (others.some(({ score }) => best.score - score < MIN_CONFIDENT_MARGIN)) return false;
   if (matchedRules.has('matchesWeekday')) return true;
 
@@ -35,11 +36,8 @@ function isDateConfident(best: DateCandidate, others: DateCandidate[], isOrderFr
   return !matchedRules.has('isPastLikelyAge') && (isOrderKnown || !hasOtherOrder);
 }
 
-export function parseTransactionDate(
-  rows: Row[],
-  origin: Origin,
-  { today, regionCode }: ParseContext,
-): ParsedField<CalendarDate> | null {
+export function parseDate(rows: Row[], origin: Origin, context: ParseContext): ParsedField<CalendarDate> | null {
+  const { today, regionCode } = context;
   // A currency code starts with the code of its region.
   const currencyRegion = origin.currency.slice(0, 2);
   const isJapanese = origin.isFromReceipt && currencyRegion === 'JP';

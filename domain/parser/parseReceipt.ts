@@ -1,4 +1,4 @@
-import { parseTransactionDate } from './date';
+import { parseDate } from './date';
 import { detectOrigin } from './origin';
 import { isRefund } from './refund';
 import { parseRegistrationNumber } from './registrationNumber';
@@ -18,7 +18,7 @@ export function parseReceipt(lines: OcrLine[], context: ParseContext): ParsedRec
   const totalMinor = parseTotal(entries, origin);
   return {
     storeName: parseStoreName(rows, origin),
-    transactionDate: parseTransactionDate(rows, origin, context),
+    transactionDate: parseDate(rows, origin, context),
     totalMinor,
     currency: origin.currency,
     isRefund: isRefund(rows, entries, totalMinor?.value),

@@ -23,9 +23,7 @@ export function isRefund(rows: Row[], entries: AmountEntry[], totalMinor: number
   // A payment screen has its status on the row below the amount.
   const titleRows = rows.slice(0, first.rowIndex + (first.role === 'total' && first.label === '' ? 2 : 0));
   const titles = titleRows.flatMap(({ phrases }) => phrases.map(({ text }) => text.replace(TITLE_SUFFIX_PATTERN, '')));
+  if (titles.some((title) => REFUND_TITLE_KEYWORDS.test(foldText(title)))) return true;
   const sums = entries.filter(({ role, valueMinor }) => SUM_ROLES.includes(role) && valueMinor === totalMinor);
-  return (
-    titles.some((title) => REFUND_TITLE_KEYWORDS.test(foldText(title))) ||
-    (sums.length > 0 && sums.every(({ isNegative, label }) => isNegative || REFUND_LABEL_PATTERN.test(label)))
-  );
+  return sums.length > 0 && sums.every(({ isNegative, label }) => isNegative || REFUND_LABEL_PATTERN.test(label));
 }

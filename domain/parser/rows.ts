@@ -1,5 +1,5 @@
 import { areSideBySide, findAlignedPairs } from './rows/alignment';
-import { buildLineBoxes, sliceLine, type LineBox } from './rows/geometry';
+import { buildLineBoxes, getMedian, sliceLine, type LineBox } from './rows/geometry';
 import { buildPhrase, MAX_ROW_LENGTH, splitPhrases, type Cell, type Phrase } from './rows/phrases';
 import { foldText, normalizeText, replaceRadicals } from './text';
 import type { OcrLine } from './types';
@@ -16,6 +16,9 @@ export interface Row {
 
 // No printed row has more, and this bounds the cost of the grouping.
 const MAX_ROW_CELL_COUNT = 24;
+const MIN_LARGE_HEIGHT_RATIO = 1.25;
+// Apple Vision reports only these levels and 1, and gives 0.5 to much text that it reads correctly.
+const CONFIDENCES_BY_VISION_LEVEL: Record<string, number> = { '0.3000': 0.72, '0.5000': 0.95 };
 const FULL_WIDTH_PATTERN = /[、-鿿]/g;
 // In half-width characters. Engines give no character positions, so a position inside a line is an estimate.
 const SLICE_MARGIN = 1;
@@ -24,12 +27,11 @@ const SLICE_MARGIN = 1;
 function groupLinesIntoRows(lines: OcrLine[]): LineBox[][] {
   const boxes = buildLineBoxes(lines.filter(({ text }) => text.trim() !== ''));
   const groupsByBox = new Map(boxes.map((box) => [box, [box]]));
-  for (const { first, second } of findAlignedPairs(boxes)) {
+  for (const [first, second] of findAlignedPairs(boxes)) {
     const firstGroup = groupsByBox.get(first) ?? [];
     const secondGroup = groupsByBox.get(second) ?? [];
     if (firstGroup === secondGroup || firstGroup.length + secondGroup.length > MAX_ROW_CELL_COUNT) continue;
-    if (!firstGroup.every((box) => secondGroup.every((otherBox) => areSideBySide({ first: box, second: otherBox }))))
-      continue;
+    if (!firstGroup.every((box) => secondGroup.every((otherBox) => areSideBySide([box, otherBox])))) continue;
     for (const box of secondGroup) {
       firstGroup.push(box);
       groupsByBox.set(box, firstGroup);
@@ -43,11 +45,22 @@ export function buildRow(cells: Cell[], index: number): Row {
   return { index, cells, phrases: splitPhrases(cells, index), text, foldedText: foldText(text) };
 }
 
+function getConfidence({ line: { confidence } }: LineBox): number {
+  return CONFIDENCES_BY_VISION_LEVEL[confidence.toFixed(4)] ?? confidence;
+}
+
 /** Returns the printed rows from top to bottom. */
 export function buildRows(lines: OcrLine[]): Row[] {
-  return groupLinesIntoRows(lines)
-    .map((boxes) => boxes.map((box) => ({ ...box, text: normalizeText(box.line.text).slice(0, MAX_ROW_LENGTH) })))
-    .map(buildRow);
+  const boxesByRow = groupLinesIntoRows(lines);
+  const medianHeight = getMedian(boxesByRow.flat().map(({ height }) => height));
+  const medianConfidence = getMedian(boxesByRow.flat().map(getConfidence));
+  const buildCell = (box: LineBox): Cell => ({
+    ...box,
+    text: normalizeText(box.line.text).slice(0, MAX_ROW_LENGTH),
+    isLarge: box.height >= medianHeight * MIN_LARGE_HEIGHT_RATIO,
+    confidenceDeficit: Math.max(medianConfidence - getConfidence(box), 0),
+  });
+  return boxesByRow.map((boxes, index) => buildRow(boxes.map(buildCell), index));
 }
 
 /** Returns the width of `text` in half-width characters. */

@@ -1,21 +1,20 @@
-/** A piece of evidence for a candidate, or against it when `weight` is negative. */
-interface Rule<Candidate, Context> {
-  weight: number;
-  test: (candidate: Candidate, context: Context) => boolean;
-}
-
-export type Rules<Candidate, Context> = Record<string, Rule<Candidate, Context>>;
-
-export type Scored<Candidate, Table> = Candidate & { score: number; matchedRules: Set<keyof Table> };
+/** Named pieces of evidence for a candidate, or against it when `weight` is negative. */
+export type Rules<T, Context> = Record<string, { weight: number; test: (candidate: T, context: Context) => boolean }>;
+export type Scored<T, Table> = T & { score: number; matchedRules: Set<keyof Table> };
 
 /** Returns `candidate` with the names of the `rules` that it matches, and the sum of their weights. */
-export function applyRules<Candidate, Context, Name extends string>(
-  rules: Record<Name, Rule<Candidate, Context>>,
-  candidate: Candidate,
+export function applyRules<T, Context, Table extends Rules<T, Context>>(
+  rules: Table,
+  candidate: T,
   context: Context,
-): Scored<Candidate, typeof rules> {
-  const names = (Object.keys(rules) as Name[]).filter((name) => rules[name].test(candidate, context));
-  return { ...candidate, score: sumValues(names.map((name) => rules[name].weight)), matchedRules: new Set(names) };
+): Scored<T, Table> {
+  const matches = Object.entries(rules).filter(([, { test }]) => test(candidate, context));
+  const matchedRules = new Set(matches.map(([name]) => name));
+  return { ...candidate, score: sumValues(matches.map(([, { weight }]) => weight)), matchedRules };
+}
+
+export function matchesAnyRule<Name>(scored: { matchedRules: Set<Name> }, names: readonly NoInfer<Name>[]): boolean {
+  return names.some((name) => scored.matchedRules.has(name));
 }
 
 /** Returns `candidates` by descending score; equal scores keep their order. */

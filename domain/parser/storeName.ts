@@ -1,46 +1,52 @@
 import { buildField } from './field';
 import type { Origin } from './origin';
 import { getLinesInRange, type Row } from './rows';
-import { buildLayout, getConfidenceDeficit, type ReceiptLayout } from './storeName/layout';
+import { getConfidenceDeficit } from './rows/phrases';
+import { matchesAnyRule } from './rules';
+import { buildLayout, type ReceiptLayout } from './storeName/layout';
 import { rankStoreNames, type StoreNameCandidate } from './storeName/rules';
-import { findPrintedNames, type NameSource } from './storeName/sources';
+import { findPrintedNames } from './storeName/sources';
 import { correctSpellings } from './storeName/spelling';
-import { foldText } from './text';
+import { CJK_PATTERN, foldText } from './text';
 import type { ParsedField } from './types';
 
-const MIN_SCORE = -1;
+const MIN_SCORE = -2;
 const MIN_ALTERNATIVE_SCORE = 1.5;
-// Above the score of a name that is merely the first row over an address, as a location is when the logo is a picture.
-const MIN_CONFIDENT_SCORE = 7.5;
-// Below the first row, large type or a second printing alone also marks a location or a tagline.
-const MIN_CONFIDENT_SCORE_BELOW_TOP = 10.25;
 const MIN_CONFIDENT_MARGIN = 2;
-const MAX_CONFIDENT_DEFICIT = 0.04;
-// These sources also yield the names of products and of other businesses.
-const WEAK_SOURCES: NameSource[] = ['website', 'mention', 'footer'];
+const MAX_CONFIDENT_DEFICIT = 0.025;
 const DOUBTFUL_RULES = ['isGeneric', 'isBranch', 'isLocality', 'isSlogan', 'isNoise', 'isInstitution'] as const;
-// A name that matches one of these is confident only when it is printed twice.
-const UNCONFIRMED_RULES = ['isShort', 'hasIrregularSpelling', 'followsDateRow'] as const;
+// A name that matches one of these is confident only when it is confirmed.
+const SUSPECT_RULES = ['isShort', 'hasIrregularSpelling', 'resemblesChain', 'followsHeader', 'isDescription'] as const;
+const EVIDENCE_RULES = ['isCompany', 'hasBusinessType', 'hasBranchOnRow', 'headsSellerBlock', 'isScreenPayee'] as const;
 
-/** Excludes `WEAK_SOURCES`, the company of the brand `best`, and a name that contains or is a part of `best.name`. */
-function isCompetitor({ name, source, matchedRules }: StoreNameCandidate, best: StoreNameCandidate): boolean {
+/** Returns whether the list of chains, or a second printing of a name in the header, confirms the name. */
+function isConfirmed({ matchedRules, source, spelling, rowIndex }: StoreNameCandidate): boolean {
+  if (matchedRules.has('isChain')) return source !== 'chainMention';
+  // A spelling that was copied from the second printing has been read only once.
+  const isSpellingReliable = spelling.rowIndex === rowIndex || getConfidenceDeficit(spelling) <= MAX_CONFIDENT_DEFICIT;
+  return matchedRules.has('isRepeated') && source === 'header' && isSpellingReliable;
+}
+
+/** Returns whether wording marks the name as a store's, or it opens a Latin receipt as a logo or above the address. */
+function hasEvidence(name: StoreNameCandidate, { isLatinScript }: ReceiptLayout): boolean {
+  if (name.kind !== 'position') return name.kind === 'label';
+  const isHeading = isLatinScript && name.rowIndex === 0 && matchesAnyRule(name, ['isLarge', 'adjoinsContact']);
+  return isHeading || matchesAnyRule(name, EVIDENCE_RULES);
+}
+
+/** Returns false for a mere mention, and for another form of `best`: a part, its company or a transliteration. */
+function isCompetitor({ name, kind, matchedRules }: StoreNameCandidate, best: StoreNameCandidate): boolean {
+  if (kind === 'mention' && !matchedRules.has('isChain')) return false;
   const isOwner = matchedRules.has('isCompany') && !best.matchedRules.has('isCompany');
-  if (WEAK_SOURCES.includes(source) || (isOwner && best.matchedRules.has('isRepeated'))) return false;
+  if (isConfirmed(best) && (isOwner || CJK_PATTERN.test(name) !== CJK_PATTERN.test(best.name))) return false;
   return !foldText(name).includes(foldText(best.name)) && !foldText(best.name).includes(foldText(name));
 }
 
 function isNameConfident(best: StoreNameCandidate, others: StoreNameCandidate[], layout: ReceiptLayout): boolean {
-  const { matchedRules, source, score, spelling } = best;
-  if (WEAK_SOURCES.includes(source) || DOUBTFUL_RULES.some((name) => matchedRules.has(name))) return false;
-  // Japanese and Chinese logos are the most stylized, and OCR misreads them with high confidence.
-  const isStylized = !layout.isLatinScript && matchedRules.has('isLogo') && !matchedRules.has('hasBusinessType');
-  const isIllegible = getConfidenceDeficit(spelling, layout) > MAX_CONFIDENT_DEFICIT;
-  const needsRepetition = isStylized || isIllegible || UNCONFIRMED_RULES.some((name) => matchedRules.has(name));
-  if (needsRepetition && !matchedRules.has('isRepeated')) return false;
   const competingScore = others.find((other) => isCompetitor(other, best))?.score ?? 0;
-  const hasNameWord = source !== 'header' || matchedRules.has('hasBusinessType') || matchedRules.has('isCompany');
-  const minScore = hasNameWord || best.rowIndex === 0 ? MIN_CONFIDENT_SCORE : MIN_CONFIDENT_SCORE_BELOW_TOP;
-  return score >= minScore && score - competingScore >= MIN_CONFIDENT_MARGIN;
+  if (best.score - competingScore < MIN_CONFIDENT_MARGIN || matchesAnyRule(best, DOUBTFUL_RULES)) return false;
+  const isSuspect = getConfidenceDeficit(best.spelling) > MAX_CONFIDENT_DEFICIT || matchesAnyRule(best, SUSPECT_RULES);
+  return isConfirmed(best) || (hasEvidence(best, layout) && !isSuspect);
 }
 
 export function parseStoreName(rows: Row[], origin: Origin): ParsedField<string> | null {

@@ -14,7 +14,7 @@ const RADICAL_CHARACTERS = '母民西见角贝车長长门青韦页风飞食马�
 const DASH_PATTERN = /[‐-―−]/g;
 const NON_ALPHANUMERIC_PATTERN = /[^\p{L}\p{N}]/gu;
 const WORD_BOUNDARY_PATTERN = /(?<=[a-z])(?=[A-Z])|(?<=[A-Za-z]{2})(?=\d)|(?<=\d)(?=[A-Z][A-Za-z]{2})/g;
-const SHORT_LATIN_KEYWORD_PATTERN = /^[A-Z]{1,6}$/;
+const SHORT_LATIN_PATTERN = /^[A-Z]{1,6}$/;
 export const CJK_PATTERN = /[ぁ-ヶ一-鿿]/;
 
 export function replaceRadicals(text: string): string {
@@ -37,21 +37,12 @@ export function foldText(text: string): string {
     .replace(VARIANT_PATTERN, (variant) => foldedCharacters.get(variant) ?? variant);
 }
 
-/** Comma-separated keywords, by the position at which they must occur in a text. */
-interface KeywordTable {
-  anywhere?: string;
-  prefix?: string;
-  suffix?: string;
-  whole?: string;
-  /** Anywhere, with one character misread or lost. Only for keywords that are long enough to stay distinctive. */
-  approximate?: string;
-}
+/** Comma-separated keywords by their position in a text. `approximate` allows one misread or lost character. */
+type KeywordTable = Partial<Record<'anywhere' | 'prefix' | 'suffix' | 'whole' | 'approximate', string>>;
 
 export function splitKeywords(keywords: string): string[] {
-  return keywords
-    .split(',')
-    .map(foldText)
-    .sort((first, second) => second.length - first.length);
+  const foldedKeywords = keywords.split(',').map(foldText);
+  return foldedKeywords.sort((first, second) => second.length - first.length);
 }
 
 function buildMisreadForms(keyword: string): string[] {
@@ -70,28 +61,22 @@ export function compileKeywords({ anywhere, prefix, suffix, whole, approximate }
   return new RegExp(branches.filter(Boolean).join('|'));
 }
 
-export function addGlobalFlag(pattern: RegExp): RegExp {
-  return new RegExp(pattern, 'g');
-}
-
 /** Restores the spaces that OCR lost where the case changes, or between a letter and a digit. */
 export function separateWords(text: string): string {
   return text.replace(WORD_BOUNDARY_PATTERN, ' ');
 }
 
-/**
- * Returns a predicate on unfolded text. A short Latin keyword must be made of whole words, unless the text is in
- * capitals without any space, which leaves its words unknown.
- */
+/** Returns whether the folded `keyword` is whole words of `text`, or `text` is capitals without any word break. */
+export function hasWholeWords(text: string, keyword: string): boolean {
+  if (!/[a-z ]/.test(text)) return true;
+  return new RegExp(`(?<![A-Z])${[...keyword].join('\\W*')}S?(?![A-Z])`, 'i').test(separateWords(decomposeText(text)));
+}
+
+/** Returns a predicate on unfolded text. A short Latin keyword must be made of whole words. */
 export function compileWords(table: KeywordTable): (text: string) => boolean {
-  const pattern = addGlobalFlag(compileKeywords(table));
-  return (text) =>
-    (foldText(text).match(pattern) ?? []).some(
-      (keyword) =>
-        !SHORT_LATIN_KEYWORD_PATTERN.test(keyword) ||
-        !/[a-z ]/.test(text) ||
-        new RegExp(`(?<![A-Z])${[...keyword].join('\\W*')}S?(?![A-Z])`, 'i').test(separateWords(decomposeText(text))),
-    );
+  const pattern = new RegExp(compileKeywords(table), 'g');
+  const isWord = (text: string, key: string): boolean => !SHORT_LATIN_PATTERN.test(key) || hasWholeWords(text, key);
+  return (text) => (foldText(text).match(pattern) ?? []).some((keyword) => isWord(text, keyword));
 }
 
 export function matchesAny(text: string, patterns: RegExp[]): boolean {

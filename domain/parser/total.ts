@@ -32,10 +32,9 @@ function isTotalConfident(best: TotalCandidate, second: TotalCandidate | undefin
 
 /** Returns the total row of a free purchase. On a paid receipt, a zero total is the balance that remains. */
 function findZeroTotal(entries: AmountEntry[]): AmountEntry | undefined {
-  const isPaid = entries.some(
-    (entry) => entry.valueMinor > 0 && (['total', 'genericAmount'].includes(entry.role) || isTender(entry)),
-  );
-  return isPaid ? undefined : entries.findLast(({ role }) => role === 'total');
+  const paidEntries = entries.filter((entry) => ['total', 'genericAmount'].includes(entry.role) || isTender(entry));
+  if (paidEntries.some(({ valueMinor }) => valueMinor > 0)) return undefined;
+  return entries.findLast(({ role }) => role === 'total');
 }
 
 export function parseTotal(entries: AmountEntry[], origin: Origin): ParsedField<number> | null {

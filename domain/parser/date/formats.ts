@@ -20,7 +20,6 @@ export interface DateMatch {
 }
 
 type DateFields = [string, string, string];
-
 type DateFormat = [template: string, parseFields: (fields: DateFields) => DateParts[]];
 
 const CENTURY_YEAR_OFFSET = 2000;
@@ -35,7 +34,7 @@ const FORMAT_PARTS: Record<string, string> = {
   NN: '(\\d\\d?)',
   MONTH: '(JAN|FEB|MAR|APR|MAY|JUN|JU[L1I]|AUG|SEP|[O0]CT|N[O0]V|DEC)(?:UARY|RUARY|CH|IL|E|Y|UST|T|T?EMBER|OBER)?',
   ORDINAL: '(?:ST|ND|RD|TH)?',
-  SEP: ' ?[-/.][ -]?',
+  SEP: ' ?[-/.ー一][ -]?',
   GAP: '[^\\w:]{0,3}',
   BREAK: "(?:[-/.,' ]{1,3}|(?=20\\d\\d))",
   START: '(?<!\\d[-/.]?)',
@@ -61,14 +60,10 @@ function parseMonthName([year, monthName, day]: DateFields): DateParts[] {
 }
 
 function parseUnorderedDate([first, second, third]: DateFields): DateParts[] {
-  const fieldsByOrder: [DateOrder, DateFields][] = [
-    ['YMD', [first, second, third]],
-    ['MDY', [third, first, second]],
-    ['DMY', [third, second, first]],
-  ];
-  return fieldsByOrder
-    .filter(([, [year]]) => year.length > 1)
-    .flatMap(([order, fields]) => parseYearFirst(fields).map((parts) => ({ ...parts, order })));
+  const parseOrder = (order: DateOrder, year: string, month: string, day: string): DateParts[] =>
+    year.length > 1 ? parseYearFirst([year, month, day]).map((parts) => ({ ...parts, order })) : [];
+  const yearLastReadings = [...parseOrder('MDY', third, first, second), ...parseOrder('DMY', third, second, first)];
+  return [...parseOrder('YMD', first, second, third), ...yearLastReadings];
 }
 
 const STRICT_FORMATS: DateFormat[] = [
@@ -83,7 +78,7 @@ const STRICT_FORMATS: DateFormat[] = [
   ['<NN><ORDINAL><GAP><MONTH><GAP><YEAR><END>', ([day, month, year]) => parseMonthName([year, month, day])],
   ['<START><NN><SEP><NN><SEP>(20\\d\\d)', parseUnorderedDate],
   ['<START><NN> ?/ ?<NN> ?/ ?<NN><END><LAST>', parseUnorderedDate],
-  ['<START><NN> ?- ?<NN> ?- ?<NN><END><LAST>', parseUnorderedDate],
+  ['<START><NN> ?[-ー一] ?<NN> ?[-ー一] ?<NN><END><LAST>', parseUnorderedDate],
   ['<START><NN> ?\\. ?<NN> ?\\. ?<NN><END><LAST>', parseUnorderedDate],
 ];
 // Joined to the number before or after it, with misread separators, or without any.
@@ -103,7 +98,6 @@ const MISREAD_ZERO_PATTERN = /(?<![A-Z])O(?=[\d/])|(?<=\d)O(?![A-Z])/gi;
 // A dot-matrix zero has a slash, and no month or day starts with 8.
 const SLASHED_ZERO_PATTERN = /(?<=[年月])[8日](?=\d[月日])/g;
 const MISREAD_ONE_PATTERN = /(?<![A-Za-z])[Il](?=[\d/])|(?<=\d)[Il](?![A-Za-z])/g;
-const MISREAD_HYPHEN_PATTERN = /(?<=\d)[ー一](?=\d)/g;
 const TWO_DIGITS_PATTERN = /\d\D*\d/;
 
 /** Returns the dates in `rowText`. Where two formats overlap, the preferred one is kept. */
@@ -112,8 +106,7 @@ export function findDateMatches(rowText: string): DateMatch[] {
   const text = rowText
     .replace(MISREAD_ZERO_PATTERN, '0')
     .replace(SLASHED_ZERO_PATTERN, '0')
-    .replace(MISREAD_ONE_PATTERN, '1')
-    .replace(MISREAD_HYPHEN_PATTERN, '-');
+    .replace(MISREAD_ONE_PATTERN, '1');
   const matches: DateMatch[] = [];
   DATE_FORMATS.forEach(({ pattern, parseFields, isLooseFormat }, formatIndex) => {
     for (const match of text.matchAll(pattern)) {

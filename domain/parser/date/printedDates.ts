@@ -9,10 +9,10 @@ import { findDateMatches, type DateMatch } from './formats';
 const LABEL_KEYWORDS = {
   // An expiry date, a deadline or another date that is not the day of the transaction.
   other: compileKeywords({
-    anywhere: `期限, 期日, 有効, 失効, 期間, 予定, 次回, 締切, 生年月日, 入会, お届け, 有效, 截止, 到期, 保质, 生产日期,
+    anywhere: `期限, 期日, 有効, 失効, 期間, 予定, 次回, 締切, 生年月日, 入会, お届け, 元取引, 元伝票, 有效, 截止, 到期, 保质, 生产日期,
       预计, expir, exp date, valid, until, return by, return before, returned by, redeem, due date, due on, deadline,
       use by, best before, on or after, on or before, birth, delivery date, expected, estimated, period, renew,
-      next bill, next payment`,
+      original, next bill, next payment`,
     suffix: 'exp, ends, by, before, up to, as of, as at, since, through, due',
   }),
   // The start of a stay, which is paid for at its end, and the steps of an order that follow its payment.
@@ -23,7 +23,7 @@ const LABEL_KEYWORDS = {
   purchase: compileKeywords({
     anywhere: `注文日, 購入日, 買上日, 取引日, 取引年月日, 利用日, 支払日, 支払い日, 決済日, 入金日, 領収日, 支付时间,
       付款时间, 下单时间, 交易时间, 交易日期, 转账时间, order date, order placed, ordered, purchase date,
-      date of purchase, date paid, paid on, payment date, transaction date`,
+      date of purchase, booking date, date paid, paid on, payment date, transaction date`,
   }),
   general: compileKeywords({
     anywhere: `日付, 日時, 発行, 請求日, 取引, 取扱日, 買上, 領収, 精算, 出庫, 出発, 日期, 时间, date, issued, closed,
@@ -66,8 +66,9 @@ function findWeekday(textBefore: string, textAfter: string): number | undefined 
 /** Returns the heading or the start of the sentence above the phrase that begins with `dateText`. */
 function findLabelAbove(dateText: string, row: Row, rows: Row[]): string {
   const phrase = row.phrases.find(({ text }) => text.replace(ENGLISH_WEEKDAY_PATTERN, '').trim().startsWith(dateText));
-  const textAbove = (phrase && listColumn(phrase, rows, -2)[0]?.text) ?? '';
-  return /\d/.test(textAbove) ? '' : textAbove.slice(-LABEL_LENGTH);
+  const above = phrase && listColumn(phrase, rows, -2)[0];
+  const isHeading = above && !/\d/.test(above.text) && !PRICE_END_PATTERN.test(rows[above.rowIndex]?.text ?? '');
+  return isHeading ? above.text.slice(-LABEL_LENGTH) : '';
 }
 
 function classifyLabel(text: string): LabelKind | undefined {

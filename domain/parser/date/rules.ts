@@ -34,17 +34,14 @@ export const DATE_RULES = {
   isDetail: { weight: -4, test: ({ printedDate }) => printedDate.isDetail },
   hasTime: { weight: 2, test: ({ printedDate }) => printedDate.hasTime },
   isLooseFormat: { weight: -4, test: ({ printedDate }) => printedDate.isLooseFormat },
-  matchesWeekday: { weight: 3.5, test: ({ isOnWeekday }) => isOnWeekday === true },
-  contradictsWeekday: { weight: -0.5, test: ({ isOnWeekday }) => isOnWeekday === false },
-  contradictsOrder: {
-    weight: -2.5,
-    test: ({ order }, { expectedOrder }) => (order ?? expectedOrder) !== expectedOrder,
-  },
+  matchesWeekday: { weight: 1.75, test: ({ isOnWeekday }) => isOnWeekday === true },
+  contradictsWeekday: { weight: -2.25, test: ({ isOnWeekday }) => isOnWeekday === false },
+  contradictsOrder: { weight: -2.5, test: ({ order }, context) => order !== undefined && order !== context.order },
   isYearCorrected: { weight: -2.75, test: ({ isCorrected }) => isCorrected },
   isPastRecentAge: { weight: -2, test: ({ ageDays }) => ageDays > RECENT_AGE_DAYS },
   isPastLikelyAge: { weight: -2, test: ({ ageDays }) => ageDays > LIKELY_AGE_DAYS },
   isRepeated: { weight: 1, test: ({ value }, { countsByValue }) => countsByValue.get(value) !== 1 },
-} satisfies Rules<DateReading, { expectedOrder: DateOrder; countsByValue: Map<CalendarDate, number> }>;
+} satisfies Rules<DateReading, { order: DateOrder; countsByValue: Map<CalendarDate, number> }>;
 
 export type DateCandidate = Scored<DateReading, typeof DATE_RULES>;
 
@@ -88,7 +85,7 @@ function buildReadings(printedDate: PrintedDate, today: Date): DateReading[] {
 }
 
 /** Returns every plausible reading of `dates`, most likely first. The order of the formats breaks ties. */
-export function rankDateCandidates(dates: PrintedDate[], expectedOrder: DateOrder, today: string): DateCandidate[] {
+export function rankDateCandidates(dates: PrintedDate[], order: DateOrder, today: string): DateCandidate[] {
   const readings = dates
     // An expiry with a time, as on a parking ticket, usually falls on the day of the transaction.
     .filter(({ labelKind, hasTime }) => labelKind !== 'other' || hasTime)
@@ -96,5 +93,5 @@ export function rankDateCandidates(dates: PrintedDate[], expectedOrder: DateOrde
     .flatMap((printedDate) => buildReadings(printedDate, parseISO(today)));
   const countsByValue = new Map<CalendarDate, number>();
   for (const { value } of readings) countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1);
-  return rankCandidates(readings.map((reading) => applyRules(DATE_RULES, reading, { expectedOrder, countsByValue })));
+  return rankCandidates(readings.map((reading) => applyRules(DATE_RULES, reading, { order, countsByValue })));
 }

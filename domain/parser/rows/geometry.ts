@@ -7,12 +7,7 @@ export interface LineBox {
   centerY: number;
   width: number;
   height: number;
-  /** The slope of the surrounding text after the rotation; non-zero where the paper is curled or in perspective. */
-  slope: number;
 }
-
-// The local slope is taken from this many lines above and below a line.
-const SLOPE_NEIGHBOR_COUNT = 6;
 
 export function getBoundingBox(lines: OcrLine[]): BoundingBox {
   const points = lines.flatMap((line) => line.cornerPoints);
@@ -40,10 +35,8 @@ export function getMedian(values: number[]): number {
 
 /** Returns the vector from the middle of the line's left edge to the middle of its right edge. */
 function getTextVector({ cornerPoints: [topLeft, topRight, bottomRight, bottomLeft] }: OcrLine): Point {
-  return {
-    x: (topRight.x + bottomRight.x - topLeft.x - bottomLeft.x) / 2,
-    y: (topRight.y + bottomRight.y - topLeft.y - bottomLeft.y) / 2,
-  };
+  const [start, end] = [interpolatePoint(topLeft, bottomLeft, 0.5), interpolatePoint(topRight, bottomRight, 0.5)];
+  return { x: end.x - start.x, y: end.y - start.y };
 }
 
 function rotatePoint({ x, y }: Point, angle: number): Point {
@@ -54,31 +47,25 @@ function sumPoints(points: Point[]): Point {
   return points.reduce((sum, { x, y }) => ({ x: sum.x + x, y: sum.y + y }), { x: 0, y: 0 });
 }
 
-/** Returns the median angle of `vectors`, weighted by length because a short line's angle is imprecise. */
-function getMedianAngle(vectors: Point[]): number {
+/** Returns the median angle of the longer half of `lines`, since a short line's angle is imprecise. */
+function getMedianAngle(lines: OcrLine[]): number {
+  const vectors = lines.map(getTextVector);
+  const medianLength = getMedian(vectors.map(({ x, y }) => Math.hypot(x, y)));
+  const longVectors = vectors.filter(({ x, y }) => Math.hypot(x, y) >= medianLength);
   // Angles are measured from the mean direction, since those of an upside-down receipt wrap around at ±π.
   const sum = sumPoints(vectors);
   const meanAngle = Math.atan2(sum.y, sum.x);
-  const samples = vectors
-    .map((vector) => rotatePoint(vector, -meanAngle))
-    .map(({ x, y }) => ({ angle: Math.atan2(y, x), weight: Math.hypot(x, y) }))
-    .sort((first, second) => first.angle - second.angle);
-  let remainingWeight = samples.reduce((total, { weight }) => total + weight, 0) / 2;
-  for (const { angle, weight } of samples) {
-    remainingWeight -= weight;
-    if (remainingWeight <= 0) return meanAngle + angle;
-  }
-  return 0;
+  const offsets = longVectors.map((vector) => rotatePoint(vector, -meanAngle)).map(({ x, y }) => Math.atan2(y, x));
+  return meanAngle + getMedian(offsets);
 }
 
 function buildLineBox(line: OcrLine, receiptAngle: number): LineBox {
   const [topLeft, topRight, bottomRight, bottomLeft] = line.cornerPoints;
   const cornerSum = rotatePoint(sumPoints(line.cornerPoints), -receiptAngle);
-  const textVector = getTextVector(line);
-  const leftHeight = Math.hypot(bottomLeft.x - topLeft.x, bottomLeft.y - topLeft.y);
-  const rightHeight = Math.hypot(bottomRight.x - topRight.x, bottomRight.y - topRight.y);
-  const [width, height] = [Math.hypot(textVector.x, textVector.y), (leftHeight + rightHeight) / 2];
-  return { line, centerX: cornerSum.x / 4, centerY: cornerSum.y / 4, width, height, slope: 0 };
+  const getDistance = (start: Point, end: Point): number => Math.hypot(end.x - start.x, end.y - start.y);
+  const width = (getDistance(topLeft, topRight) + getDistance(bottomLeft, bottomRight)) / 2;
+  const height = (getDistance(topLeft, bottomLeft) + getDistance(topRight, bottomRight)) / 2;
+  return { line, centerX: cornerSum.x / 4, centerY: cornerSum.y / 4, width, height };
 }
 
 /** A total order, so that ties and floating-point sums do not depend on the engine's line order. */
@@ -91,13 +78,7 @@ function compareLines(first: OcrLine, second: OcrLine): number {
 /** Returns the boxes of `lines` from top to bottom. */
 export function buildLineBoxes(lines: OcrLine[]): LineBox[] {
   const sortedLines = [...lines].sort(compareLines);
-  const receiptAngle = getMedianAngle(sortedLines.map(getTextVector));
-  const boxes = sortedLines
-    .map((line) => buildLineBox(line, receiptAngle))
-    .sort((first, second) => first.centerY - second.centerY);
-  const vectors = boxes.map(({ line }) => rotatePoint(getTextVector(line), -receiptAngle));
-  return boxes.map((box, index) => {
-    const neighborVectors = vectors.slice(Math.max(0, index - SLOPE_NEIGHBOR_COUNT), index + SLOPE_NEIGHBOR_COUNT + 1);
-    return { ...box, slope: Math.tan(getMedianAngle(neighborVectors)) };
-  });
+  const receiptAngle = getMedianAngle(sortedLines);
+  const boxes = sortedLines.map((line) => buildLineBox(line, receiptAngle));
+  return boxes.sort((first, second) => first.centerY - second.centerY);
 }

@@ -3,6 +3,9 @@ import type { LineBox } from './geometry';
 export interface Cell extends LineBox {
   /** The line's text after `normalizeText`. */
   text: string;
+  isLarge: boolean;
+  /** How far the OCR confidence is below the receipt's median. It is relative since each engine has its own scale. */
+  confidenceDeficit: number;
 }
 
 /** Cells of one row that are close together and of a similar size. Each column of a document has its own phrases. */
@@ -29,6 +32,10 @@ export function buildPhrase(cells: Cell[], rowIndex: number): Phrase {
   const right = Math.max(...cells.map(({ centerX, width }) => centerX + width / 2));
   const height = Math.max(...cells.map((cell) => cell.height));
   return { rowIndex, cells, text: text.slice(0, MAX_ROW_LENGTH), left, right, height };
+}
+
+export function getConfidenceDeficit({ cells }: Phrase): number {
+  return Math.max(...cells.map((cell) => cell.confidenceDeficit));
 }
 
 function isSamePhrase(left: Cell, right: Cell): boolean {

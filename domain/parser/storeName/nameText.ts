@@ -16,15 +16,16 @@ export interface PrintedName extends Phrase {
 
 // Applied in order; each removes text that is printed on the same row as a name.
 const ATTACHED_TEXT_PATTERNS = Object.values({
-  title: /[<[(【]? ?領 ?[収收] ?[書証].*/,
+  title: /[<[(【]? ?領 ?[収收] ?[書証].*|(?:行程|结账|预结)单$/,
   labelledPhoneNumber: /(?:\b(?:TEL|PHONE|PH|FAX)(?=\W*(?:\d|NO\b|FAX|$))|電話|电话|☎).*/i,
   phoneNumber: /\(?\d{2,5}[-) ]{1,2}\d{2,4}[- ]?\d{4}.*/,
   afterLegalForm: new RegExp(`(?<=\\w\\W{1,3}(?:${LEGAL_FORMS})\\b\\.?)[^.].*`, 'i'),
   afterJapaneseLegalForm: /(?<=\S(?:..会社|\([株有]\)))(?: .*|.+(?:店|所|支社|部|カンパニー|S ?S)$)/,
   afterJapaneseCompanyName: /(?<=^(?:..会社|\([株有]\)) ?[^\w ]{2,}) .*/,
   location: /(?<=[A-Z]{3}) - [A-Z ]+$/i,
-  storeNumber: /(?:\b(?:STORE|UNIT) ?)?(?:#|NO[.:]) ?\d+.*|\bSTORE ?\d+$|(?:\(\d+\)| (?!19|20)\d{4})$/i,
+  storeNumber: /(?:\b(?:STORE|UNIT) ?)?(?:#|NO[.:]) ?\d+.*|\bSTORE ?\d+$|\d{3,}店$|(?:\(\d+\)| (?!19|20)\d{4})$/i,
   registrationNumber: /\(? ?(?:CO\.? ?(?:NO|REG)[.: ]*)?\b[A-Z]{0,2}\d{5,7}(?:\d*(?:[- ]?[A-Z] ?\)?|\)))?$/i,
+  maskedPersonName: /^\*+[^ -~]{1,2}(?:\(.*)?$/,
   customerService: /お客様相.*|お問い?合.*/,
   label: /^.*\b(?:OWNED|OPERATED|MANAGED) BY|^(?:会?社名|名称|(?:BUSINESS|COMPANY) NAME) ?:/i,
   leadingDecoration: /^[^\p{L}\p{N}(]+/u,

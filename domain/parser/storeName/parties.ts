@@ -15,11 +15,13 @@ function compileLabels(...lists: [distinctLabels: string, commonWords: string]):
 }
 
 export const SELLER_LABEL_PATTERN = compileLabels(
-  `ご利用加盟店, 加盟店, 店舗?名, ショップ名, ストア名, 事業者名, 施設名, 医療機関名, 駐車場名, ご?利用店舗?, 発行[者元],
-  請求[者元], 販売[者元], 販売事?業者, 屋号, 商[户家店][名全]称?, 门店名称?, 店铺名称?, 销售?方名称, 单位名称, 收款单位,
-  收款方全称, sold by, your receipt from, receipt from, invoice from, order from`,
-  `販売店?, 店舗, お?支払い?先, ご?利用先, 收款方, 销售方, 商[户家], 卖家, 门店, 店铺, merchant, seller, vendor, supplier,
-  provider, company, payee, store name, from, bill from, billed from, issued by, billed by, pay to, paid to, remit to`,
+  `ご利用加盟店, 加盟店, 店舗?名, ショップ名, ストア名, 事業者名, 施設名, 医療機関名, 駐車場名, ご?利用店舗?,
+  発行[者元], 請求[者元], 販売[者元], 販売事?業者, 屋号, 商[户家店][名全]称?, 门店名称?, 店铺名称?, 销售?方名称,
+  单位名称, 收款单位, 收款方全称, 交易商户, 收款商[户家], 交易对方, sold by, your receipt from, receipt from,
+  invoice from, order from`,
+  `販売店?, 店舗, お?支払い?先, ご?利用先, 收款方, 销售方, 商[户家], 卖家, 门店, 店铺, merchant, seller, vendor,
+  supplier, provider, company, payee, store name, from, bill from, billed from, issued by, billed by, pay to, paid to,
+  remit to`,
 );
 const BUYER_LABEL_PATTERN = compileLabels(
   `ご?請求先, 宛[名先], お届け先, 送付先, 配送先, 納品先, ご?注文者, ご?購入者, 收货人, 收货地址, 购买?方名称, 客户名称,
@@ -74,7 +76,9 @@ export function removeBuyer(rows: Row[], origin: Origin): Row[] {
     if (!BUYER_LABEL_PATTERN.test(phrase.text)) return [];
     return [phrase, ...findLabelledName(phrase, BUYER_LABEL_PATTERN, rows, origin)];
   });
-  const foldedNames = new Set(names.map(({ text }) => foldText(text.replace(HONORIFIC_PATTERN, ''))));
+  // A remittance slip in the lower half is addressed to the seller.
+  const upperNames = names.filter(({ rowIndex }) => rowIndex <= rows.length / 2);
+  const foldedNames = new Set(upperNames.map(({ text }) => foldText(text.replace(HONORIFIC_PATTERN, ''))));
   const repetitions = names.length > 0 ? phrases.filter(({ text }) => foldedNames.has(foldText(text))) : [];
   const addressLines = names.flatMap((name) => findAddressLines(name, rows));
   const buyerCells = new Set([...names, ...repetitions, ...addressLines].flatMap(({ cells }) => cells));

@@ -2,41 +2,36 @@ import { isAddress, isContact } from '../address';
 import { findStorePhoneNumber } from '../phoneNumber';
 import type { Row } from '../rows';
 import { listColumn, type Phrase } from '../rows/phrases';
-import { CJK_PATTERN, foldText } from '../text';
-import { GENERIC_NAME_KEYWORDS } from './keywords';
+import { foldText } from '../text';
+import { GENERIC_NAME_KEYWORDS, hasBusinessType } from './keywords';
 import { hasPrice, type ReceiptLayout } from './layout';
 import { isBranchName, isCompanyName, isSlogan } from './nameKinds';
 import { extractStoreName, type PrintedName } from './nameText';
 
 const MIN_BRAND_LENGTH = 5;
 const MAX_CHINESE_BRANCH_LENGTH = 5;
-const MIN_LOGO_HEIGHT_RATIO = 1.8;
-const MIN_LOGO_TO_TAGLINE_RATIO = 1.5;
+const MIN_LOGO_HEIGHT_RATIO = 1.5;
 const ADDRESS_BLOCK_ROW_COUNT = 6;
+const LINK_PATTERN = /^[^<〈>]+[>〉›]$/;
+const CITY_AND_REGION_PATTERN = /^[A-Z][\w .-]+, ?[A-Z][A-Za-z. ]+$/;
 const CITY_SUFFIX_PATTERN = /^[A-Z]{0,14}\d{5}|^[市区町駅店]/;
 // A Japanese brand before its branch is in kana or Latin letters, where a location is in kanji. A mall is no brand.
 const JAPANESE_BRAND_PATTERN = /^(?!.{0,6}(?:モール|タウン|プラザ|シティ))[一-鿿]{0,3}[ぁ-ーA-Z&-]{4}.{2,}店$/i;
 const TAX_NUMBER_PATTERN = /T\d{13}|登録番号|\b(?:VAT|ABN|EIN|GSTIN|TAX (?:ID|NUMBER))\b/i;
 
-/** Returns the other rows that have the name, with or without its kind of business and legal form. */
-function findRepetitions({ name, cells }: PrintedName, { rows }: ReceiptLayout): Row[] {
+/** Returns whether another row has the name, with or without its kind of business and legal form. */
+export function isRepeated({ name, cells }: PrintedName, { rows }: ReceiptLayout): boolean {
   const foldedName = foldText(name);
   const brand = foldedName.split(GENERIC_NAME_KEYWORDS).find(({ length }) => length >= MIN_BRAND_LENGTH) ?? foldedName;
   const matches = rows.filter((row) => row.foldedText.includes(brand) && !cells.some((own) => row.cells.includes(own)));
   // A few letters also occur inside unrelated words.
-  return /^\w{1,3}$/.test(brand) ? matches.filter(({ text }) => text.split(/\W/).includes(name)) : matches;
+  const isWholeWord = ({ text }: Row): boolean => !/^\w{1,3}$/.test(brand) || text.split(/\W/).includes(name);
+  return matches.some((row) => isWholeWord(row) && !hasPrice(row) && !isAddress(row.text));
 }
 
-export function isRepeated(name: PrintedName, layout: ReceiptLayout): boolean {
-  return findRepetitions(name, layout).some((row) => !hasPrice(row) && !isAddress(row.text));
-}
-
-export function isInDomain(name: PrintedName, layout: ReceiptLayout): boolean {
-  return findRepetitions(name, layout).some(({ text }) => /www\.|\w@\w|\.co/i.test(text));
-}
-
-/** Returns whether the address has `name` as its city, as when a chain's logo is a picture above the location. */
-export function isLocality({ name, rowIndex }: PrintedName, { headerRows }: ReceiptLayout): boolean {
+/** Returns whether `name` is a city, as when a chain's logo is a picture above the location. */
+export function isLocality({ name, text, rowIndex }: PrintedName, { headerRows }: ReceiptLayout): boolean {
+  if (rowIndex > 0 && CITY_AND_REGION_PATTERN.test(text) && !isCompanyName(text)) return true;
   return headerRows
     .filter(({ foldedText }) => CITY_SUFFIX_PATTERN.test(foldedText.split(foldText(name))[1] ?? ''))
     .some(({ index, text }) => index !== rowIndex && isAddress(text));
@@ -51,30 +46,30 @@ export function isBranchWithoutBrand({ name, rowIndex }: PrintedName, layout: Re
 
 /** Returns whether the row continues with a branch after `name`, as in カワセミ 駅前店. */
 export function hasBranchOnRow({ name, rowIndex }: PrintedName, { rows }: ReceiptLayout): boolean {
-  return isBranchName(rows[rowIndex]?.text.split(name)[1] ?? '') && !isCompanyName(name) && !isBranchName(name);
+  return /[店所]\W*$/.test(rows[rowIndex]?.text.split(name)[1] ?? '') && !isCompanyName(name) && !isBranchName(name);
 }
 
-/** Returns whether the name is in very large type and in the receipt's own script. */
-export function isLogo({ name, height }: PrintedName, { medianHeight, isLatinScript }: ReceiptLayout): boolean {
-  return height >= medianHeight * MIN_LOGO_HEIGHT_RATIO && CJK_PATTERN.test(name) !== isLatinScript;
+/** Returns whether the next row starts with a branch. */
+export function precedesBranch({ text, rowIndex }: Phrase, { rows }: ReceiptLayout): boolean {
+  return /^\S+店(?: |$)/.test(rows[rowIndex + 1]?.text ?? '') && !isBranchName(text);
 }
 
-/** A Japanese tagline is printed above the name, which is in larger type or has its branch on the next row. */
-export function isTagline({ name, rowIndex, height }: PrintedName, { headerRows }: ReceiptLayout): boolean {
-  const minRatio = /^\S+店(?: |$)/.test(headerRows[rowIndex + 2]?.text ?? '') ? 0.9 : MIN_LOGO_TO_TAGLINE_RATIO;
-  const nextText = headerRows[rowIndex + 1]?.phrases.find((phrase) => phrase.height >= height * minRatio)?.text;
-  if (!nextText || !CJK_PATTERN.test(name) || [name, nextText].some(isCompanyName)) return false;
-  return !isBranchName(nextText) && !isSlogan(nextText) && extractStoreName(nextText) !== null;
+/** An app's order page links to the store on one of the two rows above the first price. */
+export function isStoreLink({ rowIndex }: Phrase, { headerRows }: ReceiptLayout): boolean {
+  return headerRows.slice(-2).some(({ index, text }) => index === rowIndex && LINK_PATTERN.test(text));
 }
 
-/** Latin slips only, since the one row above a Japanese or Chinese address is often the branch. */
-export function isOnlyRowAboveContact({ rowIndex }: Phrase, layout: ReceiptLayout): boolean {
-  return layout.isLatinScript && rowIndex === 0 && layout.contactRowIndex === 1;
+/** A tagline or an advertisement is above the name, which is in larger type or has its branch on the next row. */
+export function precedesLogo({ name, rowIndex, height }: PrintedName, layout: ReceiptLayout): boolean {
+  const getMinHeight = (next: Phrase): number => height * (precedesBranch(next, layout) ? 0.9 : MIN_LOGO_HEIGHT_RATIO);
+  const next = layout.headerRows[rowIndex + 1]?.phrases.find((phrase) => phrase.height >= getMinHeight(phrase));
+  if (!next || [name, next.text].some(isCompanyName)) return false;
+  return !isBranchName(next.text) && !isSlogan(next.text) && extractStoreName(next.text) !== null;
 }
 
-/** A row far above the header's address is an advertisement or a survey invitation. */
-export function isFarAboveContact({ rowIndex }: Phrase, { contactRowIndex, headerRows }: ReceiptLayout): boolean {
-  return contactRowIndex <= headerRows.length && contactRowIndex - rowIndex > ADDRESS_BLOCK_ROW_COUNT;
+/** A Latin name is on the row above its address. A Japanese one can share a row with its phone number. */
+export function adjoinsContact({ rowIndex }: Phrase, { contactRowIndex, isLatinScript }: ReceiptLayout): boolean {
+  return contactRowIndex === (isLatinScript ? rowIndex + 1 : rowIndex);
 }
 
 /** Returns whether `phrase` is the value of a field, as in "Contact: Dana Reed". */
@@ -85,8 +80,9 @@ export function followsLabel({ rowIndex, left }: Phrase, { rows }: ReceiptLayout
 /** On a document, each party's name has its address below it. */
 export function headsAddressBlock(phrase: Phrase, { rows, medium }: ReceiptLayout): boolean {
   const lines = medium === 'document' ? listColumn(phrase, rows, 3) : [];
-  // A representative or a department can be printed between the two.
-  return isContact(lines.find(({ text }) => !/代表|担当|[部課]$/.test(text))?.text ?? '');
+  // A person, a department or a translation can be printed between a business and its address.
+  const isBusiness = lines.length > 0 && (isCompanyName(phrase.text) || hasBusinessType(phrase.text));
+  return lines.slice(0, isBusiness ? undefined : 1).some(({ text }) => isContact(text) || /代表|担当/.test(text));
 }
 
 /** The seller's block has a phone number or a tax number, which the buyer's seldom has. */

@@ -1,64 +1,73 @@
+import { getConfidenceDeficit } from '../rows/phrases';
 import { applyRules, rankCandidates, type Rules, type Scored } from '../rules';
-import { CJK_PATTERN } from '../text';
+import { CJK_PATTERN, foldText } from '../text';
+import { findChainName } from './chains';
 import { hasBusinessType, isInstitution } from './keywords';
-import { getConfidenceDeficit, type ReceiptLayout } from './layout';
+import type { ReceiptLayout } from './layout';
 import * as kinds from './nameKinds';
 import * as position from './position';
-import { NAME_SOURCES, type SourcedName } from './sources';
+import type { SourcedName } from './sources';
 
-const CONFIDENCE_DEFICIT_WEIGHT = -24;
-const MAX_CONFIDENCE_DEFICIT = 0.4;
+// Low OCR confidence counts against a name, unless it is a chain's.
+const DEFICIT_WEIGHT = -24;
+const MAX_DEFICIT = 0.4;
 // Added to the topmost name of the header that has a minimum score without it.
 const FIRST_NAME_WEIGHT = 3;
-const MIN_FIRST_NAME_SCORE = 2.25;
+const MIN_FIRST_NAME_SCORE = 2;
 const MIN_FIRST_DOCUMENT_NAME_SCORE = 5;
 
-/** Returns whether only its position, and no wording, marks the name as the store's. */
-function isUnmarked({ source }: SourcedName): boolean {
-  return source === 'header' || source === 'issuer';
+/** A slip's name is above its address and date, but a Japanese or Chinese company is the issuer wherever it is. */
+function followsHeader({ name, source, rowIndex }: SourcedName, layout: ReceiptLayout): boolean {
+  const isCjkCompany = CJK_PATTERN.test(name) && kinds.isCompanyName(name);
+  // A date on the first row is printed above the header, not below it.
+  const endIndex = Math.min(layout.contactRowIndex, layout.dateRowIndex || Infinity);
+  return rowIndex > endIndex && source === 'header' && layout.medium === 'slip' && !isCjkCompany;
 }
 
-/** A slip opens with its name, but a Japanese or Chinese company is the issuer wherever it is printed. */
-function followsRow({ name, source, rowIndex }: SourcedName, { medium }: ReceiptLayout, index: number): boolean {
-  const isCjkCompany = CJK_PATTERN.test(name) && kinds.isCompanyName(name);
-  return rowIndex > index && source === 'header' && medium !== 'document' && !isCjkCompany;
+/** A Latin brand is common on any receipt, but a Latin company name on a Japanese one is a translation. */
+function isForeignScript({ name }: SourcedName, { isLatinScript }: ReceiptLayout): boolean {
+  return isLatinScript ? CJK_PATTERN.test(name) : !CJK_PATTERN.test(name) && kinds.isCompanyName(name);
 }
 
 export const STORE_NAME_RULES = {
-  isLarge: { weight: 2.25, test: (name, layout) => isUnmarked(name) && name.height >= layout.medianHeight * 1.3 },
-  isLogo: { weight: 1, test: position.isLogo },
-  isRepeated: { weight: 3, test: position.isRepeated },
+  isLarge: { weight: 2.25, test: ({ kind, cells }) => kind === 'position' && cells.some((cell) => cell.isLarge) },
+  isRepeated: { weight: 3.25, test: position.isRepeated },
+  isChain: { weight: 4.5, test: ({ name }, { chains }) => chains.has(foldText(name)) },
+  containsChain: { weight: 2, test: ({ name }, { chains }) => findChainName(name, chains) !== undefined },
+  // Only `correctChainName` gives a spelling that is printed nowhere.
+  resemblesChain: { weight: 2.5, test: ({ name, spelling }) => !foldText(spelling.text).includes(foldText(name)) },
   isCompany: { weight: 2.5, test: ({ name }) => kinds.isCompanyName(name) },
   hasBusinessType: { weight: 2, test: ({ name, source }) => source !== 'website' && hasBusinessType(name) },
-  matchesDomain: { weight: 2, test: (name, layout) => isUnmarked(name) && position.isInDomain(name, layout) },
   isDocumentSeller: { weight: 3, test: ({ source }, { medium }) => source === 'sellerLabel' && medium === 'document' },
-  headsAddressBlock: { weight: 3, test: position.headsAddressBlock },
+  isScreenPayee: { weight: 2, test: (_, { medium }) => medium === 'paymentScreen' },
+  isStoreLink: { weight: 6, test: position.isStoreLink },
+  headsAddressBlock: { weight: 3.5, test: position.headsAddressBlock },
   headsSellerBlock: { weight: 2.5, test: position.headsSellerBlock },
   hasBranchOnRow: { weight: 3.5, test: position.hasBranchOnRow },
+  precedesBranch: { weight: 1.5, test: position.precedesBranch },
   precedesContact: { weight: 1, test: (name, layout) => [0, 1, 2, 3].includes(layout.contactRowIndex - name.rowIndex) },
-  isOnlyRowAboveContact: { weight: 0.5, test: position.isOnlyRowAboveContact },
-  isFarAboveContact: { weight: -2, test: position.isFarAboveContact },
-  followsContact: { weight: -3.5, test: (name, layout) => followsRow(name, layout, layout.contactRowIndex) },
-  // A date on the first row is printed above the header, not below it.
-  followsDateRow: { weight: -1.5, test: (name, layout) => followsRow(name, layout, layout.dateRowIndex || Infinity) },
-  isFieldValue: { weight: -6, test: (name, layout) => isUnmarked(name) && position.followsLabel(name, layout) },
-  isTagline: { weight: -4, test: position.isTagline },
-  isLocality: { weight: -5, test: (name, layout) => isUnmarked(name) && position.isLocality(name, layout) },
+  adjoinsContact: { weight: 0.5, test: position.adjoinsContact },
+  followsHeader: { weight: -3.5, test: followsHeader },
+  isFieldValue: { weight: -6, test: (name, layout) => name.kind !== 'label' && position.followsLabel(name, layout) },
+  precedesLogo: { weight: -4, test: position.precedesLogo },
+  isLocality: { weight: -5, test: (name, layout) => name.kind === 'position' && position.isLocality(name, layout) },
   isBranch: { weight: -3, test: position.isBranchWithoutBrand },
   isInstitution: { weight: -5, test: ({ name }) => isInstitution(name) },
-  isGeneric: { weight: -5, test: ({ name }) => kinds.isGenericName(name) },
-  isSlogan: { weight: -5.25, test: ({ name, text }) => kinds.isSlogan(name) || text.startsWith(`${name}!`) },
+  isGeneric: { weight: -5.5, test: ({ name }) => kinds.isGenericName(name) },
+  isDescription: { weight: -3, test: ({ name, rowIndex }) => rowIndex > 0 && kinds.DESCRIPTION_PATTERN.test(name) },
+  isSlogan: { weight: -5.25, test: ({ name }) => kinds.isSlogan(name) },
+  isExclamation: { weight: -4.5, test: ({ name, text }) => text.startsWith(`${name}!`) && !hasBusinessType(name) },
   isShort: { weight: -2.5, test: ({ name }) => kinds.SHORT_NAME_PATTERN.test(name) },
-  isNoise: { weight: -6, test: ({ name }) => kinds.isNoise(name) },
+  isNoise: { weight: -5, test: ({ name }) => kinds.isNoise(name) },
   hasIrregularSpelling: { weight: -1, test: ({ name }) => kinds.IRREGULAR_SPELLING_PATTERN.test(name) },
-  isForeignScript: { weight: -5, test: ({ name }, { isLatinScript }) => isLatinScript && CJK_PATTERN.test(name) },
+  isForeignScript: { weight: -5, test: isForeignScript },
 } satisfies Rules<SourcedName, ReceiptLayout>;
 
 export type StoreNameCandidate = Scored<SourcedName, typeof STORE_NAME_RULES>;
 
 /** A document opens with headings, and a Japanese one with the buyer, so coming first says less there. */
-function canBeFirstName({ source, score, rowIndex }: StoreNameCandidate, layout: ReceiptLayout): boolean {
-  if (source === 'website' || !layout.headerRows.some(({ index }) => index === rowIndex)) return false;
+function canBeFirstName({ kind, score, rowIndex }: StoreNameCandidate, layout: ReceiptLayout): boolean {
+  if (kind === 'mention' || !layout.headerRows.some(({ index }) => index === rowIndex)) return false;
   if (layout.medium !== 'document' || rowIndex === 0) return score >= MIN_FIRST_NAME_SCORE;
   return layout.isLatinScript && score >= MIN_FIRST_DOCUMENT_NAME_SCORE;
 }
@@ -67,8 +76,8 @@ function canBeFirstName({ source, score, rowIndex }: StoreNameCandidate, layout:
 export function rankStoreNames(names: SourcedName[], layout: ReceiptLayout): StoreNameCandidate[] {
   const candidates = names.map((name) => {
     const candidate = applyRules(STORE_NAME_RULES, name, layout);
-    const deficit = Math.min(getConfidenceDeficit(name.spelling, layout), MAX_CONFIDENCE_DEFICIT);
-    candidate.score += NAME_SOURCES[name.source].weight + deficit * CONFIDENCE_DEFICIT_WEIGHT;
+    const deficit = candidate.matchedRules.has('isChain') ? 0 : getConfidenceDeficit(name.spelling);
+    candidate.score += name.weight + Math.min(deficit, MAX_DEFICIT) * DEFICIT_WEIGHT;
     return candidate;
   });
   const firstName = candidates.find((candidate) => canBeFirstName(candidate, layout));

@@ -1,5 +1,7 @@
+import { isAddress } from '../address';
+import { findChainName } from './chains';
 import { findHeaderNames } from './headerNames';
-import { hasBusinessType, THIRD_PARTY_KEYWORDS } from './keywords';
+import { endsInBusinessType, THIRD_PARTY_KEYWORDS } from './keywords';
 import { hasPrice, type ReceiptLayout } from './layout';
 import { findMalaysianCompany } from './malaysia';
 import { isBranchName, isCompanyName } from './nameKinds';
@@ -26,7 +28,7 @@ const GREETING_PATTERNS = [
   /^(?:本日は|毎度|いつも|この度は)?、?(.+?)[をにへ](?:ご利用|ご来店|お越し)(?:いただ|頂|賜|くださり|下さり)/,
 ];
 // A store advertises its own app and membership, and is the subject of its notices.
-const MENTION_PATTERNS = [
+const NOTICE_PATTERNS = [
   /(?:^|\bthe )((?:[A-Z][\w'&.-]* ){1,3}?)(?:App|Rewards|Loyalty)\b/,
   /^(.{3,30}?) ?(?:reserves ?the|values ?your|appreciates ?your|is ?not ?responsible|is ?hiring)/i,
   /(?:©|copyright)[-\d ,©]*([A-Z][\w&' ]+?)(?:[.,]| all rights|$)/i,
@@ -73,22 +75,28 @@ function findLastChineseBusiness({ currency, medium }: ReceiptLayout, ownRows: R
   return businesses.flatMap(findPhraseNames).slice(-1);
 }
 
-/** Returns the names below the header that have a legal form, or an address or phone number next to them. */
+/** Returns the names below the header with a legal form or beside an address, and the businesses in the footer. */
 function findIssuerNames(layout: ReceiptLayout, ownRows: Row[]): PrintedName[] {
+  const lastPriceRowIndex = layout.rows.findLast(hasPrice)?.index ?? Infinity;
   const phrases = ownRows.flatMap((row) => {
     const distance = layout.contactRowIndex - row.index;
     if (row.index < layout.headerRows.length) return [];
     if (distance >= -1 && distance <= MAX_ISSUER_DISTANCE && !hasPrice(row)) return row.phrases;
+    // A Latin footer advertises other businesses.
+    const isFooter = row.index > lastPriceRowIndex && !layout.isLatinScript;
+    if (isFooter && (isBranchName(row.text) || endsInBusinessType(row.text))) return row.phrases;
     return row.phrases.filter((phrase) => isCompanyName(phrase.text) || headsAddressBlock(phrase, layout));
   });
   return phrases.flatMap(findPhraseNames);
 }
 
-/** Returns the names below the last price that have a branch or a kind of business. */
-function findFooterNames({ rows }: ReceiptLayout, ownRows: Row[]): PrintedName[] {
-  const lastPriceRowIndex = rows.findLast(hasPrice)?.index ?? Infinity;
-  const phrases = ownRows.filter(({ index }) => index > lastPriceRowIndex).flatMap((row) => row.phrases);
-  return phrases.filter(({ text }) => isBranchName(text) || hasBusinessType(text)).flatMap(findPhraseNames);
+/** Returns the chains that are named outside the list of items. */
+function findMentionedChains({ rows, chains }: ReceiptLayout, ownRows: Row[]): PrintedName[] {
+  const [firstIndex = 0, lastIndex = -1] = [rows.find(hasPrice)?.index, rows.findLast(hasPrice)?.index];
+  return ownRows.flatMap(({ text, cells, index }) => {
+    const name = index < firstIndex || index > lastIndex ? findChainName(text, chains) : undefined;
+    return name && !isAddress(text) ? findPhraseNames({ ...buildPhrase(cells, index), text: name }) : [];
+  });
 }
 
 /** Leaves out the text about third parties, and the whole of a payment screen with its advertisements. */
@@ -98,30 +106,34 @@ function findOwnRows({ rows, medium }: ReceiptLayout): Row[] {
   return medium === 'slip' ? rows.filter(isOwn) : rows.map(({ cells, index }) => buildRow(cells.filter(isOwn), index));
 }
 
+/** A label states that a name is the store's, a position suggests it, and a mention can be of any business. */
+type SourceKind = 'label' | 'position' | 'mention';
+type NameFinder = (layout: ReceiptLayout, ownRows: Row[]) => PrintedName[];
+
 /** The ways in which a receipt names its store. A name starts with the weight of its source. */
 export const NAME_SOURCES = {
-  malaysianCompany: { weight: 14, find: findMalaysianCompany },
-  fapiaoSeller: { weight: 12, find: findFapiaoSeller },
-  payee: { weight: 9, find: ({ rows }) => findCapturedNames(PAYEE_PATTERNS, rows) },
-  sellerLabel: { weight: 8, find: findSellerNames },
-  lastChineseBusiness: { weight: 7, find: findLastChineseBusiness },
-  greeting: { weight: 4.5, find: (_, ownRows) => findCapturedNames(GREETING_PATTERNS, ownRows) },
-  website: { weight: 3, find: (_, ownRows) => findCapturedNames(WEBSITE_PATTERNS, ownRows) },
-  header: { weight: 3, find: findHeaderNames },
-  issuer: { weight: 3, find: findIssuerNames },
-  mention: { weight: 2.5, find: (_, ownRows) => findCapturedNames(MENTION_PATTERNS, ownRows) },
-  footer: { weight: 1, find: findFooterNames },
-} satisfies Record<string, { weight: number; find: (layout: ReceiptLayout, ownRows: Row[]) => PrintedName[] }>;
+  malaysianCompany: { weight: 16, kind: 'label', find: findMalaysianCompany },
+  fapiaoSeller: { weight: 12, kind: 'label', find: findFapiaoSeller },
+  payee: { weight: 9, kind: 'label', find: ({ rows }) => findCapturedNames(PAYEE_PATTERNS, rows) },
+  sellerLabel: { weight: 8, kind: 'label', find: findSellerNames },
+  lastChineseBusiness: { weight: 7, kind: 'label', find: findLastChineseBusiness },
+  greeting: { weight: 4.5, kind: 'label', find: (_, ownRows) => findCapturedNames(GREETING_PATTERNS, ownRows) },
+  header: { weight: 3, kind: 'position', find: findHeaderNames },
+  issuer: { weight: 3, kind: 'position', find: findIssuerNames },
+  website: { weight: 2.5, kind: 'mention', find: (_, ownRows) => findCapturedNames(WEBSITE_PATTERNS, ownRows) },
+  notice: { weight: 3, kind: 'mention', find: (_, ownRows) => findCapturedNames(NOTICE_PATTERNS, ownRows) },
+  chainMention: { weight: -3, kind: 'mention', find: findMentionedChains },
+} satisfies Record<string, { weight: number; kind: SourceKind; find: NameFinder }>;
 
-export type NameSource = keyof typeof NAME_SOURCES;
-export type SourcedName = PrintedName & { source: NameSource };
+type NameSource = keyof typeof NAME_SOURCES;
+export type SourcedName = PrintedName & { source: NameSource; weight: number; kind: SourceKind };
 
 /** Returns the names of all sources from top to bottom. */
 export function findPrintedNames(layout: ReceiptLayout): SourcedName[] {
   const ownRows = findOwnRows(layout);
   const names = (Object.keys(NAME_SOURCES) as NameSource[]).flatMap((source) => {
     const sourceNames = NAME_SOURCES[source].find(layout, ownRows).slice(0, MAX_SOURCE_NAME_COUNT);
-    return sourceNames.map((name) => ({ ...name, source }));
+    return sourceNames.map((name) => ({ ...name, ...NAME_SOURCES[source], source }));
   });
   return names.sort((first, second) => first.rowIndex - second.rowIndex);
 }

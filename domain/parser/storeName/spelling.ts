@@ -1,9 +1,10 @@
 import { distance } from 'fastest-levenshtein';
 
-import { isAddress } from '../address';
-import { foldText } from '../text';
-import { CHAIN_TYPE_SUFFIX_KEYWORDS } from './keywords';
-import { getConfidenceDeficit, type ReceiptLayout } from './layout';
+import { getConfidenceDeficit } from '../rows/phrases';
+import { CJK_PATTERN, foldText } from '../text';
+import { findSimilarChainName } from './chains';
+import { endsInBusinessType } from './keywords';
+import type { ReceiptLayout } from './layout';
 import { isBranchName, isCompanyName, isGenericName, isNoise, isSlogan } from './nameKinds';
 import { extractStoreName } from './nameText';
 import { isRepeated } from './position';
@@ -12,38 +13,31 @@ import type { SourcedName } from './sources';
 /** Returns a better spelling of `name` and where it is printed, or undefined if there is none. */
 type SpellingRule = (name: SourcedName, otherNames: SourcedName[], layout: ReceiptLayout) => SourcedName | undefined;
 
-const MIN_BRANCH_LENGTH = 3;
 const MIN_LOGO_LENGTH = 4;
 const MAX_EDIT_RATIO = 0.34;
 const MAX_EDIT_COUNT = 3;
 const MIN_LOGO_HEIGHT_RATIO = 1.2;
-const CONFIDENCE_TOLERANCE = 0.05;
+const CONFIDENCE_TOLERANCE = 0.04;
 const MAX_LOST_PREFIX_LENGTH = 8;
 const MAX_LOST_SUFFIX_LENGTH = 2;
-// The last character of a brand: the third or later, with three more after it, and not inside a katakana word.
-const BRAND_END_PATTERN = /(?<=..)(?![ァ-ヶー]{2})\S(?=...)/g;
+// A character before a branch, and not inside a katakana or Latin word.
+const BRAND_END_PATTERN = /(?![ァ-ヶー]{2}|\w\w)\S(?=..+[店所]$)/g;
 const WORD_START_PATTERN = /(?<=^|[^\p{L}\d]|会社)[\p{L}\d]/gu;
 
-/** Keeps the start of a name such as カワセミ駅前店 that another row repeats, or that ends in a kind of business. */
-const removeJoinedBranch: SpellingRule = (printedName, _, { rows, currency }) => {
+/** Keeps the start of a name such as カワセミ薬局駅前店 that is a chain or ends in a kind of business. */
+const removeJoinedBranch: SpellingRule = (printedName, _, { chains }) => {
   const { name } = printedName;
-  if (currency === 'CNY' || !/[店所]$/.test(name) || !isBranchName(name)) return undefined;
   const prefixes = [...name.matchAll(BRAND_END_PATTERN)].map(({ index }) => name.slice(0, index + 1));
-  const brands = prefixes.filter((prefix) => !isGenericName(prefix));
-  const otherRows = rows.filter(({ text }) => !text.includes(name.slice(-MIN_BRANCH_LENGTH)));
-  const brand =
-    brands.findLast((prefix) => otherRows.some(({ text }) => text.includes(prefix) && !isAddress(text))) ??
-    brands.findLast((prefix) => CHAIN_TYPE_SUFFIX_KEYWORDS.test(foldText(prefix)));
-  return brand && extractStoreName(brand) === brand ? { ...printedName, name: brand } : undefined;
+  const brand = prefixes.findLast((prefix) => chains.has(foldText(prefix)) || endsInBusinessType(prefix));
+  return brand && !isGenericName(brand) && isBranchName(name) ? { ...printedName, name: brand } : undefined;
 };
 
 function isMoreLegible(other: SourcedName, logo: SourcedName, layout: ReceiptLayout): boolean {
-  const confidenceGain = getConfidenceDeficit(logo, layout) - getConfidenceDeficit(other, layout);
+  const confidenceGain = getConfidenceDeficit(logo) - getConfidenceDeficit(other);
   if (Math.abs(confidenceGain) >= CONFIDENCE_TOLERANCE) return confidenceGain > 0;
-  // A domain name often differs from the store's name on purpose.
-  if (other.source === 'website') return false;
   const isSmaller = other.height * MIN_LOGO_HEIGHT_RATIO <= logo.height;
-  return isSmaller || (isRepeated(other, layout) && !isRepeated(logo, layout));
+  // A domain name often differs from the store's name on purpose.
+  return other.source !== 'website' && (isSmaller || (isRepeated(other, layout) && !isRepeated(logo, layout)));
 }
 
 /** Returns the part of `text`, from the start of a word, that is the fewest edits away from `name`. */
@@ -81,15 +75,19 @@ const completeFragment: SpellingRule = (fragment, otherNames) =>
     return ![isNoise, isCompanyName, isBranchName, isSlogan].some((isKind) => isKind(name));
   });
 
-/** Shortens Larkspur Stores Australia Pty Ltd to the logo Larkspur. */
-const shortenCompanyName: SpellingRule = ({ name, source }, otherNames, { isLatinScript }) => {
-  const brands = otherNames.filter((other) => other.source === 'header' && other.name.length >= MIN_LOGO_LENGTH);
-  if (source !== 'header' || !isLatinScript || !isCompanyName(name)) return undefined;
-  return brands.find((brand) => foldText(name).startsWith(foldText(brand.name)) && !isCompanyName(brand.name));
+/** Takes a chain's spelling for its domain, for lost voicing marks, and for a logo that no other row confirms. */
+const correctChainName: SpellingRule = (printedName, _, layout) => {
+  const { name, source, cells } = printedName;
+  const chainName = layout.chains.get(foldText(name));
+  const canLackVoicing = CJK_PATTERN.test(name) && name.length === chainName?.length;
+  if (chainName) return canLackVoicing || source === 'website' ? { ...printedName, name: chainName } : undefined;
+  const isClear = cells.every(({ isLarge, confidenceDeficit }) => !isLarge && confidenceDeficit < CONFIDENCE_TOLERANCE);
+  if ((isClear && !/\d/.test(name)) || isCompanyName(name) || isRepeated(printedName, layout)) return undefined;
+  return { ...printedName, name: findSimilarChainName(name, layout.currency) ?? name };
 };
 
 /** Applied in order. */
-export const SPELLING_RULES = { removeJoinedBranch, shortenCompanyName, correctMisreadLogo, completeFragment };
+export const SPELLING_RULES = { removeJoinedBranch, correctMisreadLogo, completeFragment, correctChainName };
 
 /** Returns each of `printedNames` with the best spelling that the receipt has for it. */
 export function correctSpellings(printedNames: SourcedName[], layout: ReceiptLayout): SourcedName[] {

@@ -69,9 +69,8 @@ function reclassifyNetTotal(entries: AmountEntry[]): AmountEntry[] {
   const totalValues = collectValues(entries.filter(({ role }) => role === 'total' || role === 'subtotal'));
   return entries.map((entry, index) => {
     const adjacentEntries = [entries[index + 1], entry.label.startsWith('NET') ? entries[index - 1] : undefined];
-    const isNetAmount = adjacentEntries.some(
-      (tax) => tax?.role === 'tax' && tax.valueMinor > 0 && totalValues.has(entry.valueMinor + tax.valueMinor),
-    );
+    const taxValues = adjacentEntries.flatMap((tax) => (tax?.role === 'tax' ? tax.valueMinor : []));
+    const isNetAmount = taxValues.some((taxMinor) => taxMinor > 0 && totalValues.has(entry.valueMinor + taxMinor));
     return entry.role === 'total' && isNetAmount ? { ...entry, role: 'subtotal' } : entry;
   });
 }

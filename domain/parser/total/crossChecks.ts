@@ -12,14 +12,8 @@ const MAX_ROUNDING_ERROR = 2;
 
 const INCLUDED_TAX_PATTERN = /内|INC/;
 export const SUM_ROLES: AmountRole[] = ['subtotal', 'total', 'genericAmount'];
-const ADJUSTMENT_SIGNS: Partial<Record<AmountRole, number[]>> = {
-  tax: [1],
-  surcharge: [1],
-  item: [1],
-  discount: [-1],
-  redemption: [-1],
-  rounding: [1, -1],
-};
+const ADDED_ROLES: AmountRole[] = ['tax', 'surcharge', 'item', 'rounding'];
+const SUBTRACTED_ROLES: AmountRole[] = ['discount', 'redemption'];
 
 export function isTender({ role }: AmountEntry): boolean {
   return role === 'cash' || role === 'payment' || role === 'redemption';
@@ -62,10 +56,10 @@ export function computeAdjustedValues(entries: AmountEntry[]): Set<number> {
   const bases = entries.filter(({ role }) => SUM_ROLES.includes(role) || role === 'payment').slice(-MAX_BASE_COUNT);
   const sums = bases.flatMap((base) => {
     const laterEntries = entries.slice(entries.indexOf(base) + 1);
-    const endIndex = laterEntries.findIndex(({ role }) => !ADJUSTMENT_SIGNS[role]);
+    const endIndex = laterEntries.findIndex(({ role }) => ![...ADDED_ROLES, ...SUBTRACTED_ROLES].includes(role));
     const terms = laterEntries.slice(0, endIndex < 0 ? undefined : endIndex).map(({ role, isNegative, valueMinor }) => {
-      const signs = isNegative && !base.isNegative ? [-1] : (ADJUSTMENT_SIGNS[role] ?? []);
-      return signs.map((sign) => sign * valueMinor);
+      if (isNegative && !base.isNegative) return [-valueMinor];
+      return role === 'rounding' ? [valueMinor, -valueMinor] : [ADDED_ROLES.includes(role) ? valueMinor : -valueMinor];
     });
     return sumSubsets(base.valueMinor, terms);
   });

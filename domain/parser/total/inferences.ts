@@ -14,9 +14,8 @@ function canHaveRole(entry: AmountEntry, role: AmountRole): boolean {
 }
 
 function assignRole(entries: AmountEntry[], entryIndex: number, role: AmountRole): AmountEntry[] {
-  return entries.map((entry, index) =>
-    index === entryIndex && entry.role !== role ? { ...entry, role, isInferred: true } : entry,
-  );
+  if (entries[entryIndex]?.role === role) return entries;
+  return entries.map((entry, index) => (index === entryIndex ? { ...entry, role, isInferred: true } : entry));
 }
 
 /** A payment screen opens with the amount paid, without a label. Its minus sign marks an expense, not a refund. */

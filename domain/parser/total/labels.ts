@@ -1,6 +1,6 @@
 import { closest, distance } from 'fastest-levenshtein';
 
-import { addGlobalFlag, foldText, matchesAny, removeMatches } from '../text';
+import { foldText, matchesAny, removeMatches } from '../text';
 import * as keywords from './keywords';
 
 type NonTotalRole = keyof typeof keywords.NON_TOTAL_KEYWORDS;
@@ -41,7 +41,7 @@ const INCLUSION_PATTERNS = [
   /(?:消費)?税込み?|(?<=計)内税$|含税/,
 ];
 const NON_TOTAL_ROLES = Object.keys(keywords.NON_TOTAL_KEYWORDS) as NonTotalRole[];
-const TOTAL_WORD_PATTERNS = [keywords.TOTAL_KEYWORDS, keywords.TOTAL_QUALIFIER_KEYWORDS].map(addGlobalFlag);
+const TOTAL_WORD_PATTERNS = [RegExp(keywords.TOTAL_KEYWORDS, 'g'), RegExp(keywords.TOTAL_QUALIFIER_KEYWORDS, 'g')];
 // OCR adds a stray character or two to a label, such as a misread currency symbol. Two Latin letters are a word.
 const STRAY_TEXT_PATTERN = /^(?:.?|(?![A-Z]{2})..)$/;
 
@@ -68,8 +68,6 @@ export function parseLabel(labelText: string): Label {
   const label = foldText(removeMatches(text, ITEM_COUNT_PATTERNS)).replace(/\d/g, '');
   const role = classifyLabel(label);
   if ((role !== 'item' && role !== 'genericAmount') || !CORRECTABLE_LABEL_PATTERN.test(label)) return { label, role };
-  const commonLabel = closest(label, keywords.COMMON_LABELS);
-  return distance(label, commonLabel) === 1
-    ? { label: commonLabel, role: classifyLabel(commonLabel) }
-    : { label, role };
+  const nearest = closest(label, keywords.COMMON_LABELS);
+  return distance(label, nearest) === 1 ? { label: nearest, role: classifyLabel(nearest) } : { label, role };
 }

@@ -166,3 +166,15 @@ describe('misread years', () => {
 test('applies the label on the previous row to a date after a weekday', () => {
   expect(parseDate(['02/17/2025', 'Delivery date', 'Wed 02/19/2025'], US_CONTEXT)?.value).toBe('2025-02-17');
 });
+
+test('skips the date of the original sale on a refund', () => {
+  expect(parseRows(['返品', '2025/02/07', '元取引日 2025/02/03']).transactionDate?.value).toBe('2025-02-07');
+});
+
+test('prefers the day of payment to a day of travel with its weekday', () => {
+  expect(parseRows(['Check-out Sunday, 9 March 2025', 'Paid on 7 Feb 2025']).transactionDate?.value).toBe('2025-02-07');
+});
+
+test('does not take the label of an amount for the heading of the date below it', () => {
+  expect(parseRows(['BALANCE DUE|£4.20', '17/02/25']).transactionDate?.value).toBe('2025-02-17');
+});

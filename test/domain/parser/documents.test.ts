@@ -7,6 +7,7 @@ describe('the seller of an English invoice', () => {
     ['beside the buyer', ['Bill to|Larkspur', 'Reed Design LLC|9 Mill Road', '4 High Street']],
     ['below the buyer', ['Bill To:', 'Dana Reed', 'Reed Design LLC', '4 High Street', 'Larkspur']],
     ['under its label', ['Reed Design LLC|From', '4 High Street|Larkspur', '|9 Mill Road']],
+    ['above a remittance slip', ['Larkspur', '9 Mill Road', 'Tea|$20.00', 'REMITTANCE', 'To: Larkspur']],
     ['in the title', [buildLogo('Receipt from Larkspur'), 'Workshop Ticket']],
     ['below a heading', [buildLogo('INVOICE'), 'Spring Project', 'Larkspur', '9 Mill Road']],
     [
@@ -32,6 +33,17 @@ describe('the seller of a Japanese invoice', () => {
   ])('is read %s', (_, rows) => {
     expect(parseDocument([buildLogo('請求書'), ...rows, '合計|¥11,000']).storeName?.value).toBe('カワセミ設計');
   });
+});
+
+test.each([
+  ['its English name', '川蝉設計株式会社', 'Kawasemi Design Inc.'],
+  ['its owner', '川蝉設計事務所', '山田 花子'],
+])('reads a seller that has %s above the address', (_, name, text) => {
+  expect(parseDocument(['請求書', name, text, '港区芝浦9-9-9', '合計|¥11,000']).storeName?.value).toBe(name);
+});
+
+test("reads the store from an order page's link above the items", () => {
+  expect(parseRows(['订单详情', '云雀快递', '翠鸟果园 >', '脐橙|¥22.90']).storeName?.value).toBe('翠鸟果园');
 });
 
 describe('a 发票', () => {
@@ -93,6 +105,9 @@ describe('a payment screen', () => {
     ['above the amount', SCREEN_ROWS, '翠鸟面馆'],
     ['in the title of a transfer', ['扫二维码付款-给翠鸟面馆', '-27.00', '当前状态|支付成功'], '翠鸟面馆'],
     ['beside its label', ['-27.00', '当前状态|支付成功', '商户全称|翠鸟面馆'], '翠鸟面馆'],
+    ['above its branch and the date', ['カワセミ', '芝浦店', '2025年2月7日', '780円', '支払い完了'], 'カワセミ'],
+    ['below the amount', ['支付成功', '¥27.00', '翠鸟面馆|¥30.00'], '翠鸟面馆'],
+    ['instead of a masked person', ['翠鸟面馆', '-27.00', '交易成功', '收款方全称|**强(个人)'], '翠鸟面馆'],
     ['before に支払い', ['カワセミに支払い', '1,280円', '支払い完了'], 'カワセミ'],
   ])('has its store read %s', (_, rows, expected) => {
     expect(parseRows(rows).storeName?.value).toBe(expected);
