@@ -11,8 +11,12 @@ function collectImageUris(records: FileOwner[]): Set<string> {
   return new Set(records.flatMap(listPages).map(({ imageUri }) => imageUri));
 }
 
-export function hasDraftContent({ pages, typedValues }: Draft): boolean {
-  return pages.length > 0 || Object.keys(typedValues).length > 0;
+function hasTypedValues({ typedValues }: Draft): boolean {
+  return Object.keys(typedValues).length > 0;
+}
+
+export function hasDraftContent(draft: Draft): boolean {
+  return draft.pages.length > 0 || hasTypedValues(draft);
 }
 
 /** Returns `draft` itself when it loses no page. */
@@ -30,6 +34,12 @@ export function excludeSavedDrafts(drafts: Draft[], receipts: Receipt[]): Draft[
     const isAttached = unsavedDraft !== draft && unsavedDraft.pages.length === 0;
     return isAttached || receiptIds.has(draft.id) ? [] : unsavedDraft;
   });
+}
+
+/** Counts the drafts whose typed values are lost when `receipts` are stored. */
+export function countReplacedDrafts(drafts: Draft[], receipts: Receipt[]): number {
+  const typedDrafts = drafts.filter(hasTypedValues);
+  return typedDrafts.length - excludeSavedDrafts(typedDrafts, receipts).length;
 }
 
 /** Returns the pages of each imported file, by its `fileId`. */

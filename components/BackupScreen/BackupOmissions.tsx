@@ -14,7 +14,7 @@ export function BackupOmissions({ missingImageCount }: { missingImageCount: numb
       {draftCount > 0 && (
         <Banner
           tone="warning"
-          icon="image-edit-outline"
+          icon="file-document-edit-outline"
           message={t('backup.omittedDrafts', { count: draftCount })}
           action={{ label: t('backup.reviewDrafts'), onPress: () => router.navigate('/review') }}
         />

@@ -11,10 +11,9 @@ import { NavigationRow } from '@/components/ui/NavigationRow';
 import { Section } from '@/components/ui/Section';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { formatByteCount } from '@/domain/backup/byteCount';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useBackupLeaveGuard } from '@/hooks/useBackupLeaveGuard';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectBackupRecords } from '@/redux/selectors/backup';
-import { showToast } from '@/utils/toast';
 
 import { BackupOmissions } from './BackupOmissions';
 import { BackupScope } from './BackupScope';
@@ -32,12 +31,7 @@ export function BackupScreen(): ReactNode {
   const { isSaving, isSharing, percentage, errorCode, saveToDirectory, shareBackup } = useBackupActions(year, password);
   const isRunning = isSaving || isSharing;
   const hasReceipts = receipts.length > 0;
-
-  async function refuseToLeave(): Promise<boolean> {
-    showToast('info', t('backup.stillRunning'));
-    return false;
-  }
-  useLeaveGuard(isRunning, refuseToLeave);
+  const refuseNavigation = useBackupLeaveGuard(isRunning);
 
   const countText = t('common.receiptCount', { count: receipts.length });
   const sizeText = estimate ? ` · ${t('backup.size', { size: formatByteCount(estimate.byteCount) })}` : '';
@@ -82,7 +76,7 @@ export function BackupScreen(): ReactNode {
           <NavigationRow
             icon="archive-arrow-up-outline"
             label={t('restore.open')}
-            onPress={isRunning ? refuseToLeave : () => router.navigate('/restore')}
+            onPress={isRunning ? refuseNavigation : () => router.navigate('/restore')}
           />
         </Card>
       </Section>

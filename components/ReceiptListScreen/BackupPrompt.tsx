@@ -15,7 +15,9 @@ export function BackupPrompt(): ReactNode {
   const today = useToday();
   const isDue = useAppSelector((state) => selectIsBackupPromptDue(state, today));
   const count = useAppSelector((state) => selectChangedReceipts(state).length);
-  if (!isDue) return null;
+  // After damage, a restore comes before a new backup.
+  const hasDamage = useAppSelector((state) => state.damage.reports.length > 0);
+  if (!isDue || hasDamage) return null;
 
   function dismissPrompt(): void {
     const backupPromptDismissedAt = new Date().toISOString();

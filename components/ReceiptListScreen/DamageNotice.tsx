@@ -9,19 +9,22 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { dismissDamageNotice } from '@/redux/thunks/damage';
 import { showErrorToast } from '@/utils/toast';
 
-function describeLoss(t: TFunction, kind: DamageReport['kind'], reports: DamageReport[]): string {
+function describeLoss(t: TFunction, kind: DamageReport['kind'], allReports: DamageReport[]): string {
   if (kind !== 'receipts' && kind !== 'tags') return t(`damage.${kind}`);
 
-  const recordCounts = reports.filter((report) => report.kind === kind).map(({ recordCount }) => recordCount);
-  if (!recordCounts.every((recordCount) => recordCount !== null)) return t(`damage.${kind}Uncounted`);
-  return t(`damage.${kind}`, { count: recordCounts.reduce((sum, recordCount) => sum + recordCount) });
+  const reports = allReports.filter((report) => report.kind === kind);
+  if (reports.some(({ recordCount }) => recordCount === null)) return t(`damage.${kind}Uncounted`);
+
+  const count = reports.reduce((sum, { recordCount }) => sum + (recordCount ?? 0), 0);
+  const names = [...new Set(reports.flatMap((report) => report.names))].slice(0, MAX_REPORTED_NAME_COUNT);
+  const lines: string[] = [t(`damage.${kind}`, { count })];
+  if (names.length > 0) lines.push(t('damage.names', { names: names.join(t('damage.nameSeparator')) }));
+  return lines.join('\n');
 }
 
 function describeDamage(t: TFunction, reports: DamageReport[]): string {
   const kinds = new Set(reports.map(({ kind }) => kind));
-  const names = [...new Set(reports.flatMap((report) => report.names))].slice(0, MAX_REPORTED_NAME_COUNT);
   const lines = [...kinds].map((kind) => describeLoss(t, kind, reports));
-  if (names.length > 0) lines.push(t('damage.names', { names: names.join(t('damage.nameSeparator')) }));
   if (kinds.has('receipts') || kinds.has('drafts')) lines.push(t('damage.imagesHint'));
   if (reports.some(({ hasLostDeadlines }) => hasLostDeadlines)) lines.push(t('damage.deadlinesHint'));
   return lines.join('\n');

@@ -26,9 +26,9 @@ interface ConflictCardProps {
 export function ConflictCard({ conflict, tags, usesBackup, onChoose }: ConflictCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatStoreName } = useFormat();
-  const listFieldTexts = useFieldTexts(tags);
+  const listFieldTexts = useFieldTexts(conflict, tags);
   const isSingleColumn = useIsSingleColumn();
-  const { localVersion, backupVersion, fields } = conflict;
+  const { localVersion, backupVersion } = conflict;
   const storeName = formatStoreName(localVersion);
 
   return (
@@ -47,14 +47,14 @@ export function ConflictCard({ conflict, tags, usesBackup, onChoose }: ConflictC
       <View role="radiogroup" aria-label={storeName} style={[styles.options, !isSingleColumn && styles.columns]}>
         <VersionOption
           title={t('restore.localVersion')}
-          fieldTexts={listFieldTexts(localVersion, fields)}
+          fieldTexts={listFieldTexts(localVersion)}
           isSelected={!usesBackup}
           onPress={() => onChoose(false)}
           style={!isSingleColumn && styles.column}
         />
         <VersionOption
           title={t('restore.backupVersion')}
-          fieldTexts={listFieldTexts(backupVersion, fields)}
+          fieldTexts={listFieldTexts(backupVersion)}
           isSelected={usesBackup}
           onPress={() => onChoose(true)}
           style={!isSingleColumn && styles.column}

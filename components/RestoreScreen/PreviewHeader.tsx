@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StatusCard } from '@/components/common/backup/StatusCard';
 import { Banner } from '@/components/ui/Banner';
 import { InfoCard } from '@/components/ui/InfoCard';
 import { hasChanges } from '@/domain/backup/summary';
@@ -11,7 +12,7 @@ import type { PreparedRestore } from '@/redux/thunks/prepareRestore';
 import { SummaryCard } from './SummaryCard';
 import { UnreadableParts } from './UnreadableParts';
 
-export function PreviewHeader({ backup, summary, conflicts }: PreparedRestore): ReactNode {
+export function PreviewHeader({ backup, summary, conflicts, replacedDraftCount }: PreparedRestore): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { createdAt, receipts, damagedRecordCount } = backup;
@@ -21,8 +22,19 @@ export function PreviewHeader({ backup, summary, conflicts }: PreparedRestore): 
 
   return (
     <>
-      <InfoCard items={[{ icon: 'archive-outline', title, message }]} />
+      {conflicts.length > 0 ? (
+        <InfoCard items={[{ icon: 'archive-outline', title, message }]} />
+      ) : (
+        <StatusCard icon="archive-outline" tone="primary" title={title} message={message} />
+      )}
       <UnreadableParts backup={backup} />
+      {replacedDraftCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="file-document-edit-outline"
+          message={t('restore.replacedDrafts', { count: replacedDraftCount })}
+        />
+      )}
       {!hasChanges(summary) && conflicts.length === 0 && (
         <Banner
           icon="check-circle-outline"

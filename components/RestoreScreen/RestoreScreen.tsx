@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupProgress } from '@/components/common/backup/BackupProgress';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { showToast } from '@/utils/toast';
+import { useBackupLeaveGuard } from '@/hooks/useBackupLeaveGuard';
 
 import { PasswordStep } from './PasswordStep';
 import { PreviewStep } from './PreviewStep';
@@ -17,10 +16,7 @@ export function RestoreScreen(): ReactNode {
   const { step, isRunning, percentage, errorCode, chooseBackup, submitPassword, restoreBackup } = useRestoreSteps();
 
   // Leaving deletes the staged files.
-  useLeaveGuard(isRunning, async () => {
-    showToast('info', t('backup.stillRunning'));
-    return false;
-  });
+  useBackupLeaveGuard(isRunning);
 
   const progressLabel = t(step.name === 'preview' ? 'restore.running' : 'restore.checking');
   const progress = isRunning && percentage !== null && <BackupProgress label={progressLabel} percentage={percentage} />;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isRevisedPage, type ComparedField } from '@/domain/backup/conflicts';
+import { isRevisedPage, type ComparedField, type ReceiptConflict } from '@/domain/backup/conflicts';
 import { listPages } from '@/domain/pages';
 import type { DeadlineKind, Receipt, Tag } from '@/domain/records';
 import { getTagNames } from '@/domain/tags';
@@ -24,8 +24,11 @@ export interface FieldText {
   value: string;
 }
 
-/** Returns a function that describes `fields` of one version of a receipt. */
-export function useFieldTexts(tags: Tag[]): (receipt: Receipt, fields: ComparedField[]) => FieldText[] {
+/** Returns a function that describes the differing fields of one version of the conflict. */
+export function useFieldTexts(
+  { localVersion, fields }: ReceiptConflict,
+  tags: Tag[],
+): (version: Receipt) => FieldText[] {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatReceiptTotal } = useFormat();
 
@@ -45,6 +48,12 @@ export function useFieldTexts(tags: Tag[]): (receipt: Receipt, fields: ComparedF
     return pages.some(isRevisedPage) ? `${countText}\n${t('restore.revisedPages')}` : countText;
   }
 
+  function formatPageDifference(receipt: Receipt): string {
+    const text = formatPages(receipt);
+    const isAmbiguous = receipt !== localVersion && text === formatPages(localVersion);
+    return isAmbiguous ? `${text}\n${t('restore.rearrangedPages')}` : text;
+  }
+
   const formatters: Record<ComparedField, (receipt: Receipt) => string | null> = {
     storeName: ({ storeName }) => storeName,
     transactionDate: ({ transactionDate }) => transactionDate && formatDate(transactionDate, 'date'),
@@ -55,10 +64,10 @@ export function useFieldTexts(tags: Tag[]): (receipt: Receipt, fields: ComparedF
     tags: ({ tagIds }) => getTagNames(tagIds, tags).join(' · '),
     return: (receipt) => formatDeadline(receipt, 'return'),
     warranty: (receipt) => formatDeadline(receipt, 'warranty'),
-    pages: formatPages,
+    pages: formatPageDifference,
   };
 
-  return (receipt, fields) =>
+  return (receipt) =>
     fields.map((field) => ({
       label: t(LABEL_KEYS[field]),
       value: formatters[field](receipt) || t('restore.noValue'),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useDialog } from '@/hooks/useDialog';
-import { useAppDispatch } from '@/hooks/useRedux';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTask } from '@/hooks/useTask';
 import { countDamagedCopies, deleteDamagedCopies } from '@/redux/thunks/damage';
 import { showErrorToast, showToast } from '@/utils/toast';
@@ -14,10 +14,12 @@ export function DamagedCopiesButton(): ReactNode {
   const dispatch = useAppDispatch();
   const showDialog = useDialog();
   const [copyCount, setCopyCount] = useState(0);
+  const isCopyPending = useAppSelector((state) => state.damage.damagedValues.length > 0);
 
+  // The copies are stored after the first render of a launch, or later still on a full disk.
   useEffect(() => {
     dispatch(countDamagedCopies()).unwrap().then(setCopyCount, showErrorToast);
-  }, [dispatch]);
+  }, [dispatch, isCopyPending]);
 
   const [confirmAndDelete] = useTask(async () => {
     const choice = await showDialog({
@@ -34,6 +36,11 @@ export function DamagedCopiesButton(): ReactNode {
 
   if (copyCount === 0) return null;
   return (
-    <Button variant="secondary" label={t('damage.deleteCopies', { count: copyCount })} onPress={confirmAndDelete} />
+    <Button
+      variant="secondary"
+      icon="trash-can-outline"
+      label={t('damage.deleteCopies', { count: copyCount })}
+      onPress={confirmAndDelete}
+    />
   );
 }

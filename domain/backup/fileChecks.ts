@@ -12,7 +12,7 @@ export interface FileInfo {
   tail: string;
 }
 
-function isPdfPath(path: string): boolean {
+export function isPdfPath(path: string): boolean {
   return path.startsWith(PDF_DIRECTORY);
 }
 

@@ -12,6 +12,11 @@ function chooseZip({ page, t }: Actions, zipBytes: Uint8Array) {
   return chooseFiles(page, t('restore.chooseFile'), [file]);
 }
 
+async function previewFixture({ page, t, waitForText }: Actions) {
+  await chooseFiles(page, t('restore.chooseFile'), ['test/fixtures/format-2/backup.zip']);
+  await waitForText('restore.addedReceiptCount');
+}
+
 /** Previews a backup of the archive in which three receipts differ, one is new and one is damaged. */
 async function previewChangedBackup(actions: Actions) {
   const { page, t, pressControl, waitForText } = actions;
@@ -70,9 +75,23 @@ defineScene('restore-password', '/restore', async (actions) => {
   await actions.waitForText('errors.backupWrongPassword');
 });
 
-defineScene('restore-preview', '/restore', async ({ page, t, waitForText }) => {
-  await chooseFiles(page, t('restore.chooseFile'), ['test/fixtures/format-1/backup.zip']);
-  await waitForText('restore.addedReceiptCount');
+defineScene('restore-preview', '/restore', previewFixture);
+
+defineScene('restore-interrupted', '/restore', async (actions) => {
+  await previewFixture(actions);
+  await actions.page.evaluate(() => sessionStorage.setItem('storage', 'full'));
+  await actions.pressControl('restore.apply');
+  await actions.waitForText('restore.interrupted');
+});
+
+defineScene('restore-progress', '/restore', async (actions) => {
+  const manifestText = buildManifest({ tags: [], receipts: [], createdAt: null, isFull: true, md5ByPath: {} });
+  // Each encrypted entry needs its own key derivation, which makes the check slow enough to capture.
+  const files = Object.fromEntries(Array.from({ length: 600 }, (_, index) => [`${index}.txt`, 'text']));
+  await chooseZip(actions, await buildZip({ ...files, [MANIFEST_FILE_NAME]: manifestText }, 'secret'));
+  await actions.fillInput('backup.password', 'secret');
+  await actions.pressControl('restore.unlock');
+  await actions.waitForText('restore.checking');
 });
 
 defineScene('restore-conflicts', '/backup?data=7&plan=pro', previewChangedBackup);

@@ -7,9 +7,9 @@ export const dismissDamageNotice = createAppThunk('damage/dismissNotice', (_: vo
   changeArchive(api, (writer) => writer.clearDamageReports()),
 );
 
-/** Waits for the write lock, under which the launch may still be storing the copies. */
-export const countDamagedCopies = createAppThunk('damage/countCopies', (_: void, api) =>
-  changeArchive(api, async () => (await listDamagedCopyKeys(api.extra.keyValueStorage)).length),
+export const countDamagedCopies = createAppThunk(
+  'damage/countCopies',
+  async (_: void, { extra }) => (await listDamagedCopyKeys(extra.keyValueStorage)).length,
 );
 
 export const deleteDamagedCopies = createAppThunk('damage/deleteCopies', async (_: void, { extra }) => {

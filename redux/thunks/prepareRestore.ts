@@ -1,6 +1,7 @@
 import { findBackupLayout } from '@/domain/backup/entries';
 import { normalizePassword } from '@/domain/backup/password';
 import { planRestore, type RestorePlan } from '@/domain/backup/planRestore';
+import { countReplacedDrafts } from '@/domain/drafts';
 import { getErrorCode } from '@/domain/errors';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectReceipts } from '@/redux/selectors/receipts';
@@ -17,6 +18,8 @@ import { suspendAppLock } from './suspendAppLock';
 /** What the restore does while every conflict keeps the phone's version. */
 export interface PreparedRestore extends Pick<RestorePlan, 'summary' | 'conflicts' | 'tags'> {
   backup: StagedBackup;
+  /** The draft of a damaged receipt can have newer values than the backup. */
+  replacedDraftCount: number;
 }
 
 /** Ignores a failure, since the next launch deletes all temporary files. */
@@ -71,7 +74,8 @@ export const prepareRestore = createAppThunk(
     try {
       const backup = await stageBackup(api.extra, pickedBackup, { password, onProgress });
       const { summary, conflicts, tags } = await buildRestorePlan(api, backup, new Set());
-      return { backup, summary, conflicts, tags };
+      const replacedDraftCount = countReplacedDrafts(api.getState().drafts, backup.receipts);
+      return { backup, summary, conflicts, tags, replacedDraftCount };
     } catch (error) {
       if (getErrorCode(error) !== 'backupWrongPassword') await api.dispatch(cancelRestore());
       throw error;

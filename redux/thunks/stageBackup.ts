@@ -1,11 +1,13 @@
 import type { BackupLayout } from '@/domain/backup/entries';
-import { countImages, isBrokenLocalFile, isUsableFile } from '@/domain/backup/fileChecks';
+import { countImages, isBrokenLocalFile, isPdfPath, isUsableFile } from '@/domain/backup/fileChecks';
 import { parseManifest, type Manifest } from '@/domain/backup/manifest';
 import type { ArchiveContents } from '@/domain/backup/planRestore';
 import { getErrorCode } from '@/domain/errors';
+import { getThumbnailWidth } from '@/domain/images';
 import { listRecordFiles } from '@/domain/pages';
 import type { Services } from '@/services';
 import type { Archiver, ProgressListener, ZipOptions } from '@/services/archiver';
+import type { ImageStorage } from '@/services/imageStorage';
 
 import { scaleProgress } from './backupProgress';
 import { listStoredPaths } from './files';
@@ -64,6 +66,16 @@ async function extractIntactEntries(
   return corruptEntryPaths;
 }
 
+async function isUndecodable(imageStorage: ImageStorage, path: string): Promise<boolean> {
+  if (isPdfPath(path)) return false;
+  try {
+    await imageStorage.encodeBase64Jpeg(path, { getWidth: getThumbnailWidth });
+    return false;
+  } catch (error) {
+    return getErrorCode(error) === 'imageUndecodable';
+  }
+}
+
 async function checkFiles(
   { archiver, imageStorage }: Services,
   files: { path: string; entryPath: string | undefined; md5: string | undefined }[],
@@ -79,7 +91,13 @@ async function checkFiles(
     if (!storedPaths.has(path)) continue;
 
     const localFile = await archiver.inspectStoredFile(path);
-    if (isBrokenLocalFile(path, localFile, backupFile)) result.brokenLocalFiles.set(path, localFile?.md5);
+    const isReplaceable = isIntact && localFile?.md5 !== backupFile.md5;
+    if (
+      isBrokenLocalFile(path, localFile, backupFile) ||
+      (isReplaceable && (await isUndecodable(imageStorage, path)))
+    ) {
+      result.brokenLocalFiles.set(path, localFile?.md5);
+    }
   }
   return result;
 }

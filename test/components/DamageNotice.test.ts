@@ -10,7 +10,7 @@ const DAMAGED_RECEIPT = buildReceipt({ storeName: 'Maple Hardware', currency: 'J
 test('the list names a receipt that was set aside, and offers a restore', async () => {
   await renderApp({ receipts: [DAMAGED_RECEIPT, buildReceipt()] });
 
-  await pressButton(/1 receipt was set aside\.\sThis includes Maple Hardware\./);
+  await pressButton(/1 receipt was set aside\.\sAffected: Maple Hardware/);
 
   expect(queryHeading('Restore from a backup')).toBeOnTheScreen();
 });

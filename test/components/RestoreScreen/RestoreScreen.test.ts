@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildManifest, MANIFEST_FILE_NAME } from '@/domain/backup/manifest';
 import type { Receipt } from '@/domain/records';
-import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
+import { buildDeadline, buildPage, buildReceipt } from '@/test/fakes/builders';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
 import { buildZip } from '@/test/fakes/zipArchive';
 import { enterText, pressButton, pressControl } from '@/test/support/events';
@@ -53,6 +53,15 @@ test.each([
   await pressButton('Done');
 
   expect(getListedStoreNames()).toEqual(expectedNames);
+});
+
+test('says that the pages of a receipt are in another order', async () => {
+  const pages = [buildPage(), buildPage()];
+  const services = await renderApp({ receipts: [buildReceipt({ id: market.id, pages })], initialUrl });
+
+  await chooseFile(services, buildBackupZip([buildReceipt({ id: market.id, pages: pages.toReversed() })]));
+
+  expect(screen.getByRole('radio', { name: /^Backup, Pages: 2 pages\sAnother order or crop$/ })).toBeOnTheScreen();
 });
 
 test('changes nothing when the preview is left', async () => {

@@ -14,12 +14,12 @@ import { seedArchive, type ArchiveSeed } from '@/test/fakes/seedArchive';
 
 export type TestApp = AppStore & FakeServices;
 
-/** Launches with a new store on what `services` has stored. */
+/** Launches with a new Redux store on what `services` has stored. */
 export async function relaunchStore(services: FakeServices): Promise<TestApp> {
-  const store = createStore(services);
-  await store.dispatch(launchApp());
-  await store.dispatch(finishLaunch());
-  return { ...services, ...store };
+  const reduxStore = createStore(services);
+  await reduxStore.dispatch(launchApp());
+  await reduxStore.dispatch(finishLaunch());
+  return { ...services, ...reduxStore };
 }
 
 /** Launches on `seed`, with notification permission. */

@@ -152,3 +152,12 @@ test.each([
   expect(listReceipts(app)).toEqual([RECEIPT]);
   expect(app.getState().drafts).toEqual([]);
 });
+
+test('the preview counts the draft of a damaged receipt that the backup replaces', async () => {
+  const { values } = app.keyValueStorage;
+  values.set(getShardKey(receiptId), values.get(getShardKey(receiptId)).replace('JPY', 'J?Y'));
+
+  const { replacedDraftCount } = await prepareZip(await relaunchStore(app), zipBytes);
+
+  expect(replacedDraftCount).toBe(1);
+});

@@ -94,6 +94,16 @@ test.each([
   expect(files).toEqual(filesBefore);
 });
 
+test('repairs an image on the phone that has its markers but cannot be decoded', async () => {
+  const { files, undecodableUris, resolveUri } = sourceApp.imageStorage;
+  files.set(IMAGE_PATH, buildImageBytes('corrupt'));
+  undecodableUris.add(resolveUri(IMAGE_PATH));
+
+  await restoreZip(sourceApp, zipBytes);
+
+  expect(files.get(IMAGE_PATH)).toEqual(buildImageBytes(IMAGE_PATH));
+});
+
 test('keeps a valid local image that differs from the backup', async () => {
   sourceApp.imageStorage.files.set(IMAGE_PATH, buildImageBytes('rotated'));
 
