@@ -19,7 +19,7 @@ export const damage = defineMessages({
     dismiss: 'Dismiss this notice',
     copiesTitle: 'Copies of damaged records',
     copiesMessage:
-      'If a stored record cannot be read, Hikae keeps a copy of its text on this phone. It is never exported, and you can delete it here.',
+      'If a record is damaged, Hikae keeps a copy of its text on this phone. It is never exported, and you can delete it here.',
     deleteCopies_one: 'Delete {{count, number}} damaged copy',
     deleteCopies_other: 'Delete {{count, number}} damaged copies',
     deleteTitle: 'Delete the damaged copies?',
@@ -40,13 +40,12 @@ export const damage = defineMessages({
     imagesHint: '画像は下書きに残ります。',
     deadlinesHint: '期限は再設定が必要です。',
     dismiss: 'このお知らせを閉じる',
-    copiesTitle: '破損データの控え',
-    copiesMessage:
-      '破損した記録は、その文字データの控えをこの端末に残します。書き出されることはなく、この画面から削除できます。',
-    deleteCopies_other: '破損データの控え{{count, number}}件を削除',
-    deleteTitle: '控えを削除しますか？',
+    copiesTitle: '破損データのコピー',
+    copiesMessage: '破損した記録のコピーをこの端末に残します。書き出しには含まれず、この画面から削除できます。',
+    deleteCopies_other: '破損データ{{count, number}}件を削除',
+    deleteTitle: '破損データの削除',
     deleteMessage: 'レシートと下書きは残ります。\nこの操作は取り消せません。',
-    deleted: '破損データの控えを削除しました',
+    deleted: '破損データを削除しました',
   },
   'zh-Hans': {
     title: '部分数据已损坏',

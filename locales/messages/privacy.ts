@@ -37,7 +37,7 @@ export const privacy = defineMessages({
       'Android のスキャン画面は Google Play 開発者サービスの機能で、利用状況が Google に送信されることがあります。「カメラで撮影」では使われません。',
     sharingTitle: '共有先はご自身で選べます',
     sharingMessage: 'CSV・PDF・バックアップは、選んだ共有先にだけ渡されます。',
-    appLockTitle: 'アプリロックは画面のロックです',
+    appLockTitle: 'アプリロックについて',
     appLockMessage: 'この端末で他の人が Hikae を開くのを防ぎます。レシートは暗号化されず、通知には店名が表示されます。',
   },
   'zh-Hans': {
