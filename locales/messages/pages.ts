@@ -60,7 +60,7 @@ export const pages = defineMessages({
     photos: '写真',
     files: 'ファイル',
     organize: 'ページの並べ替え・削除',
-    pageNumber: '{{pageNumber}}ページ目',
+    pageNumber: 'ページ{{pageNumber}}',
     moveUp: '{{pageNumber}}ページ目を前へ移動',
     moveDown: '{{pageNumber}}ページ目を後ろへ移動',
     removePage: '{{pageNumber}}ページ目を削除',
