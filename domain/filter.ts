@@ -23,7 +23,7 @@ export interface ReceiptFilter extends TagCondition {
   /** Compared by `getSearchKey`. An empty name selects the receipts without a store name. */
   storeName: string | null;
   currency: string | null;
-  isIncompleteOnly: boolean;
+  missingField: 'date' | 'dateOrAmount' | null;
 }
 
 export const EMPTY_FILTER: ReceiptFilter = {
@@ -33,7 +33,7 @@ export const EMPTY_FILTER: ReceiptFilter = {
   includesUntagged: false,
   storeName: null,
   currency: null,
-  isIncompleteOnly: false,
+  missingField: null,
 };
 
 function hasTagCondition({ tagIds, includesUntagged }: TagCondition): boolean {
@@ -41,12 +41,11 @@ function hasTagCondition({ tagIds, includesUntagged }: TagCondition): boolean {
 }
 
 export function isFilterActive(filter: ReceiptFilter): boolean {
-  const { dateRange, amountRange, storeName, currency, isIncompleteOnly } = filter;
+  const { dateRange, amountRange, storeName, currency, missingField } = filter;
   return (
     !isSameDateRange(dateRange, UNBOUNDED_RANGE) ||
     hasTagCondition(filter) ||
-    [amountRange, storeName, currency].some((condition) => condition !== null) ||
-    isIncompleteOnly
+    [amountRange, storeName, currency, missingField].some((condition) => condition !== null)
   );
 }
 
@@ -68,14 +67,14 @@ export function isIncomplete({ transactionDate, totalMinor }: Receipt): boolean 
 }
 
 export function matchesFilter(receipt: Receipt, filter: ReceiptFilter, tags: Tag[]): boolean {
-  const { dateRange, amountRange, storeName, currency, isIncompleteOnly } = filter;
+  const { dateRange, amountRange, storeName, currency, missingField } = filter;
   return (
     isInDateRange(getListDate(receipt), dateRange) &&
     (amountRange === null || isInAmountRange(receipt, amountRange)) &&
     (!hasTagCondition(filter) || matchesTags(receipt, filter, tags)) &&
     (storeName === null || getSearchKey(receipt.storeName) === getSearchKey(storeName)) &&
     (currency === null || receipt.currency === currency) &&
-    (!isIncompleteOnly || isIncomplete(receipt))
+    (missingField === null || (missingField === 'date' ? receipt.transactionDate === null : isIncomplete(receipt)))
   );
 }
 

@@ -10,7 +10,6 @@ const MAX_READ_PDF_PAGE_COUNT = 3;
 
 /** The area of a page that a value was read from. */
 export interface PageRegion {
-  pageIndex: number;
   /** The stored path of the page's image. */
   imageUri: string;
   /** Has the aspect ratio of the image, and gives the units of `box`. */

@@ -21,7 +21,7 @@ export function FilterBar({ isExpanded }: { isExpanded: boolean }): ReactNode {
   const dispatch = useAppDispatch();
   const isSingleColumn = useIsSingleColumn();
   const filter = useAppSelector((state) => state.list.filter);
-  const { dateRange, tagIds, includesUntagged, storeName, amountRange, currency, isIncompleteOnly } = filter;
+  const { dateRange, tagIds, includesUntagged, storeName, amountRange, currency, missingField } = filter;
 
   function applyConditions(conditions: Partial<ReceiptFilter>): void {
     dispatch(changeFilter(conditions));
@@ -47,12 +47,12 @@ export function FilterBar({ isExpanded }: { isExpanded: boolean }): ReactNode {
         <View style={getChipStyle({ storeName })}>
           <StoreFilter storeName={storeName} onChange={(name) => applyConditions({ storeName: name })} />
         </View>
-        <View style={getChipStyle({ isIncompleteOnly })}>
+        <View style={getChipStyle({ missingField })}>
           <Chip
             role="checkbox"
-            label={t('filter.incomplete')}
-            isSelected={isIncompleteOnly}
-            onPress={() => applyConditions({ isIncompleteOnly: !isIncompleteOnly })}
+            label={t(missingField === 'date' ? 'receipt.noDate' : 'filter.incomplete')}
+            isSelected={missingField !== null}
+            onPress={() => applyConditions({ missingField: missingField ? null : 'dateOrAmount' })}
           />
         </View>
         {currency !== null && (

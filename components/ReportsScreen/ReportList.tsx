@@ -58,7 +58,7 @@ export function ReportList({ report }: { report: Report }): ReactNode {
       <TotalCard report={report} />
       <IncompleteBanner
         receipts={report.incompleteReceipts}
-        onShow={() => showReceipts({ dateRange, isIncompleteOnly: true })}
+        onShow={() => showReceipts({ dateRange, missingField: 'dateOrAmount' })}
       />
       {items.length > 0 ? (
         <BreakdownHeader grouping={grouping} hasOverlappingTags={report.hasOverlappingTags} onChange={setGrouping} />

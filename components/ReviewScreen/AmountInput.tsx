@@ -35,15 +35,21 @@ export function AmountInput(props: AmountInputProps): ReactNode {
   const { label, placeholder, value, currency, onChange, onBlur, isNegative } = props;
   const { headlineWidth, background = 'surface' } = props;
   const colors = useColors();
-  const [isFocused, setIsFocused] = useState(false);
+  // An input that was focused while empty stays so, or typed digits would be appended to an amount read meanwhile.
+  const [focusState, setFocusState] = useState<'blurred' | 'awaitingInput' | 'editing'>('blurred');
   const totalMinor = parseUnsignedAmount(value, currency);
   const formattedText =
     totalMinor === null ? value : (isNegative ? '−' : '') + formatGroupedAmount({ totalMinor, currency });
-  const isCovered = !isFocused && totalMinor !== null;
+  const isCovered = focusState !== 'editing' && totalMinor !== null;
   const textStyle = headlineWidth !== undefined && getHeadlineStyle(formattedText, headlineWidth);
 
+  function handleChange(text: string): void {
+    if (focusState === 'awaitingInput') setFocusState('editing');
+    onChange(text);
+  }
+
   function handleBlur(): void {
-    setIsFocused(false);
+    setFocusState('blurred');
     onBlur();
   }
 
@@ -54,9 +60,9 @@ export function AmountInput(props: AmountInputProps): ReactNode {
         placeholder={placeholder}
         // Only Android has a number keypad with a minus key.
         keyboardType={Platform.OS === 'android' ? 'numeric' : 'decimal-pad'}
-        value={value}
-        onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
+        value={focusState === 'awaitingInput' ? '' : value}
+        onChangeText={handleChange}
+        onFocus={() => setFocusState(value === '' ? 'awaitingInput' : 'editing')}
         onBlur={handleBlur}
         // Android selects again at the next layout, so the second typed digit would replace the first.
         selectTextOnFocus={Platform.OS !== 'android'}

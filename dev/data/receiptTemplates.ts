@@ -41,7 +41,7 @@ export const ELECTRONICS: ReceiptTemplate = {
   tagNames: [TAG_NAMES.home],
   deadlines: [
     { kind: 'return', remainingDays: 8, leadDays: [1, 7] },
-    { kind: 'warranty', remainingDays: 359, leadDays: [0, 30] },
+    { kind: 'warranty', remainingDays: 359, leadDays: [30] },
   ],
 };
 
@@ -71,7 +71,7 @@ export const SAMPLE_TEMPLATES: ReceiptTemplate[] = [
       'zh-Hans': '波特兰出差用的转换插头',
     },
     tagNames: [TAG_NAMES.travel],
-    deadlines: [{ kind: 'return', remainingDays: 5, leadDays: [0] }],
+    deadlines: [{ kind: 'return', remainingDays: 1, leadDays: [7] }],
   },
   DRUGSTORE,
   {

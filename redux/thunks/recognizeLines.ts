@@ -38,13 +38,13 @@ async function readText(services: Services, page: Page, source: TextSource): Pro
 
 async function readStack(services: Services, pages: Page[], options: ReadOptions): Promise<PageStack> {
   const pageTexts: PageText[] = [];
-  for (const [pageIndex, page] of pages.entries()) {
+  for (const page of pages) {
     if (!shouldReadPage(page, pages)) continue;
     const embeddedText = options.usesEmbeddedText ? await readText(services, page, 'embedded') : null;
     const text = embeddedText?.lines.length ? embeddedText : await readText(services, page, options.script);
     if (!text) continue;
     const imageSize = { width: text.imageWidth, height: text.imageHeight };
-    pageTexts.push({ pageIndex, imageUri: page.imageUri, imageSize, lines: text.lines });
+    pageTexts.push({ imageUri: page.imageUri, imageSize, lines: text.lines });
   }
   return stackPages(pageTexts);
 }

@@ -24,7 +24,8 @@ describe.each<[Partial<ReceiptFilter>, string[]]>([
   [{ storeName: 'cafe' }, ['first', 'last']],
   [{ storeName: '' }, ['refund']],
   [{ currency: 'USD' }, ['dollars']],
-  [{ isIncompleteOnly: true }, ['noAmount', 'noDate']],
+  [{ missingField: 'dateOrAmount' }, ['noAmount', 'noDate']],
+  [{ missingField: 'date' }, ['noDate']],
   [{ dateRange: MARCH, tagIds: ['food'] }, ['first']],
 ])('%j', (conditions, expectedIds) => {
   const filter = { ...EMPTY_FILTER, ...conditions };

@@ -10,7 +10,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Footnote } from '@/components/ui/Footnote';
 import { Sheet } from '@/components/ui/Sheet';
 import { UNBOUNDED_RANGE, type DateRange } from '@/domain/dates';
-import { EMPTY_FILTER, matchesFilter } from '@/domain/filter';
+import { EMPTY_FILTER, matchesFilter, type ReceiptFilter } from '@/domain/filter';
 import type { Receipt } from '@/domain/records';
 import { summarizeReceipts } from '@/domain/totals';
 import type { ModalController } from '@/hooks/useModal';
@@ -48,9 +48,9 @@ export function ExportForm(props: ExportFormProps): ReactNode {
   const summary = useMemo(() => summarizeReceipts(receipts), [receipts]);
   const isEmpty = receipts.length === 0;
 
-  function showIncompleteReceipts(dateRange: DateRange): void {
+  function showIncompleteReceipts(listFilter: ReceiptFilter): void {
     modal.close();
-    showReceipts({ ...filter, dateRange, isIncompleteOnly: true });
+    showReceipts(listFilter);
   }
 
   const footer = (

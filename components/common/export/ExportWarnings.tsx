@@ -2,7 +2,6 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import type { DateRange } from '@/domain/dates';
 import { findIncompleteReceipts } from '@/domain/export/findIncompleteReceipts';
 import type { ReceiptFilter } from '@/domain/filter';
 import type { Receipt } from '@/domain/records';
@@ -15,7 +14,7 @@ interface ExportWarningsProps {
   /** The receipts that `filter` chooses from. */
   candidates: Receipt[];
   filter: ReceiptFilter;
-  onShow?: (dateRange: DateRange) => void;
+  onShow?: (filter: ReceiptFilter) => void;
 }
 
 export function ExportWarnings({ candidates, filter, onShow }: ExportWarningsProps): ReactNode {
@@ -28,13 +27,21 @@ export function ExportWarnings({ candidates, filter, onShow }: ExportWarningsPro
 
   return (
     <>
-      <IncompleteBanner receipts={includedReceipts} onShow={onShow && (() => onShow(filter.dateRange))} />
+      <IncompleteBanner
+        receipts={includedReceipts}
+        onShow={onShow && (() => onShow({ ...filter, missingField: 'dateOrAmount' }))}
+      />
       {laterCount > 0 && (
         <Banner
           tone="warning"
           icon="calendar-question"
           message={t('exportSheet.addedLater', { count: laterCount })}
-          action={onShow && { label: t('reports.show', { count: laterCount }), onPress: () => onShow(laterRange) }}
+          action={
+            onShow && {
+              label: t('reports.show', { count: laterCount }),
+              onPress: () => onShow({ ...filter, dateRange: laterRange, missingField: 'date' }),
+            }
+          }
         />
       )}
     </>

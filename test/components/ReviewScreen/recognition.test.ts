@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLines } from '@/test/domain/parser/receiptFixtures';
 import { buildDraft, buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
@@ -52,6 +52,16 @@ test('disables Save until the image is read', async () => {
   await advanceTime(2000);
 
   expect(getButton('Save')).toBeEnabled();
+});
+
+test('does not append typed digits to a total that was read while its input had the focus', async () => {
+  await renderReview({ configureServices: delayRecognition });
+  fireEvent(getInput('Total'), 'focus');
+  await advanceTime(2000);
+
+  fireEvent.changeText(getInput('Total'), `${getInput('Total').props.value}5`);
+
+  expect(getInput('Total')).toHaveDisplayValue('5');
 });
 
 test('saves typed values while the recognizer does not answer', async () => {

@@ -50,7 +50,7 @@ test('deleting every selected receipt ends the selection', async () => {
 });
 
 test('opening the list on another filter ends the selection', () => {
-  app.dispatch(resetList({ isIncompleteOnly: true }));
+  app.dispatch(resetList({ missingField: 'dateOrAmount' }));
 
   expect(selectIsSelecting(app.getState())).toBe(false);
 });

@@ -125,8 +125,8 @@ describe('several pages', () => {
 
     expect(await recognize(app, pages)).toMatchObject({
       recognition: {
-        transactionDate: { value: '2025-03-02', region: { pageIndex: 0, imageUri: pages[0]!.imageUri } },
-        totalMinor: { value: 12_960, region: { pageIndex: 1, imageUri: pages[1]!.imageUri } },
+        transactionDate: { value: '2025-03-02', region: { imageUri: pages[0]!.imageUri } },
+        totalMinor: { value: 12_960, region: { imageUri: pages[1]!.imageUri } },
       },
     });
   });
@@ -194,8 +194,11 @@ describe('a PDF', () => {
     app.pdfRenderer.linesByPage = ['One', 'Two', 'Three', 'Four'].map((text) => buildLines([text]));
     app.recognizer.lines = TOTAL_LINES;
 
-    expect(await recognize(app, [...buildPdfPages(4), buildPage()])).toMatchObject({
-      recognition: { ocrRaw: 'One\nTwo\nThree\nTOTAL $129.60', totalMinor: { region: { pageIndex: 4 } } },
+    expect(await recognize(app, [...buildPdfPages(4), buildPage('photo')])).toMatchObject({
+      recognition: {
+        ocrRaw: 'One\nTwo\nThree\nTOTAL $129.60',
+        totalMinor: { region: { imageUri: 'images/photo.jpg' } },
+      },
     });
   });
 });
