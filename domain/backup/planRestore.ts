@@ -17,6 +17,7 @@ export interface RestorePlan {
   conflicts: ReceiptConflict[];
   /** All tags after the restore. */
   tags: Tag[];
+  /** Page images precede their PDF and thumbnail, so that an interruption leaves a draft and no hidden file. */
   movedPaths: string[];
   /** Receipts whose first page exists on one side, and whose thumbnail on neither. */
   receiptsWithoutThumbnail: Receipt[];
@@ -72,7 +73,7 @@ export function planRestore(local: ArchiveContents, backup: ArchiveContents, cho
   return {
     conflicts,
     tags: mergedTags.tags,
-    movedPaths: [...new Set(finalReceipts.flatMap(listRecordFiles).filter(isMoved))],
+    movedPaths: [...new Set(finalReceipts.flatMap(listRecordFiles).filter(isMoved))].reverse(),
     receiptsWithoutThumbnail: finalReceipts.filter((receipt) => lacksThumbnail(receipt, hasFile)),
     savedReceipts: [...addedReceipts, ...chosenVersions, ...retaggedReceipts],
     isProRequired: isMerge && finalReceipts.length > FREE_RECEIPT_LIMIT,

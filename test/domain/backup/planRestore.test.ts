@@ -9,7 +9,7 @@ const FOOD_TAG = buildTag({ id: 'food', name: 'Food' });
 const WORK_TAG = buildTag({ id: 'work', name: 'Work' });
 const DEADLINE = buildDeadline({ leadDays: [1, 7] });
 const RECEIPT = buildReceipt({ id: 'a', tagIds: ['food', 'work'], deadlines: [DEADLINE] });
-const FILE_PATHS = ['thumbnails/a.jpg', 'images/a.jpg'];
+const FILE_PATHS = ['images/a.jpg', 'thumbnails/a.jpg'];
 
 function buildContents({ receipts = [], tags = [], paths = [] }: Contents): ArchiveContents {
   return { receipts, tags, filePaths: new Set(paths) };

@@ -4,6 +4,7 @@ import { buildImageBytes } from '@/test/fakes/fakeImageStorage';
 import { corruptZipEntry } from '@/test/fakes/zipArchive';
 import { changeZip, createBackupBytes, prepareZip, readManifest, restoreZip } from '@/test/redux/support/backups';
 import { launchStore, listReceipts, type TestApp } from '@/test/redux/support/launchStore';
+import { runWithFault } from '@/test/redux/support/writeFaults';
 
 const PDF_PAGES = buildPdfPages(1);
 const RECEIPTS = [buildReceipt({ pages: [buildPage('a')] }), buildReceipt({ pages: PDF_PAGES })];
@@ -120,4 +121,13 @@ test('keeps a broken local file that was written again after the preview', async
   await sourceApp.dispatch(applyRestore({ backup, chosenConflicts: [] })).unwrap();
 
   expect(sourceApp.imageStorage.files.get(IMAGE_PATH)).toEqual(buildImageBytes('new'));
+});
+
+test('a restore of a PDF that fails after its first file leaves a draft, not a hidden file', async () => {
+  const pdfZipBytes = await createBackupBytes(await launchStore({ receipts: [RECEIPTS[1]] }));
+  const app = await launchStore();
+
+  await runWithFault(app, { kind: 'failOnce', writeIndex: 1 }, () => restoreZip(app, pdfZipBytes));
+
+  expect(app.getState().drafts).toMatchObject([{ pages: [{ imageUri: PDF_PAGES[0].imageUri }] }]);
 });
