@@ -3,7 +3,7 @@ import { isExists } from 'date-fns';
 import type { CalendarDate } from '@/domain/records';
 
 import { addReiwaReading, type DateMatch, type DateOrder } from './date/formats';
-import { findPrintedDates } from './date/printedDates';
+import { findRowDates } from './date/printedDates';
 import { rankDateCandidates, type DateCandidate } from './date/rules';
 import { buildField } from './field';
 import type { Origin } from './origin';
@@ -41,7 +41,7 @@ export function parseDate(rows: Row[], origin: Origin, context: ParseContext): P
   // A currency code starts with the code of its region.
   const currencyRegion = origin.currency.slice(0, 2);
   const isJapanese = origin.isFromReceipt && currencyRegion === 'JP';
-  const dates = findPrintedDates(rows);
+  const dates = rows.flatMap((row) => findRowDates(row, rows));
   const printedOrder = dates.map(findUnambiguousOrder).find(Boolean);
   const region = origin.isFromReceipt ? currencyRegion : (regionCode ?? currencyRegion);
   const order = printedOrder ?? getRegionOrder(region);

@@ -7,7 +7,7 @@ import { CJK_PATTERN, compileKeywords } from './text';
 
 /** The medium, language and country of a receipt. `currency` stands for the country. */
 export interface Origin {
-  /** A document is as wide as a sheet of office paper. A payment screen is an app's record of one payment. */
+  /** A document is an invoice, or as wide as one. A payment screen is an app's record of one payment. */
   medium: 'slip' | 'document' | 'paymentScreen';
   currency: string;
   /** False when nothing on the receipt points to `currency`. */
@@ -67,6 +67,7 @@ const MIN_CJK_ROW_RATIO = 0.15;
 // In line heights. A register's slip is about 25 wide, and an invoice about 55.
 const MIN_DOCUMENT_WIDTH = 38;
 const BARE_AMOUNT_PATTERN = /^[-+]? ?[¥$£]? ?\d[\d,]*(?:\.\d\d| ?円)$|^¥ ?[\d,]+$/;
+const INVOICE_KEYWORDS = compileKeywords({ anywhere: '御中, 价税合计', prefix: '請求書, 御請求書, billed to' });
 const PAYMENT_SCREEN_KEYWORDS = compileKeywords({
   anywhere: `账单详情, 交易详情, 交易成功, 支付成功, 付款成功, 转账成功, 退款成功, 当前状态, 商户全称, 账单分类,
     支払い完了, 支払完了, 支払いが完了, 決済完了, 取引詳細, payment successful, payment complete`,
@@ -75,6 +76,7 @@ const PAYMENT_SCREEN_KEYWORDS = compileKeywords({
 function detectMedium(rows: Row[]): Origin['medium'] {
   const hasBareAmount = rows.some(({ text }) => BARE_AMOUNT_PATTERN.test(text));
   if (hasBareAmount && rows.some(({ foldedText }) => PAYMENT_SCREEN_KEYWORDS.test(foldedText))) return 'paymentScreen';
+  if (rows.some(({ foldedText }) => INVOICE_KEYWORDS.test(foldedText))) return 'document';
   const phrases = rows.flatMap((row) => row.phrases);
   const width = Math.max(...phrases.map(({ right }) => right)) - Math.min(...phrases.map(({ left }) => left));
   return width >= MIN_DOCUMENT_WIDTH * getMedian(phrases.map(({ height }) => height)) ? 'document' : 'slip';

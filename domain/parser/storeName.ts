@@ -16,7 +16,7 @@ const MIN_CONFIDENT_MARGIN = 2;
 const MAX_CONFIDENT_DEFICIT = 0.025;
 const DOUBTFUL_RULES = ['isGeneric', 'isBranch', 'isLocality', 'isSlogan', 'isNoise', 'isInstitution'] as const;
 // A name that matches one of these is confident only when it is confirmed.
-const SUSPECT_RULES = ['isShort', 'hasIrregularSpelling', 'resemblesChain', 'followsHeader', 'isDescription'] as const;
+const SUSPECT_RULES = ['isShort', 'hasIrregularSpelling', 'isRespelled', 'containsChain', 'followsHeader'] as const;
 const EVIDENCE_RULES = ['isCompany', 'hasBusinessType', 'hasBranchOnRow', 'headsSellerBlock', 'isScreenPayee'] as const;
 
 /** Returns whether the list of chains, or a second printing of a name in the header, confirms the name. */
@@ -27,11 +27,11 @@ function isConfirmed({ matchedRules, source, spelling, rowIndex }: StoreNameCand
   return matchedRules.has('isRepeated') && source === 'header' && isSpellingReliable;
 }
 
-/** Returns whether wording marks the name as a store's, or it opens a Latin receipt as a logo or above the address. */
+/** Returns whether wording marks the name as a store's, or it opens a Latin receipt above the address. */
 function hasEvidence(name: StoreNameCandidate, { isLatinScript }: ReceiptLayout): boolean {
   if (name.kind !== 'position') return name.kind === 'label';
   const isHeading = isLatinScript && name.rowIndex === 0 && matchesAnyRule(name, ['isLarge', 'adjoinsContact']);
-  return isHeading || matchesAnyRule(name, EVIDENCE_RULES);
+  return (isHeading && name.matchedRules.has('precedesContact')) || matchesAnyRule(name, EVIDENCE_RULES);
 }
 
 /** Returns false for a mere mention, and for another form of `best`: a part, its company or a transliteration. */
@@ -54,9 +54,8 @@ export function parseStoreName(rows: Row[], origin: Origin): ParsedField<string>
   const [best, ...others] = rankStoreNames(correctSpellings(findPrintedNames(layout), layout), layout);
   if (!best || best.score < MIN_SCORE) return null;
 
-  const alternatives = others
-    .filter(({ score, name }) => score >= MIN_ALTERNATIVE_SCORE && foldText(name) !== foldText(best.name))
-    .map(({ name }) => name);
+  const plausibleNames = others.filter(({ score }) => score >= MIN_ALTERNATIVE_SCORE).map(({ name }) => name);
+  const alternatives = plausibleNames.filter((name) => foldText(name) !== foldText(best.name));
   const startIndex = best.spelling.text.indexOf(best.name);
   const lines = getLinesInRange(best.spelling, startIndex, startIndex < 0 ? Infinity : startIndex + best.name.length);
   return buildField({ value: best.name, lines }, isNameConfident(best, others, layout), alternatives);

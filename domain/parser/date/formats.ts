@@ -94,19 +94,15 @@ const DATE_FORMATS = [...STRICT_FORMATS, ...LOOSE_FORMATS].map(([template, parse
   return { pattern: new RegExp(source, 'gi'), parseFields, isLooseFormat: index >= STRICT_FORMATS.length };
 });
 
-const MISREAD_ZERO_PATTERN = /(?<![A-Z])O(?=[\d/])|(?<=\d)O(?![A-Z])/gi;
-// A dot-matrix zero has a slash, and no month or day starts with 8.
-const SLASHED_ZERO_PATTERN = /(?<=[年月])[8日](?=\d[月日])/g;
+// The letter O, or the 8 or 日 that a slashed dot-matrix zero gives at the start of a month or day.
+const MISREAD_ZERO_PATTERN = /(?<![A-Z])O(?=[\d/])|(?<=\d)O(?![A-Z])|(?<=[年月])[8日](?=\d[月日])/gi;
 const MISREAD_ONE_PATTERN = /(?<![A-Za-z])[Il](?=[\d/])|(?<=\d)[Il](?![A-Za-z])/g;
 const TWO_DIGITS_PATTERN = /\d\D*\d/;
 
 /** Returns the dates in `rowText`. Where two formats overlap, the preferred one is kept. */
 export function findDateMatches(rowText: string): DateMatch[] {
   if (!TWO_DIGITS_PATTERN.test(rowText)) return [];
-  const text = rowText
-    .replace(MISREAD_ZERO_PATTERN, '0')
-    .replace(SLASHED_ZERO_PATTERN, '0')
-    .replace(MISREAD_ONE_PATTERN, '1');
+  const text = rowText.replace(MISREAD_ZERO_PATTERN, '0').replace(MISREAD_ONE_PATTERN, '1');
   const matches: DateMatch[] = [];
   DATE_FORMATS.forEach(({ pattern, parseFields, isLooseFormat }, formatIndex) => {
     for (const match of text.matchAll(pattern)) {

@@ -76,7 +76,7 @@ function classifyLabel(text: string): LabelKind | undefined {
   return (Object.keys(LABEL_KEYWORDS) as LabelKind[]).find((kind) => LABEL_KEYWORDS[kind].test(label));
 }
 
-function findRowDates(row: Row, rows: Row[]): PrintedDate[] {
+export function findRowDates(row: Row, rows: Row[]): PrintedDate[] {
   return findDateMatches(row.text).flatMap((match, _, matches) => {
     const dateText = row.text.slice(match.startIndex, match.endIndex);
     const textBefore = row.text.slice(Math.max(0, match.startIndex - LABEL_LENGTH), match.startIndex);
@@ -93,9 +93,4 @@ function findRowDates(row: Row, rows: Row[]): PrintedDate[] {
     const weekday = findWeekday(textBefore, textAfter);
     return { ...match, lines, labelKind, isDetail, hasTime, weekday };
   });
-}
-
-/** Returns the receipt's dates from top to bottom. */
-export function findPrintedDates(rows: Row[]): PrintedDate[] {
-  return rows.flatMap((row) => findRowDates(row, rows));
 }

@@ -24,7 +24,7 @@ export function areSideBySide([first, second]: BoxPair): boolean {
 
 /** Returns how far `second` is from the row that passes through `first`, in line heights. */
 function getRowOffset([first, second]: BoxPair, layoutSlope: number): number {
-  const expectedRise = layoutSlope * (second.centerX - first.centerX);
+  const expectedRise = (layoutSlope + (first.slope + second.slope) / 2) * (second.centerX - first.centerX);
   return Math.abs(second.centerY - first.centerY - expectedRise) / ((first.height + second.height) / 2);
 }
 

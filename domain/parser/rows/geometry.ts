@@ -7,7 +7,12 @@ export interface LineBox {
   centerY: number;
   width: number;
   height: number;
+  /** The slope of the surrounding text after the rotation; non-zero where the paper is curled or in perspective. */
+  slope: number;
 }
+
+// The local slope is taken from this many lines above and below a line.
+const SLOPE_NEIGHBOR_COUNT = 6;
 
 export function getBoundingBox(lines: OcrLine[]): BoundingBox {
   const points = lines.flatMap((line) => line.cornerPoints);
@@ -47,16 +52,18 @@ function sumPoints(points: Point[]): Point {
   return points.reduce((sum, { x, y }) => ({ x: sum.x + x, y: sum.y + y }), { x: 0, y: 0 });
 }
 
-/** Returns the median angle of the longer half of `lines`, since a short line's angle is imprecise. */
-function getMedianAngle(lines: OcrLine[]): number {
-  const vectors = lines.map(getTextVector);
-  const medianLength = getMedian(vectors.map(({ x, y }) => Math.hypot(x, y)));
-  const longVectors = vectors.filter(({ x, y }) => Math.hypot(x, y) >= medianLength);
+/** Returns the median angle of `vectors`, weighted by length because a short line's angle is imprecise. */
+function getMedianAngle(vectors: Point[]): number {
   // Angles are measured from the mean direction, since those of an upside-down receipt wrap around at ±π.
   const sum = sumPoints(vectors);
   const meanAngle = Math.atan2(sum.y, sum.x);
-  const offsets = longVectors.map((vector) => rotatePoint(vector, -meanAngle)).map(({ x, y }) => Math.atan2(y, x));
-  return meanAngle + getMedian(offsets);
+  const samples = vectors
+    .map((vector) => rotatePoint(vector, -meanAngle))
+    .map(({ x, y }) => ({ angle: Math.atan2(y, x), weight: Math.hypot(x, y) }))
+    .sort((first, second) => first.angle - second.angle);
+  let remainingWeight = samples.reduce((total, { weight }) => total + weight, 0) / 2;
+  const median = samples.find(({ weight }) => (remainingWeight -= weight) <= 0);
+  return meanAngle + (median?.angle ?? 0);
 }
 
 function buildLineBox(line: OcrLine, receiptAngle: number): LineBox {
@@ -65,7 +72,7 @@ function buildLineBox(line: OcrLine, receiptAngle: number): LineBox {
   const getDistance = (start: Point, end: Point): number => Math.hypot(end.x - start.x, end.y - start.y);
   const width = (getDistance(topLeft, topRight) + getDistance(bottomLeft, bottomRight)) / 2;
   const height = (getDistance(topLeft, bottomLeft) + getDistance(topRight, bottomRight)) / 2;
-  return { line, centerX: cornerSum.x / 4, centerY: cornerSum.y / 4, width, height };
+  return { line, centerX: cornerSum.x / 4, centerY: cornerSum.y / 4, width, height, slope: 0 };
 }
 
 /** A total order, so that ties and floating-point sums do not depend on the engine's line order. */
@@ -78,7 +85,12 @@ function compareLines(first: OcrLine, second: OcrLine): number {
 /** Returns the boxes of `lines` from top to bottom. */
 export function buildLineBoxes(lines: OcrLine[]): LineBox[] {
   const sortedLines = [...lines].sort(compareLines);
-  const receiptAngle = getMedianAngle(sortedLines);
+  const receiptAngle = getMedianAngle(sortedLines.map(getTextVector));
   const boxes = sortedLines.map((line) => buildLineBox(line, receiptAngle));
-  return boxes.sort((first, second) => first.centerY - second.centerY);
+  boxes.sort((first, second) => first.centerY - second.centerY);
+  const vectors = boxes.map(({ line }) => rotatePoint(getTextVector(line), -receiptAngle));
+  return boxes.map((box, index) => {
+    const neighborVectors = vectors.slice(Math.max(0, index - SLOPE_NEIGHBOR_COUNT), index + SLOPE_NEIGHBOR_COUNT + 1);
+    return { ...box, slope: Math.tan(getMedianAngle(neighborVectors)) };
+  });
 }

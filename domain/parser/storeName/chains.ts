@@ -27,9 +27,9 @@ export function findPrintedChains(rows: Row[], currency: string): Chains {
 
 /** Returns the name of the longest of `chains` that is a distinctive part of `text`. */
 export function findChainName(text: string, chains: Chains): string | undefined {
-  const keys = [...chains.keys()]
-    .filter((key) => DISTINCTIVE_KEY_PATTERN.test(key) && foldText(text).includes(key))
-    .sort((first, second) => second.length - first.length);
+  const foldedText = foldText(text);
+  const keys = [...chains.keys()].filter((key) => foldedText.includes(key) && DISTINCTIVE_KEY_PATTERN.test(key));
+  keys.sort((first, second) => second.length - first.length);
   return chains.get(keys.find((key) => CJK_PATTERN.test(key) || hasWholeWords(text, key)) ?? '');
 }
 

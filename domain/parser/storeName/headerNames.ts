@@ -6,7 +6,7 @@ import { buildPhrase, groupRuns } from '../rows/phrases';
 
 const CONTINUATION_START_PATTERN = /^(?:& ?\w|AND\b|(?:CO\.? ?)?(?:LTD|LLC|INC)\b)/i;
 const CONTINUATION_END_PATTERN = /(?:\w ?&|\bAND|^THE|^(?:株式|有限)会社)$/i;
-const LOGO_PART_PATTERN = /^[A-Z][A-Z' ]{1,10}$/i;
+const LOGO_PART_PATTERN = /^(?![a-z]{2,3}$)[A-Za-z][A-Za-z' ]{1,10}$/;
 const MAX_LOGO_DEFICIT = 0.15;
 
 function isLogoPart({ text, cells }: Row): boolean {

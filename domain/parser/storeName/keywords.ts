@@ -13,7 +13,8 @@ export const isTitle = compileWords({
     paid, unpaid, draft, posted, approved, completed, tax free, the, self checkout`,
   prefix: '已, 待',
   suffix: '券, 市出租汽车',
-  approximate: 'クレジットカード, receipt, invoice, duplicate, customer copy, merchant copy',
+  approximate:
+    'クレジットカード, 交易成功, 支付成功, 专用发票, receipt, invoice, duplicate, customer copy, merchant copy',
 });
 
 /** Greetings, notices and advertising. */
@@ -33,13 +34,13 @@ export const isMessage = compileWords({
 
 /** Labels of the other data in a header, the headings of a table, and the country that ends an address. */
 export const isFieldLabel = compileWords({
-  anywhere: `番号, 登録, 担当, 責任者, 日時, 日付, 取引, 金額, 税抜, 税込, 税率, 消費税, 割引, 加盟店, 合計, 小計, 内訳,
-    代表者, 取締役, 発行, 単価, 数量, テーブル, 人数, 請求, 注文, 支払, 振込, 期限, 件名, 品名, 品目, 摘要, 備考, 单号,
-    识别号, 代码, 号码, 编号, 名称, 规格, 收银, 收款, 收单, 地址, 日期, 时间, 机号, 车号, 证号, 卡号, 桌号, 取餐, 支付,
-    付款, 流水号, 订单, 状态, 备注, 打印, 投诉, 监督, cashier, server, manager, operator, company no, company reg,
-    registration, VAT number, order no, order number, description, qty, quantity, unit price, subtotal, guest number,
-    payment, due date, issue date, order date, date of issue, date paid, amount due, balance due, account number,
-    information`,
+  anywhere: `番号, 登録, 担当, 責任者, 日時, 日付, 利用日, 取引, 金額, 税抜, 税込, 税率, 消費税, 割引, 加盟店, 合計,
+    小計, 内訳, 代表者, 取締役, 発行, 単価, 数量, テーブル, 人数, 請求, 注文, 支払, 振込, 期限, 件名, 品名, 品目, 摘要,
+    備考, 单号, 识别号, 代码, 号码, 编号, 名称, 规格, 收银, 收款, 收单, 地址, 日期, 时间, 机号, 车号, 证号, 卡号, 桌号,
+    取餐, 支付, 付款, 流水号, 订单, 状态, 备注, 打印, 投诉, 监督, cashier, server, manager, operator, company no,
+    company reg, registration, VAT number, order no, order number, description, qty, quantity, unit price, subtotal,
+    guest number, payment, due date, issue date, order date, date of issue, date paid, amount due, balance due,
+    account number, information`,
   prefix: 'レジ, 但, 购买方, 销售方, 店長, 院長, GST, ABN, email, website, customer',
   whole: `項目, 内容, 单位, 商品, 项目, order, table, check, date, dated, time, store, guest, guests, item, items,
     price, rate, total, tax, tel, phone, fax, no, merchant, product, each, bill no, terminal, telephone, amount, cash,

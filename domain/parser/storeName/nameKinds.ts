@@ -19,7 +19,8 @@ export const SHORT_NAME_PATTERN = /^(?![A-Z][A-Z&][A-Z]$)(?:[ -~]{1,3}|.{1,2})$/
 export const IRREGULAR_SPELLING_PATTERN =
   /[A-Za-z]\d[A-Za-z]|[A-Za-z]{3}\d+$|[A-Z]{2}[a-z](?![a-z]{2})|\b[a-z]{2,}[A-Z]|^[a-z]{1,3} [A-Z]{2}/;
 
-const NOISE_PATTERNS = Object.values({
+/** What OCR reads in a picture. */
+export const NOISE_PATTERNS = Object.values({
   symbol: /[^\p{L}\p{N} &'’.,()・·/@+×®★☆-]/u,
   strayCharacterInLatinWord: /[A-Z][@ぁ-ヶ一-鿿][A-Z]/,
   looseCharacters: /^[^ -~]{1,2} ?[a-z]{1,2}$|^[a-z]{1,2} ?[^ -~]{1,2}$/,
@@ -58,11 +59,6 @@ export function isBranchName(name: string): boolean {
 /** Returns whether `name` consists only of words for a kind of business or a legal form. */
 export function isGenericName(name: string): boolean {
   return foldText(name).replace(GENERIC_NAME_KEYWORDS, '') === '';
-}
-
-/** Returns whether `name` looks like the result of OCR on a picture. */
-export function isNoise(name: string): boolean {
-  return matchesAny(name, NOISE_PATTERNS);
 }
 
 export function isSlogan(text: string): boolean {

@@ -1,6 +1,6 @@
 import { getConfidenceDeficit } from '../rows/phrases';
 import { applyRules, rankCandidates, type Rules, type Scored } from '../rules';
-import { CJK_PATTERN, foldText } from '../text';
+import { CJK_PATTERN, foldText, matchesAny } from '../text';
 import { findChainName } from './chains';
 import { hasBusinessType, isInstitution } from './keywords';
 import type { ReceiptLayout } from './layout';
@@ -35,7 +35,7 @@ export const STORE_NAME_RULES = {
   isChain: { weight: 4.5, test: ({ name }, { chains }) => chains.has(foldText(name)) },
   containsChain: { weight: 2, test: ({ name }, { chains }) => findChainName(name, chains) !== undefined },
   // Only `correctChainName` gives a spelling that is printed nowhere.
-  resemblesChain: { weight: 2.5, test: ({ name, spelling }) => !foldText(spelling.text).includes(foldText(name)) },
+  isRespelled: { weight: 2.5, test: ({ name, spelling }) => !foldText(spelling.text).includes(foldText(name)) },
   isCompany: { weight: 2.5, test: ({ name }) => kinds.isCompanyName(name) },
   hasBusinessType: { weight: 2, test: ({ name, source }) => source !== 'website' && hasBusinessType(name) },
   isDocumentSeller: { weight: 3, test: ({ source }, { medium }) => source === 'sellerLabel' && medium === 'document' },
@@ -58,7 +58,7 @@ export const STORE_NAME_RULES = {
   isSlogan: { weight: -5.25, test: ({ name }) => kinds.isSlogan(name) },
   isExclamation: { weight: -4.5, test: ({ name, text }) => text.startsWith(`${name}!`) && !hasBusinessType(name) },
   isShort: { weight: -2.5, test: ({ name }) => kinds.SHORT_NAME_PATTERN.test(name) },
-  isNoise: { weight: -5, test: ({ name }) => kinds.isNoise(name) },
+  isNoise: { weight: -5, test: ({ name }) => matchesAny(name, kinds.NOISE_PATTERNS) },
   hasIrregularSpelling: { weight: -1, test: ({ name }) => kinds.IRREGULAR_SPELLING_PATTERN.test(name) },
   isForeignScript: { weight: -5, test: isForeignScript },
 } satisfies Rules<SourcedName, ReceiptLayout>;

@@ -1,11 +1,11 @@
 import { distance } from 'fastest-levenshtein';
 
 import { getConfidenceDeficit } from '../rows/phrases';
-import { CJK_PATTERN, foldText } from '../text';
+import { CJK_PATTERN, foldText, matchesAny } from '../text';
 import { findSimilarChainName } from './chains';
 import { endsInBusinessType } from './keywords';
 import type { ReceiptLayout } from './layout';
-import { isBranchName, isCompanyName, isGenericName, isNoise, isSlogan } from './nameKinds';
+import { isBranchName, isCompanyName, isGenericName, isSlogan, NOISE_PATTERNS } from './nameKinds';
 import { extractStoreName } from './nameText';
 import { isRepeated } from './position';
 import type { SourcedName } from './sources';
@@ -72,7 +72,7 @@ const completeFragment: SpellingRule = (fragment, otherNames) =>
     const lostLength = foldedName.includes(foldedFragment) ? foldedName.length - foldedFragment.length : 0;
     const maxLostLength = foldedName.startsWith(foldedFragment) ? MAX_LOST_SUFFIX_LENGTH : MAX_LOST_PREFIX_LENGTH;
     if (source === 'website' || lostLength === 0 || lostLength > maxLostLength) return false;
-    return ![isNoise, isCompanyName, isBranchName, isSlogan].some((isKind) => isKind(name));
+    return !matchesAny(name, NOISE_PATTERNS) && ![isCompanyName, isBranchName, isSlogan].some((isKind) => isKind(name));
   });
 
 /** Takes a chain's spelling for its domain, for lost voicing marks, and for a logo that no other row confirms. */

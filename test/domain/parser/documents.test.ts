@@ -8,6 +8,7 @@ describe('the seller of an English invoice', () => {
     ['below the buyer', ['Bill To:', 'Dana Reed', 'Reed Design LLC', '4 High Street', 'Larkspur']],
     ['under its label', ['Reed Design LLC|From', '4 High Street|Larkspur', '|9 Mill Road']],
     ['above a remittance slip', ['Larkspur', '9 Mill Road', 'Tea|$20.00', 'REMITTANCE', 'To: Larkspur']],
+    ['directly above its address', ['INVOICE', 'Spring Project', 'Winter Project|Larkspur', '|9 Mill Road']],
     ['in the title', [buildLogo('Receipt from Larkspur'), 'Workshop Ticket']],
     ['below a heading', [buildLogo('INVOICE'), 'Spring Project', 'Larkspur', '9 Mill Road']],
     [
@@ -44,6 +45,12 @@ test.each([
 
 test("reads the store from an order page's link above the items", () => {
   expect(parseRows(['订单详情', '云雀快递', '翠鸟果园 >', '脐橙|¥22.90']).storeName?.value).toBe('翠鸟果园');
+});
+
+test('reads an invoice that is as narrow as a slip', () => {
+  const rows = ['云雀设计有限公司', '价税合计|¥226.00', '翠鸟文具有限公司'];
+
+  expect(parseRows(rows).storeName?.value).toBe('翠鸟文具有限公司');
 });
 
 describe('a 发票', () => {
@@ -111,6 +118,10 @@ describe('a payment screen', () => {
     ['before に支払い', ['カワセミに支払い', '1,280円', '支払い完了'], 'カワセミ'],
   ])('has its store read %s', (_, rows, expected) => {
     expect(parseRows(rows).storeName?.value).toBe(expected);
+  });
+
+  test('has a confident store without a kind of business', () => {
+    expect(parseRows(['账单详情', '翠鸟出行', '-27.00', '交易成功']).storeName?.isConfident).toBe(true);
   });
 
   test('has no store when only an advertisement names one', () => {

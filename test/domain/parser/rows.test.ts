@@ -22,6 +22,13 @@ test.each([1.5, -1.5])('rebuilds rows tilted by %d degrees from upright boxes', 
   expect(buildReceiptText(lines)).toBe(RECEIPT_TEXT);
 });
 
+test('rebuilds rows that diverge in perspective', () => {
+  const lines = buildLines([...ROWS, ...ROWS, ...ROWS, ...ROWS, ...ROWS]);
+  const divergingLines = lines.flatMap((line) => rotateLines([line], line.cornerPoints[0].y / 80));
+
+  expect(buildReceiptText(divergingLines)).toBe(Array(5).fill(RECEIPT_TEXT).join('\n'));
+});
+
 test('keeps level rows when a tilt of one row aligns only slightly better', () => {
   const lines = ['SUBTOTAL', 'TAX', 'TOTAL'].flatMap((label, index) => [
     buildLine(label, { x: 0, y: 28 + index * 28, width: 100, height: 20 }),

@@ -155,9 +155,10 @@ describe('spelling', () => {
 
 test.each<[string, RowFixture[], boolean]>([
   ['above an address', ['Larkspur', '9 Mill Road', ...ITEM_ROWS], true],
-  ['in large type', [buildLogo('Larkspur'), ...ITEM_ROWS], true],
+  ['in large type near an address', [buildLogo('Larkspur'), 'Northgate', '9 Mill Road', ...ITEM_ROWS], true],
+  ['that is merely in large type', [buildLogo('Larkspur'), ...ITEM_ROWS], false],
   ['that is merely first', ['Larkspur', ...ITEM_ROWS], false],
-  ['that OCR has less confidence in', [buildLogo('Larkspur', 0.85), ...ITEM_ROWS], false],
+  ['that OCR has less confidence in', [buildLogo('Larkspur', 0.85), '9 Mill Road', ...ITEM_ROWS], false],
   ['from a website', [...ITEM_ROWS, 'www.larkspur.com'], false],
 ])('sets isConfident of a name %s', (_, rows, expected) => {
   expect(parseStoreName(rows)?.isConfident).toBe(expected);

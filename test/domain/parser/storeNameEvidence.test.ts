@@ -57,6 +57,7 @@ describe('English header', () => {
     ['two letters of a picture', ['wm']],
     ["a field's value", ['Server:|Dana Reed']],
     ['a bank', ['Northgate Bank']],
+    ['an exclamation', ['Big Autumn Event!']],
     ['a slogan in capitals', ['BAKED FRESH DAILY.']],
   ])('skips %s', (_, rows) => {
     expect(parseStoreName([...rows, 'Larkspur', '9 Mill Road', ...ENGLISH_ITEM_ROWS])?.value).toBe('Larkspur');
