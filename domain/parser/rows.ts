@@ -27,11 +27,11 @@ const SLICE_MARGIN = 1;
 function groupLinesIntoRows(lines: OcrLine[]): LineBox[][] {
   const boxes = buildLineBoxes(lines.filter(({ text }) => text.trim() !== ''));
   const groupsByBox = new Map(boxes.map((box) => [box, [box]]));
-  for (const [first, second] of findAlignedPairs(boxes)) {
-    const firstGroup = groupsByBox.get(first) ?? [];
-    const secondGroup = groupsByBox.get(second) ?? [];
+  for (const pair of findAlignedPairs(boxes)) {
+    const firstGroup = groupsByBox.get(pair.first) ?? [];
+    const secondGroup = groupsByBox.get(pair.second) ?? [];
     if (firstGroup === secondGroup || firstGroup.length + secondGroup.length > MAX_ROW_CELL_COUNT) continue;
-    if (!firstGroup.every((box) => secondGroup.every((otherBox) => areSideBySide([box, otherBox])))) continue;
+    if (!firstGroup.every((first) => secondGroup.every((second) => areSideBySide({ first, second })))) continue;
     for (const box of secondGroup) {
       firstGroup.push(box);
       groupsByBox.set(box, firstGroup);

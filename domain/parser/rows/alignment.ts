@@ -1,7 +1,7 @@
 import type { LineBox } from './geometry';
 import { rankCandidates, sumValues } from '../rules';
 
-type BoxPair = [LineBox, LineBox];
+type BoxPair = { first: LineBox; second: LineBox };
 
 // Each line is compared with this many lines below it, which keeps the search linear in the line count.
 const PAIR_WINDOW_SIZE = 12;
@@ -17,13 +17,13 @@ const MIN_ALIGNMENT_GAIN = 1.25;
 const MIN_ALIGNMENT_MARGIN = 0.75;
 const MIN_ALIGNMENT_SCORE = 2;
 
-export function areSideBySide([first, second]: BoxPair): boolean {
+export function areSideBySide({ first, second }: BoxPair): boolean {
   const overlapWidth = (first.width + second.width) / 2 - Math.abs(first.centerX - second.centerX);
   return overlapWidth < MAX_OVERLAP_RATIO * Math.min(first.width, second.width);
 }
 
 /** Returns how far `second` is from the row that passes through `first`, in line heights. */
-function getRowOffset([first, second]: BoxPair, layoutSlope: number): number {
+function getRowOffset({ first, second }: BoxPair, layoutSlope: number): number {
   const expectedRise = (layoutSlope + (first.slope + second.slope) / 2) * (second.centerX - first.centerX);
   return Math.abs(second.centerY - first.centerY - expectedRise) / ((first.height + second.height) / 2);
 }
@@ -42,7 +42,7 @@ function estimateLayoutSlope(pairs: BoxPair[]): number {
 /** Returns the pairs of `boxes`, which are ordered from top to bottom, that can share a row; best aligned first. */
 export function findAlignedPairs(boxes: LineBox[]): BoxPair[] {
   const listBoxesBelow = (index: number): LineBox[] => boxes.slice(index + 1, index + 1 + PAIR_WINDOW_SIZE);
-  const allPairs = boxes.flatMap((first, index) => listBoxesBelow(index).map((second): BoxPair => [first, second]));
+  const allPairs = boxes.flatMap((first, index) => listBoxesBelow(index).map((second) => ({ first, second })));
   const pairs = allPairs.filter(areSideBySide);
   const layoutSlope = estimateLayoutSlope(pairs);
   return pairs
