@@ -59,13 +59,12 @@ export function matchUniqueArray<T>(guard: Guard<T>, getKey: (element: T) => unk
 }
 
 export function matchRecord<Fields extends FieldGuards>(fields: Fields): Guard<InferRecord<Fields>> {
-  return (value): value is InferRecord<Fields> => {
-    if (!isObject(value)) return false;
-    for (const name in fields) {
-      if (!fields[name]?.(value[name])) return false;
-    }
-    return true;
-  };
+  const fieldGuards = Object.entries(fields).map(([name, guard]) => ({ name, guard }));
+  // The record is passed as `this`, since a closure for each record would add a megabyte of garbage to the launch.
+  function isFieldValid(this: Record<string, unknown>, field: (typeof fieldGuards)[number]): boolean {
+    return field.guard(this[field.name]);
+  }
+  return (value): value is InferRecord<Fields> => isObject(value) && fieldGuards.every(isFieldValid, value);
 }
 
 export function matchPartialRecord<Fields extends FieldGuards>(fields: Fields): Guard<Partial<InferRecord<Fields>>> {

@@ -1,8 +1,11 @@
 // Brings records of any released `schemaVersion` to the current one, as storage or a backup is read.
 import { isObject, type Guard } from './guards';
-import { getImagePath, getThumbnailPath } from './paths';
-import { isReceipt, isTag, RECEIPT_FIELDS, type Receipt, type Tag } from './records';
+import { buildPageFields } from './pages';
+import { getImagePath } from './paths';
+import { isReceipt, isTag, RECEIPT_FIELDS, type Page, type Receipt, type Tag } from './records';
 import { getTagColor } from './tags';
+
+const NO_PAGES: Page[] = [];
 
 export interface CheckedRecords<T> {
   validRecords: T[];
@@ -15,27 +18,26 @@ export function checkRecords<T>(records: unknown[], isValid: Guard<T>): CheckedR
   return { validRecords, damagedRecords: hasDamage ? records.filter((record) => !isValid(record)) : [] };
 }
 
-/** Changes `receipt` itself, since a copy of each receipt would slow the launch. */
-function migrateFormat1Receipt(receipt: unknown): void {
-  if (!isObject(receipt)) return;
+/** Changes `receipt` itself, since a copy of each receipt would slow the launch. Returns whether it is then valid. */
+function migrateFormat1Receipt(receipt: unknown): receipt is Receipt {
+  if (!isObject(receipt)) return false;
   receipt.isRefund = false;
   receipt.taxMinor = null;
   receipt.registrationNumber = null;
   receipt.pdf = null;
-  receipt.furtherPages = [];
+  receipt.furtherPages = NO_PAGES;
   receipt.storeNameUpdatedAt = null;
-  // Format 1 names both files after the id.
-  const imageUri = getImagePath(String(receipt.id));
-  receipt.imageUri = imageUri;
-  receipt.thumbUri = getThumbnailPath(imageUri);
-  // Format 1 stored the recognizer's value unchecked.
+  if (isReceipt(receipt) && receipt.imageUri !== null && receipt.thumbUri !== null) return true;
+
+  // Format 1 names both files after the id, and stores the recognizer's confidence unchecked.
+  Object.assign(receipt, buildPageFields([{ imageUri: getImagePath(String(receipt.id)), pdf: null }]));
   if (!RECEIPT_FIELDS.ocrConfidence(receipt.ocrConfidence)) receipt.ocrConfidence = 0;
+  return isReceipt(receipt);
 }
 
 /** Migrates and checks `records`, which are freshly parsed JSON. */
 export function parseReceiptRecords(records: unknown[], schemaVersion: number): CheckedRecords<Receipt> {
-  if (schemaVersion === 1) records.forEach(migrateFormat1Receipt);
-  return checkRecords(records, isReceipt);
+  return checkRecords(records, schemaVersion === 1 ? migrateFormat1Receipt : isReceipt);
 }
 
 export function parseTagRecords(records: unknown[], schemaVersion: number): CheckedRecords<Tag> {

@@ -32,12 +32,15 @@ export const TAG_COLORS = ['green', 'blue', 'orange', 'teal', 'purple', 'pink', 
 /** A date without a time zone, as YYYY-MM-DD. */
 export type CalendarDate = string;
 
-const isCalendarDate = matchPattern(regexes.date);
+// The first 28 days are tried first, since zod's pattern starts with the leap years.
+const DATE_SOURCE = `(?:\\d\\d\\d\\d-(?:0[1-9]|1[0-2])-(?:1\\d|0[1-9]|2[0-8])|${regexes.date.source.slice(1, -1)})`;
+
+const isCalendarDate = matchPattern(new RegExp(`^${DATE_SOURCE}$`));
 // Timestamps are compared as strings, which is chronological only in UTC at one precision.
-const isTimestamp = matchPattern(regexes.datetime({ precision: 3 }));
+const isTimestamp = matchPattern(new RegExp(`^${DATE_SOURCE}T(?:[01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d\\.\\d\\d\\dZ$`));
 const isCurrencyCode = matchPattern(/^[A-Z]{3}$/);
-// A lower-case UUID. Its first two digits select a shard, and it is safe in a file name.
-const isId = matchPattern(/^[0-9a-f]{8}-[0-9a-f-]{27}$/);
+// An id is a UUID. The app relies on its first two digits, which select a shard, and on its being safe in a file name.
+const isId = matchPattern(/^[0-9a-f]{2}[\w-]+$/);
 
 const DEADLINE_FIELDS = {
   id: isString,
