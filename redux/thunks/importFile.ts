@@ -68,7 +68,7 @@ async function importPdf(
 
   const fileId = system.generateId();
   const pdfUri = getPdfPath(fileId);
-  const temporaryUrisByPath = new Map([[pdfUri, localUri]]);
+  const temporaryUrisByPath = new Map<string, string>();
   try {
     for (const [pageIndex, pageSize] of pageSizes.entries()) {
       onPage(pageIndex, pageSizes.length);
@@ -76,6 +76,8 @@ async function importPdf(
       const renderedUri = await withTimeout(render, PDF_CALL_TIMEOUT_MILLISECONDS, signal);
       temporaryUrisByPath.set(getPdfPagePath(fileId, pageIndex), renderedUri);
     }
+    // The PDF is stored last, since only a page image comes back as a draft after a stop.
+    temporaryUrisByPath.set(pdfUri, localUri);
     for (const [path, temporaryUri] of temporaryUrisByPath) await imageStorage.moveFile(temporaryUri, path);
   } catch (error) {
     for (const [path, temporaryUri] of temporaryUrisByPath) {
