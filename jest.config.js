@@ -34,4 +34,10 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.' : '\\.ios\\.test\\.'],
 }));
 
-module.exports = { projects: [logicProject, ...platformProjects], testTimeout: 90_000 };
+module.exports = {
+  projects: [logicProject, ...platformProjects],
+  testTimeout: 90_000,
+  maxWorkers: '100%',
+  // Jest gives a worker 500 ms to exit, which is too short to release a larger heap.
+  workerIdleMemoryLimit: '700MB',
+};
