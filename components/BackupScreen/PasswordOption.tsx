@@ -20,7 +20,7 @@ export function PasswordOption({ hasPassword, isDisabled, onChange }: PasswordOp
 
   function setPassword(password: string): void {
     onChange(password);
-    modal.close();
+    modal.closeModal();
   }
 
   return (
@@ -32,7 +32,7 @@ export function PasswordOption({ hasPassword, isDisabled, onChange }: PasswordOp
           description={t('backup.protectHint')}
           isOn={hasPassword}
           isDisabled={isDisabled}
-          onToggle={(isOn) => (isOn ? modal.open() : onChange(undefined))}
+          onToggle={(isOn) => (isOn ? modal.openModal() : onChange(undefined))}
         />
       </Card>
       <Sheet modal={modal} title={t('backup.protect')}>

@@ -26,12 +26,12 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
   const showReport = useImportReport();
   const isPro = useAppSelector(selectIsPro);
   const canAddReceipt = useAppSelector(selectCanAddReceipt);
-  const promptUpgrade = useUpgradePrompt('limit', modal.open);
+  const promptUpgrade = useUpgradePrompt('limit', modal.openModal);
   const [view, setView] = useState<CaptureSheetView>('allSources');
   const [scannedBatch, setScannedBatch] = useState<ScannedBatch | null>(null);
 
   // A refund can end Pro while the sheet is open.
-  if (modal.isOpen && !canAddReceipt) modal.close();
+  if (modal.isOpen && !canAddReceipt) modal.closeModal();
 
   function showImport(source: CaptureSource, result: DraftImport): void {
     const { draftIds, fileCount, importedFileCount, skippedFileNames } = result;
@@ -45,7 +45,7 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
   }
 
   const { startCapture, overlay } = useCaptureFlow(async (request) => {
-    modal.close();
+    modal.closeModal();
     const result = await dispatch(captureDrafts(request)).unwrap();
     if (result.status === 'imported') showImport(request.source, result);
     return result;
@@ -53,13 +53,13 @@ export function CaptureProvider({ children }: PropsWithChildren): ReactNode {
   useScanMoreOffer(scannedBatch, startCapture);
 
   const [startManualEntry] = useTask(async () => {
-    modal.close();
+    modal.closeModal();
     openReview([await dispatch(createDraft({ source: 'manual', pages: [] })).unwrap()]);
   }, showErrorToast);
 
   function openCaptureSheet(nextView: CaptureSheetView): void {
     setView(nextView);
-    if (canAddReceipt) modal.open();
+    if (canAddReceipt) modal.openModal();
     else promptUpgrade();
   }
 

@@ -36,7 +36,7 @@ export function DeadlineCard({ receipt, kind, entry, error, onChange }: Deadline
 
   function toggleDeadline(): void {
     onChange({ ...entry, isEnabled: !isEnabled });
-    if (!isEnabled && date === null) pickerModal.open();
+    if (!isEnabled && date === null) pickerModal.openModal();
   }
 
   return (
@@ -45,7 +45,7 @@ export function DeadlineCard({ receipt, kind, entry, error, onChange }: Deadline
         <SwitchRow icon={DEADLINE_ICONS[kind]} label={title} isOn={isEnabled} onToggle={toggleDeadline} />
         {isEnabled && (
           <View style={styles.details}>
-            <DeadlineDateButton date={date} onPress={pickerModal.open} />
+            <DeadlineDateButton date={date} onPress={pickerModal.openModal} />
             <ValidationMessage error={error} />
             <AppText variant="label" color="textSecondary" style={styles.remindLabel}>
               {t('deadlines.remindAt')}

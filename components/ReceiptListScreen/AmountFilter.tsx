@@ -24,12 +24,12 @@ export function AmountFilter({ range, onChange }: AmountRangeFormProps): ReactNo
 
   function applyRange(nextRange: AmountRange | null): void {
     onChange(nextRange);
-    modal.close();
+    modal.closeModal();
   }
 
   return (
     <>
-      <FilterChip name={t('filter.amount')} description={range && describeRange(range)} onPress={modal.open} />
+      <FilterChip name={t('filter.amount')} description={range && describeRange(range)} onPress={modal.openModal} />
       <Sheet modal={modal} title={t('filter.amount')}>
         <AmountRangeForm range={range} onChange={applyRange} />
       </Sheet>

@@ -13,7 +13,7 @@ export function StoreFilter({ storeName, onChange }: StoreListProps): ReactNode 
 
   function chooseStore(chosenName: string | null): void {
     onChange(chosenName);
-    modal.close();
+    modal.closeModal();
   }
 
   return (
@@ -21,7 +21,7 @@ export function StoreFilter({ storeName, onChange }: StoreListProps): ReactNode 
       <FilterChip
         name={t('filter.store')}
         description={storeName === '' ? t('receipt.noStoreName') : storeName}
-        onPress={modal.open}
+        onPress={modal.openModal}
       />
       <Sheet modal={modal} title={t('filter.store')} isScrollable={false}>
         <StoreList storeName={storeName} onChange={chooseStore} />

@@ -21,7 +21,7 @@ export function CurrencySelect({ report }: { report: Report }): ReactNode {
 
   function chooseCurrency(currency: string): void {
     dispatch(changeReport({ currency }));
-    modal.close();
+    modal.closeModal();
   }
 
   return (
@@ -30,7 +30,7 @@ export function CurrencySelect({ report }: { report: Report }): ReactNode {
         label={report.currency}
         accessibleName={`${t('reports.currency')}: ${report.currency}`}
         trailingIcon="chevron-down"
-        onPress={modal.open}
+        onPress={modal.openModal}
       />
       <Sheet modal={modal} title={t('reports.currency')} subtitle={t('reports.currencyNote')}>
         <Card separatorInset={SPACING.lg}>

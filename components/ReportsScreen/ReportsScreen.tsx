@@ -29,7 +29,7 @@ export function ReportsScreen(): ReactNode {
     <Screen>
       <ScreenTitle
         title={t('reports.title')}
-        action={{ label: t('exportSheet.title'), icon: 'export-variant', onPress: exportModal.open }}
+        action={{ label: t('exportSheet.title'), icon: 'export-variant', onPress: exportModal.openModal }}
       />
       <ReportList report={report} />
       <ExportSheet modal={exportModal} initialRange={getPeriodRange(report.period)} initialFormat="zip" />

@@ -18,7 +18,7 @@ export function CurrencyButton({ value, onChange }: CurrencyListProps): ReactNod
     <>
       <HapticPressable
         aria-label={`${t('receipt.currency')}: ${value}`}
-        onPress={modal.open}
+        onPress={modal.openModal}
         style={styles.touchTarget}
       >
         <View style={[styles.pill, { backgroundColor: colors.surfaceMuted }]}>

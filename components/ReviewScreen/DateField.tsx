@@ -44,7 +44,7 @@ export function DateField({ form, scan }: RecognizedFieldProps): ReactNode {
   const input = (
     <HapticPressable
       aria-label={`${t('receipt.date')}: ${formatValue()}`}
-      onPress={pickerModal.open}
+      onPress={pickerModal.openModal}
       style={styles.button}
     >
       {!isLoading && (

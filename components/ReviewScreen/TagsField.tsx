@@ -36,7 +36,7 @@ export function TagsField({ form, preferredNames }: { form: ReceiptForm; preferr
   function addTag(name: string): void {
     setLeadingNames([name, ...leadingNames]);
     setTagSelected(name, true);
-    modal.close();
+    modal.closeModal();
   }
 
   return (
@@ -47,7 +47,7 @@ export function TagsField({ form, preferredNames }: { form: ReceiptForm; preferr
           leadingIcon="plus"
           label={t(choices.length > 0 ? 'reviewFields.tag' : 'tags.add')}
           accessibleName={t('tags.add')}
-          onPress={modal.open}
+          onPress={modal.openModal}
         />
         {choices.map(({ name, color, isSelected }) => (
           <Chip

@@ -27,7 +27,7 @@ export function ArchiveSection(): ReactNode {
           icon="file-delimited-outline"
           label={t('exportSheet.settingsLabel')}
           description={t('exportSheet.settingsDescription')}
-          onPress={exportModal.open}
+          onPress={exportModal.openModal}
         />
         <NavigationRow
           icon="archive-arrow-down-outline"

@@ -34,7 +34,7 @@ export function PreferencesSection(): ReactNode {
 
   function chooseLanguage(language: Language | null): void {
     changeSettings({ language });
-    languageModal.close();
+    languageModal.closeModal();
   }
 
   return (
@@ -44,13 +44,13 @@ export function PreferencesSection(): ReactNode {
           icon="translate"
           label={t('settings.language')}
           value={LANGUAGE_NAMES[currentLanguage]}
-          onPress={languageModal.open}
+          onPress={languageModal.openModal}
         />
         <NavigationRow
           icon="cash-multiple"
           label={t('settings.defaultCurrency')}
           value={settings.defaultCurrency}
-          onPress={currencyModal.open}
+          onPress={currencyModal.openModal}
         />
         <AppLockRow />
       </Card>

@@ -37,7 +37,7 @@ export function SelectionBar(): ReactNode {
           icon="export-variant"
           label={t('exportSheet.title')}
           isDisabled={isEmpty}
-          onPress={exportModal.open}
+          onPress={exportModal.openModal}
         />
         <FloatingBarItem
           icon="file-image-outline"

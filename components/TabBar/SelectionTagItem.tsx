@@ -25,14 +25,14 @@ export function SelectionTagItem({ receipts }: { receipts: Receipt[] }): ReactNo
   const receiptIds = receipts.map(({ id }) => id);
 
   const [addTag, isAdding] = useTask(async (tagName: string) => {
-    modal.close();
+    modal.closeModal();
     const { name, count } = await dispatch(tagReceipts({ receiptIds, tagName })).unwrap();
     if (count > 0) showToast('success', t('selection.tagged', { count, name }));
     else showToast('info', t('selection.alreadyTagged', { name }));
   }, showErrorToast);
 
   const [removeTag, isRemoving] = useTask(async ({ id: tagId, name }: Tag) => {
-    modal.close();
+    modal.closeModal();
     const count = await dispatch(untagReceipts({ receiptIds, tagId })).unwrap();
     showToast('success', t('selection.untagged', { count, name }));
   }, showErrorToast);
@@ -44,7 +44,7 @@ export function SelectionTagItem({ receipts }: { receipts: Receipt[] }): ReactNo
         label={t('selection.tag')}
         isBusy={isAdding || isRemoving}
         isDisabled={receipts.length === 0}
-        onPress={modal.open}
+        onPress={modal.openModal}
       />
       <Sheet modal={modal} title={t('tags.title')} note={t('common.receiptCount', { count: receipts.length })}>
         <TagChooser onChoose={addTag} />

@@ -25,7 +25,7 @@ export function TagsScreen(): ReactNode {
 
   function openEditor(tag: Tag | null): void {
     setEditedTag(tag);
-    editorModal.open();
+    editorModal.openModal();
   }
 
   return (
@@ -54,7 +54,7 @@ export function TagsScreen(): ReactNode {
         />
       )}
       <Sheet modal={editorModal} title={t(editedTag ? 'tags.edit' : 'tags.new')}>
-        <TagEditor tag={editedTag} onDone={editorModal.close} />
+        <TagEditor tag={editedTag} onDone={editorModal.closeModal} />
       </Sheet>
     </StackScreen>
   );

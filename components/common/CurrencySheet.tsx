@@ -13,7 +13,7 @@ interface CurrencySheetProps extends CurrencyListProps {
 export function CurrencySheet({ modal, title, value, onChange }: CurrencySheetProps): ReactNode {
   function chooseCurrency(currency: string): void {
     onChange(currency);
-    modal.close();
+    modal.closeModal();
   }
 
   return (

@@ -22,7 +22,7 @@ export function DatePickerSheet(props: DatePickerSheetProps): ReactNode {
 
   function chooseDate(date: CalendarDate | null): void {
     onChange(date);
-    modal.close();
+    modal.closeModal();
   }
 
   return (

@@ -10,7 +10,7 @@ import { Overlay } from './Overlay';
 import { DARK_COLORS, ForcedColorsContext } from './theme';
 
 interface FullScreenOverlayProps {
-  modal: Pick<ModalController, 'isOpen' | 'close'>;
+  modal: Pick<ModalController, 'isOpen' | 'closeModal'>;
   children: ReactNode;
 }
 
@@ -18,7 +18,7 @@ interface FullScreenOverlayProps {
 export function FullScreenOverlay({ modal, children }: FullScreenOverlayProps): ReactNode {
   const padding = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomMargin() };
   return (
-    <Overlay variant="fullScreen" isOpen={modal.isOpen} onClose={modal.close}>
+    <Overlay variant="fullScreen" isOpen={modal.isOpen} onClose={modal.closeModal}>
       <StatusBar style="light" />
       <View style={[styles.backdrop, padding]}>
         <ForcedColorsContext value={DARK_COLORS}>{children}</ForcedColorsContext>

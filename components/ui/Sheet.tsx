@@ -18,10 +18,10 @@ interface SheetProps extends Omit<SheetPanelProps, 'onClose'> {
 export function Sheet({ modal, ...panelProps }: SheetProps): ReactNode {
   const paddingTop = useSafeAreaInsets().top + SPACING.xl;
   return (
-    <Overlay variant="sheet" isOpen={modal.isOpen} onClose={modal.close}>
+    <Overlay variant="sheet" isOpen={modal.isOpen} onClose={modal.closeModal}>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={[styles.container, { paddingTop }]}>
         <ToastSpacer />
-        <SheetPanel {...panelProps} onClose={modal.close} />
+        <SheetPanel {...panelProps} onClose={modal.closeModal} />
       </KeyboardAvoidingView>
     </Overlay>
   );

@@ -43,11 +43,11 @@ export function compressDirectory(
   const zipPath = convertToPath(zipUri);
   const options = { compressionLevel: BEST_SPEED, signal };
   // Any other spelling of 'AES-256' selects the weak ZipCrypto on Android.
-  const compress = (): Promise<string> =>
+  const compressFiles = (): Promise<string> =>
     password === undefined
       ? zip(directoryPath, zipPath, options)
       : zipWithPassword(directoryPath, zipPath, password, { ...options, encryptionMethod: 'AES-256' });
-  return runWithProgress(compress, onProgress);
+  return runWithProgress(compressFiles, onProgress);
 }
 
 export async function listEntries(zipUri: string): Promise<ZipEntry[]> {
@@ -66,12 +66,12 @@ export async function extractEntries(
 ): Promise<void> {
   const zipPath = convertToPath(zipUri);
   const directoryPath = convertToPath(directoryUri);
-  const extract = (): Promise<string> =>
+  const extractEntries = (): Promise<string> =>
     password === undefined
       ? unzip(zipPath, directoryPath, { entries: entryPaths })
       : unzipWithPassword(zipPath, directoryPath, password, { entries: entryPaths });
   try {
-    await runWithProgress(extract, onProgress);
+    await runWithProgress(extractEntries, onProgress);
   } catch (cause) {
     throw new AppError(getExtractionErrorCode(cause), `unzip failed for zipUri=${zipUri}`, { cause });
   }

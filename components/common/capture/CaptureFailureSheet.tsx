@@ -33,7 +33,7 @@ export function CaptureFailureSheet({ modal, failure, onCapture }: CaptureFailur
   useAnnouncement(modal.isOpen ? title : null);
 
   useOnForeground(async () => {
-    if (modal.isOpen && deniedSource && (await imageCapture.isPermissionGranted(deniedSource))) modal.close();
+    if (modal.isOpen && deniedSource && (await imageCapture.isPermissionGranted(deniedSource))) modal.closeModal();
   });
 
   return (

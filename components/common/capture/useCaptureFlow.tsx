@@ -27,7 +27,7 @@ export function useCaptureFlow(
 
   function showFailure(nextFailure: CaptureFailure): void {
     setFailure(nextFailure);
-    failureModal.open();
+    failureModal.openModal();
   }
 
   function handleError(error: unknown): void {
@@ -36,7 +36,7 @@ export function useCaptureFlow(
   }
 
   const [startCapture, isCapturing] = useTask(async (source: CaptureSource) => {
-    failureModal.close();
+    failureModal.closeModal();
     const { status } = await runImport((controls) => captureFiles({ source, ...controls }));
     if (status === 'denied') showFailure(source === 'scanner' || source === 'camera' ? 'cameraDenied' : 'photosDenied');
   }, handleError);

@@ -34,7 +34,7 @@ export interface ExportFormProps {
 
 export function ExportForm(props: ExportFormProps): ReactNode {
   const { modal, receipts: selection, initialRange = UNBOUNDED_RANGE, initialFormat = 'csv' } = props;
-  const { shareExport, isSharing, percentage } = useExport(modal.close);
+  const { shareExport, isSharing, percentage } = useExport(modal.closeModal);
   const { t } = useTranslation();
   const showReceipts = useShowReceipts();
   const tags = useAppSelector(selectTags);
@@ -49,7 +49,7 @@ export function ExportForm(props: ExportFormProps): ReactNode {
   const isEmpty = receipts.length === 0;
 
   function showIncompleteReceipts(listFilter: ReceiptFilter): void {
-    modal.close();
+    modal.closeModal();
     showReceipts(listFilter);
   }
 
@@ -73,7 +73,7 @@ export function ExportForm(props: ExportFormProps): ReactNode {
   if (percentage !== null) {
     return (
       <Sheet modal={modal} title={t('exportSheet.title')}>
-        <ExportProgress percentage={percentage} onCancel={modal.close} />
+        <ExportProgress percentage={percentage} onCancel={modal.closeModal} />
         <Footnote text={t('exportSheet.progressNote')} />
       </Sheet>
     );

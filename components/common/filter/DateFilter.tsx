@@ -19,10 +19,10 @@ export function DateFilter({ range, onChange }: { range: DateRange; onChange: (r
 
   return (
     <>
-      <FilterChip name={t('filter.date')} description={formatDateRange(range, language)} onPress={modal.open} />
+      <FilterChip name={t('filter.date')} description={formatDateRange(range, language)} onPress={modal.openModal} />
       <Sheet modal={modal} title={t('filter.date')}>
         <DateRangePicker range={range} onChange={onChange} />
-        <Button label={t('common.done')} onPress={modal.close} />
+        <Button label={t('common.done')} onPress={modal.closeModal} />
       </Sheet>
     </>
   );

@@ -22,13 +22,13 @@ export function TagFilter({ value, onChange }: TagFilterProps): ReactNode {
       <FilterChip
         name={t('filter.tags')}
         description={furtherNames.length > 0 ? `${firstName} +${furtherNames.length}` : firstName}
-        onPress={modal.open}
+        onPress={modal.openModal}
       />
       <Sheet
         modal={modal}
         title={t('filter.tags')}
         subtitle={t('filter.tagsHint')}
-        footer={<Button label={t('common.done')} onPress={modal.close} />}
+        footer={<Button label={t('common.done')} onPress={modal.closeModal} />}
       >
         <TagFilterOptions value={value} onChange={onChange} />
       </Sheet>

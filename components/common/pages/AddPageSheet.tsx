@@ -40,7 +40,7 @@ export function AddPageSheet(props: AddPageSheetProps): ReactNode {
   const hint = t(isFull ? 'errors.pageLimitExceeded' : 'pages.addHint');
 
   function closeAndRun(action: () => void): void {
-    modal.close();
+    modal.closeModal();
     action();
   }
 

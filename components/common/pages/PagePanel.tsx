@@ -70,7 +70,12 @@ export function PagePanel(props: PagePanelProps): ReactNode {
         {pages.map((page, index) => (
           <View key={page.imageUri} aria-hidden={index !== pageIndex} style={size}>
             {Math.abs(index - pageIndex) <= 1 && (
-              <PanelPage image={getImage(page)} isPdf={page.pdf !== null} panelSize={size} onPress={viewerModal.open}>
+              <PanelPage
+                image={getImage(page)}
+                isPdf={page.pdf !== null}
+                panelSize={size}
+                onPress={viewerModal.openModal}
+              >
                 {renderPageOverlay?.(index)}
               </PanelPage>
             )}
@@ -97,10 +102,10 @@ export function PagePanel(props: PagePanelProps): ReactNode {
       </View>
       <View style={[styles.buttons, styles.bottomRight]}>
         {onAdd && <PanelButton icon="file-plus-outline" label={t('pages.add')} onPress={onAdd} />}
-        {hasImage && <PanelButton icon="arrow-expand" label={t('pages.enlarge')} onPress={viewerModal.open} />}
+        {hasImage && <PanelButton icon="arrow-expand" label={t('pages.enlarge')} onPress={viewerModal.openModal} />}
       </View>
       <FullScreenOverlay modal={viewerModal}>
-        <PageViewer pages={pages} initialIndex={pageIndex} onIndexChange={showPage} onClose={viewerModal.close} />
+        <PageViewer pages={pages} initialIndex={pageIndex} onIndexChange={showPage} onClose={viewerModal.closeModal} />
       </FullScreenOverlay>
     </View>
   );

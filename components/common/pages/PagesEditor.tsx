@@ -45,7 +45,7 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
   });
 
   function changePages(changedPages: Page[]): void {
-    if (changedPages.length === 0) listModal.close();
+    if (changedPages.length === 0) listModal.closeModal();
     void runChange(() => onChange(changedPages));
   }
 
@@ -69,8 +69,8 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
           heightFraction={PANEL_HEIGHT_FRACTION}
           renderPageOverlay={renderPageOverlay}
           onCrop={setCroppedPage}
-          onAdd={addModal.open}
-          onOrganize={listModal.open}
+          onAdd={addModal.openModal}
+          onOrganize={listModal.openModal}
         />
       ) : (
         <Card>
@@ -78,7 +78,7 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
             icon="file-plus-outline"
             label={t('pages.addFirst')}
             isBusy={isCapturing}
-            onPress={addModal.open}
+            onPress={addModal.openModal}
           />
         </Card>
       )}
@@ -88,18 +88,18 @@ export function PagesEditor({ pages, onChange, renderPageOverlay, nextImage }: P
         nextPages={nextImage?.pages ?? []}
         onUseNextPages={() => runChange(() => nextImage?.onUse())}
         onChooseSource={startCapture}
-        onOrganize={listModal.open}
+        onOrganize={listModal.openModal}
       />
       <Sheet
         modal={listModal}
         title={t('pages.title')}
-        footer={<Button label={t('common.done')} onPress={listModal.close} />}
+        footer={<Button label={t('common.done')} onPress={listModal.closeModal} />}
       >
         <PageList pages={pages} onChange={changePages} />
       </Sheet>
       {overlay}
       {croppedPage && (
-        <FullScreenOverlay modal={{ isOpen: true, close: closeCropEditor }}>
+        <FullScreenOverlay modal={{ isOpen: true, closeModal: closeCropEditor }}>
           <CropEditor page={croppedPage} isSaving={isChanging} onSave={saveEdit} onClose={closeCropEditor} />
         </FullScreenOverlay>
       )}

@@ -7,7 +7,7 @@ export interface ModelReceipt extends Pick<Receipt, 'id' | 'totalMinor' | 'memo'
   pages: Page[];
 }
 
-export type ModelDraft = Omit<Draft, 'source'>;
+type ModelDraft = Omit<Draft, 'source'>;
 
 export interface Model {
   receipts: ModelReceipt[];

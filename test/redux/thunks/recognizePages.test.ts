@@ -9,7 +9,7 @@ import { buildFields, launchStore, listReceipts, type TestApp } from '@/test/red
 const HEADER_LINES = buildLines(['Alder Hosting', '2025-03-02']);
 const TOTAL_LINES = buildLines(['TOTAL|$129.60']);
 
-function recognize(app: TestApp, pages = [buildPage()]): Promise<RecognitionResult> {
+function runRecognition(app: TestApp, pages = [buildPage()]): Promise<RecognitionResult> {
   return app.dispatch(recognizePages(pages)).unwrap();
 }
 
@@ -26,7 +26,7 @@ test('returns the rows in printed order and their mean confidence', async () => 
   const app = await launchStore();
   app.recognizer.lines = buildLines(['Corner Market', { text: 'TOTAL 5.00', confidence: 0.5 }]).reverse();
 
-  expect(await recognize(app)).toMatchObject({
+  expect(await runRecognition(app)).toMatchObject({
     recognition: { ocrRaw: 'Corner Market\nTOTAL 5.00', ocrConfidence: 0.75 },
   });
 });
@@ -37,7 +37,7 @@ test('fills in the name of a known store, and offers its tags', async () => {
   const app = await launchStore({ receipts: [receipt], tags: [tag] });
   app.recognizer.lines = buildLines(['TEL 03-1234-5678']);
 
-  expect(await recognize(app)).toMatchObject({
+  expect(await runRecognition(app)).toMatchObject({
     recognition: { storeName: { value: 'Corrected', isConfident: true }, knownTagNames: ['経費'] },
   });
 });
@@ -51,7 +51,7 @@ describe('scripts', () => {
     const app = await launchStore({ settings: { language } });
     app.recognizer.lines = TOTAL_LINES;
 
-    await recognize(app);
+    await runRecognition(app);
 
     expect(app.recognizer.requests).toMatchObject([{ script }]);
   });
@@ -63,7 +63,7 @@ describe('scripts', () => {
     const app = await launchStore();
     app.recognizer.linesByScript = { japanese: buildLines([japaneseText]), chinese: buildLines([chineseText]) };
 
-    expect(await recognize(app)).toMatchObject({ recognition: { ocrRaw: expectedText } });
+    expect(await runRecognition(app)).toMatchObject({ recognition: { ocrRaw: expectedText } });
   });
 
   test('reads a Japanese receipt again in Japanese, although the Chinese script found its total', async () => {
@@ -71,7 +71,7 @@ describe('scripts', () => {
     const chineseRows = ['青果店', 'TEL 03-1234-5678', '登录番号 T8000000000001', '消费税 8%|¥94', '合计|¥1,280'];
     app.recognizer.linesByScript.chinese = buildLines(chineseRows);
 
-    expect(await recognize(app)).toMatchObject({
+    expect(await runRecognition(app)).toMatchObject({
       recognition: { storeName: { value: 'みどり青果店' }, currency: 'JPY' },
     });
   });
@@ -82,7 +82,7 @@ describe('failures', () => {
     const app = await launchStore();
     jest.spyOn(app.recognizer, 'recognizeText').mockRejectedValueOnce(new Error('Model failed to load'));
 
-    expect(await recognize(app)).toMatchObject({ recognition: { totalMinor: { value: 1280 } } });
+    expect(await runRecognition(app)).toMatchObject({ recognition: { totalMinor: { value: 1280 } } });
   });
 
   test.each([
@@ -92,7 +92,7 @@ describe('failures', () => {
     const app = await launchStore();
     Object.assign(app.recognizer, recognizerState);
 
-    expect(await recognize(app)).toEqual({ status });
+    expect(await runRecognition(app)).toEqual({ status });
   });
 
   test('reports failed after 30 seconds without an answer', async () => {
@@ -100,7 +100,7 @@ describe('failures', () => {
     app.recognizer.recognizeText = () => new Promise(() => undefined);
     jest.useFakeTimers();
 
-    const result = recognize(app);
+    const result = runRecognition(app);
     await jest.advanceTimersByTimeAsync(30_000);
 
     expect(await result).toEqual({ status: 'failed' });
@@ -110,10 +110,10 @@ describe('failures', () => {
     const app = await launchStore();
     const pages = [buildPage()];
     app.recognizer.error = new Error('Model failed to load');
-    await recognize(app, pages);
+    await runRecognition(app, pages);
     app.recognizer.error = null;
 
-    expect(await recognize(app, pages)).toMatchObject({ status: 'recognized' });
+    expect(await runRecognition(app, pages)).toMatchObject({ status: 'recognized' });
   });
 });
 
@@ -123,7 +123,7 @@ describe('several pages', () => {
     const pages = [buildPage(), buildPage()];
     queueOcrResults(app, HEADER_LINES, TOTAL_LINES);
 
-    expect(await recognize(app, pages)).toMatchObject({
+    expect(await runRecognition(app, pages)).toMatchObject({
       recognition: {
         transactionDate: { value: '2025-03-02', region: { imageUri: pages[0]!.imageUri } },
         totalMinor: { value: 12_960, region: { imageUri: pages[1]!.imageUri } },
@@ -143,7 +143,7 @@ describe('several pages', () => {
     queueOcrResults(app, HEADER_LINES);
     jest.mocked(app.recognizer.recognizeText).mockResolvedValueOnce({ imageWidth: 500, imageHeight: 800, lines });
 
-    expect(await recognize(app, [buildPage(), buildPage()])).toMatchObject({
+    expect(await runRecognition(app, [buildPage(), buildPage()])).toMatchObject({
       recognition: {
         totalMinor: { region: { imageSize: { width: 1000, height: 1600 }, box: { y: 200, height: 40 } } },
       },
@@ -153,9 +153,9 @@ describe('several pages', () => {
   test('reads only the new page after one is added', async () => {
     const app = await launchStore();
     const firstPage = buildPage();
-    await recognize(app, [firstPage]);
+    await runRecognition(app, [firstPage]);
 
-    await recognize(app, [firstPage, buildPage()]);
+    await runRecognition(app, [firstPage, buildPage()]);
 
     expect(app.recognizer.requests).toHaveLength(2);
   });
@@ -166,7 +166,9 @@ describe('a PDF', () => {
     const app = await launchStore();
     app.pdfRenderer.linesByPage = [HEADER_LINES, TOTAL_LINES];
 
-    expect(await recognize(app, buildPdfPages(2))).toMatchObject({ recognition: { totalMinor: { value: 12_960 } } });
+    expect(await runRecognition(app, buildPdfPages(2))).toMatchObject({
+      recognition: { totalMinor: { value: 12_960 } },
+    });
     expect(app.recognizer.requests).toEqual([]);
   });
 
@@ -178,7 +180,7 @@ describe('a PDF', () => {
     const app = await launchStore();
     app.pdfRenderer.linesByPage = linesByPage;
 
-    expect(await recognize(app, buildPdfPages(1))).toMatchObject({ recognition: { totalMinor: { value: 1280 } } });
+    expect(await runRecognition(app, buildPdfPages(1))).toMatchObject({ recognition: { totalMinor: { value: 1280 } } });
   });
 
   test('goes through OCR after its page was cropped', async () => {
@@ -186,7 +188,7 @@ describe('a PDF', () => {
     app.pdfRenderer.linesByPage = [TOTAL_LINES];
     const pages = buildPdfPages(1).map((page) => ({ ...page, pdf: { ...page.pdf!, pageIndex: null } }));
 
-    expect(await recognize(app, pages)).toMatchObject({ recognition: { totalMinor: { value: 1280 } } });
+    expect(await runRecognition(app, pages)).toMatchObject({ recognition: { totalMinor: { value: 1280 } } });
   });
 
   test('has only its first three pages read, and a photo after it too', async () => {
@@ -194,7 +196,7 @@ describe('a PDF', () => {
     app.pdfRenderer.linesByPage = ['One', 'Two', 'Three', 'Four'].map((text) => buildLines([text]));
     app.recognizer.lines = TOTAL_LINES;
 
-    expect(await recognize(app, [...buildPdfPages(4), buildPage('photo')])).toMatchObject({
+    expect(await runRecognition(app, [...buildPdfPages(4), buildPage('photo')])).toMatchObject({
       recognition: {
         ocrRaw: 'One\nTwo\nThree\nTOTAL $129.60',
         totalMinor: { region: { imageUri: 'images/photo.jpg' } },
