@@ -59,7 +59,7 @@ test('does not append typed digits to a total that was read while its input had 
   fireEvent(getInput('Total'), 'focus');
   await advanceTime(2000);
 
-  fireEvent.changeText(getInput('Total'), `${getInput('Total').props.value}5`);
+  await enterText('Total', `${getInput('Total').props.value}5`);
 
   expect(getInput('Total')).toHaveDisplayValue('5');
 });

@@ -25,7 +25,7 @@ test('a PDF of two pages is one draft on the free plan', async () => {
       { imageUri: `images/${id}_p02.jpg`, pdf: { ...pdf, pageIndex: 1 } },
     ],
   ]);
-  expect([...app.imageStorage.files.keys()]).toEqual([pdf.pdfUri, `images/${id}_p01.jpg`, `images/${id}_p02.jpg`]);
+  expect([...app.imageStorage.files.keys()]).toEqual([`images/${id}_p01.jpg`, `images/${id}_p02.jpg`, pdf.pdfUri]);
 });
 
 test('renders 20 pages of 500, and reports the rest', async () => {
