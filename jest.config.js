@@ -24,12 +24,21 @@ const logicProject = {
   testMatch: ['<rootDir>/test/{domain,db,redux,locales,config}/**/*.test.ts'],
 };
 
+// Android repeats only the screen tests whose components branch on the platform.
+const SCREEN_TEST_PATTERNS = {
+  ios: '*',
+  android: '{*.android,accessibility,AppLockGate,CaptureSheet,Overlay,PagesEditor,ReceiptEditor}',
+};
+
 const platformProjects = ['ios', 'android'].map((platform) => ({
   ...sharedConfig,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.tsx'],
-  testMatch: ['<rootDir>/test/{acceptance,components,services}/**/*.test.{ts,tsx}'],
+  testMatch: [
+    '<rootDir>/test/{acceptance,services}/**/*.test.ts',
+    `<rootDir>/test/components/**/${SCREEN_TEST_PATTERNS[platform]}.test.ts`,
+  ],
   // A file named *.ios.test.ts or *.android.test.ts runs under that preset only.
   testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.' : '\\.ios\\.test\\.'],
 }));
