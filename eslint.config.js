@@ -7,7 +7,7 @@ const LAYERS = ['app', 'components', 'hooks', 'navigation', 'utils', 'redux', 'd
 const PRODUCTION_PATHS = [...LAYERS, 'modules', 'index.ts', 'createApp.tsx'];
 const PRODUCTION_FILES = [`{${LAYERS.join(',')},modules}/**/*.{ts,tsx}`, 'index.ts', 'createApp.tsx'];
 
-const SHARED_COMPONENT_DIRECTORIES = ['common', 'ui'];
+const SHARED_COMPONENT_DIRECTORIES = ['capture', 'common', 'ui'];
 const componentZones = readdirSync(`${__dirname}/components`).map((directoryName) => ({
   target: `components/${directoryName}`,
   from: 'components',

@@ -1,7 +1,6 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
-import { ShareReceiver } from '@/components/common/capture/ShareReceiver';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { useColors } from '@/components/ui/theme';
 import { useOnForeground } from '@/hooks/useOnForeground';
@@ -10,6 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { finishLaunch, resumeApp } from '@/redux/thunks/lifecycle';
 import { applyBillingEntitlement } from '@/redux/thunks/purchase';
 
+import { ShareReceiver } from './ShareReceiver';
 import { useNotificationPress } from './useNotificationPress';
 import { usePurchaseToast } from './usePurchaseToast';
 

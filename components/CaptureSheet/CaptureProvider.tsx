@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCaptureFlow } from '@/components/common/capture/useCaptureFlow';
+import { useCaptureFlow } from '@/components/capture/useCaptureFlow';
 import { CaptureContext, type CaptureSheetView } from '@/hooks/useCapture';
 import { useImportReport } from '@/hooks/useImportReport';
 import { useModal } from '@/hooks/useModal';

@@ -3,7 +3,7 @@ import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DEADLINE_ICONS } from '@/components/common/deadlineIcons';
+import { DEADLINE_ICONS } from '@/components/ui/deadlineIcons';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeadlineBadge } from '@/components/common/DeadlineBadge';
-import { DEADLINE_ICONS } from '@/components/common/deadlineIcons';
+import { DEADLINE_ICONS } from '@/components/ui/deadlineIcons';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';

@@ -10,9 +10,11 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Footnote } from '@/components/ui/Footnote';
 import { Sheet } from '@/components/ui/Sheet';
 import { UNBOUNDED_RANGE, type DateRange } from '@/domain/dates';
+import type { ExportFormat } from '@/domain/export/exportFormat';
 import { EMPTY_FILTER, matchesFilter, type ReceiptFilter } from '@/domain/filter';
 import type { Receipt } from '@/domain/records';
 import { summarizeReceipts } from '@/domain/totals';
+import { useExport } from '@/hooks/useExport';
 import type { ModalController } from '@/hooks/useModal';
 import { useAppSelector } from '@/hooks/useRedux';
 import { useShowReceipts } from '@/hooks/useShowReceipts';
@@ -21,8 +23,7 @@ import { selectTags } from '@/redux/selectors/tags';
 
 import { ExportProgress } from './ExportProgress';
 import { ExportWarnings } from './ExportWarnings';
-import { FormatOptions, type ExportFormat } from './FormatOptions';
-import { useExport } from './useExport';
+import { FormatOptions } from './FormatOptions';
 
 export interface ExportFormProps {
   modal: ModalController;

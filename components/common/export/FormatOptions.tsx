@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { RADIO_ROW_INSET, RadioRow } from '@/components/ui/RadioRow';
+import type { ExportFormat } from '@/domain/export/exportFormat';
 
 const FORMAT_OPTIONS = [
   { format: 'csv', icon: 'file-delimited-outline' },
   { format: 'zip', icon: 'folder-zip-outline' },
   { format: 'report', icon: 'file-chart-outline' },
 ] as const;
-
-export type ExportFormat = (typeof FORMAT_OPTIONS)[number]['format'];
 
 interface FormatOptionsProps {
   value: ExportFormat;

@@ -11,11 +11,11 @@ import { IDENTITY_EDIT, isIdentityEdit, rotateEdit, type ImageEdit } from '@/dom
 import { fitImageSize } from '@/domain/pageLayout';
 import type { Page } from '@/domain/records';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { usePageImages } from '@/hooks/usePageImages';
 
 import { CropFrame } from './CropFrame';
 import { HANDLE_OVERHANG } from './CropHandle';
 import { PageImage } from './PageImage';
-import { usePageImages } from './usePageImages';
 
 interface CropEditorProps {
   page: Page;

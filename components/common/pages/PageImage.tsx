@@ -5,8 +5,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import type { ImageSize } from '@/domain/images';
 import { getDecodeScale } from '@/domain/pageLayout';
-
-import type { PageImageState } from './usePageImages';
+import type { PageImageState } from '@/hooks/usePageImages';
 
 interface PageImageProps {
   image: PageImageState;

@@ -7,11 +7,11 @@ import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
 import type { Page } from '@/domain/records';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useModal } from '@/hooks/useModal';
+import { usePageImages } from '@/hooks/usePageImages';
 
 import { PageViewer } from './PageViewer';
 import { PanelButton } from './PanelButton';
 import { PanelPage } from './PanelPage';
-import { usePageImages } from './usePageImages';
 
 const MIN_PANEL_HEIGHT = 168;
 

@@ -9,10 +9,10 @@ import { SPACING } from '@/components/ui/theme';
 import { fitImageSize, getMaxZoom } from '@/domain/pageLayout';
 import type { Page } from '@/domain/records';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { usePageImages } from '@/hooks/usePageImages';
 
 import { MissingImage } from './MissingImage';
 import { PageImage } from './PageImage';
-import { usePageImages } from './usePageImages';
 
 // The current page and its two neighbours.
 const MOUNTED_PAGE_COUNT = 3;

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePageCapture } from '@/components/common/capture/usePageCapture';
+import { usePageCapture } from '@/components/capture/usePageCapture';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FullScreenOverlay } from '@/components/ui/FullScreenOverlay';

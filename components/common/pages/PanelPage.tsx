@@ -5,10 +5,10 @@ import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/components/ui/theme';
 import type { ImageSize } from '@/domain/images';
 import { getPanelImageSize } from '@/domain/pageLayout';
+import type { PageImageState } from '@/hooks/usePageImages';
 
 import { MissingImage } from './MissingImage';
 import { PageImage } from './PageImage';
-import type { PageImageState } from './usePageImages';
 
 interface PanelPageProps {
   image: PageImageState;

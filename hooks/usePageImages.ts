@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import type { Page } from '@/domain/records';
-import { useServices } from '@/hooks/useServices';
+
+import { useServices } from './useServices';
 
 // Android reports an image's size after downscaling it to its view, so a tall first view keeps a long receipt's
 // aspect ratio precise.

@@ -2,6 +2,7 @@ import { useNavigationContainerRef } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useImportProgress } from '@/components/capture/useImportProgress';
 import { useDialog } from '@/hooks/useDialog';
 import { useImportReport } from '@/hooks/useImportReport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
@@ -12,8 +13,6 @@ import { selectAppLockStatus } from '@/redux/selectors/appLock';
 import { selectCanAddReceipt, selectIsPro } from '@/redux/selectors/entitlement';
 import { importSharedFiles, type ShareImport } from '@/redux/thunks/importSharedFiles';
 import { showErrorToast } from '@/utils/toast';
-
-import { useImportProgress } from './useImportProgress';
 
 // Review ends on the list, which would close these screens with what the user has entered.
 const FORM_ROUTE_PATTERN = /\b(review|edit|deadlines|backup|restore)$/;

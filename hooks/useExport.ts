@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ExportFormat } from '@/domain/export/exportFormat';
 import type { ReceiptFilter } from '@/domain/filter';
 import type { Receipt } from '@/domain/records';
-import { useShare } from '@/hooks/useShare';
 import { createCsvExport, createReportExport, createZipExport } from '@/redux/thunks/exportFiles';
 import type { ExportedFile } from '@/services/exporter';
 import { showToast } from '@/utils/toast';
 
-import type { ExportFormat } from './FormatOptions';
+import { useShare } from './useShare';
 
 interface ExportTask {
   shareExport: (format: ExportFormat, receipts: Receipt[], filter: ReceiptFilter) => Promise<void>;

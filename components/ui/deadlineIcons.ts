@@ -1,5 +1,6 @@
-import type { IconName } from '@/components/ui/Icon';
 import type { DeadlineKind } from '@/domain/records';
+
+import type { IconName } from './Icon';
 
 export const DEADLINE_ICONS: Record<DeadlineKind, IconName> = {
   return: 'keyboard-return',

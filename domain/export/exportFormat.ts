@@ -1,0 +1,1 @@
+export type ExportFormat = 'csv' | 'zip' | 'report';
