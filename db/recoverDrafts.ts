@@ -1,10 +1,10 @@
-import { hasDraftContent, salvageReceipt } from '@/domain/drafts';
+import { hasDraftContent, recoverReceiptValues } from '@/domain/drafts';
 import type { Draft, Tag } from '@/domain/records';
 
 import { findReceipt, type Shards } from './shards';
 
 // The drafts are one value, which must stay small. The images of further receipts are found as orphaned files.
-const MAX_SALVAGED_DRAFT_COUNT = 100;
+const MAX_RECOVERED_DRAFT_COUNT = 100;
 
 interface StoredRecords {
   storedDrafts: Draft[];
@@ -19,8 +19,8 @@ export function recoverDrafts(
   generateId: () => string,
 ): Draft[] {
   const drafts = storedDrafts.filter(({ id }) => !findReceipt(shards, id));
-  for (const damagedReceipt of damagedReceipts.slice(0, MAX_SALVAGED_DRAFT_COUNT)) {
-    const { id, ...content } = salvageReceipt(damagedReceipt, tags);
+  for (const damagedReceipt of damagedReceipts.slice(0, MAX_RECOVERED_DRAFT_COUNT)) {
+    const { id, ...content } = recoverReceiptValues(damagedReceipt, tags);
     // An interrupted launch has already stored this draft.
     if (drafts.some((draft) => draft.id === id)) continue;
     const isIdUsable = id !== undefined && !findReceipt(shards, id);

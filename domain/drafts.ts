@@ -90,7 +90,7 @@ export function reconcileDrafts(
 }
 
 /** Returns the id, the pages and the values of `damagedReceipt` that are still valid. */
-export function salvageReceipt(
+export function recoverReceiptValues(
   damagedReceipt: unknown,
   tags: Tag[],
 ): Pick<Draft, 'pages' | 'typedValues'> & { id?: string } {

@@ -13,7 +13,7 @@ import {
   type Receipt,
   type ReceiptFormValues,
 } from './records';
-import { parseRegistrationNumber } from './registrationNumber';
+import { normalizeRegistrationNumber } from './registrationNumber';
 import { countCharacters } from './text';
 
 /** The `message` of each schema issue. It has a user-facing text under `validation` in locales/. */
@@ -95,7 +95,7 @@ export function createReceiptFormSchema(today: CalendarDate): z.ZodType<ReceiptF
       taxText: z.string().overwrite(removeMinusSign),
       registrationNumber: z
         .string()
-        .refine((text) => isBlank(text) || parseRegistrationNumber(text) !== null, 'registrationNumberInvalid'),
+        .refine((text) => isBlank(text) || normalizeRegistrationNumber(text) !== null, 'registrationNumberInvalid'),
       memo: memoSchema,
       // A name is validated as it is entered. A stored one can predate a rule, and must not block a save.
       tagNames: z.array(z.string()),
@@ -112,7 +112,7 @@ export function createReceiptFormSchema(today: CalendarDate): z.ZodType<ReceiptF
       totalMinor: parseUnsignedAmount(amountText, fields.currency),
       isRefund: fields.isRefund || hasMinusSign(amountText),
       taxMinor: parseAmount(taxText, fields.currency),
-      registrationNumber: parseRegistrationNumber(fields.registrationNumber),
+      registrationNumber: normalizeRegistrationNumber(fields.registrationNumber),
     }));
 }
 

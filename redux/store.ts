@@ -19,9 +19,9 @@ import { systemSlice } from './systemSlice';
 import { tagsSlice } from './tagsSlice';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
 
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type ReduxStore = Store<RootState> & { dispatch: AppDispatch };
 
-export function createStore(services: Services): AppStore {
+export function createStore(services: Services): ReduxStore {
   const extraArgument: ThunkExtra = {
     ...services,
     writeLock: new Mutex(),

@@ -7,12 +7,12 @@ import { Provider } from 'react-redux';
 
 import { ServicesContext } from '@/hooks/useServices';
 import { i18n } from '@/locales/i18n';
-import type { AppStore } from '@/redux/store';
+import type { ReduxStore } from '@/redux/store';
 import type { Services } from '@/services';
 
 interface AppProvidersProps {
   services: Services;
-  reduxStore: AppStore;
+  reduxStore: ReduxStore;
   children: ReactNode;
 }
 

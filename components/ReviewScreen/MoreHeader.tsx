@@ -9,7 +9,7 @@ import { useIsSingleColumn } from '@/components/ui/layout';
 import { MIN_TOUCH_SIZE, SPACING, useColors } from '@/components/ui/theme';
 import { parseUnsignedAmount } from '@/domain/money';
 import { isRegistrationNumberUncertain, isTaxUncertain } from '@/domain/receiptFormStatus';
-import { parseRegistrationNumber } from '@/domain/registrationNumber';
+import { normalizeRegistrationNumber } from '@/domain/registrationNumber';
 import { useFormat } from '@/hooks/useFormat';
 
 import type { RecognizedFieldProps } from './useReceiptForm';
@@ -30,7 +30,7 @@ export function MoreHeader({ form, scan, isOpen, onPress }: MoreHeaderProps): Re
   const summaryParts = [
     isRefund && t('receipt.refund'),
     taxMinor !== null && t('reviewFields.taxSummary', { amount: formatMoney({ totalMinor: taxMinor, currency }) }),
-    parseRegistrationNumber(registrationNumber),
+    normalizeRegistrationNumber(registrationNumber),
   ].filter(Boolean);
   const hasWarning = !isOpen && (isTaxUncertain(form, scan) || isRegistrationNumberUncertain(form, scan));
 

@@ -12,7 +12,7 @@ import { matchesAnyRule } from './rules';
 import type { ParseContext, ParsedField } from './types';
 
 const MIN_CONFIDENT_MARGIN = 1.25;
-const DOUBTFUL_RULES = ['isLooseFormat', 'isOtherDate', 'isYearCorrected', 'contradictsWeekday'] as const;
+const LOW_CONFIDENCE_RULES = ['isLooseFormat', 'isOtherDate', 'isYearCorrected', 'contradictsWeekday'] as const;
 
 function getRegionOrder(regionCode: string): DateOrder {
   if (['JP', 'CN', 'TW', 'KR'].includes(regionCode)) return 'YMD';
@@ -27,7 +27,7 @@ function findUnambiguousOrder({ readings, isLooseFormat }: DateMatch): DateOrder
 
 function isDateConfident(best: DateCandidate, others: DateCandidate[], isOrderFromReceipt: boolean): boolean {
   const { matchedRules } = best;
-  if (matchesAnyRule(best, DOUBTFUL_RULES)) return false;
+  if (matchesAnyRule(best, LOW_CONFIDENCE_RULES)) return false;
   if (others.some(({ score }) => best.score - score < MIN_CONFIDENT_MARGIN)) return false;
   if (matchedRules.has('matchesWeekday')) return true;
 

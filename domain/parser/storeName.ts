@@ -14,7 +14,7 @@ const MIN_SCORE = -2;
 const MIN_ALTERNATIVE_SCORE = 1.5;
 const MIN_CONFIDENT_MARGIN = 2;
 const MAX_CONFIDENT_DEFICIT = 0.025;
-const DOUBTFUL_RULES = ['isGeneric', 'isBranch', 'isLocality', 'isSlogan', 'isNoise', 'isInstitution'] as const;
+const LOW_CONFIDENCE_RULES = ['isGeneric', 'isBranch', 'isLocality', 'isSlogan', 'isNoise', 'isInstitution'] as const;
 // A name that matches one of these is confident only when it is confirmed.
 const SUSPECT_RULES = ['isShort', 'hasIrregularSpelling', 'isRespelled', 'containsChain', 'followsHeader'] as const;
 const EVIDENCE_RULES = ['isCompany', 'hasBusinessType', 'hasBranchOnRow', 'headsSellerBlock', 'isScreenPayee'] as const;
@@ -44,7 +44,7 @@ function isCompetitor({ name, kind, matchedRules }: StoreNameCandidate, best: St
 
 function isNameConfident(best: StoreNameCandidate, others: StoreNameCandidate[], layout: ReceiptLayout): boolean {
   const competingScore = others.find((other) => isCompetitor(other, best))?.score ?? 0;
-  if (best.score - competingScore < MIN_CONFIDENT_MARGIN || matchesAnyRule(best, DOUBTFUL_RULES)) return false;
+  if (best.score - competingScore < MIN_CONFIDENT_MARGIN || matchesAnyRule(best, LOW_CONFIDENCE_RULES)) return false;
   const isSuspect = getConfidenceDeficit(best.spelling) > MAX_CONFIDENT_DEFICIT || matchesAnyRule(best, SUSPECT_RULES);
   return isConfirmed(best) || (hasEvidence(best, layout) && !isSuspect);
 }

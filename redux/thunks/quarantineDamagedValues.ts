@@ -4,7 +4,7 @@ import { clearDamagedValues } from '@/redux/archiveActions';
 import type { ThunkApi } from '@/redux/types';
 
 /**
- * Stores the damaged text, its reports and the salvaged drafts, and only then rewrites each value without it. It runs
+ * Stores the damaged text, its reports and the recovered drafts, and only then rewrites each value without it. It runs
  * before every write, since a full disk can make it fail at launch.
  */
 export async function quarantineDamagedValues({ dispatch, getState, extra }: ThunkApi): Promise<void> {

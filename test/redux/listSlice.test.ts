@@ -3,7 +3,7 @@ import { selectSavedReceipt } from '@/redux/selectors/list';
 import { selectListedReceipts } from '@/redux/selectors/selection';
 import { deleteTag, updateTag } from '@/redux/thunks/tags';
 import { buildReceipt, buildTag } from '@/test/fakes/builders';
-import { addDraft, launchStore, submitDraft, type TestApp } from '@/test/redux/support/launchStore';
+import { addDraft, launchTestApp, submitDraft, type TestApp } from '@/test/redux/support/launchTestApp';
 
 const TRIP_TAG = buildTag({ name: 'Trip' });
 const TRAVEL_TAG = buildTag({ name: 'Travel' });
@@ -16,7 +16,7 @@ const RECEIPTS = [
 let app: TestApp;
 
 beforeEach(async () => {
-  app = await launchStore({ receipts: RECEIPTS, tags: [TRIP_TAG, TRAVEL_TAG] });
+  app = await launchTestApp({ receipts: RECEIPTS, tags: [TRIP_TAG, TRAVEL_TAG] });
   app.dispatch(changeFilter({ tagIds: [TRIP_TAG.id] }));
 });
 

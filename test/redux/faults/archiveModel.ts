@@ -1,6 +1,6 @@
 // The expected effect of each user action, written without the code under test.
 import type { Draft, Page, Receipt, Tag } from '@/domain/records';
-import { listReceipts, type TestApp } from '@/test/redux/support/launchStore';
+import { listReceipts, type TestApp } from '@/test/redux/support/launchTestApp';
 
 export interface ModelReceipt extends Pick<Receipt, 'id' | 'totalMinor' | 'memo' | 'createdAt' | 'updatedAt'> {
   tagNames: string[];

@@ -1,7 +1,13 @@
 import { countDamagedCopies, deleteDamagedCopies, dismissDamageNotice } from '@/redux/thunks/damage';
 import { updateReceipt } from '@/redux/thunks/receipts';
 import { buildDeadline, buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
-import { buildFields, launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import {
+  buildFields,
+  launchTestApp,
+  listReceipts,
+  relaunchTestApp,
+  type TestApp,
+} from '@/test/redux/support/launchTestApp';
 
 const SHARD_KEY = 'receipts.3f';
 const TAGS = [buildTag({ name: 'Food' }), buildTag({ name: 'Travel' })];
@@ -17,7 +23,7 @@ const DAMAGED_RECEIPT = buildReceipt({
 
 /** Returns an app whose stored `DAMAGED_RECEIPT` was changed by `overrides` after its launch. */
 async function damageReceipt(overrides: object): Promise<TestApp> {
-  const app = await launchStore({ receipts: [INTACT_RECEIPT, DAMAGED_RECEIPT], tags: TAGS });
+  const app = await launchTestApp({ receipts: [INTACT_RECEIPT, DAMAGED_RECEIPT], tags: TAGS });
   const records = [INTACT_RECEIPT, { ...DAMAGED_RECEIPT, ...overrides }];
   app.keyValueStorage.values.set(SHARD_KEY, JSON.stringify({ schemaVersion: 2, records }));
   return app;
@@ -42,20 +48,20 @@ describe.each([
   ['deadlines', [{ kind: 'return' }]],
 ])('a receipt with %s=%j', (fieldName, value) => {
   test('is the only one set aside', async () => {
-    const app = await relaunchStore(await damageReceipt({ [fieldName]: value }));
+    const app = await relaunchTestApp(await damageReceipt({ [fieldName]: value }));
 
     expect(listReceipts(app)).toEqual([INTACT_RECEIPT]);
   });
 
   test('leaves its pages as one draft', async () => {
-    const app = await relaunchStore(await damageReceipt({ [fieldName]: value }));
+    const app = await relaunchTestApp(await damageReceipt({ [fieldName]: value }));
 
     expect(app.getState().drafts).toMatchObject([{ id: DAMAGED_RECEIPT.id, pages: PAGES }]);
   });
 });
 
 test('the report says that a receipt with a damaged deadline lost its deadlines', async () => {
-  const app = await relaunchStore(await damageReceipt({ deadlines: [buildDeadline({ date: '2026-13-45' })] }));
+  const app = await relaunchTestApp(await damageReceipt({ deadlines: [buildDeadline({ date: '2026-13-45' })] }));
 
   expect(app.getState().damage.reports).toMatchObject([{ hasLostDeadlines: true }]);
 });
@@ -64,11 +70,11 @@ describe('after a launch with a damaged total', () => {
   let app: TestApp;
 
   beforeEach(async () => {
-    app = await relaunchStore(await damageReceipt({ totalMinor: '1580' }));
+    app = await relaunchTestApp(await damageReceipt({ totalMinor: '1580' }));
   });
 
   test('the draft has the valid values and no amount', async () => {
-    expect((await relaunchStore(app)).getState().drafts[0].typedValues).toEqual({
+    expect((await relaunchTestApp(app)).getState().drafts[0].typedValues).toEqual({
       storeName: 'Maple Hardware',
       transactionDate: '2025-03-04',
       currency: 'JPY',
@@ -79,7 +85,7 @@ describe('after a launch with a damaged total', () => {
   });
 
   test('the next launch still reports the receipt', async () => {
-    expect((await relaunchStore(app)).getState().damage.reports).toEqual([
+    expect((await relaunchTestApp(app)).getState().damage.reports).toEqual([
       { key: SHARD_KEY, kind: 'receipts', recordCount: 1, names: ['Maple Hardware'], hasLostDeadlines: false },
     ]);
   });
@@ -87,11 +93,11 @@ describe('after a launch with a damaged total', () => {
   test('a dismissed report does not return', async () => {
     await app.dispatch(dismissDamageNotice());
 
-    expect((await relaunchStore(app)).getState().damage.reports).toEqual([]);
+    expect((await relaunchTestApp(app)).getState().damage.reports).toEqual([]);
   });
 
   test('one copy of the damaged text is kept, however often the app launches', async () => {
-    await relaunchStore(app);
+    await relaunchTestApp(app);
 
     expect(listDamagedCopies(app)).toEqual([JSON.stringify([{ ...DAMAGED_RECEIPT, totalMinor: '1580' }])]);
   });
@@ -111,7 +117,7 @@ describe('a damaged receipt on a full disk', () => {
   beforeEach(async () => {
     const previousApp = await damageReceipt({ storeName: null });
     previousApp.keyValueStorage.writeError = new Error('ENOSPC');
-    app = await relaunchStore(previousApp);
+    app = await relaunchTestApp(previousApp);
   });
 
   test('does not stop the launch', () => {
@@ -141,34 +147,37 @@ test.each([
   ['entitlement', '{"isPro":"yes"}', 'entitlement'],
   ['settings', '{"schemaVersion":1}', 'settings'],
 ])('%s=%j is reported as damaged %s', async (key, text, kind) => {
-  const app = await launchStore();
+  const app = await launchTestApp();
 
   app.keyValueStorage.values.set(key, text);
 
-  expect((await relaunchStore(app)).getState().damage.reports).toMatchObject([{ key, kind }]);
+  expect((await relaunchTestApp(app)).getState().damage.reports).toMatchObject([{ key, kind }]);
 });
 
 test('a damaged tag leaves the other tags', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
 
   app.keyValueStorage.values.set('tags', '[{"id":"a","name":"Food"},{"id":"b","name":null}]');
 
-  expect((await relaunchStore(app)).getState().tags).toEqual([{ id: 'a', name: 'Food', color: 'green' }]);
+  expect((await relaunchTestApp(app)).getState().tags).toEqual([{ id: 'a', name: 'Food', color: 'green' }]);
 });
 
 test('a damaged setting leaves the other settings', async () => {
-  const app = await launchStore({ settings: { language: 'ja', sortKey: 'createdAt' } });
+  const app = await launchTestApp({ settings: { language: 'ja', sortKey: 'createdAt' } });
   const { values } = app.keyValueStorage;
 
   values.set('settings', values.get('settings').replace('"createdAt"', '7'));
 
-  expect((await relaunchStore(app)).getState().settings).toMatchObject({ language: 'ja', sortKey: 'transactionDate' });
+  expect((await relaunchTestApp(app)).getState().settings).toMatchObject({
+    language: 'ja',
+    sortKey: 'transactionDate',
+  });
 });
 
 test('an edit keeps the id of a tag that was lost', async () => {
-  const previousApp = await launchStore({ receipts: [DAMAGED_RECEIPT], tags: TAGS });
+  const previousApp = await launchTestApp({ receipts: [DAMAGED_RECEIPT], tags: TAGS });
   previousApp.keyValueStorage.values.set('tags', '[{');
-  const app = await relaunchStore(previousApp);
+  const app = await relaunchTestApp(previousApp);
 
   await app.dispatch(updateReceipt({ receiptId: DAMAGED_RECEIPT.id, fields: buildFields({ memo: 'edited' }) }));
 

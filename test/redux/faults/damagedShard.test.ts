@@ -1,5 +1,11 @@
 import { buildDeadline, buildDraft, buildReceipt, buildTag } from '@/test/fakes/builders';
-import { launchStore, listReceipts, relaunchStore, submitDraft, type TestApp } from '@/test/redux/support/launchStore';
+import {
+  launchTestApp,
+  listReceipts,
+  relaunchTestApp,
+  submitDraft,
+  type TestApp,
+} from '@/test/redux/support/launchTestApp';
 
 const SHARD_KEY = 'receipts.3f';
 const RECEIPTS = ['Bakery', 'Hardware', 'Taxi'].map((storeName, index) =>
@@ -13,10 +19,10 @@ const RECEIPTS = ['Bakery', 'Hardware', 'Taxi'].map((storeName, index) =>
 const [BAKERY, HARDWARE] = RECEIPTS;
 
 async function launchWithDamage(damageText: (shardText: string) => string): Promise<TestApp> {
-  const app = await launchStore({ receipts: RECEIPTS });
+  const app = await launchTestApp({ receipts: RECEIPTS });
   const { values } = app.keyValueStorage;
   values.set(SHARD_KEY, damageText(values.get(SHARD_KEY)));
-  return relaunchStore(app);
+  return relaunchTestApp(app);
 }
 
 function listStoreNames(app: TestApp): string[] {
@@ -42,7 +48,7 @@ describe.each([
   });
 
   test('becomes one draft with its image and its values', async () => {
-    expect((await relaunchStore(app)).getState().drafts).toMatchObject([
+    expect((await relaunchTestApp(app)).getState().drafts).toMatchObject([
       { pages: [{ imageUri: HARDWARE.imageUri }], typedValues: { storeName: 'Hardware', amountText: '1000' } },
     ]);
   });
@@ -50,7 +56,7 @@ describe.each([
   test('can be saved again beside the others', async () => {
     await submitDraft(app, app.getState().drafts[0].id, { storeName: 'Hardware' });
 
-    expect(listStoreNames(await relaunchStore(app))).toEqual(['Bakery', 'Hardware', 'Taxi']);
+    expect(listStoreNames(await relaunchTestApp(app))).toEqual(['Bakery', 'Hardware', 'Taxi']);
   });
 });
 
@@ -68,13 +74,15 @@ test.each([
   ['a damaged first character', (text: string) => `?${text.slice(1)}`, ['Bakery', 'Hardware', 'Taxi']],
   ['a damaged list name', (text: string) => text.replace('records', 'rec?rds'), ['Bakery', 'Hardware', 'Taxi']],
 ])('a shard with %s keeps its readable receipts', async (_description, damageText, expectedNames) => {
-  const app = await relaunchStore(await launchWithDamage(damageText));
+  const app = await relaunchTestApp(await launchWithDamage(damageText));
 
   expect(listStoreNames(app)).toEqual(expectedNames);
 });
 
 test('the second of two tags with the same id is set aside', async () => {
-  const app = await launchStore({ tags: [buildTag({ id: 'a', name: 'Food' }), buildTag({ id: 'a', name: 'Travel' })] });
+  const app = await launchTestApp({
+    tags: [buildTag({ id: 'a', name: 'Food' }), buildTag({ id: 'a', name: 'Travel' })],
+  });
 
   expect(app.getState()).toMatchObject({ tags: [{ name: 'Food' }], damage: { reports: [{ names: ['Travel'] }] } });
 });
@@ -82,7 +90,7 @@ test('the second of two tags with the same id is set aside', async () => {
 test('the image of a draft that repeats an id becomes a draft with its own id', async () => {
   const [firstDraft, secondDraft] = [buildDraft(), buildDraft()];
 
-  const app = await launchStore({ drafts: [firstDraft, { ...secondDraft, id: firstDraft.id }] });
+  const app = await launchTestApp({ drafts: [firstDraft, { ...secondDraft, id: firstDraft.id }] });
 
   expect(app.getState().drafts).toMatchObject([firstDraft, { id: secondDraft.id, pages: secondDraft.pages }]);
 });

@@ -2,7 +2,7 @@ import type { Page } from '@/domain/records';
 import { createDraft, discardDrafts, mergeDrafts, updateDraft } from '@/redux/thunks/drafts';
 import { attachDraft } from '@/redux/thunks/receipts';
 import { buildPage, buildPdfPages } from '@/test/fakes/builders';
-import { submitDraft, writePageFiles } from '@/test/redux/support/launchStore';
+import { submitDraft, writePageFiles } from '@/test/redux/support/launchTestApp';
 
 import { editReceipts, excludeIds, pickElement, type ActionBuilder } from './archiveModel';
 

@@ -5,10 +5,10 @@ import {
   buildFields,
   copyStorage,
   listReceipts,
-  relaunchStore,
+  relaunchTestApp,
   submitDraft,
   type TestApp,
-} from '@/test/redux/support/launchStore';
+} from '@/test/redux/support/launchTestApp';
 
 const RECEIPT_ID = '3f2a9c1e-7b4d-4e8a-9c55-0d1e2f3a4b5c';
 const TAG_ID = '8d0c41aa-52e6-4b0f-a3d7-6c9e1f20b784';
@@ -70,7 +70,7 @@ describe('a format 1 draft, which is an image without a record', () => {
     const services = await installFixture(1);
     services.imageStorage.files.set(DRAFT_IMAGE_URI, buildImageBytes('draft'));
     storageBeforeLaunch = copyStorage(services);
-    app = await relaunchStore(services);
+    app = await relaunchTestApp(services);
   });
 
   test('opens with its image', () => {
@@ -84,7 +84,7 @@ describe('a format 1 draft, which is an image without a record', () => {
   test('is saved beside the format 1 receipt of its shard', async () => {
     await submitDraft(app, DRAFT_ID);
 
-    expect(listReceipts(await relaunchStore(app))).toMatchObject([
+    expect(listReceipts(await relaunchTestApp(app))).toMatchObject([
       { id: RECEIPT_ID, totalMinor: 1280 },
       { id: DRAFT_ID, imageUri: DRAFT_IMAGE_URI },
       { currency: 'USD' },
@@ -109,5 +109,5 @@ test.each([
 
   values.set('receipts.3f', values.get('receipts.3f').replace(pattern, '?'));
 
-  expect(listReceipts(await relaunchStore(services))).toMatchObject([{ id: RECEIPT_ID }, { currency: 'USD' }]);
+  expect(listReceipts(await relaunchTestApp(services))).toMatchObject([{ id: RECEIPT_ID }, { currency: 'USD' }]);
 });

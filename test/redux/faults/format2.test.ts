@@ -1,6 +1,6 @@
 import { buildImageBytes } from '@/test/fakes/fakeImageStorage';
 import { installFixture, launchFixture, restoreFixture } from '@/test/redux/support/fixtures';
-import { listReceipts, relaunchStore } from '@/test/redux/support/launchStore';
+import { listReceipts, relaunchTestApp } from '@/test/redux/support/launchTestApp';
 
 const TYPED_ID = '04034d5e-0267-4602-880c-e87cf1280503';
 const REFUND_ID = '94db6c63-854b-40bd-a528-c8ad8343cb29';
@@ -62,7 +62,7 @@ test('reads a format 2 draft', async () => {
   const services = await installFixture(2);
   services.imageStorage.files.set(`images/${DRAFT_ID}.jpg`, buildImageBytes('draft'));
 
-  expect((await relaunchStore(services)).getState().drafts).toMatchObject([
+  expect((await relaunchTestApp(services)).getState().drafts).toMatchObject([
     {
       id: DRAFT_ID,
       source: 'photos',

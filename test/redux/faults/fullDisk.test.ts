@@ -10,12 +10,12 @@ import { createBackupBytes, restoreZip } from '@/test/redux/support/backups';
 import {
   addDraft,
   buildFields,
-  launchStore,
+  launchTestApp,
   listReceipts,
-  relaunchStore,
+  relaunchTestApp,
   submitDraft,
   type TestApp,
-} from '@/test/redux/support/launchStore';
+} from '@/test/redux/support/launchTestApp';
 import { runWithFault } from '@/test/redux/support/writeFaults';
 
 const FOOD_TAG = buildTag({ name: 'Food' });
@@ -32,14 +32,14 @@ let zipBytes: Uint8Array;
 beforeAll(async () => {
   const tag = buildTag({ name: 'Restored' });
   const receipts = [buildReceipt({ tagIds: [tag.id] }), buildReceipt()];
-  zipBytes = await createBackupBytes(await launchStore({ receipts, tags: [tag] }));
+  zipBytes = await createBackupBytes(await launchTestApp({ receipts, tags: [tag] }));
 });
 
 async function launchWithDraft(): Promise<TestApp> {
   const receipts = receiptIds.map((id) => buildReceipt({ id, tagIds: [tagId] }));
-  const app = await launchStore({ receipts, tags: TAGS, isPro: true });
+  const app = await launchTestApp({ receipts, tags: TAGS, isPro: true });
   app.imageStorage.files.set(`images/${draftId}.jpg`, buildImageBytes('draft'));
-  return relaunchStore(app);
+  return relaunchTestApp(app);
 }
 
 /** Leaves out generated ids, which differ between two runs. */
@@ -100,7 +100,7 @@ describe.each<[string, number, (app: TestApp) => Promise<unknown>]>([
 
       expect(outcome).toBe('storageFull');
       expect(listBrokenReferences(app)).toEqual([]);
-      expect(describeState(app)).toEqual(describeState(await relaunchStore(app)));
+      expect(describeState(app)).toEqual(describeState(await relaunchTestApp(app)));
     });
 
     test('gives the result of a run without a fault when it is repeated', async () => {

@@ -8,12 +8,12 @@ import {
   addDraft,
   buildFields,
   copyStorage,
-  launchStore,
+  launchTestApp,
   listReceipts,
-  relaunchStore,
+  relaunchTestApp,
   submitDraft,
   type TestApp,
-} from '@/test/redux/support/launchStore';
+} from '@/test/redux/support/launchTestApp';
 
 const FIRST_RECEIPT = buildReceipt({ deadlines: [buildDeadline({ date: '2025-03-18' })] });
 const SECOND_RECEIPT = buildReceipt();
@@ -23,13 +23,13 @@ jest.useFakeTimers({ now: new Date(2025, 2, 10, 12) });
 let previousApp: TestApp;
 
 beforeEach(async () => {
-  previousApp = await launchStore({ receipts: [FIRST_RECEIPT, SECOND_RECEIPT] });
+  previousApp = await launchTestApp({ receipts: [FIRST_RECEIPT, SECOND_RECEIPT] });
 });
 
 test('a corrupt shard is reported, its images become drafts, and the other receipts load', async () => {
   previousApp.keyValueStorage.values.set(getShardKey(FIRST_RECEIPT.id), '[{"id":');
 
-  const app = await relaunchStore(previousApp);
+  const app = await relaunchTestApp(previousApp);
 
   expect(app.getState()).toMatchObject({
     launch: { status: 'ready' },
@@ -51,7 +51,7 @@ describe.each([
 
   beforeEach(async () => {
     injectFault();
-    app = await relaunchStore(previousApp);
+    app = await relaunchTestApp(previousApp);
   });
 
   test(`stops the launch with ${errorCode}, and offers no image as a draft`, () => {
@@ -77,7 +77,7 @@ describe.each([
 
 test('a retry after a failed read loads the receipts', async () => {
   jest.spyOn(previousApp.keyValueStorage, 'getItems').mockRejectedValueOnce(new Error('EIO'));
-  const app = await relaunchStore(previousApp);
+  const app = await relaunchTestApp(previousApp);
 
   await app.dispatch(launchApp());
 
@@ -106,11 +106,11 @@ describe('a first launch', () => {
   ])('with the region currency %s keeps %s in another region', async (currencyCode, expectedCurrency) => {
     const services = createFakeServices();
     services.system.locales = [{ languageCode: 'en', regionCode: null, currencyCode }];
-    await relaunchStore(services);
+    await relaunchTestApp(services);
 
     services.system.locales = [{ languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' }];
 
-    expect((await relaunchStore(services)).getState().settings.defaultCurrency).toBe(expectedCurrency);
+    expect((await relaunchTestApp(services)).getState().settings.defaultCurrency).toBe(expectedCurrency);
   });
 
   test('succeeds on a full disk', async () => {
@@ -118,6 +118,6 @@ describe('a first launch', () => {
 
     services.keyValueStorage.writeError = new Error('ENOSPC');
 
-    expect((await relaunchStore(services)).getState().launch.status).toBe('ready');
+    expect((await relaunchTestApp(services)).getState().launch.status).toBe('ready');
   });
 });

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { generateSequentialId } from '@/test/fakes/builders';
 import { buildImageBytes } from '@/test/fakes/fakeImageStorage';
-import { launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, listReceipts, relaunchTestApp, type TestApp } from '@/test/redux/support/launchTestApp';
 import { FAULT_KINDS, runWithFault, type WriteFault } from '@/test/redux/support/writeFaults';
 
 import { readModel, type ActionBuilder, type ActionContext } from './archiveModel';
@@ -59,7 +59,7 @@ function expectFilesToMatch(app: TestApp): void {
 
 async function runSequence(steps: Step[]): Promise<void> {
   jest.setSystemTime(new Date('2025-03-04T12:00:00Z'));
-  let app = await launchStore({ isPro: true });
+  let app = await launchTestApp({ isPro: true });
   let idCount = 0;
   // Three shards, so that receipts share a shard and a change to several receipts takes several writes.
   app.system.generateId = () => `0${idCount++ % 3}${generateSequentialId().slice(2)}`;
@@ -75,7 +75,7 @@ async function runSequence(steps: Step[]): Promise<void> {
     const { outcome, writeCount } = await runWithFault(app, fault, action.run);
     if (writeCount <= fault.writeIndex) expect(outcome).toBe('confirmed');
 
-    const relaunchedApp = await relaunchStore(app);
+    const relaunchedApp = await relaunchTestApp(app);
     const { receipts, drafts } = readModel(relaunchedApp);
     const expected = { ...model, ...action.expected };
     const previous = outcome === 'confirmed' ? expected : model;

@@ -2,7 +2,7 @@ import { deleteReceipts, updateReceipt } from '@/redux/thunks/receipts';
 import { deleteTag, tagReceipts, untagReceipts, updateTag } from '@/redux/thunks/tags';
 import { buildPage } from '@/test/fakes/builders';
 import { createBackupBytes, restoreZip } from '@/test/redux/support/backups';
-import { buildFields, writePageFiles } from '@/test/redux/support/launchStore';
+import { buildFields, writePageFiles } from '@/test/redux/support/launchTestApp';
 
 import {
   editReceipts,

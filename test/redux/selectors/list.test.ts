@@ -4,7 +4,7 @@ import { updateReceipt } from '@/redux/thunks/receipts';
 import { updateSettings } from '@/redux/thunks/settings';
 import { tagReceipts } from '@/redux/thunks/tags';
 import { buildReceipt } from '@/test/fakes/builders';
-import { buildFields, launchStore, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { buildFields, launchTestApp, relaunchTestApp, type TestApp } from '@/test/redux/support/launchTestApp';
 
 const MARCH_CAFE = buildReceipt({ storeName: 'Cafe' });
 const JANUARY_CAFE = buildReceipt({
@@ -16,7 +16,7 @@ const JANUARY_CAFE = buildReceipt({
 let app: TestApp;
 
 beforeEach(async () => {
-  app = await launchStore({ receipts: [MARCH_CAFE, JANUARY_CAFE, buildReceipt()] });
+  app = await launchTestApp({ receipts: [MARCH_CAFE, JANUARY_CAFE, buildReceipt()] });
 });
 
 test('a search and a filter combine', () => {
@@ -28,7 +28,7 @@ test('a search and a filter combine', () => {
 test('the sort key is remembered', async () => {
   await app.dispatch(updateSettings({ sortKey: 'createdAt' }));
 
-  const sections = selectMonthSections((await relaunchStore(app)).getState());
+  const sections = selectMonthSections((await relaunchTestApp(app)).getState());
 
   expect(sections.map(({ month }) => month)).toEqual(['2025-01', '2025-03']);
 });

@@ -4,7 +4,7 @@ import { selectIsSelecting, selectSelectedReceipts } from '@/redux/selectors/sel
 import { deleteReceipts } from '@/redux/thunks/receipts';
 import { tagReceipts } from '@/redux/thunks/tags';
 import { buildReceipt } from '@/test/fakes/builders';
-import { launchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, type TestApp } from '@/test/redux/support/launchTestApp';
 
 const CAFE = buildReceipt({ storeName: 'Cafe' });
 const HOTEL = buildReceipt({ storeName: 'Hotel' });
@@ -13,7 +13,7 @@ const TAXI = buildReceipt({ storeName: 'Taxi' });
 let app: TestApp;
 
 beforeEach(async () => {
-  app = await launchStore({ receipts: [CAFE, HOTEL, TAXI] });
+  app = await launchTestApp({ receipts: [CAFE, HOTEL, TAXI] });
   app.dispatch(changeFilter({ includesUntagged: true }));
   app.dispatch(setSelection([CAFE.id, HOTEL.id]));
 });

@@ -5,7 +5,7 @@ import { createBackup } from '@/redux/thunks/createBackup';
 import { pickBackup, prepareRestore, type PreparedRestore } from '@/redux/thunks/prepareRestore';
 import { buildZip, readZip } from '@/test/fakes/zipArchive';
 
-import type { TestApp } from './launchStore';
+import type { TestApp } from './launchTestApp';
 
 export async function createBackupBytes(
   app: TestApp,

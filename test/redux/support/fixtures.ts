@@ -6,7 +6,7 @@ import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeSe
 import { readZip } from '@/test/fakes/zipArchive';
 
 import { restoreZip } from './backups';
-import { launchStore, relaunchStore, type TestApp } from './launchStore';
+import { launchTestApp, relaunchTestApp, type TestApp } from './launchTestApp';
 
 function readFixture(formatVersion: number, fileName: string): Buffer {
   return readFileSync(join(__dirname, `../../fixtures/format-${formatVersion}`, fileName));
@@ -27,11 +27,11 @@ export async function installFixture(formatVersion: number): Promise<FakeService
 }
 
 export async function launchFixture(formatVersion: number): Promise<TestApp> {
-  return relaunchStore(await installFixture(formatVersion));
+  return relaunchTestApp(await installFixture(formatVersion));
 }
 
 export async function restoreFixture(formatVersion: number): Promise<TestApp> {
-  const app = await launchStore();
+  const app = await launchTestApp();
   await restoreZip(app, readFixture(formatVersion, 'backup.zip'));
   return app;
 }

@@ -5,7 +5,7 @@ import { EMPTY_FILTER } from '@/domain/filter';
 import { selectReceipts } from '@/redux/selectors/receipts';
 import { createPdfExport, createReportExport, createZipExport } from '@/redux/thunks/exportFiles';
 
-import type { TestApp } from './launchStore';
+import type { TestApp } from './launchTestApp';
 
 interface ReportTable {
   title: string;

@@ -9,7 +9,7 @@ import { requestNotificationPermission } from '@/redux/thunks/deadlines';
 import { shareFile } from '@/redux/thunks/exportFiles';
 import { pickBackup } from '@/redux/thunks/prepareRestore';
 import { purchasePro } from '@/redux/thunks/purchase';
-import { launchStore, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, relaunchTestApp, type TestApp } from '@/test/redux/support/launchTestApp';
 
 const CSV_FILE = { uri: 'a.csv', fileName: 'a.csv', mimeType: 'text/csv' } as const;
 
@@ -26,12 +26,12 @@ function simulateBackground(milliseconds: number): void {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2025, 2, 4, 12) });
-  app = await launchStore({ settings: { isAppLockEnabled: true } });
+  app = await launchTestApp({ settings: { isAppLockEnabled: true } });
   app.dispatch(enterForeground());
 });
 
 test('is off on a fresh install', async () => {
-  app = await launchStore();
+  app = await launchTestApp();
 
   expect(getStatus()).toBe('open');
 });
@@ -57,16 +57,16 @@ test.each([
   [false, 'failed', true],
   [false, 'noPasscode', false],
 ] as const)('setAppLockEnabled(%s) with promptResult=%s stores %s', async (isEnabled, promptResult, expected) => {
-  app = await launchStore({ settings: { isAppLockEnabled: !isEnabled } });
+  app = await launchTestApp({ settings: { isAppLockEnabled: !isEnabled } });
   app.appLock.promptResult = promptResult;
 
   await app.dispatch(setAppLockEnabled(isEnabled));
 
-  expect((await relaunchStore(app)).getState().settings.isAppLockEnabled).toBe(expected);
+  expect((await relaunchTestApp(app)).getState().settings.isAppLockEnabled).toBe(expected);
 });
 
 test('the prompt is in the language of the app', async () => {
-  app = await launchStore({ settings: { language: 'ja' } });
+  app = await launchTestApp({ settings: { language: 'ja' } });
   const authenticateUser = jest.spyOn(app.appLock, 'authenticateUser');
 
   await app.dispatch(unlockApp());

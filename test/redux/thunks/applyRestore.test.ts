@@ -3,7 +3,13 @@ import { purchasePro } from '@/redux/thunks/purchase';
 import { buildDeadline, buildPage, buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
 import { buildZip, readZip } from '@/test/fakes/zipArchive';
 import { createBackupBytes, prepareZip, restoreZip } from '@/test/redux/support/backups';
-import { copyStorage, launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import {
+  copyStorage,
+  launchTestApp,
+  listReceipts,
+  relaunchTestApp,
+  type TestApp,
+} from '@/test/redux/support/launchTestApp';
 import { runWithFault } from '@/test/redux/support/writeFaults';
 
 jest.useFakeTimers({ now: new Date(2025, 2, 10, 12) });
@@ -20,7 +26,7 @@ describe('a backup with pages, a PDF and a typed entry', () => {
   ];
 
   beforeEach(async () => {
-    sourceApp = await launchStore({ receipts, tags: [tag] });
+    sourceApp = await launchTestApp({ receipts, tags: [tag] });
     zipBytes = await createBackupBytes(sourceApp);
   });
 
@@ -30,12 +36,12 @@ describe('a backup with pages, a PDF and a typed entry', () => {
     ['with backslash separators', (path: string) => `Backup (1)/${path}`.replaceAll('/', '\\'), {}],
     ['with an unrelated entry that has a backslash', (path: string) => path, { 'notes\\todo.txt': 'x' }],
   ])('restores the records and files %s', async (_description, convertPath, otherFiles) => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     const files = Object.entries(await readZip(zipBytes)).map(([path, bytes]) => [convertPath(path), bytes]);
 
     await restoreZip(app, await buildZip({ ...Object.fromEntries(files), ...otherFiles }));
 
-    const relaunchedApp = await relaunchStore(app);
+    const relaunchedApp = await relaunchTestApp(app);
     expect(listReceipts(relaunchedApp)).toEqual(receipts);
     expect(relaunchedApp.getState().tags).toEqual([tag]);
     expect(app.imageStorage.files).toEqual(sourceApp.imageStorage.files);
@@ -43,7 +49,7 @@ describe('a backup with pages, a PDF and a typed entry', () => {
   });
 
   test('changes nothing when restored twice', async () => {
-    const app = await launchStore({ tags: [buildTag({ name: '経費' })] });
+    const app = await launchTestApp({ tags: [buildTag({ name: '経費' })] });
     await restoreZip(app, zipBytes);
     const storageBefore = copyStorage(app);
 
@@ -57,9 +63,9 @@ describe('a backup with pages, a PDF and a typed entry', () => {
 describe('on a new install', () => {
   async function restoreDeadline(date: string): Promise<TestApp> {
     const receipts = [buildReceipt({ deadlines: [buildDeadline({ date, leadDays: [1] })] })];
-    const app = await launchStore();
+    const app = await launchTestApp();
     app.notifier.permission = 'undetermined';
-    await restoreZip(app, await createBackupBytes(await launchStore({ receipts, isPro: true })));
+    await restoreZip(app, await createBackupBytes(await launchTestApp({ receipts, isPro: true })));
     return app;
   }
 
@@ -78,17 +84,17 @@ describe('on a new install', () => {
 
 describe('a backup of 15 receipts on the free tier', () => {
   beforeAll(async () => {
-    sourceApp = await launchStore({ receipts: Array.from({ length: 15 }, () => buildReceipt()), isPro: true });
+    sourceApp = await launchTestApp({ receipts: Array.from({ length: 15 }, () => buildReceipt()), isPro: true });
     zipBytes = await createBackupBytes(sourceApp);
   });
 
   test.each([0.2, 0.7, 0.95])('completes on a second run after a kill at %d of its writes', async (fraction) => {
     const runRestore = (app: TestApp, writeIndex: number) =>
       runWithFault(app, { kind: 'stopBefore', writeIndex }, () => restoreZip(app, zipBytes));
-    const { writeCount } = await runRestore(await launchStore(), Infinity);
-    const killedApp = await launchStore();
+    const { writeCount } = await runRestore(await launchTestApp(), Infinity);
+    const killedApp = await launchTestApp();
     await runRestore(killedApp, Math.floor(writeCount * fraction));
-    const app = await relaunchStore(killedApp);
+    const app = await relaunchTestApp(killedApp);
 
     await restoreZip(app, zipBytes);
 
@@ -98,7 +104,7 @@ describe('a backup of 15 receipts on the free tier', () => {
   });
 
   test('offers the moved images as drafts when the records cannot be written', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     app.keyValueStorage.writeError = new Error('EIO');
 
     await expect(restoreZip(app, zipBytes)).rejects.toMatchObject({ message: 'EIO' });
@@ -106,7 +112,7 @@ describe('a backup of 15 receipts on the free tier', () => {
   });
 
   test('is refused beside another receipt, and applies after the upgrade without picking again', async () => {
-    const app = await launchStore({ receipts: [buildReceipt()] });
+    const app = await launchTestApp({ receipts: [buildReceipt()] });
     const storageBefore = copyStorage(app);
     const request = { backup: (await prepareZip(app, zipBytes)).backup, chosenConflicts: [] };
 

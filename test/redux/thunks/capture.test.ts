@@ -1,7 +1,7 @@
 import { AppError } from '@/domain/errors';
 import { captureDrafts, capturePages } from '@/redux/thunks/capture';
 import { buildCapturedFile, buildCaptureResult, type FakeImageCapture } from '@/test/fakes/fakeImageCapture';
-import { launchStore, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, relaunchTestApp, type TestApp } from '@/test/redux/support/launchTestApp';
 
 function capturePhotos(app: TestApp, result: FakeImageCapture['nextResult']): Promise<unknown> {
   app.imageCapture.nextResult = result;
@@ -9,7 +9,7 @@ function capturePhotos(app: TestApp, result: FakeImageCapture['nextResult']): Pr
 }
 
 test('stores a photo as a draft, 1,600 px on its shorter side', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
 
   await capturePhotos(app, buildCaptureResult(1));
 
@@ -22,7 +22,7 @@ test.each([
   [true, 5, 5, []],
   [true, 6, 5, ['photo-6.jpg']],
 ])('with isPro=%s, %i photos give %i drafts', async (isPro, fileCount, expectedDraftCount, skippedFileNames) => {
-  const app = await launchStore({ isPro });
+  const app = await launchTestApp({ isPro });
 
   const result = await capturePhotos(app, buildCaptureResult(fileCount));
 
@@ -31,7 +31,7 @@ test.each([
 });
 
 test('a bad file among six takes no slot of the batch', async () => {
-  const app = await launchStore({ isPro: true });
+  const app = await launchTestApp({ isPro: true });
   app.imageStorage.undecodableUris.add('file:///cache/photo-2.jpg');
 
   expect(await capturePhotos(app, buildCaptureResult(6))).toMatchObject({ skippedFileNames: [] });
@@ -39,7 +39,7 @@ test('a bad file among six takes no slot of the batch', async () => {
 });
 
 test('six photos on a full disk are six failures, and none is past the limit', async () => {
-  const app = await launchStore({ isPro: true });
+  const app = await launchTestApp({ isPro: true });
   app.imageStorage.writeError = new Error('ENOSPC');
   app.system.freeByteCount = 0;
 
@@ -51,7 +51,7 @@ test('six photos on a full disk are six failures, and none is past the limit', a
 });
 
 test('names the files that fail and imports the rest', async () => {
-  const app = await launchStore({ isPro: true });
+  const app = await launchTestApp({ isPro: true });
   const capture = buildCaptureResult(4);
   app.imageStorage.undecodableUris.add('file:///cache/photo-1.jpg');
   capture.files[1]!.byteCount = 50 * 1024 * 1024 + 1;
@@ -68,7 +68,7 @@ test('names the files that fail and imports the rest', async () => {
 });
 
 test('refuses and deletes the copy of a file over 50 MB whose provider declared a smaller size', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const copy = { localUri: 'file:///cache/copy', byteCount: 60_000_000, headerBytes: new Uint8Array() };
   app.imageCapture.loadCapturedFile = async () => copy;
 
@@ -77,7 +77,7 @@ test('refuses and deletes the copy of a file over 50 MB whose provider declared 
 });
 
 test('deletes the temporary copies of failed, imported and skipped files', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const capture = buildCaptureResult(3);
   app.imageStorage.undecodableUris.add('file:///cache/photo-1.jpg');
 
@@ -87,7 +87,7 @@ test('deletes the temporary copies of failed, imported and skipped files', async
 });
 
 test('reports progress over the files that fit the batch', async () => {
-  const app = await launchStore({ isPro: true });
+  const app = await launchTestApp({ isPro: true });
   const steps: string[] = [];
   app.imageCapture.nextResult = buildCaptureResult(8);
 
@@ -102,27 +102,27 @@ test('reports progress over the files that fit the batch', async () => {
 });
 
 test.each(['cancelled', 'denied'] as const)('reports the status %s', async (status) => {
-  expect(await capturePhotos(await launchStore(), { status })).toEqual({ status });
+  expect(await capturePhotos(await launchTestApp(), { status })).toEqual({ status });
 });
 
 test('rejects with the error of the scanner', async () => {
-  const result = capturePhotos(await launchStore(), new AppError('scannerUnavailable', 'No Play services'));
+  const result = capturePhotos(await launchTestApp(), new AppError('scannerUnavailable', 'No Play services'));
 
   await expect(result).rejects.toMatchObject({ code: 'scannerUnavailable' });
 });
 
 test('a launch imports an interrupted capture before it deletes temporary files', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.imageCapture.interruptedFiles = buildCaptureResult(1).files;
   app.system.deleteTemporaryFiles = async () => void app.imageCapture.unreadableUris.add('file:///cache/photo-1.jpg');
 
-  expect((await relaunchStore(app)).getState().drafts).toHaveLength(1);
+  expect((await relaunchTestApp(app)).getState().drafts).toHaveLength(1);
   expect(app.imageCapture.unreadableUris.size).toBe(1);
 });
 
 describe('capturePages', () => {
   test('stores several pages on the free plan, and no draft', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     app.imageCapture.nextResult = buildCaptureResult(3);
 
     const result = await app.dispatch(capturePages({ source: 'scanner', maxPageCount: 19 })).unwrap();
@@ -132,7 +132,7 @@ describe('capturePages', () => {
   });
 
   test('stops at maxPageCount, and reports the pages and files past it', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     app.pdfRenderer.pageCount = 5;
     app.imageCapture.nextResult = { status: 'captured', files: ['a.jpg', 'b.pdf', 'c.jpg'].map(buildCapturedFile) };
 

@@ -7,7 +7,7 @@ import { setTimeZone } from '@/test/domain/timeZone';
 import { buildDraft, buildPage, buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
 import { readZip } from '@/test/fakes/zipArchive';
 import { createBackupBytes, readManifest } from '@/test/redux/support/backups';
-import { launchStore } from '@/test/redux/support/launchStore';
+import { launchTestApp } from '@/test/redux/support/launchTestApp';
 
 const RECEIPT = buildReceipt({ pages: [buildPage('a')] });
 
@@ -19,7 +19,7 @@ beforeEach(() => {
 test('holds the manifest, the CSV and every page, and no draft', async () => {
   const receipts = [buildReceipt({ pages: [buildPage('a'), buildPage('b')] })];
 
-  const files = await readZip(await createBackupBytes(await launchStore({ receipts, drafts: [buildDraft()] })));
+  const files = await readZip(await createBackupBytes(await launchTestApp({ receipts, drafts: [buildDraft()] })));
 
   expect(Object.keys(files)).toEqual([
     'hikae-backup.json',
@@ -32,7 +32,7 @@ test('holds the manifest, the CSV and every page, and no draft', async () => {
 
 test('has the hash of every other file in its manifest', async () => {
   const zipBytes = await createBackupBytes(
-    await launchStore({ receipts: [buildReceipt({ pages: buildPdfPages(2) })] }),
+    await launchTestApp({ receipts: [buildReceipt({ pages: buildPdfPages(2) })] }),
   );
 
   const expectedHashes = Object.entries(await readZip(zipBytes))
@@ -48,7 +48,7 @@ test.each([
   ['empty', new Uint8Array()],
   ['not a JPEG', new Uint8Array(100)],
 ])('leaves out and counts an image that is %s', async (_description, bytes) => {
-  const app = await launchStore({ receipts: [RECEIPT] });
+  const app = await launchTestApp({ receipts: [RECEIPT] });
   app.imageStorage.files.delete('images/a.jpg');
   if (bytes) app.imageStorage.files.set('images/a.jpg', bytes);
 
@@ -59,7 +59,9 @@ test.each([
 });
 
 test('holds no entitlement', async () => {
-  const manifest = await readManifest(await createBackupBytes(await launchStore({ receipts: [RECEIPT], isPro: true })));
+  const manifest = await readManifest(
+    await createBackupBytes(await launchTestApp({ receipts: [RECEIPT], isPro: true })),
+  );
 
   expect(JSON.stringify(manifest)).not.toMatch(new RegExp(`isPro|${FAKE_PURCHASE_TOKEN}`));
 });
@@ -71,7 +73,7 @@ test('a year holds the receipts of its list dates, and only their tags', async (
     buildReceipt({ memo: 'added on the first day', transactionDate: null, createdAt: '2024-12-31T15:00:00.000Z' }),
     buildReceipt({ transactionDate: '2024-12-31', tagIds: [otherTag.id] }),
   ];
-  const app = await launchStore({ receipts, tags: [usedTag, otherTag] });
+  const app = await launchTestApp({ receipts, tags: [usedTag, otherTag] });
 
   expect(await readManifest(await createBackupBytes(app, 2025))).toMatchObject({
     isFull: false,
@@ -82,7 +84,7 @@ test('a year holds the receipts of its list dates, and only their tags', async (
 
 describe('with an image of 1 MB', () => {
   async function launchWithFreeSpace(freeByteCount: number, purgeableByteCount = 0) {
-    const app = await launchStore({ receipts: [RECEIPT] });
+    const app = await launchTestApp({ receipts: [RECEIPT] });
     const bytes = new Uint8Array(1_000_000);
     bytes.set([0xff, 0xd8]);
     bytes.set([0xff, 0xd9], bytes.length - 2);
@@ -112,7 +114,7 @@ describe('with an image of 1 MB', () => {
 
 test('estimateBackup extrapolates the size and counts the missing images', async () => {
   const receipts = Array.from({ length: 300 }, () => buildReceipt());
-  const app = await launchStore({ receipts });
+  const app = await launchTestApp({ receipts });
   const bytes = new Uint8Array(1_000_000);
   for (const { imageUri } of receipts) app.imageStorage.files.set(imageUri!, bytes);
   app.imageStorage.files.delete(receipts[1]!.imageUri!);

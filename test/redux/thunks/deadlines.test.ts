@@ -1,7 +1,7 @@
 import type { DeadlineFields } from '@/domain/deadlines';
 import { saveDeadlines } from '@/redux/thunks/deadlines';
 import { buildReceipt } from '@/test/fakes/builders';
-import { launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, listReceipts, relaunchTestApp, type TestApp } from '@/test/redux/support/launchTestApp';
 
 const RECEIPT = buildReceipt({ createdAt: '2025-03-01T00:00:00.000Z' });
 const ENTRY: DeadlineFields = { kind: 'return', date: '2025-03-12', leadDays: [7] };
@@ -11,7 +11,7 @@ let app: TestApp;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
-  app = await launchStore({ receipts: [RECEIPT], isPro: true });
+  app = await launchTestApp({ receipts: [RECEIPT], isPro: true });
 });
 
 function saveEntries(entries: DeadlineFields[]): Promise<{ isChanged: boolean; areRemindersSynced: boolean }> {
@@ -107,7 +107,7 @@ test('a launch does not ask for permission', async () => {
   await saveEntries([ENTRY]);
   app.notifier.permission = 'undetermined';
 
-  await relaunchStore(app);
+  await relaunchTestApp(app);
 
   expect(app.notifier.promptCount).toBe(0);
 });
@@ -115,7 +115,7 @@ test('a launch does not ask for permission', async () => {
 test('after Pro is lost, reminders stay and cannot be edited', async () => {
   await saveEntries([ENTRY]);
   app.billing.ownership = 'revoked';
-  app = await relaunchStore(app);
+  app = await relaunchTestApp(app);
 
   await expect(saveEntries([])).rejects.toMatchObject({ code: 'proRequired' });
   expect(app.notifier.pendingNotifications).toHaveLength(1);

@@ -1,7 +1,7 @@
 import type { Receipt } from '@/domain/records';
 import { createPdfExport } from '@/redux/thunks/exportFiles';
 import { buildPage, buildReceipt, buildTag } from '@/test/fakes/builders';
-import { launchStore } from '@/test/redux/support/launchStore';
+import { launchTestApp } from '@/test/redux/support/launchTestApp';
 import { exportReceiptHtml, listElements } from '@/test/redux/support/readExports';
 
 const IMAGE_DATA_PATTERN = /data:image\/jpeg;base64,/g;
@@ -13,7 +13,7 @@ function buildReceiptsWithPages(receiptCount: number, pageCount: number): Receip
 }
 
 async function printReceipt(fields: Parameters<typeof buildReceipt>[0]): Promise<string> {
-  return exportReceiptHtml(await launchStore({ receipts: [buildReceipt(fields)] }));
+  return exportReceiptHtml(await launchTestApp({ receipts: [buildReceipt(fields)] }));
 }
 
 function getFields(html: string): Record<string, string | undefined> {
@@ -33,7 +33,7 @@ describe('fields', () => {
       memo: '返品',
       createdAt: new Date(2025, 2, 5, 9, 30).toISOString(),
     });
-    const app = await launchStore({ receipts: [receipt], tags: [tag], settings: { language: 'ja' } });
+    const app = await launchTestApp({ receipts: [receipt], tags: [tag], settings: { language: 'ja' } });
 
     expect(getFields(await exportReceiptHtml(app))).toEqual({
       '返金 (JPY)': '−¥2,980',
@@ -59,14 +59,14 @@ describe('fields', () => {
       pages: [buildPage(), buildPage()],
     });
 
-    const html = await exportReceiptHtml(await launchStore({ receipts: [receipt], tags: [tag] }));
+    const html = await exportReceiptHtml(await launchTestApp({ receipts: [receipt], tags: [tag] }));
 
     expect(html.match(/&lt;A&amp;B&gt;/g)).toHaveLength(4);
     expect(html).not.toContain('<A&B>');
   });
 
   test('declares the language, which selects the Han glyph forms', async () => {
-    const app = await launchStore({ receipts: [buildReceipt()], settings: { language: 'zh-Hans' } });
+    const app = await launchTestApp({ receipts: [buildReceipt()], settings: { language: 'zh-Hans' } });
 
     expect(await exportReceiptHtml(app)).toMatch(/^<!DOCTYPE html>\n<html lang="zh-Hans">/);
   });
@@ -102,7 +102,7 @@ describe('fields', () => {
 describe('images', () => {
   test('prints each page in order, with the disclaimer and its number', async () => {
     const pages = [buildPage(), buildPage()];
-    const app = await launchStore({ receipts: [buildReceipt({ pages })] });
+    const app = await launchTestApp({ receipts: [buildReceipt({ pages })] });
     app.imageStorage.files.set(pages[0]!.imageUri, Buffer.from('one')).set(pages[1]!.imageUri, Buffer.from('two'));
 
     expect(listElements(await exportReceiptHtml(app), 'section')).toEqual([
@@ -113,7 +113,7 @@ describe('images', () => {
 
   test('prints a placeholder for a missing or damaged image', async () => {
     const pages = [buildPage(), buildPage()];
-    const app = await launchStore({ receipts: [buildReceipt({ pages })] });
+    const app = await launchTestApp({ receipts: [buildReceipt({ pages })] });
     app.imageStorage.files.delete(pages[0]!.imageUri);
     app.imageStorage.undecodableUris.add(app.imageStorage.resolveUri(pages[1]!.imageUri));
 
@@ -124,7 +124,7 @@ describe('images', () => {
   });
 
   test('cuts an 800 × 8000 image into three columns of one embedded copy', async () => {
-    const app = await launchStore({ receipts: [buildReceipt()] });
+    const app = await launchTestApp({ receipts: [buildReceipt()] });
     app.imageStorage.sourceSize = { width: 800, height: 8000 };
 
     const html = await exportReceiptHtml(app);
@@ -138,7 +138,7 @@ describe('images', () => {
     [1, 20],
     [5, 20],
   ])('%i receipts of %i images of 1 MB are not printed blank on Android', async (receiptCount, pageCount) => {
-    const app = await launchStore({ receipts: buildReceiptsWithPages(receiptCount, pageCount) });
+    const app = await launchTestApp({ receipts: buildReceiptsWithPages(receiptCount, pageCount) });
     app.imageStorage.sourceSize = { width: 1600, height: 2500 };
     app.imageStorage.jpegBytesPerPixel = 0.25;
 
@@ -146,7 +146,7 @@ describe('images', () => {
   });
 
   test('does not scale an image that fits the budget', async () => {
-    const app = await launchStore({ receipts: [buildReceipt()] });
+    const app = await launchTestApp({ receipts: [buildReceipt()] });
     app.imageStorage.sourceSize = { width: 1500, height: 2000 };
     app.imageStorage.jpegBytesPerPixel = 0.5;
 
@@ -155,7 +155,7 @@ describe('images', () => {
 });
 
 test('reports progress for each receipt', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const onProgress = jest.fn();
 
   await app.dispatch(createPdfExport({ receipts: buildReceiptsWithPages(2, 3), onProgress })).unwrap();
@@ -170,7 +170,7 @@ test.each([
   [31, 1],
   [6, 17],
 ])('%i receipts of %i pages are refused', async (receiptCount, pageCount) => {
-  const app = await launchStore({ receipts: buildReceiptsWithPages(receiptCount, pageCount) });
+  const app = await launchTestApp({ receipts: buildReceiptsWithPages(receiptCount, pageCount) });
 
   await expect(exportReceiptHtml(app)).rejects.toMatchObject({ code: 'pdfLimitExceeded' });
 });

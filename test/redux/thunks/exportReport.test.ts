@@ -1,6 +1,6 @@
 import { EMPTY_FILTER } from '@/domain/filter';
 import { buildReceipt, buildTag } from '@/test/fakes/builders';
-import { launchStore } from '@/test/redux/support/launchStore';
+import { launchTestApp } from '@/test/redux/support/launchTestApp';
 import { exportReportHtml, listElements, listReportTables } from '@/test/redux/support/readExports';
 
 const tags = [buildTag({ id: 'work', name: 'R&D' }), buildTag({ id: 'trip', name: 'Trip' })];
@@ -16,7 +16,7 @@ test('has the totals, the totals by tag and by month, and the numbered list', as
     }),
   ];
 
-  const html = await exportReportHtml(await launchStore({ receipts, tags }));
+  const html = await exportReportHtml(await launchTestApp({ receipts, tags }));
 
   expect(listReportTables(html).map(({ title, rows }) => [title, ...rows.map((cells) => cells.join('|'))])).toEqual([
     ['Totals', 'JPY|2|¥300|¥90|¥700'],
@@ -35,7 +35,10 @@ test.each([
   [{ dateRange: { from: '2025-01-01', to: '2025-12-31' } }, '<h1>2025</h1>'],
   [{ tagIds: ['work'], includesUntagged: true }, 'Tags: R&amp;D · No tag'],
 ])('the heading states the filter %j', async (conditions, expectedHtml) => {
-  const app = await launchStore({ receipts: [buildReceipt(), buildReceipt({ transactionDate: '2025-02-01' })], tags });
+  const app = await launchTestApp({
+    receipts: [buildReceipt(), buildReceipt({ transactionDate: '2025-02-01' })],
+    tags,
+  });
 
   expect(await exportReportHtml(app, { ...EMPTY_FILTER, ...conditions })).toContain(expectedHtml);
 });
@@ -46,7 +49,7 @@ test.each([
   [{ transactionDate: null }, ['A receipt without a date counts in the month it was added.']],
   [{ totalMinor: null }, ['A receipt without an amount is counted, but adds nothing to a total.']],
 ])('the receipt %j adds the notes %j', async (fields, expectedNotes) => {
-  const html = await exportReportHtml(await launchStore({ receipts: [buildReceipt(fields)], tags }));
+  const html = await exportReportHtml(await launchTestApp({ receipts: [buildReceipt(fields)], tags }));
 
   expect(html.match(/A receipt [^<]*/g)).toEqual(expectedNotes);
 });
@@ -55,7 +58,7 @@ describe('a report of 2,000 receipts', () => {
   let pages: string[];
 
   beforeAll(async () => {
-    const app = await launchStore({ receipts: Array.from({ length: 2000 }, () => buildReceipt()) });
+    const app = await launchTestApp({ receipts: Array.from({ length: 2000 }, () => buildReceipt()) });
     pages = listElements(await exportReportHtml(app), 'section');
   });
 
@@ -84,7 +87,7 @@ test('continues the totals of 200 tags over several pages', async () => {
   const manyTags = Array.from({ length: 200 }, () => buildTag());
   const receipts = manyTags.map(({ id }) => buildReceipt({ tagIds: [id] }));
 
-  const html = await exportReportHtml(await launchStore({ receipts, tags: manyTags }));
+  const html = await exportReportHtml(await launchTestApp({ receipts, tags: manyTags }));
 
   const tagTables = listReportTables(html).filter(({ title }) => title === 'Totals by tag (JPY)');
   expect(tagTables).toHaveLength(6);

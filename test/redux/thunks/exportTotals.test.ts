@@ -9,7 +9,7 @@ import { selectMonthSections } from '@/redux/selectors/list';
 import { selectReport } from '@/redux/selectors/report';
 import { createCsvExport } from '@/redux/thunks/exportFiles';
 import { buildReceipt, buildTag } from '@/test/fakes/builders';
-import { launchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, type TestApp } from '@/test/redux/support/launchTestApp';
 import { exportReportHtml, exportZip, listReportTables, parseCsv } from '@/test/redux/support/readExports';
 
 type Entry = [group: string | undefined, currency: string | undefined, amountMinor: number | null];
@@ -41,7 +41,7 @@ const archiveArbitrary = fc
 
 function checkArchives(check: (app: TestApp, receipts: Receipt[]) => Promise<void> | void): Promise<void> {
   const property = fc.asyncProperty(archiveArbitrary, async (receipts) =>
-    check(await launchStore({ receipts, tags }), receipts),
+    check(await launchTestApp({ receipts, tags }), receipts),
   );
   return fc.assert(property, { numRuns: 25, seed: 1 });
 }

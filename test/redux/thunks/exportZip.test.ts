@@ -1,6 +1,6 @@
 import { createZipExport } from '@/redux/thunks/exportFiles';
 import { buildPage, buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
-import { launchStore } from '@/test/redux/support/launchStore';
+import { launchTestApp } from '@/test/redux/support/launchTestApp';
 import { exportZip, parseCsv } from '@/test/redux/support/readExports';
 
 function listNamedFiles(entries: Record<string, Uint8Array>): string[] {
@@ -21,7 +21,7 @@ test('the list has translated headers, a row number, the tax, the registration n
   });
 
   const entries = await exportZip(
-    await launchStore({ receipts: [receipt], tags: [tag], settings: { language: 'ja' } }),
+    await launchTestApp({ receipts: [receipt], tags: [tag], settings: { language: 'ja' } }),
   );
 
   expect(Buffer.from(entries['000_明細.csv']!).toString()).toBe(
@@ -51,7 +51,7 @@ test('the ZIP holds its two CSV files and exactly the files that the list names'
     '005.jpg',
   ];
 
-  const entries = await exportZip(await launchStore({ receipts }));
+  const entries = await exportZip(await launchTestApp({ receipts }));
 
   expect(listNamedFiles(entries)).toEqual(expectedFileNames);
   expect(Object.keys(entries).sort()).toEqual([
@@ -63,7 +63,7 @@ test('the ZIP holds its two CSV files and exactly the files that the list names'
 
 test('an original PDF is included unchanged', async () => {
   const pages = buildPdfPages(2);
-  const app = await launchStore({ receipts: [buildReceipt({ pages })] });
+  const app = await launchTestApp({ receipts: [buildReceipt({ pages })] });
   app.imageStorage.files.set(pages[0]!.pdf!.pdfUri, Uint8Array.of(1, 2, 3));
 
   expect((await exportZip(app))['001_20250304_Corner-Market_1000.pdf']).toEqual(Uint8Array.of(1, 2, 3));
@@ -71,7 +71,7 @@ test('an original PDF is included unchanged', async () => {
 
 test('the pages replace an original PDF that is missing', async () => {
   const pages = buildPdfPages(2);
-  const app = await launchStore({ receipts: [buildReceipt({ pages })] });
+  const app = await launchTestApp({ receipts: [buildReceipt({ pages })] });
   app.imageStorage.files.delete(pages[0]!.pdf!.pdfUri);
 
   expect(listNamedFiles(await exportZip(app))).toEqual([
@@ -84,14 +84,14 @@ describe('with a missing image', () => {
   const receipts = [buildReceipt(), buildReceipt({ pages: [] })];
 
   test('the list names no file', async () => {
-    const app = await launchStore({ receipts });
+    const app = await launchTestApp({ receipts });
     app.imageStorage.files.clear();
 
     expect(listNamedFiles(await exportZip(app))).toEqual([]);
   });
 
   test('the result counts it', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
 
     await expect(app.dispatch(createZipExport({ receipts })).unwrap()).resolves.toMatchObject({ missingFileCount: 1 });
   });
@@ -101,7 +101,7 @@ test('the numbers get a fourth digit at 1,000 receipts, so that the files sort i
   const laterReceipts = Array.from({ length: 999 }, () => buildReceipt({ pages: [] }));
   const receipts = [buildReceipt({ transactionDate: '2025-01-01' }), ...laterReceipts];
 
-  const entries = await exportZip(await launchStore({ receipts }));
+  const entries = await exportZip(await launchTestApp({ receipts }));
 
   expect(Object.keys(entries).sort()).toEqual([
     '0000_List-of-receipts.csv',
@@ -118,7 +118,7 @@ test('the second CSV totals each tag in each currency', async () => {
     buildReceipt({ totalMinor: 1250, currency: 'USD' }),
   ];
 
-  const entries = await exportZip(await launchStore({ receipts, tags }));
+  const entries = await exportZip(await launchTestApp({ receipts, tags }));
 
   expect(parseCsv(entries['000_Totals-by-tag.csv'])).toEqual([
     ['Tag', 'Receipts', 'Total', 'Currency', 'Tax included'],
@@ -132,7 +132,7 @@ test('the second CSV totals each tag in each currency', async () => {
 
 test('reports progress up to 1', async () => {
   const receipts = [buildReceipt()];
-  const app = await launchStore({ receipts });
+  const app = await launchTestApp({ receipts });
   const onProgress = jest.fn();
 
   await app.dispatch(createZipExport({ receipts, onProgress }));
@@ -142,7 +142,7 @@ test('reports progress up to 1', async () => {
 
 test('is refused without free space for two copies of the files', async () => {
   const receipt = buildReceipt();
-  const app = await launchStore({ receipts: [receipt] });
+  const app = await launchTestApp({ receipts: [receipt] });
   app.imageStorage.files.set(receipt.imageUri!, new Uint8Array(600_000));
   app.system.freeByteCount = 1_000_000;
 
@@ -150,7 +150,7 @@ test('is refused without free space for two copies of the files', async () => {
 });
 
 test('two ZIPs are written in turn, since the phone stages both in one directory', async () => {
-  const app = await launchStore({ receipts: [buildReceipt()] });
+  const app = await launchTestApp({ receipts: [buildReceipt()] });
   const { createZip } = app.archiver;
   const events: string[] = [];
   app.archiver.createZip = (...zipArguments) => {

@@ -2,7 +2,7 @@ import { AppError } from '@/domain/errors';
 import { captureDrafts } from '@/redux/thunks/capture';
 import type { ImportControls } from '@/redux/thunks/importBatch';
 import { buildCapturedFile } from '@/test/fakes/fakeImageCapture';
-import { launchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, type TestApp } from '@/test/redux/support/launchTestApp';
 
 function importFiles(app: TestApp, fileNames: string[], controls?: ImportControls): Promise<unknown> {
   app.imageCapture.nextResult = { status: 'captured', files: fileNames.map(buildCapturedFile) };
@@ -12,7 +12,7 @@ function importFiles(app: TestApp, fileNames: string[], controls?: ImportControl
 afterEach(() => jest.useRealTimers());
 
 test('a PDF of two pages is one draft on the free plan', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.pdfRenderer.pageCount = 2;
 
   await importFiles(app, ['invoice.pdf']);
@@ -29,7 +29,7 @@ test('a PDF of two pages is one draft on the free plan', async () => {
 });
 
 test('renders 20 pages of 500, and reports the rest', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.pdfRenderer.pageCount = 500;
 
   const result = await importFiles(app, ['manual.pdf']);
@@ -39,7 +39,7 @@ test('renders 20 pages of 500, and reports the rest', async () => {
 });
 
 test('reports progress for each page', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const steps: unknown[] = [];
   app.pdfRenderer.pageCount = 2;
 
@@ -53,7 +53,7 @@ test.each([
   ['receipt.jpg', '\uFEFF\r\n%PDF-1.7', true],
   ['photo.pdf', 'JFIF', false],
 ])('a file named %s that starts with %j has isPdf=%s', async (fileName, header, isPdf) => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.imageCapture.headersByUri.set(`file:///cache/${fileName}`, header);
 
   await importFiles(app, [fileName]);
@@ -64,7 +64,7 @@ test.each([
 test.each(['pdfPasswordProtected', 'pdfDamaged'] as const)(
   'names a file with %s, and the batch goes on',
   async (errorCode) => {
-    const app = await launchStore({ isPro: true });
+    const app = await launchTestApp({ isPro: true });
     app.pdfRenderer.errorsByUri.set('file:///cache/bad.pdf', new AppError(errorCode, 'Cannot open'));
 
     expect(await importFiles(app, ['bad.pdf', 'good.pdf'])).toMatchObject({
@@ -77,7 +77,7 @@ test.each(['pdfPasswordProtected', 'pdfDamaged'] as const)(
 test.each([{ pageCount: 0 }, { pageSize: { width: 0, height: 842 } }])(
   'a PDF with %j is damaged',
   async (properties) => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     Object.assign(app.pdfRenderer, properties);
 
     expect(await importFiles(app, ['empty.pdf'])).toMatchObject({ failures: [{ errorCode: 'pdfDamaged' }] });
@@ -85,7 +85,7 @@ test.each([{ pageCount: 0 }, { pageSize: { width: 0, height: 842 } }])(
 );
 
 test('an error page that was saved under the name of a PDF is a damaged PDF', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.imageCapture.headersByUri.set('file:///cache/ORDER.PDF', '<!doctype html>');
   app.imageStorage.undecodableUris.add('file:///cache/ORDER.PDF');
 
@@ -93,7 +93,7 @@ test('an error page that was saved under the name of a PDF is a damaged PDF', as
 });
 
 test('a page that is not rendered within 30 seconds fails its file, and the batch goes on', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.pdfRenderer.renderPage = () => new Promise(() => undefined);
   jest.useFakeTimers();
 
@@ -107,7 +107,7 @@ test('a page that is not rendered within 30 seconds fails its file, and the batc
 });
 
 test('a failure to store the last page leaves none of the files', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const { moveFile } = app.imageStorage;
   app.pdfRenderer.pageCount = 2;
   app.imageStorage.moveFile = (uri, path) =>
@@ -118,7 +118,7 @@ test('a failure to store the last page leaves none of the files', async () => {
 });
 
 test('a stop during a PDF keeps the files before it, and nothing of that PDF or the later files', async () => {
-  const app = await launchStore({ isPro: true });
+  const app = await launchTestApp({ isPro: true });
   const controller = new AbortController();
   app.pdfRenderer.pageCount = 3;
 

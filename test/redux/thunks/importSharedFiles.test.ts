@@ -2,32 +2,32 @@ import { redirectSystemPath } from '@/app/+native-intent';
 import { importSharedFiles } from '@/redux/thunks/importSharedFiles';
 import { buildReceipt } from '@/test/fakes/builders';
 import { buildCapturedFile, buildCaptureResult } from '@/test/fakes/fakeImageCapture';
-import { launchStore, relaunchStore } from '@/test/redux/support/launchStore';
+import { launchTestApp, relaunchTestApp } from '@/test/redux/support/launchTestApp';
 
 test('resolves to null without a share', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
 
   expect(await app.dispatch(importSharedFiles({})).unwrap()).toBeNull();
 });
 
 test('stores a shared file as a draft although the free plan is full', async () => {
-  const app = await launchStore({ receipts: Array.from({ length: 10 }, () => buildReceipt()) });
+  const app = await launchTestApp({ receipts: Array.from({ length: 10 }, () => buildReceipt()) });
   app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
 
   await app.dispatch(importSharedFiles({}));
 
-  expect((await relaunchStore(app)).getState().drafts).toMatchObject([{ source: 'share' }]);
+  expect((await relaunchTestApp(app)).getState().drafts).toMatchObject([{ source: 'share' }]);
 });
 
 test('applies the batch limit', async () => {
-  const app = await launchStore({ isPro: true });
+  const app = await launchTestApp({ isPro: true });
   app.shareInbox.receiveShare(buildCaptureResult(6).files);
 
   expect(await app.dispatch(importSharedFiles({})).unwrap()).toMatchObject({ skippedFileNames: ['photo-6.jpg'] });
 });
 
 test('imports a share once when two events announce it', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
 
   await Promise.all([app.dispatch(importSharedFiles({})), app.dispatch(importSharedFiles({}))]);
@@ -36,7 +36,7 @@ test('imports a share once when two events announce it', async () => {
 });
 
 test('reports a share without files once', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.shareInbox.receiveShare([]);
 
   expect(await app.dispatch(importSharedFiles({})).unwrap()).toEqual({ status: 'unsupported' });
@@ -44,7 +44,7 @@ test('reports a share without files once', async () => {
 });
 
 test('reports a share whose files cannot be loaded once', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
   app.shareInbox.loadError = new Error('java.lang.SecurityException: Permission Denial');
 
@@ -53,7 +53,7 @@ test('reports a share whose files cannot be loaded once', async () => {
 });
 
 test('resumes a share whose import was interrupted', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
   app.shareInbox.attemptCount = 1;
 
@@ -63,7 +63,7 @@ test('resumes a share whose import was interrupted', async () => {
 });
 
 test('does not open a share whose import was interrupted twice', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
   app.shareInbox.attemptCount = 2;
 
@@ -72,7 +72,7 @@ test('does not open a share whose import was interrupted twice', async () => {
 });
 
 test('a stop while the files are loaded ends the share without an error', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const controller = new AbortController();
   app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
 

@@ -1,9 +1,9 @@
 import { editPage } from '@/redux/thunks/pages';
 import { buildPage, buildPdfPages } from '@/test/fakes/builders';
-import { launchStore, writePageFiles } from '@/test/redux/support/launchStore';
+import { launchTestApp, writePageFiles } from '@/test/redux/support/launchTestApp';
 
 test('editPage crops an area of the rotated image', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const [page] = writePageFiles(app, [buildPage()]);
   app.imageStorage.sourceSize = { width: 1000, height: 2000 };
 
@@ -13,7 +13,7 @@ test('editPage crops an area of the rotated image', async () => {
 });
 
 test('editPage stores a new file and keeps the old one', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const [page] = writePageFiles(app, [buildPage()]);
 
   const editedPage = await app.dispatch(editPage({ page, rotationDegrees: 90 })).unwrap();
@@ -22,7 +22,7 @@ test('editPage stores a new file and keeps the old one', async () => {
 });
 
 test('an edited PDF page keeps its original, but no longer matches a page of it', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const [page] = writePageFiles(app, buildPdfPages(1));
 
   const editedPage = await app.dispatch(editPage({ page, rotationDegrees: 90 })).unwrap();
@@ -31,7 +31,7 @@ test('an edited PDF page keeps its original, but no longer matches a page of it'
 });
 
 test('editPage rejects with storageFull on a full disk', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const [page] = writePageFiles(app, [buildPage()]);
   app.imageStorage.writeError = new Error('ENOSPC');
   app.system.freeByteCount = 0;

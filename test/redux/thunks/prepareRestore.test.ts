@@ -3,16 +3,16 @@ import { cancelRestore, pickBackup, prepareRestore } from '@/redux/thunks/prepar
 import { buildReceipt, buildTag } from '@/test/fakes/builders';
 import { buildZip } from '@/test/fakes/zipArchive';
 import { changeZip, createBackupBytes, prepareZip } from '@/test/redux/support/backups';
-import { copyStorage, launchStore, listReceipts, type TestApp } from '@/test/redux/support/launchStore';
+import { copyStorage, launchTestApp, listReceipts, type TestApp } from '@/test/redux/support/launchTestApp';
 
 let sourceApp: TestApp;
 let zipBytes: Uint8Array;
 let app: TestApp;
 
 beforeEach(async () => {
-  sourceApp = await launchStore({ receipts: [buildReceipt(), buildReceipt()], tags: [buildTag()] });
+  sourceApp = await launchTestApp({ receipts: [buildReceipt(), buildReceipt()], tags: [buildTag()] });
   zipBytes = await createBackupBytes(sourceApp);
-  app = await launchStore({ receipts: [buildReceipt()] });
+  app = await launchTestApp({ receipts: [buildReceipt()] });
   app.system.freeByteCount = 100_000;
 });
 

@@ -8,13 +8,13 @@ import {
   refreshEntitlement,
   restorePro,
 } from '@/redux/thunks/purchase';
-import { launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, listReceipts, relaunchTestApp, type TestApp } from '@/test/redux/support/launchTestApp';
 import { buildReceipts } from '@/test/support/records';
 
 let app: TestApp;
 
 async function launchWithBilling(billingState: Partial<FakeBilling>): Promise<void> {
-  app = await launchStore();
+  app = await launchTestApp();
   Object.assign(app.billing, billingState);
 }
 
@@ -53,17 +53,17 @@ describe.each(['appStore', 'googlePlay'] as const)('on %s', (platform) => {
   });
 
   test('an empty answer at an offline launch keeps Pro', async () => {
-    app = await launchStore({ isPro: true });
+    app = await launchTestApp({ isPro: true });
     Object.assign(app.billing, { platform, ownership: 'absent', outcome: 'unreachable' });
 
-    expect(selectIsPro((await relaunchStore(app)).getState())).toBe(true);
+    expect(selectIsPro((await relaunchTestApp(app)).getState())).toBe(true);
   });
 
   describe('a refund with 13 receipts', () => {
     beforeEach(async () => {
-      app = await launchStore({ isPro: true, receipts: buildReceipts(13) });
+      app = await launchTestApp({ isPro: true, receipts: buildReceipts(13) });
       Object.assign(app.billing, { platform, ownership: 'revoked' });
-      app = await relaunchStore(app);
+      app = await relaunchTestApp(app);
     });
 
     test('ends Pro and keeps every receipt', () => {
@@ -77,7 +77,7 @@ describe.each(['appStore', 'googlePlay'] as const)('on %s', (platform) => {
     test('is reported at the first launch only', async () => {
       expect(getOutcomeType()).toBe('ended');
 
-      app = await relaunchStore(app);
+      app = await relaunchTestApp(app);
 
       expect(getOutcomeType()).toBeNull();
     });
@@ -87,7 +87,7 @@ describe.each(['appStore', 'googlePlay'] as const)('on %s', (platform) => {
     beforeEach(async () => {
       await launchWithBilling({ platform, outcome: 'pending' });
       await app.dispatch(purchasePro());
-      app = await relaunchStore(app);
+      app = await relaunchTestApp(app);
     });
 
     test('is still pending', () => {
@@ -190,14 +190,14 @@ describe('when the entitlement cannot be written', () => {
   test('the purchase is still paid for after a restart', async () => {
     await app.dispatch(purchasePro());
 
-    app = await relaunchStore(app);
+    app = await relaunchTestApp(app);
 
     expect(selectPersistentOutcome(app.getState())).toMatchObject({ type: 'activationFailed' });
   });
 });
 
 test('a failed write reports nothing to a user who already has Pro', async () => {
-  app = await launchStore({ isPro: true });
+  app = await launchTestApp({ isPro: true });
   app.keyValueStorage.writeError = new Error('SQLITE_IOERR');
 
   await app.dispatch(resumeApp());
@@ -209,7 +209,7 @@ test.each([
   ['unreachable', true],
   ['succeed', false],
 ] as const)('an empty Google Play event with outcome=%s gives isPro=%s', async (outcome, isPro) => {
-  app = await launchStore({ isPro: true });
+  app = await launchTestApp({ isPro: true });
   Object.assign(app.billing, { platform: 'googlePlay', ownership: 'absent', outcome });
 
   await app.dispatch(applyBillingEntitlement({ status: 'absent' }));

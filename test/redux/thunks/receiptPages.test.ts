@@ -4,12 +4,12 @@ import { attachDraft, deleteReceipts, updateReceipt } from '@/redux/thunks/recei
 import { buildDraft, buildPage, buildPdfPages, buildReceipt } from '@/test/fakes/builders';
 import {
   buildFields,
-  launchStore,
+  launchTestApp,
   listReceipts,
-  relaunchStore,
+  relaunchTestApp,
   submitDraft,
   writePageFiles,
-} from '@/test/redux/support/launchStore';
+} from '@/test/redux/support/launchTestApp';
 
 const FIRST_PAGE = buildPage('first');
 const SECOND_PAGE = buildPage('second');
@@ -17,20 +17,20 @@ const RECEIPT = buildReceipt({ pages: [FIRST_PAGE], ocrRaw: 'TOTAL' });
 
 test('saveDraft gives the receipt every page of the draft', async () => {
   const draft = buildDraft({ pages: [...buildPdfPages(2), buildPage()] });
-  const app = await launchStore({ drafts: [draft] });
+  const app = await launchTestApp({ drafts: [draft] });
 
   await submitDraft(app, draft.id);
 
-  expect(listReceipts(await relaunchStore(app)).map(listPages)).toEqual([draft.pages]);
+  expect(listReceipts(await relaunchTestApp(app)).map(listPages)).toEqual([draft.pages]);
 });
 
 test('saveDraft stores an entry without pages with null paths', async () => {
   const draft = buildDraft({ source: 'manual', pages: [], typedValues: { amountText: '490' } });
-  const app = await launchStore({ drafts: [draft] });
+  const app = await launchTestApp({ drafts: [draft] });
 
   await submitDraft(app, draft.id);
 
-  expect(listReceipts(await relaunchStore(app))).toMatchObject([{ imageUri: null, thumbUri: null }]);
+  expect(listReceipts(await relaunchTestApp(app))).toMatchObject([{ imageUri: null, thumbUri: null }]);
 });
 
 test.each([
@@ -39,7 +39,7 @@ test.each([
   ['replacing', [SECOND_PAGE], ['images/second.jpg', 'thumbnails/second.jpg']],
   ['removing', [], []],
 ])('%s pages with updateReceipt leaves exactly their files', async (_description, pages, expectedPaths) => {
-  const app = await launchStore({ receipts: [RECEIPT] });
+  const app = await launchTestApp({ receipts: [RECEIPT] });
   const pageChange = { pages: writePageFiles(app, pages), ocrRaw: '' };
 
   await app.dispatch(updateReceipt({ receiptId: RECEIPT.id, fields: buildFields(), pageChange })).unwrap();
@@ -48,7 +48,7 @@ test.each([
 });
 
 test('discardPages deletes only the pages that no record has', async () => {
-  const app = await launchStore({ receipts: [RECEIPT] });
+  const app = await launchTestApp({ receipts: [RECEIPT] });
 
   await app.dispatch(discardPages([FIRST_PAGE, ...writePageFiles(app, [SECOND_PAGE])]));
 
@@ -60,7 +60,7 @@ describe('attachDraft', () => {
   const request = { draftId: draft.id, receiptId: RECEIPT.id, ocrRaw: '发票' };
 
   test('appends the pages and the text, and changes no other value', async () => {
-    const app = await launchStore({ receipts: [RECEIPT], drafts: [draft] });
+    const app = await launchTestApp({ receipts: [RECEIPT], drafts: [draft] });
 
     await app.dispatch(attachDraft(request));
 
@@ -70,7 +70,7 @@ describe('attachDraft', () => {
   });
 
   test('removes the draft', async () => {
-    const app = await launchStore({ receipts: [RECEIPT], drafts: [draft] });
+    const app = await launchTestApp({ receipts: [RECEIPT], drafts: [draft] });
 
     await app.dispatch(attachDraft(request));
 
@@ -78,7 +78,7 @@ describe('attachDraft', () => {
   });
 
   test('gives an entry without pages a thumbnail', async () => {
-    const app = await launchStore({ receipts: [buildReceipt({ id: RECEIPT.id, pages: [] })], drafts: [draft] });
+    const app = await launchTestApp({ receipts: [buildReceipt({ id: RECEIPT.id, pages: [] })], drafts: [draft] });
 
     await app.dispatch(attachDraft(request));
 
@@ -89,7 +89,7 @@ describe('attachDraft', () => {
 describe('deleteReceipts', () => {
   test('deletes every page and original PDF', async () => {
     const receipt = buildReceipt({ pages: [FIRST_PAGE, ...buildPdfPages(2)] });
-    const app = await launchStore({ receipts: [receipt] });
+    const app = await launchTestApp({ receipts: [receipt] });
 
     await app.dispatch(deleteReceipts([receipt.id]));
 
@@ -98,7 +98,7 @@ describe('deleteReceipts', () => {
 
   test('keeps a file that another receipt also has', async () => {
     const receipt = buildReceipt({ pages: [SECOND_PAGE, FIRST_PAGE] });
-    const app = await launchStore({ receipts: [RECEIPT, receipt] });
+    const app = await launchTestApp({ receipts: [RECEIPT, receipt] });
 
     await app.dispatch(deleteReceipts([receipt.id]));
 

@@ -4,11 +4,11 @@ import {
   addDraft,
   buildFields,
   getReceiptTagNames,
-  launchStore,
+  launchTestApp,
   listReceipts,
-  relaunchStore,
+  relaunchTestApp,
   submitDraft,
-} from '@/test/redux/support/launchStore';
+} from '@/test/redux/support/launchTestApp';
 import { buildReceipts } from '@/test/support/records';
 
 const NOW = '2025-04-01T03:00:00.000Z';
@@ -17,18 +17,18 @@ jest.useFakeTimers({ now: new Date(NOW) });
 
 describe('saveDraft', () => {
   test('stores a receipt that a relaunch reads', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     const id = await addDraft(app);
 
     await submitDraft(app, id, { memo: 'Lunch' });
 
-    expect(listReceipts(await relaunchStore(app))).toEqual([
+    expect(listReceipts(await relaunchTestApp(app))).toEqual([
       buildReceipt({ id, memo: 'Lunch', ocrRaw: '合計', ocrConfidence: 0.9, createdAt: NOW }),
     ]);
   });
 
   test('writes a thumbnail 200 px wide', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     const draftId = await addDraft(app);
 
     await submitDraft(app, draftId);
@@ -37,7 +37,7 @@ describe('saveDraft', () => {
   });
 
   test('removes only the saved draft from the drafts', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     const otherDraftId = await addDraft(app);
 
     await submitDraft(app, await addDraft(app));
@@ -46,16 +46,16 @@ describe('saveDraft', () => {
   });
 
   test('reuses a tag regardless of case and creates the others', async () => {
-    const app = await launchStore({ tags: [buildTag({ name: 'Travel' })] });
+    const app = await launchTestApp({ tags: [buildTag({ name: 'Travel' })] });
     const draftId = await addDraft(app);
 
     await submitDraft(app, draftId, { tagNames: ['TRAVEL', '経費'] });
 
-    expect(getReceiptTagNames(await relaunchStore(app), draftId)).toEqual(['Travel', '経費']);
+    expect(getReceiptTagNames(await relaunchTestApp(app), draftId)).toEqual(['Travel', '経費']);
   });
 
   test('saves once when called twice', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     const draftId = await addDraft(app);
 
     await Promise.all([submitDraft(app, draftId, { memo: 'first' }), submitDraft(app, draftId, { memo: 'second' })]);
@@ -69,7 +69,7 @@ describe('saveDraft', () => {
   ])(
     'with isPro=%s, an eleventh receipt saved with the tenth is %j',
     async (isPro, expectedResult, expectedDraftCount) => {
-      const app = await launchStore({ isPro, receipts: buildReceipts(9) });
+      const app = await launchTestApp({ isPro, receipts: buildReceipts(9) });
       const draftIds = [await addDraft(app), await addDraft(app)];
 
       const results = await Promise.allSettled(draftIds.map((draftId) => submitDraft(app, draftId)));
@@ -85,15 +85,15 @@ describe('updateReceipt', () => {
   const request = { receiptId: receipt.id, fields: buildFields({ totalMinor: 1380 }) };
 
   test('changes only the fields and updatedAt', async () => {
-    const app = await launchStore({ receipts: [receipt] });
+    const app = await launchTestApp({ receipts: [receipt] });
 
     await app.dispatch(updateReceipt(request));
 
-    expect(listReceipts(await relaunchStore(app))).toEqual([{ ...receipt, totalMinor: 1380, updatedAt: NOW }]);
+    expect(listReceipts(await relaunchTestApp(app))).toEqual([{ ...receipt, totalMinor: 1380, updatedAt: NOW }]);
   });
 
   test('keeps updatedAt when nothing changed', async () => {
-    const app = await launchStore({ receipts: [receipt] });
+    const app = await launchTestApp({ receipts: [receipt] });
 
     await app.dispatch(updateReceipt({ ...request, fields: buildFields() })).unwrap();
 
@@ -101,7 +101,7 @@ describe('updateReceipt', () => {
   });
 
   test('sets storeNameUpdatedAt when the store name changes', async () => {
-    const app = await launchStore({ receipts: [receipt] });
+    const app = await launchTestApp({ receipts: [receipt] });
 
     await app.dispatch(updateReceipt({ ...request, fields: buildFields({ storeName: 'Maple Hardware' }) }));
 
@@ -109,7 +109,7 @@ describe('updateReceipt', () => {
   });
 
   test('works past the free limit', async () => {
-    const app = await launchStore({ receipts: [receipt, ...buildReceipts(12)] });
+    const app = await launchTestApp({ receipts: [receipt, ...buildReceipts(12)] });
 
     await app.dispatch(updateReceipt(request));
 
@@ -117,7 +117,7 @@ describe('updateReceipt', () => {
   });
 
   test('does not re-create a receipt that is being deleted', async () => {
-    const app = await launchStore({ receipts: [receipt] });
+    const app = await launchTestApp({ receipts: [receipt] });
 
     void app.dispatch(deleteReceipts([receipt.id]));
 
@@ -126,11 +126,11 @@ describe('updateReceipt', () => {
 
   test('keeps both of two concurrent edits in one shard', async () => {
     const receipts = [receipt, buildReceipt({ id: receipt.id.replace('-0000-', '-ffff-') })];
-    const app = await launchStore({ receipts });
+    const app = await launchTestApp({ receipts });
 
     await Promise.all(receipts.map(({ id }) => app.dispatch(updateReceipt({ ...request, receiptId: id }))));
 
-    expect(listReceipts(await relaunchStore(app))).toMatchObject([{ totalMinor: 1380 }, { totalMinor: 1380 }]);
+    expect(listReceipts(await relaunchTestApp(app))).toMatchObject([{ totalMinor: 1380 }, { totalMinor: 1380 }]);
   });
 });
 
@@ -138,16 +138,16 @@ describe('deleteReceipts', () => {
   const [deletedReceipt, keptReceipt] = [buildReceipt(), buildReceipt()];
 
   test('removes the record, the image and the thumbnail', async () => {
-    const app = await launchStore({ receipts: [deletedReceipt, keptReceipt] });
+    const app = await launchTestApp({ receipts: [deletedReceipt, keptReceipt] });
 
     await app.dispatch(deleteReceipts([deletedReceipt.id]));
 
-    expect(listReceipts(await relaunchStore(app))).toEqual([keptReceipt]);
+    expect(listReceipts(await relaunchTestApp(app))).toEqual([keptReceipt]);
     expect([...app.imageStorage.files.keys()]).toEqual([keptReceipt.thumbUri, keptReceipt.imageUri]);
   });
 
   test('an image that cannot be deleted becomes a draft', async () => {
-    const app = await launchStore({ receipts: [deletedReceipt] });
+    const app = await launchTestApp({ receipts: [deletedReceipt] });
     jest.spyOn(app.imageStorage, 'deleteFile').mockRejectedValue(new Error('EBUSY'));
 
     await app.dispatch(deleteReceipts([deletedReceipt.id])).unwrap();

@@ -4,7 +4,7 @@ import { updateReceipt } from '@/redux/thunks/receipts';
 import { recognizePages, refreshReceiptText } from '@/redux/thunks/recognizePages';
 import { buildLines } from '@/test/domain/parser/receiptFixtures';
 import { buildPage, buildPdfPages, buildReceipt, buildTag } from '@/test/fakes/builders';
-import { buildFields, launchStore, listReceipts, type TestApp } from '@/test/redux/support/launchStore';
+import { buildFields, launchTestApp, listReceipts, type TestApp } from '@/test/redux/support/launchTestApp';
 
 const HEADER_LINES = buildLines(['Alder Hosting', '2025-03-02']);
 const TOTAL_LINES = buildLines(['TOTAL|$129.60']);
@@ -23,7 +23,7 @@ function queueOcrResults(app: TestApp, ...linesByRequest: OcrLine[][]): void {
 afterEach(() => jest.useRealTimers());
 
 test('returns the rows in printed order and their mean confidence', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   app.recognizer.lines = buildLines(['Corner Market', { text: 'TOTAL 5.00', confidence: 0.5 }]).reverse();
 
   expect(await runRecognition(app)).toMatchObject({
@@ -34,7 +34,7 @@ test('returns the rows in printed order and their mean confidence', async () => 
 test('fills in the name of a known store, and offers its tags', async () => {
   const tag = buildTag({ name: '経費' });
   const receipt = buildReceipt({ ocrRaw: 'TEL 03-1234-5678', storeName: 'Corrected', tagIds: [tag.id] });
-  const app = await launchStore({ receipts: [receipt], tags: [tag] });
+  const app = await launchTestApp({ receipts: [receipt], tags: [tag] });
   app.recognizer.lines = buildLines(['TEL 03-1234-5678']);
 
   expect(await runRecognition(app)).toMatchObject({
@@ -48,7 +48,7 @@ describe('scripts', () => {
     ['ja', 'japanese'],
     ['zh-Hans', 'chinese'],
   ] as const)('in %s, an English receipt is read in the %s script only', async (language, script) => {
-    const app = await launchStore({ settings: { language } });
+    const app = await launchTestApp({ settings: { language } });
     app.recognizer.lines = TOTAL_LINES;
 
     await runRecognition(app);
@@ -60,14 +60,14 @@ describe('scripts', () => {
     ['the second script when only it has a total line', 'ありがとう', '合计 88.00', '合计 88.00'],
     ['the first script when neither has a total line', 'ありがとう', '谢谢', 'ありがとう'],
   ])('uses %s', async (_description, japaneseText, chineseText, expectedText) => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     app.recognizer.linesByScript = { japanese: buildLines([japaneseText]), chinese: buildLines([chineseText]) };
 
     expect(await runRecognition(app)).toMatchObject({ recognition: { ocrRaw: expectedText } });
   });
 
   test('reads a Japanese receipt again in Japanese, although the Chinese script found its total', async () => {
-    const app = await launchStore({ settings: { language: 'zh-Hans', defaultCurrency: 'CNY' } });
+    const app = await launchTestApp({ settings: { language: 'zh-Hans', defaultCurrency: 'CNY' } });
     const chineseRows = ['青果店', 'TEL 03-1234-5678', '登录番号 T8000000000001', '消费税 8%|¥94', '合计|¥1,280'];
     app.recognizer.linesByScript.chinese = buildLines(chineseRows);
 
@@ -79,7 +79,7 @@ describe('scripts', () => {
 
 describe('failures', () => {
   test('uses the second script when the first rejects', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     jest.spyOn(app.recognizer, 'recognizeText').mockRejectedValueOnce(new Error('Model failed to load'));
 
     expect(await runRecognition(app)).toMatchObject({ recognition: { totalMinor: { value: 1280 } } });
@@ -89,14 +89,14 @@ describe('failures', () => {
     ['failed', 'rejects', { error: new Error('Model failed to load') }],
     ['noText', 'finds no text', { lines: [] }],
   ])('reports %s when the recognizer %s', async (status, _description, recognizerState) => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     Object.assign(app.recognizer, recognizerState);
 
     expect(await runRecognition(app)).toEqual({ status });
   });
 
   test('reports failed after 30 seconds without an answer', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     app.recognizer.recognizeText = () => new Promise(() => undefined);
     jest.useFakeTimers();
 
@@ -107,7 +107,7 @@ describe('failures', () => {
   });
 
   test('reads a page again after a failure', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     const pages = [buildPage()];
     app.recognizer.error = new Error('Model failed to load');
     await runRecognition(app, pages);
@@ -119,7 +119,7 @@ describe('failures', () => {
 
 describe('several pages', () => {
   test('locates each field on its own page', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     const pages = [buildPage(), buildPage()];
     queueOcrResults(app, HEADER_LINES, TOTAL_LINES);
 
@@ -132,7 +132,7 @@ describe('several pages', () => {
   });
 
   test('measures a box from the top of its page, in the units of imageSize', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     const corners = [
       { x: 50, y: 100 },
       { x: 250, y: 100 },
@@ -151,7 +151,7 @@ describe('several pages', () => {
   });
 
   test('reads only the new page after one is added', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     const firstPage = buildPage();
     await runRecognition(app, [firstPage]);
 
@@ -163,7 +163,7 @@ describe('several pages', () => {
 
 describe('a PDF', () => {
   test('is read from its embedded lines, without OCR', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     app.pdfRenderer.linesByPage = [HEADER_LINES, TOTAL_LINES];
 
     expect(await runRecognition(app, buildPdfPages(2))).toMatchObject({
@@ -177,14 +177,14 @@ describe('a PDF', () => {
     ['its page has no embedded text', [[]]],
     ['its embedded text has no total', [buildLines(['Scanned by Office Copier'])]],
   ])('goes through OCR when %s', async (_description, linesByPage) => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     app.pdfRenderer.linesByPage = linesByPage;
 
     expect(await runRecognition(app, buildPdfPages(1))).toMatchObject({ recognition: { totalMinor: { value: 1280 } } });
   });
 
   test('goes through OCR after its page was cropped', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     app.pdfRenderer.linesByPage = [TOTAL_LINES];
     const pages = buildPdfPages(1).map((page) => ({ ...page, pdf: { ...page.pdf!, pageIndex: null } }));
 
@@ -192,7 +192,7 @@ describe('a PDF', () => {
   });
 
   test('has only its first three pages read, and a photo after it too', async () => {
-    const app = await launchStore();
+    const app = await launchTestApp();
     app.pdfRenderer.linesByPage = ['One', 'Two', 'Three', 'Four'].map((text) => buildLines([text]));
     app.recognizer.lines = TOTAL_LINES;
 
@@ -209,7 +209,7 @@ describe('refreshReceiptText', () => {
   const receipt = buildReceipt({ pages: [buildPage(), buildPage()], ocrRaw: 'Old text' });
 
   test('stores the text of every page, and changes nothing else', async () => {
-    const app = await launchStore({ receipts: [receipt] });
+    const app = await launchTestApp({ receipts: [receipt] });
     queueOcrResults(app, TOTAL_LINES, buildLines(['Warranty card']));
 
     await app.dispatch(refreshReceiptText(receipt.id));
@@ -218,7 +218,7 @@ describe('refreshReceiptText', () => {
   });
 
   test('keeps the stored text when the recognizer rejects', async () => {
-    const app = await launchStore({ receipts: [receipt] });
+    const app = await launchTestApp({ receipts: [receipt] });
     app.recognizer.error = new Error('Model failed to load');
 
     await app.dispatch(refreshReceiptText(receipt.id));
@@ -227,7 +227,7 @@ describe('refreshReceiptText', () => {
   });
 
   test('drops the text of pages that were removed while they were read', async () => {
-    const app = await launchStore({ receipts: [receipt] });
+    const app = await launchTestApp({ receipts: [receipt] });
     jest.spyOn(app.recognizer, 'recognizeText').mockImplementationOnce(async () => {
       await app.dispatch(
         updateReceipt({ receiptId: receipt.id, fields: buildFields(), pageChange: { pages: [], ocrRaw: '' } }),

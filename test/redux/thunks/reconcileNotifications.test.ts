@@ -3,7 +3,7 @@ import { DEADLINE_KINDS } from '@/domain/records';
 import { saveDeadlines } from '@/redux/thunks/deadlines';
 import { resumeApp } from '@/redux/thunks/lifecycle';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
-import { launchStore, listReceipts, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, listReceipts, type TestApp } from '@/test/redux/support/launchTestApp';
 
 describe('100 receipts with eight reminders each', () => {
   // Both deadlines of a receipt are on 30 June, in 2025 for the first receipt and a year later for each next one.
@@ -17,7 +17,7 @@ describe('100 receipts with eight reminders each', () => {
 
   beforeEach(async () => {
     jest.useFakeTimers({ now: new Date(2025, 2, 4, 12) });
-    app = await launchStore({ receipts, isPro: true });
+    app = await launchTestApp({ receipts, isPro: true });
   });
 
   function describeQueue(): string {

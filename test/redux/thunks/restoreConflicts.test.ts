@@ -10,13 +10,13 @@ import {
   addDraft,
   buildFields,
   getReceiptTagNames,
-  launchStore,
+  launchTestApp,
   listReceipts,
-  relaunchStore,
+  relaunchTestApp,
   submitDraft,
   writePageFiles,
   type TestApp,
-} from '@/test/redux/support/launchStore';
+} from '@/test/redux/support/launchTestApp';
 
 const TAG = buildTag({ name: '経費' });
 const RECEIPT = buildReceipt({ totalMinor: 1000, tagIds: [TAG.id] });
@@ -27,7 +27,7 @@ let zipBytes: Uint8Array;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2025, 2, 10, 12) });
-  app = await launchStore({ receipts: [RECEIPT], tags: [TAG], isPro: true });
+  app = await launchTestApp({ receipts: [RECEIPT], tags: [TAG], isPro: true });
   zipBytes = await createBackupBytes(app);
 });
 
@@ -41,7 +41,7 @@ test('keeps the edits and the reminder when the other phone tagged the receipt l
   await editReceipt({ totalMinor: 1380, memo: 'Kettle' });
   await app.dispatch(saveDeadlines({ receiptId, entries: [{ kind: 'warranty', date: '2026-03-04', leadDays: [1] }] }));
   jest.setSystemTime(new Date(2025, 2, 11));
-  const oldPhone = await launchStore({ receipts: [RECEIPT], tags: [TAG] });
+  const oldPhone = await launchTestApp({ receipts: [RECEIPT], tags: [TAG] });
   await oldPhone.dispatch(tagReceipts({ receiptIds: [receiptId], tagName: 'Home' }));
 
   await restoreZip(app, await createBackupBytes(oldPhone));
@@ -73,7 +73,7 @@ describe('the backup version', () => {
 
     await restoreZip(app, zipBytes, { takesBackupVersions: true });
 
-    expect(listReceipts(await relaunchStore(app))).toEqual([RECEIPT]);
+    expect(listReceipts(await relaunchTestApp(app))).toEqual([RECEIPT]);
   });
 
   test('undoes the deletion of a tag', async () => {
@@ -129,13 +129,13 @@ test.each([
   ['was added again', ['経費']],
 ])('a receipt gets back a lost tag that %s', async (_description, tagNames) => {
   app.keyValueStorage.values.set('tags', '[{');
-  app = await relaunchStore(app);
+  app = await relaunchTestApp(app);
   await submitDraft(app, await addDraft(app), { tagNames });
 
   const summary = await restoreZip(app, zipBytes);
 
   expect(summary).toMatchObject({ retaggedReceiptCount: 1, keptReceiptCount: 0 });
-  expect(getReceiptTagNames(await relaunchStore(app), receiptId)).toEqual(['経費']);
+  expect(getReceiptTagNames(await relaunchTestApp(app), receiptId)).toEqual(['経費']);
   expect(app.getState().tags).toHaveLength(1);
 });
 
@@ -144,7 +144,7 @@ test.each([
   ['was saved again from its draft', true],
 ])('restores a lost record whose image %s', async (_description, isSavedAgain) => {
   app.keyValueStorage.values.delete(getShardKey(receiptId));
-  app = await relaunchStore(app);
+  app = await relaunchTestApp(app);
   if (isSavedAgain) await submitDraft(app, receiptId);
 
   await restoreZip(app, zipBytes, { takesBackupVersions: isSavedAgain });
@@ -157,7 +157,7 @@ test('the preview counts the draft of a damaged receipt that the backup replaces
   const { values } = app.keyValueStorage;
   values.set(getShardKey(receiptId), values.get(getShardKey(receiptId)).replace('JPY', 'J?Y'));
 
-  const { replacedDraftCount } = await prepareZip(await relaunchStore(app), zipBytes);
+  const { replacedDraftCount } = await prepareZip(await relaunchTestApp(app), zipBytes);
 
   expect(replacedDraftCount).toBe(1);
 });

@@ -3,7 +3,7 @@ import { buildPage, buildPdfPages, buildReceipt } from '@/test/fakes/builders';
 import { buildImageBytes } from '@/test/fakes/fakeImageStorage';
 import { corruptZipEntry } from '@/test/fakes/zipArchive';
 import { changeZip, createBackupBytes, prepareZip, readManifest, restoreZip } from '@/test/redux/support/backups';
-import { launchStore, listReceipts, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, listReceipts, type TestApp } from '@/test/redux/support/launchTestApp';
 import { runWithFault } from '@/test/redux/support/writeFaults';
 
 const PDF_PAGES = buildPdfPages(1);
@@ -15,7 +15,7 @@ let sourceApp: TestApp;
 let zipBytes: Uint8Array;
 
 beforeEach(async () => {
-  sourceApp = await launchStore({ receipts: RECEIPTS });
+  sourceApp = await launchTestApp({ receipts: RECEIPTS });
   sourceApp.imageStorage.files.set(PDF_PATH, encodeText('%PDF-1.7 invoice %%EOF'));
   zipBytes = await createBackupBytes(sourceApp);
 });
@@ -26,7 +26,7 @@ function encodeText(text: string): Uint8Array {
 
 /** Returns the count of the preview, and the paths of `sourceApp` that the new install then lacks. */
 async function restoreOntoNewInstall(bytes: Uint8Array, password?: string) {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const { backup } = await prepareZip(app, bytes, password);
   await app.dispatch(applyRestore({ backup, chosenConflicts: [] })).unwrap();
   const missingPaths = [...sourceApp.imageStorage.files.keys()].filter((path) => !app.imageStorage.files.has(path));
@@ -62,7 +62,7 @@ describe('counts one missing image and restores the rest', () => {
 });
 
 test('counts a damaged record and restores the rest', async () => {
-  const app = await launchStore();
+  const app = await launchTestApp();
   const receipts = [{ ...RECEIPTS[0], updatedAt: undefined }, RECEIPTS[1]];
   const manifestText = JSON.stringify({ ...(await readManifest(zipBytes)), receipts });
   const { backup } = await prepareZip(app, await changeZip(zipBytes, { 'hikae-backup.json': manifestText }));
@@ -124,8 +124,8 @@ test('keeps a broken local file that was written again after the preview', async
 });
 
 test('a restore of a PDF that fails after its first file leaves a draft, not a hidden file', async () => {
-  const pdfZipBytes = await createBackupBytes(await launchStore({ receipts: [RECEIPTS[1]] }));
-  const app = await launchStore();
+  const pdfZipBytes = await createBackupBytes(await launchTestApp({ receipts: [RECEIPTS[1]] }));
+  const app = await launchTestApp();
 
   await runWithFault(app, { kind: 'failOnce', writeIndex: 1 }, () => restoreZip(app, pdfZipBytes));
 

@@ -7,11 +7,11 @@ import { changeZip, createBackupBytes, restoreZip } from '@/test/redux/support/b
 import {
   addDraft,
   buildFields,
-  launchStore,
-  relaunchStore,
+  launchTestApp,
+  relaunchTestApp,
   submitDraft,
   type TestApp,
-} from '@/test/redux/support/launchStore';
+} from '@/test/redux/support/launchTestApp';
 
 const RECEIPT = buildReceipt({ deadlines: [buildDeadline({ date: '2026-02-05' })] });
 
@@ -20,7 +20,7 @@ let app: TestApp;
 beforeEach(async () => {
   setTimeZone('Asia/Tokyo');
   jest.useFakeTimers({ now: new Date('2026-02-01T03:00:00Z') });
-  app = await launchStore({ receipts: [RECEIPT, buildReceipt()] });
+  app = await launchTestApp({ receipts: [RECEIPT, buildReceipt()] });
 });
 
 function saveToDirectory(year: number | null = null) {
@@ -28,7 +28,7 @@ function saveToDirectory(year: number | null = null) {
 }
 
 async function readStoredStatus(): Promise<[lastFullBackupAt: string | null, changedReceiptCount: number]> {
-  const state = (await relaunchStore(app)).getState();
+  const state = (await relaunchTestApp(app)).getState();
   return [selectLastFullBackupAt(state), selectChangedReceipts(state).length];
 }
 
@@ -111,7 +111,7 @@ describe('after a full backup', () => {
   });
 
   test('an older receipt from another backup counts as changed', async () => {
-    await restoreZip(app, await createBackupBytes(await launchStore({ receipts: [buildReceipt()] })));
+    await restoreZip(app, await createBackupBytes(await launchTestApp({ receipts: [buildReceipt()] })));
 
     expect(await readStoredStatus()).toEqual(['2026-02-01T03:00:00.000Z', 1]);
   });
@@ -137,7 +137,7 @@ test.each([
 ])('gives a new install its status after the restore of %s', async (_description, year, changedFiles, expected) => {
   const zipBytes = await changeZip(await createBackupBytes(app, year), changedFiles);
   jest.setSystemTime(new Date('2026-02-10T03:00:00Z'));
-  app = await launchStore();
+  app = await launchTestApp();
 
   await restoreZip(app, zipBytes);
 

@@ -7,7 +7,13 @@ import { updateSettings } from '@/redux/thunks/settings';
 import { syncReminders } from '@/redux/thunks/syncReminders';
 import { setTimeZone } from '@/test/domain/timeZone';
 import { buildDeadline, buildReceipt } from '@/test/fakes/builders';
-import { buildFields, launchStore, listReceipts, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import {
+  buildFields,
+  launchTestApp,
+  listReceipts,
+  relaunchTestApp,
+  type TestApp,
+} from '@/test/redux/support/launchTestApp';
 import { addDelay } from '@/test/support/faults';
 
 const RECEIPT = buildReceipt({ deadlines: [buildDeadline({ id: 'd1', date: '2025-03-12', leadDays: [0, 7] })] });
@@ -19,7 +25,7 @@ let app: TestApp;
 beforeEach(async () => {
   setTimeZone('Asia/Tokyo');
   jest.useFakeTimers({ now: new Date('2025-03-04T12:00+09:00') });
-  app = await launchStore({ receipts: [RECEIPT], isPro: true });
+  app = await launchTestApp({ receipts: [RECEIPT], isPro: true });
 });
 
 function listPendingIds(): string[] {
@@ -78,7 +84,7 @@ test.each([1, 2])('%i syncs at once refill an emptied system queue with one call
 test('a launch schedules listed requests again, since Android lists alarms that a force stop removed', async () => {
   const scheduleNotification = jest.spyOn(app.notifier, 'scheduleNotification');
 
-  await relaunchStore(app);
+  await relaunchTestApp(app);
 
   expect(scheduleNotification).toHaveBeenCalledTimes(2);
 });
@@ -134,7 +140,7 @@ test.each(['2025-03-05T09:30+09:00', '2025-03-13T00:30+09:00'])('keeps a due req
   jest.setSystemTime(new Date(time));
 
   await app.dispatch(resumeApp());
-  await relaunchStore(app);
+  await relaunchTestApp(app);
 
   expect(app.notifier.pendingNotifications[0]).toBe(dueRequest);
 });
@@ -148,7 +154,7 @@ test.each([
   app.notifier.deliverDueNotifications(new Date());
 
   await app.dispatch(resumeApp());
-  app = await relaunchStore(app);
+  app = await relaunchTestApp(app);
 
   expect(getDeadline()).toMatchObject({ state, notificationIds });
 });
@@ -196,7 +202,7 @@ describe('when the notifier rejects', () => {
         app.dispatch(updateReceipt({ receiptId: RECEIPT.id, fields: buildFields({ storeName: 'Renamed' }) })).unwrap(),
     ],
     ['a new language', () => app.dispatch(updateSettings({ language: 'ja' })).unwrap()],
-    ['a launch', async () => (app = await relaunchStore(app))],
+    ['a launch', async () => (app = await relaunchTestApp(app))],
     [
       'a return in another time zone',
       () => {
@@ -278,5 +284,5 @@ test('a sync does not undo a concurrent edit', async () => {
     app.dispatch(updateReceipt({ receiptId: RECEIPT.id, fields: buildFields({ memo: 'edited' }) })),
   ]);
 
-  expect(listReceipts(await relaunchStore(app))).toMatchObject([{ memo: 'edited' }]);
+  expect(listReceipts(await relaunchTestApp(app))).toMatchObject([{ memo: 'edited' }]);
 });

@@ -2,7 +2,7 @@ import { selectReceipt } from '@/redux/selectors/receipts';
 import { selectTagUsages } from '@/redux/selectors/tags';
 import { createTag, deleteTag, tagReceipts, untagReceipts, updateTag } from '@/redux/thunks/tags';
 import { buildReceipt, buildTag } from '@/test/fakes/builders';
-import { launchStore, relaunchStore, type TestApp } from '@/test/redux/support/launchStore';
+import { launchTestApp, relaunchTestApp, type TestApp } from '@/test/redux/support/launchTestApp';
 
 const FOOD_TAG = buildTag({ name: 'Food' });
 const TRAVEL_TAG = buildTag({ name: 'Travel' });
@@ -13,11 +13,11 @@ const receiptIds = RECEIPTS.map(({ id }) => id);
 let app: TestApp;
 
 beforeEach(async () => {
-  app = await launchStore({ receipts: RECEIPTS, tags: [TRAVEL_TAG, FOOD_TAG] });
+  app = await launchTestApp({ receipts: RECEIPTS, tags: [TRAVEL_TAG, FOOD_TAG] });
 });
 
 async function readTagUsages(): Promise<string[]> {
-  return selectTagUsages((await relaunchStore(app)).getState()).map((tag) => `${tag.name} ${tag.receiptCount}`);
+  return selectTagUsages((await relaunchTestApp(app)).getState()).map((tag) => `${tag.name} ${tag.receiptCount}`);
 }
 
 test.each([
@@ -74,7 +74,7 @@ test('a merge keeps the colour of the surviving tag', async () => {
 test('createTag stores a tag that no receipt has', async () => {
   await app.dispatch(createTag({ name: ' Home ', color: 'pink' })).unwrap();
 
-  expect((await relaunchStore(app)).getState().tags.at(-1)).toMatchObject({ name: 'Home', color: 'pink' });
+  expect((await relaunchTestApp(app)).getState().tags.at(-1)).toMatchObject({ name: 'Home', color: 'pink' });
 });
 
 test('createTag resolves to false for the name of an existing tag', async () => {

@@ -3,7 +3,7 @@ import type { Page, Receipt } from '@/domain/records';
 import { getTagNames } from '@/domain/tags';
 import type { ReceiptFields } from '@/domain/validation';
 import { selectReceipt, selectReceipts } from '@/redux/selectors/receipts';
-import { createStore, type AppStore } from '@/redux/store';
+import { createStore, type ReduxStore } from '@/redux/store';
 import { createDraft } from '@/redux/thunks/drafts';
 import { finishLaunch, launchApp } from '@/redux/thunks/lifecycle';
 import { saveDraft } from '@/redux/thunks/receipts';
@@ -12,10 +12,10 @@ import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeSe
 import { buildImageBytes } from '@/test/fakes/fakeImageStorage';
 import { seedArchive, type ArchiveSeed } from '@/test/fakes/seedArchive';
 
-export type TestApp = AppStore & FakeServices;
+export type TestApp = ReduxStore & FakeServices;
 
 /** Launches with a new Redux store on what `services` has stored. */
-export async function relaunchStore(services: FakeServices): Promise<TestApp> {
+export async function relaunchTestApp(services: FakeServices): Promise<TestApp> {
   const reduxStore = createStore(services);
   await reduxStore.dispatch(launchApp());
   await reduxStore.dispatch(finishLaunch());
@@ -23,11 +23,11 @@ export async function relaunchStore(services: FakeServices): Promise<TestApp> {
 }
 
 /** Launches on `seed`, with notification permission. */
-export async function launchStore(seed: ArchiveSeed = {}): Promise<TestApp> {
+export async function launchTestApp(seed: ArchiveSeed = {}): Promise<TestApp> {
   const services = createFakeServices();
   services.notifier.permission = 'granted';
   await seedArchive(services, seed);
-  return relaunchStore(services);
+  return relaunchTestApp(services);
 }
 
 export function buildFields(overrides: Partial<ReceiptFields> = {}): ReceiptFields {
