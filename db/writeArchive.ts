@@ -7,6 +7,7 @@ import {
   type Settings,
   type Tag,
 } from '@/domain/records';
+import { MAX_UTF8_BYTES_PER_CODE_UNIT } from '@/domain/text';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 import type { DamageReport } from './damage';
@@ -14,7 +15,6 @@ import { DAMAGE_REPORTS_KEY, DRAFTS_KEY, ENTITLEMENT_KEY, SETTINGS_KEY, TAGS_KEY
 
 // Android writes a larger value, but then fails to read it, which would stop every launch.
 const MAX_VALUE_BYTE_COUNT = 2_000_000;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 function assertValueSize(key: string, text: string): void {
   if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTE_COUNT) return;

@@ -1,4 +1,5 @@
 import type { CropArea, RotationDegrees } from './images';
+import { clampNumber } from './numbers';
 
 export const CROP_CORNERS = ['topLeft', 'topRight', 'bottomLeft', 'bottomRight'] as const;
 
@@ -28,10 +29,6 @@ export const INWARD_DIRECTIONS: Record<CropCorner, CropOffset> = {
   bottomLeft: { x: 1, y: -1 },
   bottomRight: { x: -1, y: -1 },
 };
-
-function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Moves one end of an interval by `distance`, and returns its new start and length. */
 function resizeInterval(start: number, length: number, distance: number, isStartMoved: boolean): [number, number] {

@@ -11,12 +11,12 @@ function collectImageUris(records: FileOwner[]): Set<string> {
   return new Set(records.flatMap(listPages).map(({ imageUri }) => imageUri));
 }
 
-function hasTypedValues({ typedValues }: Draft): boolean {
+export function hasTypedValues(typedValues: Draft['typedValues']): boolean {
   return Object.keys(typedValues).length > 0;
 }
 
 export function hasDraftContent(draft: Draft): boolean {
-  return draft.pages.length > 0 || hasTypedValues(draft);
+  return draft.pages.length > 0 || hasTypedValues(draft.typedValues);
 }
 
 /** Returns `draft` itself when it loses no page. */
@@ -38,7 +38,7 @@ export function excludeSavedDrafts(drafts: Draft[], receipts: Receipt[]): Draft[
 
 /** Counts the drafts whose typed values are lost when `receipts` are stored. */
 export function countReplacedDrafts(drafts: Draft[], receipts: Receipt[]): number {
-  const typedDrafts = drafts.filter(hasTypedValues);
+  const typedDrafts = drafts.filter(({ typedValues }) => hasTypedValues(typedValues));
   return typedDrafts.length - excludeSavedDrafts(typedDrafts, receipts).length;
 }
 

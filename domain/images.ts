@@ -1,3 +1,5 @@
+import { clampNumber } from './numbers';
+
 export const JPEG_QUALITY = 0.8;
 
 const MAX_SHORTER_SIDE_PIXELS = 1600;
@@ -48,7 +50,7 @@ export function getRotatedSize({ width, height }: ImageSize, rotationDegrees: Ro
 }
 
 function roundWithin(value: number, min: number, max: number): number {
-  return Math.min(Math.max(Math.round(value), min), max);
+  return clampNumber(Math.round(value), min, max);
 }
 
 /** Returns whole pixels inside `size`. Neither platform checks that a crop's origin plus its size fits the image. */

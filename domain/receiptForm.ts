@@ -1,13 +1,10 @@
+import { hasTypedValues } from './drafts';
 import { formatAmountText } from './money';
 import { isCurrencyUncertain, isUnread, type FormContent, type Scan } from './receiptFormStatus';
 import type { CalendarDate, Draft, Receipt, ReceiptFormValues, Tag } from './records';
 import { getTagNames } from './tags';
 
 export type TypedValues = Draft['typedValues'];
-
-export function hasTypedValues(typedValues: TypedValues): boolean {
-  return Object.keys(typedValues).length > 0;
-}
 
 export function getDraftFormValues(draft: Draft, defaultCurrency: string, today: CalendarDate): ReceiptFormValues {
   return {

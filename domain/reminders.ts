@@ -48,6 +48,10 @@ export function getReminderTimes({ date, leadDays }: Pick<Deadline, 'date' | 'le
   return reminderTimes.filter((reminderTime) => reminderTime > now).sort(compareAsc);
 }
 
+export function hasReminderAhead(deadlines: Deadline[], now: Date): boolean {
+  return deadlines.some((deadline) => getReminderTimes(deadline, now).length > 0);
+}
+
 /** Classifies `nextDate`, the day of the next notification, or gives the reason that there is none. */
 export function getReminderStatus(
   deadline: Pick<Deadline, 'date' | 'leadDays'>,
@@ -84,7 +88,7 @@ export function listUpcomingReminders(receipts: Receipt[], now: Date): Reminder[
 /** `canNotify` is false without notification permission, and when the system refused one of the reminders. */
 export function getDeadlineState(deadline: Deadline, canNotify: boolean, cutoff: ReminderCutoff): DeadlineState {
   if (deadline.date < cutoff.today) return 'past';
-  const hasReminderAhead = getEpochDay(deadline.date) - Math.min(...deadline.leadDays) >= cutoff.firstEpochDay;
-  if (hasReminderAhead) return canNotify ? 'scheduled' : 'unscheduled';
+  const isLastReminderAhead = getEpochDay(deadline.date) - Math.min(...deadline.leadDays) >= cutoff.firstEpochDay;
+  if (isLastReminderAhead) return canNotify ? 'scheduled' : 'unscheduled';
   return deadline.state === 'fired' || deadline.notificationIds.length > 0 ? 'fired' : 'unscheduled';
 }

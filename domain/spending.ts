@@ -1,6 +1,5 @@
-import { lightFormat, parseISO, subMonths } from 'date-fns';
-
 import type { Money } from './money';
+import { shiftPeriod } from './period';
 import type { MonthSection } from './sections';
 import { compareStrings } from './text';
 
@@ -25,7 +24,7 @@ export function buildSpendingChart(sections: MonthSection[]): SpendingChart | nu
 
   // date-fns's eachMonthOfInterval omits the last month after a daylight-saving change that skips a midnight.
   const bars = Array.from({ length: CHART_MONTH_COUNT }, (_, index) => {
-    const month = lightFormat(subMonths(parseISO(newestSection.month), CHART_MONTH_COUNT - 1 - index), 'yyyy-MM');
+    const month = shiftPeriod(newestSection.month, index + 1 - CHART_MONTH_COUNT);
     const totals = sections.find((section) => section.month === month)?.summary.totals;
     return { month, totalMinor: totals?.find(({ currency }) => currency === total.currency)?.totalMinor ?? 0 };
   });

@@ -1,3 +1,5 @@
+export const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
 export function convertToKatakana(text: string): string {

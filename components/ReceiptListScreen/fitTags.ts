@@ -1,10 +1,11 @@
+import { SPACING } from '@/components/ui/theme';
 import type { Tag } from '@/domain/records';
 
 // Measuring each recycled row would lay it out twice, so widths are estimated from the characters.
 const WIDE_CHARACTER_PATTERN = /[^\u0020-\u024F]/gu;
 const WIDE_CHARACTER_WIDTH = 13;
 const NARROW_CHARACTER_WIDTH = 6.5;
-const BADGE_PADDING_AND_GAP = 20;
+const BADGE_PADDING_AND_GAP = 2 * SPACING.sm + SPACING.xs;
 const BADGE_ICON_WIDTH = 15;
 const OVERFLOW_BADGE_WIDTH = 42;
 

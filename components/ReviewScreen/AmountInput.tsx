@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { MIN_TOUCH_SIZE, SPACING, TEXT_STYLES, useColors, type ColorName } from '@/components/ui/theme';
 import { formatGroupedAmount, parseUnsignedAmount } from '@/domain/money';
+import { clampNumber } from '@/domain/numbers';
 
 interface AmountInputProps {
   label: string;
@@ -26,7 +27,7 @@ function getHeadlineStyle(text: string, width: number): TextStyle {
   const { amount, value } = TEXT_STYLES;
   if (text === '') return { fontSize: value.fontSize, fontWeight: value.fontWeight, letterSpacing: 0 };
   const fittingSize = Math.floor(width / (text.length * CHARACTER_WIDTH_RATIO));
-  const fontSize = Math.max(value.fontSize, Math.min(fittingSize, amount.fontSize));
+  const fontSize = clampNumber(fittingSize, value.fontSize, amount.fontSize);
   return { fontSize, fontWeight: amount.fontWeight, letterSpacing: amount.letterSpacing };
 }
 

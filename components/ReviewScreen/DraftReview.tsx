@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { hasTypedValues } from '@/domain/receiptForm';
+import { hasTypedValues } from '@/domain/drafts';
 import type { Draft } from '@/domain/records';
 import { useAppDispatch } from '@/hooks/useRedux';
 import { mergeDrafts, updateDraft } from '@/redux/thunks/drafts';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { hasTypedValues } from '@/domain/drafts';
 import { getErrorCode } from '@/domain/errors';
-import { hasTypedValues } from '@/domain/receiptForm';
 import type { Draft } from '@/domain/records';
 import { useDialog } from '@/hooks/useDialog';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

@@ -1,7 +1,7 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
-import { useColors, type ColorName } from './theme';
+import { ICON_SIZE, useColors, type ColorName } from './theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, color = 'text', size = 22 }: IconProps): ReactNode {
+export function Icon({ name, color = 'text', size = ICON_SIZE }: IconProps): ReactNode {
   const colors = useColors();
   return <MaterialCommunityIcons name={name} color={colors[color]} size={size} aria-hidden />;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { RADIUS, useColors, type ColorName } from './theme';
+import { ICON_TILE_SIZE, RADIUS, useColors, type ColorName } from './theme';
 
 interface IconTileProps {
   icon: IconName;
@@ -20,5 +20,11 @@ export function IconTile({ icon, color = 'primary', background = 'primarySoft' }
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.input },
+  tile: {
+    width: ICON_TILE_SIZE,
+    height: ICON_TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.input,
+  },
 });

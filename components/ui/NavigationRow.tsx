@@ -4,10 +4,10 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { HapticPressable } from './HapticPressable';
 import { Icon, type IconName } from './Icon';
-import { SPACING, useColors } from './theme';
+import { ICON_SIZE, SPACING, useColors } from './theme';
 
 /** Aligns a separator with the label. */
-export const NAVIGATION_ROW_INSET = 50;
+export const NAVIGATION_ROW_INSET = SPACING.lg + ICON_SIZE + SPACING.md;
 
 interface NavigationRowProps {
   icon: IconName;

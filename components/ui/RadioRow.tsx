@@ -5,10 +5,10 @@ import { AppText } from './AppText';
 import { HapticPressable } from './HapticPressable';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { SPACING } from './theme';
+import { ICON_TILE_SIZE, SPACING } from './theme';
 
 /** Aligns a separator with the label. */
-export const RADIO_ROW_INSET = 68;
+export const RADIO_ROW_INSET = SPACING.md + ICON_TILE_SIZE + SPACING.md;
 
 interface RadioRowProps {
   icon: IconName;

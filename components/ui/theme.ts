@@ -121,6 +121,8 @@ export function useColors(): Colors {
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { tag: 8, input: 12, button: 14, card: 16, sheet: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
+export const ICON_SIZE = 22;
+export const ICON_TILE_SIZE = 44;
 
 export const MAX_FONT_SCALE = 2;
 /** Text in a bar or a tile of fixed size stops growing here, as it does in the system's own bars. */

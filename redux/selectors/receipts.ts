@@ -22,6 +22,11 @@ export function selectReceipt(state: RootState, receiptId: string): Receipt | un
   return findReceipt(state.receipts, receiptId);
 }
 
+export function selectReceiptsByIds(state: RootState, receiptIds: string[]): Receipt[] {
+  const requestedIds = new Set(receiptIds);
+  return selectReceipts(state).filter(({ id }) => requestedIds.has(id));
+}
+
 export const selectReceiptsWithDeadlines = createSelector([selectReceipts], (receipts) =>
   receipts.filter((receipt) => receipt.deadlines.length > 0),
 );

@@ -5,8 +5,7 @@ import type { RestoreSummary } from '@/domain/backup/summary';
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
 import { AppError } from '@/domain/errors';
 import { listPages } from '@/domain/pages';
-import type { Receipt } from '@/domain/records';
-import { getReminderTimes } from '@/domain/reminders';
+import { hasReminderAhead } from '@/domain/reminders';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectLastFullBackupAt } from '@/redux/selectors/backup';
 import { selectIsPro } from '@/redux/selectors/entitlement';
@@ -79,10 +78,6 @@ async function recordRestoredBackup(api: ThunkApi, backup: StagedBackup, summary
   }
 }
 
-function hasReminderAhead({ deadlines }: Receipt): boolean {
-  return deadlines.some((deadline) => getReminderTimes(deadline, new Date()).length > 0);
-}
-
 /** Merges a prepared backup. Only 'receiptLimitReached' keeps the staging directory, for a call after the upgrade. */
 export const applyRestore = createAppThunk(
   'restore/apply',
@@ -106,7 +101,7 @@ export const applyRestore = createAppThunk(
     });
 
     await recordRestoredBackup(api, request.backup, summary);
-    const hasReminders = savedReceipts.some(hasReminderAhead);
+    const hasReminders = savedReceipts.some(({ deadlines }) => hasReminderAhead(deadlines, new Date()));
     if (hasReminders) await api.dispatch(requestNotificationPermission());
     return { summary, hasReminders };
   },

@@ -1,7 +1,7 @@
 import { findDeadline, hasSameFields, type DeadlineFields } from '@/domain/deadlines';
 import { AppError } from '@/domain/errors';
 import type { Deadline } from '@/domain/records';
-import { getReminderTimes } from '@/domain/reminders';
+import { hasReminderAhead } from '@/domain/reminders';
 import { createAppThunk } from '@/redux/createAppThunk';
 import type { ReminderSyncResult } from '@/redux/remindersSlice';
 import { selectIsPro } from '@/redux/selectors/entitlement';
@@ -72,7 +72,7 @@ export const saveDeadlines = createAppThunk(
       : api.dispatch(syncReminders()).unwrap());
 
     const isMissingReminder = areNotificationsOff(syncResult.permission)
-      ? deadlines.some((deadline) => getReminderTimes(deadline, new Date()).length > 0)
+      ? hasReminderAhead(deadlines, new Date())
       : countFailedReminders(syncResult, deadlines) > 0;
     return { isChanged, areRemindersSynced: !isMissingReminder && !syncResult.hasFailedCancellation };
   },

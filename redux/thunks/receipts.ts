@@ -1,11 +1,12 @@
 import { FREE_RECEIPT_LIMIT } from '@/domain/entitlement';
 import { AppError } from '@/domain/errors';
+import { clampNumber } from '@/domain/numbers';
 import { assertPageLimit, buildPageFields, listPages } from '@/domain/pages';
 import type { Page, Receipt } from '@/domain/records';
 import type { ReceiptFields } from '@/domain/validation';
 import { createAppThunk } from '@/redux/createAppThunk';
 import { selectCanAddReceipt } from '@/redux/selectors/entitlement';
-import { selectReceipt, selectReceipts } from '@/redux/selectors/receipts';
+import { selectReceipt, selectReceiptsByIds } from '@/redux/selectors/receipts';
 import type { RootState, ThunkApi } from '@/redux/types';
 
 import { changeArchive, type ArchiveWriter } from './changeArchive';
@@ -55,7 +56,7 @@ export const saveDraft = createAppThunk('receipts/saveDraft', (request: SaveDraf
       tagIds: await writeNewTags(api, writer, tagNames),
       ocrRaw,
       // The value comes from the recognizer unchecked.
-      ocrConfidence: Math.min(Math.max(ocrConfidence || 0, 0), 1),
+      ocrConfidence: clampNumber(ocrConfidence || 0, 0, 1),
       createdAt,
       updatedAt: createdAt,
       storeNameUpdatedAt: null,
@@ -128,8 +129,7 @@ export const deleteReceipts = createAppThunk('receipts/delete', async (receiptId
   let areFilesDeleted = true;
   try {
     return await changeArchive(api, async (writer) => {
-      const requestedIds = new Set(receiptIds);
-      const receipts = selectReceipts(api.getState()).filter(({ id }) => requestedIds.has(id));
+      const receipts = selectReceiptsByIds(api.getState(), receiptIds);
       hasDeadlines = receipts.some(({ deadlines }) => deadlines.length > 0);
       try {
         await writer.writeReceipts({ deletedIds: receipts.map(({ id }) => id) });

@@ -2,7 +2,7 @@ import type { Receipt } from '@/domain/records';
 import { findTagByName, getTagNames, resolveTagNames, type TagFields } from '@/domain/tags';
 import { tagNameSchema } from '@/domain/validation';
 import { createAppThunk } from '@/redux/createAppThunk';
-import { selectReceipts } from '@/redux/selectors/receipts';
+import { selectReceipts, selectReceiptsByIds } from '@/redux/selectors/receipts';
 import type { ThunkApi } from '@/redux/types';
 
 import { changeArchive, type ArchiveWriter } from './changeArchive';
@@ -42,18 +42,14 @@ async function replaceTag(
   await writer.writeTags(api.getState().tags.filter((tag) => tag.id !== tagId));
 }
 
-function findReceipts(api: ThunkApi, receiptIds: string[]): Receipt[] {
-  const requestedIds = new Set(receiptIds);
-  return selectReceipts(api.getState()).filter(({ id }) => requestedIds.has(id));
-}
-
 /** Resolves to the stored spelling of `tagName`, and the number of receipts that did not have the tag before. */
 export const tagReceipts = createAppThunk(
   'tags/tagReceipts',
   ({ receiptIds, tagName }: { receiptIds: string[]; tagName: string }, api) =>
     changeArchive(api, async (writer) => {
       const addedTagIds = await writeNewTags(api, writer, [tagNameSchema.parse(tagName)]);
-      const count = await updateTagIds(writer, findReceipts(api, receiptIds), (tagIds) => [...tagIds, ...addedTagIds]);
+      const receipts = selectReceiptsByIds(api.getState(), receiptIds);
+      const count = await updateTagIds(writer, receipts, (tagIds) => [...tagIds, ...addedTagIds]);
       return { name: getTagNames(addedTagIds, api.getState().tags).join(), count };
     }),
 );
@@ -63,7 +59,9 @@ export const untagReceipts = createAppThunk(
   'tags/untagReceipts',
   ({ receiptIds, tagId }: { receiptIds: string[]; tagId: string }, api) =>
     changeArchive(api, (writer) =>
-      updateTagIds(writer, findReceipts(api, receiptIds), (tagIds) => tagIds.filter((id) => id !== tagId)),
+      updateTagIds(writer, selectReceiptsByIds(api.getState(), receiptIds), (tagIds) =>
+        tagIds.filter((id) => id !== tagId),
+      ),
     ),
 );
 

@@ -1,10 +1,10 @@
+import { MAX_UTF8_BYTES_PER_CODE_UNIT } from '@/domain/text';
 import type { ThunkExtra } from '@/redux/types';
 import type { CreateZipOptions, ZipSource } from '@/services/archiver';
 import type { ExportedFile } from '@/services/exporter';
 
 import { assertFreeSpace, runStorageWrite } from './freeSpace';
 
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 // `createZip` copies each file before it compresses it, and a JPEG does not get smaller.
 const TEMPORARY_COPY_COUNT = 2;
 

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { FullScreenOverlay } from '@/components/ui/FullScreenOverlay';
 import { RADIUS, SPACING, useColors } from '@/components/ui/theme';
+import { clampNumber } from '@/domain/numbers';
 import type { Page } from '@/domain/records';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useModal } from '@/hooks/useModal';
@@ -39,7 +40,7 @@ export function PagePanel(props: PagePanelProps): ReactNode {
   const pagerRef = useRef<ScrollView>(null);
   const laidOutPageCountRef = useRef(pages.length);
   const [scrolledIndex, setScrolledIndex] = useState(0);
-  const pageIndex = Math.max(0, Math.min(scrolledIndex, pages.length - 1));
+  const pageIndex = clampNumber(scrolledIndex, 0, pages.length - 1);
   const currentPage = pages[pageIndex];
   const hasImage = currentPage !== undefined && getImage(currentPage).status !== 'missing';
 
