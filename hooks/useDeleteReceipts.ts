@@ -55,7 +55,7 @@ export function useDeleteReceipts(receipts: Receipt[]): [confirmAndDelete: () =>
     );
     if (items.length === 0) return null;
     const lastItems = items.slice(-2).join(t('deletion.lastSeparator'));
-    return t('deletion.contents', { items: [...items.slice(0, -2), lastItems].join(t('deletion.separator')) });
+    return t('deletion.contents', { items: [...items.slice(0, -2), lastItems].join(t('common.listSeparator')) });
   }
 
   async function confirmAndDelete(): Promise<void> {

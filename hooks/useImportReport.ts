@@ -26,7 +26,7 @@ export function useImportReport(): (report: ImportReport, skipReason?: string) =
     ];
     const reasonSections = [...new Set(omittedFiles.map(({ reason }) => reason))].map((reason) => {
       const fileNames = omittedFiles.filter((file) => file.reason === reason).map(({ fileName }) => fileName);
-      return { heading: fileNames.join(t('capture.fileNameSeparator')), text: reason };
+      return { heading: fileNames.join(t('common.listSeparator')), text: reason };
     });
     const pdfSections = truncatedPdfs.map((pdf) => ({ heading: pdf.fileName, text: t('capture.truncatedPdf', pdf) }));
     const sections = [...reasonSections, ...pdfSections];

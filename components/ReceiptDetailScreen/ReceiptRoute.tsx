@@ -43,7 +43,7 @@ export function ReceiptRoute({ screen: ReceiptScreen }: { screen: ComponentType<
         title={t('detail.notFoundTitle')}
         message={t('detail.notFoundMessage')}
       >
-        <Button label={t('detail.showList')} onPress={() => router.dismissTo('/')} />
+        <Button label={t('common.showReceipts')} onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </StackScreen>
   );

@@ -18,7 +18,7 @@ function describeLoss(t: TFunction, kind: DamageReport['kind'], allReports: Dama
   const count = reports.reduce((sum, { recordCount }) => sum + (recordCount ?? 0), 0);
   const names = [...new Set(reports.flatMap((report) => report.names))].slice(0, MAX_REPORTED_NAME_COUNT);
   const lines: string[] = [t(`damage.${kind}`, { count })];
-  if (names.length > 0) lines.push(t('damage.names', { names: names.join(t('damage.nameSeparator')) }));
+  if (names.length > 0) lines.push(t('damage.names', { names: names.join(t('common.listSeparator')) }));
   return lines.join('\n');
 }
 

@@ -27,7 +27,7 @@ export function EmptyUpcoming(): ReactNode {
     <TabScrollView>
       <ReminderBanner hasReminders={false} />
       <EmptyState icon="bell-check-outline" title={t('upcoming.emptyTitle')} message={t('upcoming.emptyMessage')}>
-        <Button variant="secondary" label={t('upcoming.showReceipts')} onPress={() => router.navigate('/')} />
+        <Button variant="secondary" label={t('common.showReceipts')} onPress={() => router.navigate('/')} />
       </EmptyState>
     </TabScrollView>
   );

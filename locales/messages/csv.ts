@@ -46,7 +46,7 @@ export const csv = defineMessages({
     total: '金额',
     currency: '币种',
     tax: '其中税额',
-    registrationNumber: '登记编号',
+    registrationNumber: '登记号',
     tag: '标签',
     tags: '标签',
     memo: '备注',

@@ -55,7 +55,7 @@ export const deadlines = defineMessages({
     timesPassed: '選んだ通知の時刻は過ぎています',
     noReminder: '通知は選ばれていません',
     notScheduled: '通知されません',
-    termsNote: '日付はご自身で入力してください。\nHikae はお店の規約を把握していません。',
+    termsNote: '日付はご自身で入力してください。\nHikae はお店の条件を把握していません。',
     notificationsOff: '通知がオフです。日付は保存されます。',
     allowNotifications: '通知を許可',
     scheduleFailed_other: '日付は保存済みですが、\n通知{{count}}件を設定できませんでした。',

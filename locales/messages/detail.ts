@@ -9,7 +9,6 @@ export const detail = defineMessages({
     original_other: '{{fileName}} · {{count, number}} pages',
     notFoundTitle: 'This receipt was deleted',
     notFoundMessage: 'It is no longer on this phone.',
-    showList: 'Show receipts',
   },
   ja: {
     title: 'レシート',
@@ -18,7 +17,6 @@ export const detail = defineMessages({
     original_other: '{{fileName}} · {{count, number}}ページ',
     notFoundTitle: '削除済みのレシートです',
     notFoundMessage: 'この端末には残っていません。',
-    showList: 'レシート一覧へ',
   },
   'zh-Hans': {
     title: '票据详情',
@@ -27,6 +25,5 @@ export const detail = defineMessages({
     original_other: '{{fileName}} · {{count, number}} 页',
     notFoundTitle: '这张票据已被删除',
     notFoundMessage: '本机上已没有这张票据。',
-    showList: '查看票据列表',
   },
 });

@@ -27,7 +27,7 @@ export const disclaimer = defineMessages({
   'zh-Hans': {
     title: '免责声明',
     accuracyTitle: '识别可能有误',
-    accuracyMessage: '使用前请对照纸质票据核对商家、日期和金额。',
+    accuracyMessage: '使用前请对照原件核对商家、日期和金额。',
     originalTitle: '请保留纸质原件',
     originalMessage: '商家或有关机构可能不接受以扫描件代替原件。',
     deadlinesTitle: '期限由你设置',

@@ -31,7 +31,7 @@ export const reviewFields = defineMessages({
     noCurrency: 'No currency matches. Try a code such as USD.',
   },
   ja: {
-    missingStore: '店名を読み取れません',
+    missingStore: '店名・支払先を読み取れません',
     missingDate: '日付を読み取れません',
     missingTotal: '合計を読み取れません',
     uncertainStore: '店名・支払先を確認',

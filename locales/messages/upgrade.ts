@@ -33,11 +33,11 @@ export const upgrade = defineMessages({
     pendingEnded: 'Your purchase was not confirmed.',
     pendingEndedDetail: 'You can buy Pro again at any time.',
     nothingToRestore: 'Nothing to restore.',
-    nothingToRestoreDetail: 'Check that this phone uses the store account that bought Pro.',
+    nothingToRestoreDetail: 'Check that this phone uses the app store account that bought Pro.',
     activated: 'Hikae Pro is active. Thank you!',
     ended: 'Hikae Pro has ended.',
     endedDetail:
-      'It was refunded, or is not on this store account. Your receipts and reminders are kept, and the free limit applies again.',
+      'It was refunded, or is not on this app store account. Your receipts and reminders are kept, and the free limit applies again.',
   },
   ja: {
     title: 'Hikae Pro',

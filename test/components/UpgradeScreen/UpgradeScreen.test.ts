@@ -64,7 +64,7 @@ describe('purchase', () => {
     ['refuse', ['The purchase did not go through. Your payment method was declined.']],
     [
       'unreachable',
-      ['The purchase did not go through. Cannot connect to the store. Check your connection and try again.'],
+      ['The purchase did not go through. Cannot connect to the app store. Check your connection and try again.'],
     ],
   ] as const)('stays open for outcome=%s and announces %j', async (outcome, announcements) => {
     const billing = await renderUpgrade();

@@ -40,14 +40,14 @@ describe('fields', () => {
       取引日: '2025年3月4日(火)',
       うち消費税: '−¥270',
       登録番号: 'T1234567890123',
-      記録日時: '2025年3月5日 09:30',
+      追加日時: '2025年3月5日 09:30',
       タグ: '経費',
       メモ: '返品',
     });
   });
 
   test('omits the label of an empty value', async () => {
-    expect(listElements(await printReceipt({}), 'dt')).toEqual(['Total (JPY)', 'Date', 'Recorded']);
+    expect(listElements(await printReceipt({}), 'dt')).toEqual(['Total (JPY)', 'Date', 'Added']);
   });
 
   test('escapes the store name on each page, the tag and the memo', async () => {
