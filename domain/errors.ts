@@ -12,6 +12,7 @@ const ERROR_CODES = [
   'pdfPasswordProtected',
   'pdfDamaged',
   'timedOut',
+  'shareInterrupted',
   'pageLimitExceeded',
   'nothingToExport',
   'pdfLimitExceeded',

@@ -1,8 +1,9 @@
 import { useNavigationContainerRef } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useImportProgress } from '@/components/capture/useImportProgress';
+import { HasFormOverlayContext } from '@/components/ui/overlayContexts';
 import { useDialog } from '@/hooks/useDialog';
 import { useImportReport } from '@/hooks/useImportReport';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
@@ -34,6 +35,7 @@ export function ShareReceiver(): ReactNode {
   const showReport = useImportReport();
   const { shareInbox } = useServices();
   const navigationContainer = useNavigationContainerRef();
+  const hasFormOverlay = use(HasFormOverlayContext);
   const isUnlocked = useAppSelector(selectAppLockStatus) === 'open';
   const isPro = useAppSelector(selectIsPro);
   const canAddReceipt = useAppSelector(selectCanAddReceipt);
@@ -57,7 +59,7 @@ export function ShareReceiver(): ReactNode {
     }
 
     const draftCount = result.draftIds.length;
-    const isFormOpen = hasFormRoute(navigationContainer.getRootState());
+    const isFormOpen = hasFormOverlay || hasFormRoute(navigationContainer.getRootState());
     const canOpenReview = canAddReceipt && !isFormOpen;
     if (draftCount > 0 && canOpenReview) openReview(result.draftIds);
     await showReport(result, t(isPro ? 'capture.shareLimit' : 'capture.freeShareLimit'));

@@ -34,6 +34,7 @@ export function CaptureSheet({ modal, view, onCapture, onManualEntry }: CaptureS
   return (
     <Sheet
       modal={modal}
+      isForm={false}
       title={t(hasAllSources ? 'capture.title' : 'capture.importTitle')}
       note={isPro ? t('capture.batchLimit') : t('capture.remaining', { count: remainingCount })}
     >

@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { getLastPressedRef, moveScreenReaderFocus, type ViewRef } from '@/utils/screenReaderFocus';
 
-import { OverlayActionsContext, type OverlayActions, type OverlayContent } from './overlayContexts';
+import {
+  HasFormOverlayContext,
+  OverlayActionsContext,
+  type OverlayActions,
+  type OverlayContent,
+} from './overlayContexts';
 import { OverlayLayer } from './OverlayLayer';
 import { ToastHost } from './ToastHost';
 
@@ -29,6 +34,7 @@ function upsertLayer(layers: Layer[], newLayer: Layer): Layer[] {
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const [layers, setLayers] = useState<Layer[]>([]);
   const topLayer = layers.findLast((layer) => layer.ownerId !== null);
+  const hasFormOverlay = layers.some((layer) => layer.ownerId !== null && layer.content.isForm);
 
   const actions = useMemo<OverlayActions>(
     () => ({
@@ -54,7 +60,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
       <ToastHost isAtTop={topLayer !== undefined && topLayer.content.variant !== 'fullScreen'}>
         {/* A flattened view would be created when `aria-hidden` changes, which re-attaches every native screen. */}
         <View collapsable={false} aria-hidden={topLayer !== undefined} style={styles.screens}>
-          {children}
+          <HasFormOverlayContext value={hasFormOverlay}>{children}</HasFormOverlayContext>
         </View>
         {layers.map((layer) => (
           <OverlayLayer

@@ -12,13 +12,15 @@ import { ToastSpacer } from './ToastSpacer';
 
 interface SheetProps extends Omit<SheetPanelProps, 'onClose'> {
   modal: ModalController;
+  /** False lets a shared file open Review, which closes the sheet. */
+  isForm?: boolean;
 }
 
 /** A bottom sheet. Its children are mounted only while it is shown, so their state starts fresh each time. */
-export function Sheet({ modal, ...panelProps }: SheetProps): ReactNode {
+export function Sheet({ modal, isForm = true, ...panelProps }: SheetProps): ReactNode {
   const paddingTop = useSafeAreaInsets().top + SPACING.xl;
   return (
-    <Overlay variant="sheet" isOpen={modal.isOpen} onClose={modal.closeModal}>
+    <Overlay variant="sheet" isForm={isForm} isOpen={modal.isOpen} onClose={modal.closeModal}>
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={[styles.container, { paddingTop }]}>
         <ToastSpacer />
         <SheetPanel {...panelProps} onClose={modal.closeModal} />

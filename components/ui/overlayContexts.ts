@@ -5,6 +5,8 @@ export interface OverlayContent {
   variant: 'sheet' | 'dialog' | 'fullScreen';
   /** Called for a tap outside, Android's back and the screen reader's escape gesture. */
   onClose: () => void;
+  /** True when closing the layer can discard input or cancel a running task. */
+  isForm?: boolean;
   children: ReactNode;
 }
 
@@ -15,6 +17,9 @@ export interface OverlayActions {
 }
 
 export const OverlayActionsContext = createContext<OverlayActions | null>(null);
+
+/** True while a layer with `isForm` is open. */
+export const HasFormOverlayContext = createContext(false);
 
 export const OverlayTitleRefContext = createContext<Ref<Text>>(null);
 

@@ -20,7 +20,7 @@ async function importShare(api: ThunkApi, share: PendingShare, controls: ImportC
   const attemptCount = await runStorageWrite(system, async () => share.recordAttempt());
   if (attemptCount > MAX_ATTEMPT_COUNT) {
     throw new AppError(
-      'imageUndecodable',
+      'shareInterrupted',
       `attemptCount=${attemptCount} exceeds MAX_ATTEMPT_COUNT=${MAX_ATTEMPT_COUNT}`,
     );
   }

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildReceipt } from '@/test/fakes/builders';
 import { buildCapturedFile, buildCaptureResult } from '@/test/fakes/fakeImageCapture';
-import { emitSystemEvent, enterText, pressButton } from '@/test/support/events';
+import { advanceTime, emitSystemEvent, enterText, pressButton, pressControl } from '@/test/support/events';
+import { addDelay } from '@/test/support/faults';
 import { getInput, getTexts, queryHeading, queryModal } from '@/test/support/queries';
 import { buildReceipts } from '@/test/support/records';
 import { renderApp } from '@/test/support/renderApp';
@@ -49,6 +50,30 @@ test('keeps a share as a draft while a form lies under another screen', async ()
 
   expect(screen).toHavePathname(`/receipt/${receipts[1]!.id}`);
   expect(queryHeading('Shared file kept as a draft')).toBeOnTheScreen();
+});
+
+test('keeps a share as a draft, and lets a running export finish', async () => {
+  const { archiver, exporter, shareInbox } = await renderApp({ receipts: [buildReceipt()], initialUrl: '/settings' });
+  archiver.createZip = addDelay(archiver.createZip, 30_000);
+  await pressButton('Export CSV');
+  await pressControl('radio', 'CSV with the receipts');
+  await pressButton('Export');
+
+  await emitSystemEvent(() => shareInbox.receiveShare(SHARED_FILES));
+  expect(queryHeading('Shared file kept as a draft')).toBeOnTheScreen();
+  await pressButton('OK');
+  await advanceTime(30_000);
+
+  expect(exporter.sharedFiles).toHaveLength(1);
+});
+
+test('opens Review over the sheet that adds a receipt', async () => {
+  const { shareInbox } = await renderApp({ receipts: [buildReceipt()] });
+  await pressButton('Add receipt');
+
+  await emitSystemEvent(() => shareInbox.receiveShare(SHARED_FILES));
+
+  expect(queryHeading('Review')).toBeOnTheScreen();
 });
 
 test('keeps a share as a draft, and offers Pro, when the free plan is full', async () => {

@@ -67,7 +67,7 @@ test('does not open a share whose import was interrupted twice', async () => {
   app.shareInbox.receiveShare([buildCapturedFile('invoice.pdf')]);
   app.shareInbox.attemptCount = 2;
 
-  await expect(app.dispatch(importSharedFiles({})).unwrap()).rejects.toMatchObject({ code: 'imageUndecodable' });
+  await expect(app.dispatch(importSharedFiles({})).unwrap()).rejects.toMatchObject({ code: 'shareInterrupted' });
   expect(app.pdfRenderer.renderedPages).toEqual([]);
 });
 
