@@ -9,6 +9,7 @@ import { Separator } from '@/components/ui/Separator';
 import { SPACING } from '@/components/ui/theme';
 import type { Receipt } from '@/domain/records';
 import { resolveTags } from '@/domain/tags';
+import { getSignedTaxMinor } from '@/domain/totals';
 import { useFormat } from '@/hooks/useFormat';
 import { useAppSelector } from '@/hooks/useRedux';
 import { selectTags } from '@/redux/selectors/tags';
@@ -19,7 +20,8 @@ export function FieldsCard({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatStoreName, formatReceiptTotal } = useFormat();
   const tags = resolveTags(receipt.tagIds, useAppSelector(selectTags));
-  const { memo, currency, isRefund, taxMinor, registrationNumber } = receipt;
+  const { memo, currency, isRefund, registrationNumber } = receipt;
+  const taxMinor = getSignedTaxMinor(receipt);
   const hasAmount = receipt.totalMinor !== null;
   const amountColor = isRefund ? 'primary' : 'text';
 

@@ -56,7 +56,7 @@ describe('detail', () => {
   test('shows a refund as negative, with its tax and registration number', async () => {
     await renderDetail(buildReceipt({ isRefund: true, taxMinor: 90, registrationNumber: 'T8000000000001' }));
 
-    expect(getTexts(screen.root)).toEqual(expect.arrayContaining(['−¥1,000', 'Refund', '¥90', 'T8000000000001']));
+    expect(getTexts(screen.root)).toEqual(expect.arrayContaining(['−¥1,000', 'Refund', '−¥90', 'T8000000000001']));
   });
 
   test('shows no page and no warning for a typed entry', async () => {

@@ -69,6 +69,24 @@ test('opens the incomplete receipts that it points out', async () => {
   expect(getListedStoreNames()).toEqual(['Kiosk']);
 });
 
+test('opens only the undated receipts that were added after the period', async () => {
+  const createdAt = new Date('2025-02-10T12:00').toISOString();
+  const receipts = [
+    buildReceipt({ storeName: 'Bakery', transactionDate: '2025-02-04' }),
+    buildReceipt({ storeName: 'Kiosk', transactionDate: null, createdAt }),
+    buildReceipt({ storeName: 'Books', transactionDate: '2025-02-10', createdAt }),
+    buildReceipt({ storeName: 'Taxi', transactionDate: '2025-02-10', totalMinor: null, createdAt }),
+  ];
+  await openExportSheet({ receipts });
+  for (const name of ['Period', 'From', 'Previous month', /February 3, 2025$/, 'To', /February 5, 2025$/, 'Done']) {
+    await pressButton(name);
+  }
+
+  await pressButton('1 without a date was added after this period, and is left out.');
+
+  expect(getListedStoreNames()).toEqual(['Kiosk']);
+});
+
 test('shares one file on a double tap', async () => {
   const { exporter } = await openExportSheet();
 
