@@ -94,3 +94,17 @@ test('the image of a draft that repeats an id becomes a draft with its own id', 
 
   expect(app.getState().drafts).toMatchObject([firstDraft, { id: secondDraft.id, pages: secondDraft.pages }]);
 });
+
+test('converts format 1 settings before it rewrites a damaged shard', async () => {
+  const app = await launchTestApp({ receipts: RECEIPTS });
+  const { values } = app.keyValueStorage;
+  values.set('settings', JSON.stringify({ ...app.getState().settings, schemaVersion: 1 }));
+  values.set(SHARD_KEY, values.get(SHARD_KEY).replace(`"id":"${HARDWARE.id}"`, '"id":"3f?"'));
+  const setItem = jest.spyOn(app.keyValueStorage, 'setItem');
+
+  await relaunchTestApp(app);
+
+  const writtenKeys = setItem.mock.calls.map(([key]) => key);
+  expect(writtenKeys).toContain(SHARD_KEY);
+  expect(writtenKeys.slice(0, writtenKeys.indexOf(SHARD_KEY))).toContain('settings');
+});
