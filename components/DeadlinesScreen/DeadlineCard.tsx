@@ -3,10 +3,10 @@ import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DEADLINE_ICONS } from '@/components/ui/deadlineIcons';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
+import { DEADLINE_ICONS } from '@/components/ui/deadlineIcons';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/components/ui/theme';
 import { ValidationMessage } from '@/components/ui/ValidationMessage';

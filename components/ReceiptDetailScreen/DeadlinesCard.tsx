@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeadlineBadge } from '@/components/common/DeadlineBadge';
-import { DEADLINE_ICONS } from '@/components/ui/deadlineIcons';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
+import { DEADLINE_ICONS } from '@/components/ui/deadlineIcons';
 import { NAVIGATION_ROW_INSET, NavigationRow } from '@/components/ui/NavigationRow';
 import { findDeadline, isNearDeadline } from '@/domain/deadlines';
 import { DEADLINE_KINDS, type Deadline, type Receipt } from '@/domain/records';

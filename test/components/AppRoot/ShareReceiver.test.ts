@@ -69,7 +69,7 @@ test('keeps a share as a draft, and lets a running export finish', async () => {
 
 test('opens Review over the sheet that adds a receipt', async () => {
   const { shareInbox } = await renderApp({ receipts: [buildReceipt()] });
-  await pressButton('Add receipt');
+  await pressButton('Add a receipt');
 
   await emitSystemEvent(() => shareInbox.receiveShare(SHARED_FILES));
 
