@@ -7,7 +7,7 @@ export interface CapturedFile {
   byteCount: number;
 }
 
-export interface LoadedFile {
+interface LoadedFile {
   /** A temporary file that the caller may move. */
   localUri: string;
   byteCount: number;
