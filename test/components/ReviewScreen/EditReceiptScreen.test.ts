@@ -53,7 +53,7 @@ test('saves the fields under More', async () => {
   await pressButton('Save');
 
   expect(screen.getByText('−¥12,000')).toBeOnTheScreen();
-  expect(screen.getByText('¥1,090')).toBeOnTheScreen();
+  expect(screen.getByText('−¥1,090')).toBeOnTheScreen();
   expect(screen.getByText('T1234567890123')).toBeOnTheScreen();
 });
 
