@@ -15,6 +15,9 @@ function pollSize(element: Locator, dimension: 'width' | 'height') {
 async function reviewImage(page: Page, size: { width: number; height: number }) {
   await page.goto('/?language=en&ocr=fail');
   await importFiles(page, await createJpegFile(page, size));
+  // A closing overlay still takes the pointer, and `page.mouse` does not wait for it.
+  await getImage(page).waitFor();
+  await expect(page.getByTestId('overlay')).toHaveCount(0);
 }
 
 test('a long receipt is 190 px wide, and scrolls in its panel', async ({ page }) => {
