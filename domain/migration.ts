@@ -13,9 +13,8 @@ export interface CheckedRecords<T> {
 }
 
 export function checkRecords<T>(records: unknown[], isValid: Guard<T>): CheckedRecords<T> {
-  const validRecords = records.filter(isValid);
-  const hasDamage = validRecords.length < records.length;
-  return { validRecords, damagedRecords: hasDamage ? records.filter((record) => !isValid(record)) : [] };
+  if (records.every(isValid)) return { validRecords: records, damagedRecords: [] };
+  return { validRecords: records.filter(isValid), damagedRecords: records.filter((record) => !isValid(record)) };
 }
 
 /** Changes `receipt` itself, since a copy of each receipt would slow the launch. Returns whether it is then valid. */

@@ -52,12 +52,12 @@ function getSectionSortValue({ month, unsortedReceipts }: MonthSection, sortKey:
  */
 export function groupReceiptsByMonth(receipts: Receipt[], sortKey: SortKey): MonthSection[] {
   const receiptsByMonth = new Map<string, Receipt[]>();
-  for (const receipt of receipts) {
+  receipts.forEach((receipt) => {
     const month = getListDate(receipt).slice(0, MONTH_LENGTH);
     const monthReceipts = receiptsByMonth.get(month);
     if (monthReceipts) monthReceipts.push(receipt);
     else receiptsByMonth.set(month, [receipt]);
-  }
+  });
   const sections = [...receiptsByMonth].map(([month, monthReceipts]) =>
     buildSection(month, monthReceipts, () =>
       sortDescending(monthReceipts, (receipt) => getRowSortValue(receipt, sortKey)),
